@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { requiredText } from "../contract/fields.ts";
+
+const ASK_FOR_EMAIL = "Enter an e-mail address, such as asha@example.com";
+
+export const emailField = z
+  .string(ASK_FOR_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, ASK_FOR_EMAIL)
+  .regex(z.regexes.email, ASK_FOR_EMAIL);
+
+export const passwordField = z
+  .string("Enter your password")
+  .min(1, "Enter your password")
+  .max(200, "Use at most 200 characters");
+
+export const newPasswordField = z
+  .string("Choose a password")
+  .min(8, "Use at least 8 characters")
+  .max(200, "Use at most 200 characters");
+
+/** As typed. The server knows the default region, and stores the number as E.164. */
+export const phoneField = requiredText(40, "Enter your phone number");

@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { idField } from "../contract/fields.ts";
+
+export const branchSchema = z.object({
+  id: idField,
+  name: z.string(),
+  address: z.string(),
+  city: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  phone: z.string(),
+  hours: z.string(),
+  /** IANA name. Visit times are shown in it. */
+  time_zone: z.string(),
+});
+export type Branch = z.infer<typeof branchSchema>;

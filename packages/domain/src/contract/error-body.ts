@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+export const errorBodySchema = z.object({
+  error: z.object({
+    /** Stable, for programs. */
+    code: z.string(),
+    /** Fit to show to a person. */
+    message: z.string(),
+    /** A message for each field at fault, by its dotted path. */
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

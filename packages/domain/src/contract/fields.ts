@@ -1,0 +1,36 @@
+import { z } from "zod";
+
+export const idField = z.uuid("That is not a valid id").toLowerCase();
+export const instantField = z.iso.datetime({ offset: true, error: "Enter a date and time" });
+export const calendarDateField = z.iso
+  .date("Enter a date, such as 2027-09-30")
+  .refine((date) => date >= "2000" && date < "2100", "Enter a date between 2000 and 2099");
+
+export const idParams = z.object({ id: idField });
+export const cursorField = z.string().max(600).optional();
+
+/** PostgreSQL can store neither NUL nor half of a surrogate pair. */
+function isStorable(text: string): boolean {
+  return !text.includes("\0") && !/\p{Surrogate}/u.test(text);
+}
+
+/** Trimmed text of any script, which may be empty. */
+export function optionalText(max: number): z.ZodString {
+  return z
+    .string("Enter some text")
+    .trim()
+    .max(max, `Use at most ${max} characters`)
+    .refine(isStorable, "Remove the characters that cannot be saved");
+}
+
+/** Trimmed text that must be there; `whenEmpty` asks for it. */
+export function requiredText(max: number, whenEmpty: string): z.ZodString {
+  return z
+    .string(whenEmpty)
+    .trim()
+    .min(1, whenEmpty)
+    .max(max, `Use at most ${max} characters`)
+    .refine(isStorable, "Remove the characters that cannot be saved");
+}
+
+export const searchField = optionalText(100).optional();

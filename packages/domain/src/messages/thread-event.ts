@@ -1,0 +1,1 @@
+export type ThreadEvent = { type: "typing"; student_id: string };
