@@ -1,0 +1,108 @@
+import type { SignIn } from "@overseas/domain/accounts/endpoints";
+import type { Profile } from "@overseas/domain/accounts/profile";
+import { onlineManager } from "@tanstack/react-query";
+import { appWindow } from "../device/app-window";
+import { usesRefreshCookie } from "../device/secure-store";
+import type { AccountEngine } from "./account-engine";
+import {
+  forgetAccount,
+  proofStoreOf,
+  rememberedProfiles,
+  rememberProfile,
+  storeProof,
+} from "./account-storage";
+import { type OpenAccount, openAccount } from "./open-account";
+import { cancelSignOut, finishSignOuts, queueSignOut } from "./pending-sign-outs";
+import { publicQueries } from "./public-queries";
+import { useSession } from "./session-store";
+import { keepCacheStored } from "./stored-cache";
+import { watchDevice } from "./watch-device";
+
+let engines: AccountEngine[] = [];
+let open: OpenAccount | undefined;
+/** The last account's erasure, which the next sign-in must not overtake. */
+let erasing: Promise<unknown> = Promise.resolve();
+
+/** Runs once, at launch, and opens the remembered account if there is one. */
+export async function startSession(accountEngines: AccountEngine[]): Promise<void> {
+  engines = accountEngines;
+  watchDevice();
+  onlineManager.subscribe((isOnline) => isOnline && void finishSignOuts());
+  void finishSignOuts();
+
+  const [profiles] = await Promise.all([
+    rememberedProfiles().catch(() => []),
+    keepCacheStored(publicQueries, "public-cache"),
+  ]);
+  const id = await appWindow.chooseAccount(profiles.map((profile) => profile.id));
+  const profile = profiles.find((remembered) => remembered.id === id);
+  if (profile) await enter(profile);
+  else useSession.setState({ status: "signed_out", hasExpired: false }, true);
+}
+
+/** Opens an account whose sign-in is already stored on this device. */
+export async function enter(profile: Profile, accessToken?: string): Promise<void> {
+  const opened = await openAccount({
+    profile,
+    accessToken,
+    engines,
+    onProfile: (latest) => useSession.setState({ profile: latest }),
+    onEnded: () => void leave({ hasExpired: true }),
+  });
+  open?.close();
+  open = opened;
+  appWindow.setAccount(profile.id);
+  useSession.setState({ status: "signed_in", account: opened.account, profile }, true);
+}
+
+/** Signs in by any route that answers as login does. `request` adds the given fields to its body. */
+export async function signIn(
+  request: (fields: { refresh_cookie: boolean }) => Promise<SignIn>,
+): Promise<void> {
+  // In a browser, a late sign-out would end the new sign-in, since both go by one cookie.
+  await erasing;
+  if (usesRefreshCookie) await finishSignOuts();
+  const { access_token, refresh_token, profile } = await request({
+    refresh_cookie: usesRefreshCookie,
+  });
+  const proof = refresh_token ? { refresh_token } : { account_id: profile.id };
+  await cancelSignOut(proof);
+  await storeProof(profile.id, proof);
+  await rememberProfile(profile);
+  await enter(profile, access_token);
+}
+
+/** How many queued items signing out would discard. */
+export function countUnsent(): number {
+  const account = open?.account;
+  return account
+    ? engines.reduce((sum, engine) => sum + (engine.countUnsent?.(account) ?? 0), 0)
+    : 0;
+}
+
+/** Takes effect on the device at once, and on the server as soon as it can be reached. */
+export async function signOut(): Promise<void> {
+  await leave({ hasExpired: false });
+  void finishSignOuts();
+}
+
+async function leave({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+  if (!open) return;
+  const { account, close } = open;
+  open = undefined;
+  useSession.setState({ status: "signed_out", hasExpired }, true);
+  close();
+  appWindow.setAccount(null);
+  // An expired sign-in keeps its queue, which is sent when the same person returns.
+  erasing = Promise.allSettled([hasExpired ? forgetAccount(account.id) : erase(account.id)]);
+  await erasing;
+}
+
+async function erase(id: string): Promise<void> {
+  try {
+    const proof = await proofStoreOf(id).read();
+    if (proof) await queueSignOut(proof);
+  } finally {
+    await Promise.all([forgetAccount(id), ...engines.map(async (engine) => engine.erase?.(id))]);
+  }
+}

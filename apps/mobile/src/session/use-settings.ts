@@ -1,0 +1,20 @@
+import { getSettings } from "@overseas/domain/accounts/endpoints";
+import type { ResponseOf } from "@overseas/domain/contract/endpoint";
+import { useQuery } from "@tanstack/react-query";
+import { publicQueries } from "./public-queries";
+import { publicApi } from "./server";
+
+const startedAt = Date.now();
+
+/** Undefined only until the device has reached the server once. */
+export function useSettings(): ResponseOf<typeof getSettings> | undefined {
+  return useQuery(
+    {
+      queryKey: ["settings"],
+      queryFn: () => publicApi.call(getSettings),
+      // Asked for once at each launch.
+      staleTime: ({ state }) => (state.dataUpdatedAt < startedAt ? 0 : Infinity),
+    },
+    publicQueries,
+  ).data;
+}
