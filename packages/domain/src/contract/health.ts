@@ -4,7 +4,7 @@ import { endpoint } from "./endpoint.ts";
 export const getHealth = endpoint({
   method: "get",
   path: "/health",
-  summary: "Whether the server is up; the app's connection probe",
+  summary: "200 while the database answers, else 503",
   access: "public",
-  response: z.object({ status: z.literal("ok") }),
+  response: z.object({ status: z.literal("ok"), database: z.literal("ok") }),
 });
