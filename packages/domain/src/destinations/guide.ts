@@ -71,8 +71,8 @@ const visaDocumentSchema = z.strictObject({
 });
 export type VisaDocument = z.infer<typeof visaDocumentSchema>;
 
-function allDiffer<Item>(keyOf: (item: Item) => unknown): (items: Item[]) => boolean {
-  return (items) => new Set(items.map(keyOf)).size === items.length;
+function allDiffer(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
 }
 
 /** Everything that the app says about one destination, and the thresholds that it is judged by. */
@@ -89,10 +89,7 @@ export const guideSchema = z.strictObject({
     starts: z
       .array(intakeSchema)
       .refine((starts) => starts.some(({ main }) => main), "Mark at least one intake as main")
-      .refine(
-        allDiffer(({ month }) => month),
-        "List each month once",
-      ),
+      .refine((starts) => allDiffer(starts.map(({ month }) => month)), "List each month once"),
     basis: basisSchema,
     facts: factsField,
   }),
@@ -116,7 +113,7 @@ export const guideSchema = z.strictObject({
       .min(1)
       .max(25)
       .refine(
-        allDiffer(({ key }) => key),
+        (documents) => allDiffer(documents.map(({ key }) => key)),
         "Give each document its own key",
       ),
     /** Of the steps and documents. */
