@@ -136,12 +136,12 @@ export const setNextStep = endpoint({
 export const finishNextStep = endpoint({
   method: "post",
   path: "/applications/:id/next-step/done",
-  summary: "Hand the student's step back to the counsellor; moves no status",
-  access: "student",
+  summary: "A student hands their step back; a counsellor closes one set after the visa",
+  access: "signed_in",
   params: idParams,
   body: z.object({
     id: clientIdField,
-    /** The words of the step that the student saw; 409 if it has been replaced since. */
+    /** The words of the step that the caller saw; 409 if it has been replaced since. */
     text: optionalText(200).optional(),
   }),
   response: applicationSchema,

@@ -27,6 +27,7 @@ type PartsOf<E extends Endpoint> = Extract<keyof E, Part>;
 export type RequestOf<E extends Endpoint> = { [K in PartsOf<E>]: z.input<E[K]> };
 /** What a handler receives, after validation. */
 export type ParsedRequestOf<E extends Endpoint> = { [K in PartsOf<E>]: z.output<E[K]> };
+export type BodyOf<E extends Endpoint> = z.output<E["body"]>;
 export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E["response"]>
   : void;

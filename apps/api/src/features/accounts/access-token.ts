@@ -1,0 +1,36 @@
+import { errors, jwtVerify, SignJWT } from "jose";
+import { perPlatform } from "../../platform/per-platform.ts";
+import type { Platform } from "../../platform/platform.ts";
+
+const signingKey = perPlatform(({ config }) =>
+  crypto.subtle.importKey(
+    "raw",
+    Buffer.from(config.TOKEN_SECRET),
+    { name: "HMAC", hash: "SHA-256" },
+    false,
+    ["sign", "verify"],
+  ),
+);
+
+export async function signAccessToken(platform: Platform, sessionId: string): Promise<string> {
+  const now = Math.floor(platform.now().getTime() / 1000);
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: "HS256" })
+    .setIssuedAt(now)
+    .setExpirationTime(now + platform.config.ACCESS_TOKEN_SECONDS)
+    .sign(await signingKey(platform));
+}
+
+/** The sign-in that a token names, or null if the token is not ours or has expired. */
+export async function sessionIdOf(platform: Platform, token: string): Promise<string | null> {
+  try {
+    const { payload } = await jwtVerify<{ sid: string }>(token, await signingKey(platform), {
+      algorithms: ["HS256"],
+      currentDate: platform.now(),
+    });
+    return payload.sid;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,68 @@
+import { ROLES } from "@overseas/domain/accounts/profile";
+import { PUSH_KINDS } from "@overseas/domain/contract/push-payload";
+import { sql } from "drizzle-orm";
+import { check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
+import { instant, isOneOf } from "../../platform/columns.ts";
+import { branches } from "../branches/tables.ts";
+
+export const profiles = pgTable(
+  "profiles",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    role: text({ enum: ROLES }).notNull(),
+    full_name: text(),
+    phone: text(),
+    email: text().unique(),
+    branch_id: uuid().references(() => branches.id),
+    counsellor_id: uuid().references((): AnyPgColumn => profiles.id),
+    push_token: text(),
+    created_at: instant()
+      .notNull()
+      .default(sql`now()`),
+    password_hash: text(),
+    muted_pushes: text({ enum: PUSH_KINDS }).array().notNull().default([]),
+    /** Set when a student changes counsellor, until the new one acknowledges it. */
+    handed_over_at: instant(),
+    /** A disabled account cannot sign in, and a disabled counsellor is given no students. */
+    disabled_at: instant(),
+  },
+  (table) => [
+    check("profiles_role", isOneOf(table.role, ROLES)),
+    check(
+      "profiles_staff",
+      sql`${table.role} = 'student' or (${table.counsellor_id} is null and ${table.branch_id} is not null and ${table.full_name} is not null)`,
+    ),
+    index("profiles_by_counsellor").on(table.counsellor_id),
+    index("profiles_staff_by_branch")
+      .on(table.branch_id)
+      .where(sql`${table.role} = 'counsellor'`),
+  ],
+);
+
+/** One sign-in on one device. Deleting it revokes all its tokens at once. */
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    profile_id: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+    /** The newest generation of refresh token that has been used. Older ones are spent. */
+    used_generation: integer().notNull().default(0),
+  },
+  (table) => [index("sessions_by_profile").on(table.profile_id)],
+);
+
+export const refreshTokens = pgTable(
+  "refresh_tokens",
+  {
+    hash: text().primaryKey(),
+    session_id: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    generation: integer().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [index("refresh_tokens_by_session").on(table.session_id)],
+);

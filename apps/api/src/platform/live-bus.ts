@@ -1,0 +1,32 @@
+import type { LiveEvent } from "@overseas/domain/contract/live-event";
+
+/** Closes the sockets of one sign-in or, without `session_id`, of all the user's. */
+interface SignedOut {
+  type: "signed_out";
+  session_id?: string;
+}
+export type BusEvent = LiveEvent | SignedOut;
+/** Profile ids. A null, such as the counsellor of a student who has none, is passed over. */
+export type Audience = readonly (string | null)[] | "everyone";
+type Listener = (event: BusEvent) => void;
+
+/** Carries events to open sockets. Publish only after the commit; delivery is best effort. */
+export class LiveBus {
+  readonly #listeners = new Map<string, Set<Listener>>();
+
+  /** Returns the function that stops listening. */
+  subscribe(userId: string, listener: Listener): () => void {
+    const listeners = this.#listeners.get(userId) ?? new Set();
+    this.#listeners.set(userId, listeners.add(listener));
+    return () => {
+      if (listeners.delete(listener) && listeners.size === 0) this.#listeners.delete(userId);
+    };
+  }
+
+  publish(audience: Audience, event: BusEvent): void {
+    for (const userId of audience === "everyone" ? this.#listeners.keys() : audience) {
+      if (userId === null) continue;
+      for (const listener of this.#listeners.get(userId) ?? []) listener(event);
+    }
+  }
+}

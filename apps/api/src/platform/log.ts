@@ -1,0 +1,6 @@
+import { pino } from "pino";
+import type { Logger } from "pino";
+
+export function openLog(level: string): Logger {
+  return pino({ level });
+}

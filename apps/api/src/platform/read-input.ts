@@ -1,0 +1,34 @@
+import type { IncomingMessage } from "node:http";
+import getRawBody from "raw-body";
+import type { z } from "zod";
+import { badFields, Refusal } from "./refusal.ts";
+
+const MAX_JSON_BYTES = 65_536;
+
+/** An empty body reads as `{}`, so that each missing field gets its own message. */
+export async function readJson(incoming: IncomingMessage): Promise<unknown> {
+  try {
+    const text = await getRawBody(incoming, {
+      length: incoming.headers["content-length"],
+      limit: MAX_JSON_BYTES,
+      encoding: "utf8",
+    });
+    return text === "" ? {} : JSON.parse(text);
+  } catch (error) {
+    if (error instanceof Error && "status" in error && error.status === 413) {
+      throw new Refusal(413, "too_large", "That request is too large");
+    }
+    throw new Refusal(400, "malformed", "The request is not valid JSON");
+  }
+}
+
+/** Parses input, or refuses with the first fault of each field. */
+export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const faults = result.error.issues.toReversed();
+  const fields = Object.fromEntries(
+    faults.map(({ path, message }) => [path.join(".") || "body", message]),
+  );
+  throw badFields(Object.fromEntries(Object.entries(fields).toReversed()));
+}

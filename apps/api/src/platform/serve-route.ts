@@ -1,0 +1,55 @@
+import type { Endpoint } from "@overseas/domain/contract/endpoint";
+import { receiveUpload } from "./files/receive-upload.ts";
+import type { Platform } from "./platform.ts";
+import { readJson, validate } from "./read-input.ts";
+import { badFields, forbidden, notSignedIn } from "./refusal.ts";
+import type { Actor, Http, Route } from "./route.ts";
+
+export type Authenticate = (platform: Platform, accessToken: string) => Promise<Actor | null>;
+
+const WRONG_ROLE = {
+  student: "Only students can do that",
+  counsellor: "Only counsellors can do that",
+};
+
+async function admit(
+  platform: Platform,
+  authenticate: Authenticate,
+  { access }: Endpoint,
+  http: Http,
+): Promise<Actor | undefined> {
+  if (access === "public") return undefined;
+  const token = /^Bearer (\S+)$/i.exec(http.env.incoming.headers.authorization ?? "")?.[1];
+  const actor = token ? await authenticate(platform, token) : null;
+  if (!actor) throw notSignedIn();
+  if (access !== "signed_in" && access !== actor.role) throw forbidden(WRONG_ROLE[access]);
+  return actor;
+}
+
+/** The path of every request: admit the caller, validate the input, call the handler, answer. */
+export async function serveRoute(
+  platform: Platform,
+  authenticate: Authenticate,
+  { endpoint, handle }: Route,
+  http: Http,
+): Promise<Response> {
+  const { incoming } = http.env;
+  const actor = await admit(platform, authenticate, endpoint, http);
+  const params = endpoint.params && validate(endpoint.params, http.req.param());
+  const query = endpoint.query && validate(endpoint.query, http.req.query());
+
+  const isMultipart = /^multipart\//i.test(incoming.headers["content-type"] ?? "");
+  const upload = endpoint.file && isMultipart ? await receiveUpload(incoming) : undefined;
+  try {
+    if (endpoint.file === "required" && !upload?.file) throw badFields({ file: "Choose a file" });
+    const body =
+      endpoint.body && validate(endpoint.body, upload?.fields ?? (await readJson(incoming)));
+    const request = { actor, params, query, body, file: upload?.file, http };
+    const answer = await handle(platform, request as never);
+    if (answer instanceof Response) return answer;
+    http.header("Cache-Control", "no-store");
+    return endpoint.response ? http.json(answer as object) : http.body(null, 204);
+  } finally {
+    await upload?.dispose();
+  }
+}
