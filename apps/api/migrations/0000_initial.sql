@@ -1,0 +1,150 @@
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"full_name" text,
+	"phone" text,
+	"email" text,
+	"branch_id" uuid,
+	"counsellor_id" uuid,
+	"push_token" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"password_hash" text,
+	"muted_pushes" text[] DEFAULT '{}' NOT NULL,
+	"handed_over_at" timestamp(3) with time zone,
+	"disabled_at" timestamp(3) with time zone,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email"),
+	CONSTRAINT "profiles_role" CHECK ("profiles"."role" in ('student', 'counsellor')),
+	CONSTRAINT "profiles_staff" CHECK ("profiles"."role" = 'student' or ("profiles"."counsellor_id" is null and "profiles"."branch_id" is not null and "profiles"."full_name" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"used_generation" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"student_id" uuid,
+	"institute_id" uuid NOT NULL,
+	"course" text NOT NULL,
+	"intake" text NOT NULL,
+	"status" text NOT NULL,
+	"next_step" jsonb,
+	"previous_application_id" uuid,
+	"seen_seq" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "applications_status" CHECK ("applications"."status" in ('draft', 'submitted', 'offer_received', 'offer_accepted', 'visa_filed', 'visa_granted', 'refused', 'withdrawn'))
+);
+--> statement-breakpoint
+CREATE TABLE "status_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"application_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"kind" text NOT NULL,
+	"from_status" text,
+	"to_status" text NOT NULL,
+	"note" text,
+	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"by_id" uuid,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "status_events_in_order" UNIQUE("application_id","seq"),
+	CONSTRAINT "status_events_kind" CHECK ("status_events"."kind" in ('created', 'moved', 'taken_back', 'note', 'details_changed', 'step_set', 'step_done'))
+);
+--> statement-breakpoint
+CREATE TABLE "branches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"phone" text NOT NULL,
+	"hours" text NOT NULL,
+	"time_zone" text NOT NULL,
+	CONSTRAINT "branches_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "institutes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text,
+	"name" text NOT NULL,
+	"destination" text NOT NULL,
+	"city" text NOT NULL,
+	"levels" text[] DEFAULT '{}' NOT NULL,
+	"fields" text[] DEFAULT '{}' NOT NULL,
+	"min_grade_pct" numeric,
+	"min_english" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"tuition_per_year" numeric,
+	"currency" text NOT NULL,
+	CONSTRAINT "institutes_code_unique" UNIQUE("code"),
+	CONSTRAINT "institutes_destination" CHECK ("institutes"."destination" in ('australia', 'uk', 'usa', 'canada', 'new_zealand', 'uae', 'europe', 'ireland'))
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"attachment_key" text,
+	"sent_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	CONSTRAINT "messages_in_thread" UNIQUE("student_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"student_id" uuid PRIMARY KEY NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"student_delivered_seq" integer DEFAULT 0 NOT NULL,
+	"student_read_seq" integer DEFAULT 0 NOT NULL,
+	"counsellor_delivered_seq" integer DEFAULT 0 NOT NULL,
+	"counsellor_read_seq" integer DEFAULT 0 NOT NULL,
+	"unanswered_since" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_counsellor_id_profiles_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_previous_application_id_applications_id_fk" FOREIGN KEY ("previous_application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_id_profiles_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_by_counsellor" ON "profiles" USING btree ("counsellor_id");--> statement-breakpoint
+CREATE INDEX "profiles_staff_by_branch" ON "profiles" USING btree ("branch_id") WHERE "profiles"."role" = 'counsellor';--> statement-breakpoint
+CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_profile" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "applications_by_student" ON "applications" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "applications_by_previous" ON "applications" USING btree ("previous_application_id") WHERE "applications"."previous_application_id" is not null;--> statement-breakpoint
+CREATE INDEX "status_events_by_author" ON "status_events" USING btree ("by_id");--> statement-breakpoint
+CREATE INDEX "documents_pending" ON "documents" USING btree ("student_id","uploaded_at") WHERE "documents"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "institutes_by_name" ON "institutes" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "institutes_by_destination" ON "institutes" USING btree ("destination","name","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "institutes_uncoded" ON "institutes" USING btree (lower("name"),lower("city"),"destination") WHERE "institutes"."code" is null;
