@@ -93,11 +93,6 @@ export class LiveConnection {
     if (hasReturned) this.reconnect();
   }
 
-  /** For small frames that may be lost, such as typing. Dropped unless the socket is ready. */
-  send<Frame extends { type: string }>(frame: Frame): void {
-    if (this.isReady) this.socket?.send(JSON.stringify(frame));
-  }
-
   private async connect(): Promise<void> {
     const { transport, tokens, openSocket = (url) => new WebSocket(url) } = this.options;
     this.drop();

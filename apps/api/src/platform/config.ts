@@ -12,6 +12,8 @@ const environmentSchema = z.object({
   TOLL_FREE_NUMBER: z.string(),
   PHONE_REGION: z.string().default("IN"),
   TIME_ZONE: z.string().default("Asia/Kolkata"),
+  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
   LOG_LEVEL: z.string().default("info"),
 });
 

@@ -22,3 +22,13 @@ export const newPasswordField = z
 
 /** As typed. The server knows the default region, and stores the number as E.164. */
 export const phoneField = requiredText(40, "Enter your phone number");
+
+export const PHONE_CODE_DIGITS = 6;
+export const PHONE_CODE_MINUTES = 10;
+
+/** As typed or pasted: case, spaces and dashes do not count. */
+export const codeField = z
+  .string("Enter the code")
+  .max(40, "That is too long for a code")
+  .overwrite((typed) => typed.replaceAll(/[\s-]/g, "").toUpperCase())
+  .min(1, "Enter the code");

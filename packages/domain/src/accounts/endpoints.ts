@@ -2,7 +2,13 @@ import { z } from "zod";
 import { endpoint } from "../contract/endpoint.ts";
 import { idField, optionalText, requiredText } from "../contract/fields.ts";
 import { PUSH_KINDS } from "../contract/push-payload.ts";
-import { emailField, newPasswordField, passwordField, phoneField } from "./credentials.ts";
+import {
+  codeField,
+  emailField,
+  newPasswordField,
+  passwordField,
+  phoneField,
+} from "./credentials.ts";
 import { profileSchema } from "./profile.ts";
 
 export const signInSchema = z.object({
@@ -43,6 +49,48 @@ export const logIn = endpoint({
   body: z.object({
     email: emailField,
     password: passwordField,
+    refresh_cookie: refreshCookieField,
+  }),
+  response: signInSchema,
+});
+
+export const requestPhoneCode = endpoint({
+  method: "post",
+  path: "/auth/otp/request",
+  summary: "Text a one-time code to a phone, whether or not it has an account",
+  access: "public",
+  body: z.object({ phone: phoneField }),
+  /** The number as it was read. */
+  response: z.object({ phone: z.string() }),
+});
+
+export const logInByPhone = endpoint({
+  method: "post",
+  path: "/auth/otp/verify",
+  summary:
+    "Sign in to the account that proved this number; 409 no_account keeps the code for another use",
+  access: "public",
+  body: z.object({
+    phone: phoneField,
+    code: codeField,
+    /** For a number that no account has proved. Left out, only a number that no account lists gets one. */
+    create_account: z.boolean().optional(),
+    refresh_cookie: refreshCookieField,
+  }),
+  response: signInSchema,
+});
+
+export const resetPassword = endpoint({
+  method: "post",
+  path: "/auth/password/reset",
+  summary:
+    "Set a password with a phone's code, or with an e-mail and an administrator's code; ends other sign-ins",
+  access: "public",
+  body: z.object({
+    phone: phoneField.optional(),
+    email: emailField.optional(),
+    code: codeField,
+    new_password: newPasswordField,
     refresh_cookie: refreshCookieField,
   }),
   response: signInSchema,
@@ -90,6 +138,40 @@ export const updateProfile = endpoint({
   response: profileSchema,
 });
 
+export const verifyPhone = endpoint({
+  method: "post",
+  path: "/profile/phone",
+  summary: "Prove a number by its code, and make it the caller's",
+  access: "signed_in",
+  body: z.object({ phone: phoneField, code: codeField }),
+  response: profileSchema,
+});
+
+export const changeEmail = endpoint({
+  method: "put",
+  path: "/account/email",
+  summary:
+    "Change the sign-in e-mail, given the password; a phone-only account chooses its password here",
+  access: "signed_in",
+  body: z.object({ email: emailField, password: passwordField }),
+  response: profileSchema,
+});
+
+export const changePassword = endpoint({
+  method: "put",
+  path: "/account/password",
+  summary: "Change the password, and end the account's other sign-ins",
+  access: "signed_in",
+  body: z.object({ current_password: passwordField, new_password: newPasswordField }),
+});
+
+export const deleteAccount = endpoint({
+  method: "delete",
+  path: "/account",
+  summary: "Close the caller's account at once, and purge its data soon after",
+  access: "student",
+});
+
 export const getSettings = endpoint({
   method: "get",
   path: "/settings",
@@ -99,10 +181,13 @@ export const getSettings = endpoint({
     toll_free_number: z.string(),
     phone_region: z.string(),
     time_zone: z.string(),
+    /** Whether codes can be texted. */
+    phone_sign_in: z.boolean(),
     /** Present in the demo only, whose figures the app labels as samples. */
     demo: z
       .object({
         password: z.string(),
+        phone_code: z.string(),
         accounts: z.array(z.object({ email: z.string(), label: z.string() })),
       })
       .nullable(),

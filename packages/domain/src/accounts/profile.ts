@@ -12,6 +12,9 @@ export const profileSchema = z.object({
   role: roleSchema,
   full_name: z.string().nullable(),
   phone: z.string().nullable(),
+  /** The number was proved by a code, so a code can sign this account in. */
+  phone_verified: z.boolean(),
+  /** Null for an account that signs in by phone alone. */
   email: z.string().nullable(),
   branch_id: idField.nullable(),
   counsellor_id: idField.nullable(),

@@ -1,20 +1,35 @@
 import {
+  changeEmail,
+  changePassword,
+  deleteAccount,
   getProfile,
   getSettings,
   logIn,
+  logInByPhone,
   logOut,
   refreshSignIn,
+  requestPhoneCode,
+  resetPassword,
   signUp,
   updateProfile,
+  verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
 import type { AccessCase } from "../../testing/access-case.ts";
 
+/** Each of these is public or about the caller alone. */
 export const accessCases: AccessCase[] = [
-  { endpoint: getProfile, guards: "nothing" },
-  { endpoint: getSettings, guards: "nothing" },
-  { endpoint: logIn, guards: "nothing" },
-  { endpoint: logOut, guards: "nothing" },
-  { endpoint: refreshSignIn, guards: "nothing" },
-  { endpoint: signUp, guards: "nothing" },
-  { endpoint: updateProfile, guards: "nothing" },
-];
+  changeEmail,
+  changePassword,
+  deleteAccount,
+  getProfile,
+  getSettings,
+  logIn,
+  logInByPhone,
+  logOut,
+  refreshSignIn,
+  requestPhoneCode,
+  resetPassword,
+  signUp,
+  updateProfile,
+  verifyPhone,
+].map((endpoint) => ({ endpoint, guards: "nothing" }));

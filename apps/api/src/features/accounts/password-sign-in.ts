@@ -1,7 +1,8 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { Platform } from "../../platform/platform.ts";
 import type { RateLimit } from "../../platform/rate-limiter.ts";
-import { conflict, Refusal } from "../../platform/refusal.ts";
+import { Refusal } from "../../platform/refusal.ts";
+import { fieldConflict } from "./field-conflict.ts";
 import { hashPassword, passwordMatches } from "./passwords.ts";
 import { openSession } from "./sessions.ts";
 import type { Tokens } from "./sessions.ts";
@@ -31,8 +32,11 @@ export async function signUpStudent(platform: Platform, attempt: Attempt): Promi
     .onConflictDoNothing()
     .returning({ id: profiles.id });
   if (created) return openSession(platform, created.id);
-  const message = "That e-mail already has an account. Sign in instead";
-  throw Object.assign(conflict("email_taken", message), { fields: { email: message } });
+  throw fieldConflict(
+    "email_taken",
+    "email",
+    "That e-mail already has an account. Sign in instead",
+  );
 }
 
 export async function logInWithPassword(platform: Platform, attempt: Attempt): Promise<Tokens> {

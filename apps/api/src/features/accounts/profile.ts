@@ -1,6 +1,6 @@
 import type { updateProfile } from "@overseas/domain/accounts/endpoints";
 import type { Profile } from "@overseas/domain/accounts/profile";
-import type { ParsedRequestOf } from "@overseas/domain/contract/endpoint";
+import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { eq } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { onlyRow } from "../../platform/database.ts";
@@ -10,6 +10,7 @@ import { badFields, forbidden, notSignedIn } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { branches } from "../branches/tables.ts";
 import { assignWaitingStudents } from "../caseload/assignment.ts";
+import { fieldConflict } from "./field-conflict.ts";
 import { readPhoneNumber } from "./phone-number.ts";
 import { profiles } from "./tables.ts";
 
@@ -36,6 +37,7 @@ export async function loadProfile(db: Db, id: string): Promise<Profile> {
     role: own.role,
     full_name: own.full_name,
     phone: own.phone,
+    phone_verified: own.phone_verified,
     email: own.email,
     branch_id: own.branch_id,
     counsellor_id: own.counsellor_id,
@@ -48,12 +50,21 @@ export async function loadProfile(db: Db, id: string): Promise<Profile> {
   };
 }
 
+/** Tells the person's other devices and their counsellor, and returns the profile as it now is. */
+export async function announceProfile({ db, bus }: Platform, id: string): Promise<Profile> {
+  const profile = await loadProfile(db, id);
+  bus.publish([id], { type: "changed", topics: ["profile"] });
+  bus.publish([profile.counsellor_id], { type: "changed", topics: ["caseload"] });
+  return profile;
+}
+
+/** A new home branch assigns a counsellor only to a student who has none. */
 export async function changeProfile(
   platform: Platform,
   actor: Actor,
-  changes: ParsedRequestOf<typeof updateProfile>["body"],
+  changes: BodyOf<typeof updateProfile>,
 ): Promise<Profile> {
-  const { db, bus, config } = platform;
+  const { db, config } = platform;
   if (changes.branch_id && changes.branch_id !== actor.branch_id) {
     if (actor.role !== "student") throw forbidden("Only an administrator can move staff");
     if ((await db.$count(branches, eq(branches.id, changes.branch_id))) === 0) {
@@ -61,17 +72,33 @@ export async function changeProfile(
     }
   }
   const phone = changes.phone && readPhoneNumber(changes.phone, config.PHONE_REGION);
-  const changed = onlyRow(
-    await db
-      .update(profiles)
-      .set({ id: actor.id, ...changes, phone })
+  const changed = await db.transaction(async (tx) => {
+    const [before] = await tx
+      .select()
+      .from(profiles)
       .where(eq(profiles.id, actor.id))
-      .returning(),
-  );
+      .for("no key update");
+    if (!before || before.disabled_at) throw notSignedIn();
+    const isNewNumber = phone !== undefined && phone !== before.phone;
+    // Clearing the proof would leave this account with no way in.
+    if (isNewNumber && !before.email) {
+      throw fieldConflict(
+        "verify_first",
+        "phone",
+        "You sign in with this number, so verify the new one to change it",
+      );
+    }
+    const phone_verified = before.phone_verified && !isNewNumber;
+    return onlyRow(
+      await tx
+        .update(profiles)
+        .set({ ...changes, phone, phone_verified })
+        .where(eq(profiles.id, actor.id))
+        .returning(),
+    );
+  });
   if (changed.role === "student" && changed.branch_id && !changed.counsellor_id) {
     await assignWaitingStudents(platform, changed.branch_id);
   }
-  bus.publish([actor.id], { type: "changed", topics: ["profile"] });
-  bus.publish([changed.counsellor_id], { type: "changed", topics: ["caseload"] });
-  return loadProfile(db, actor.id);
+  return announceProfile(platform, actor.id);
 }

@@ -1,11 +1,18 @@
 import {
+  changeEmail,
+  changePassword,
+  deleteAccount,
   getProfile,
   getSettings,
   logIn,
+  logInByPhone,
   logOut,
   refreshSignIn,
+  requestPhoneCode,
+  resetPassword,
   signUp,
   updateProfile,
+  verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
 import type { SignIn } from "@overseas/domain/accounts/endpoints";
 import { clientAddress } from "../../platform/client-address.ts";
@@ -13,11 +20,17 @@ import type { Platform } from "../../platform/platform.ts";
 import { notSignedIn } from "../../platform/refusal.ts";
 import { route } from "../../platform/route.ts";
 import type { Http, Route } from "../../platform/route.ts";
+import { sessionIdOf } from "./access-token.ts";
+import { replaceEmail, replacePassword } from "./change-credentials.ts";
+import { closeAccount } from "./close-account.ts";
+import { resetPasswordByCode } from "./password-reset.ts";
 import { logInWithPassword, signUpStudent } from "./password-sign-in.ts";
-import { changeProfile, loadProfile } from "./profile.ts";
+import { logInWithPhoneCode, provePhone, textPhoneCode } from "./phone-sign-in.ts";
+import { announceProfile, changeProfile, loadProfile } from "./profile.ts";
 import { clearRefreshCookie, readRefreshCookie, writeRefreshCookie } from "./refresh-cookie.ts";
-import { endSessionOfToken, rotateTokens } from "./sessions.ts";
+import { endSession, endSessionOfToken, rotateTokens } from "./sessions.ts";
 import type { Tokens } from "./sessions.ts";
+import { smsGatewayOf } from "./sms-gateway.ts";
 
 async function answerSignIn(
   { db }: Platform,
@@ -38,6 +51,12 @@ function presentedToken(
   return refresh_token || (account_id && readRefreshCookie(http, account_id));
 }
 
+async function endBearerSession(platform: Platform, http: Http): Promise<void> {
+  const accessToken = http.req.header("Authorization")?.split(" ")[1];
+  const sessionId = accessToken && (await sessionIdOf(platform, accessToken));
+  if (sessionId) await endSession(platform, sessionId);
+}
+
 export const accountRoutes: Route[] = [
   route(signUp, async (platform, { body, http }) => {
     const address = clientAddress(http.env.incoming, platform.config);
@@ -49,6 +68,16 @@ export const accountRoutes: Route[] = [
     const tokens = await logInWithPassword(platform, { ...body, address });
     return answerSignIn(platform, http, tokens, body.refresh_cookie);
   }),
+  route(requestPhoneCode, async (platform, { body, http }) => {
+    const address = clientAddress(http.env.incoming, platform.config);
+    return { phone: await textPhoneCode(platform, body.phone, address) };
+  }),
+  route(logInByPhone, async (platform, { body, http }) =>
+    answerSignIn(platform, http, await logInWithPhoneCode(platform, body), body.refresh_cookie),
+  ),
+  route(resetPassword, async (platform, { body, http }) =>
+    answerSignIn(platform, http, await resetPasswordByCode(platform, body), body.refresh_cookie),
+  ),
   route(refreshSignIn, async (platform, { body, http }) => {
     const token = presentedToken(http, body);
     if (!token) throw notSignedIn();
@@ -57,14 +86,29 @@ export const accountRoutes: Route[] = [
   route(logOut, async (platform, { body, http }) => {
     const token = presentedToken(http, body);
     if (token) await endSessionOfToken(platform, token);
+    else await endBearerSession(platform, http);
     if (body.account_id) clearRefreshCookie(http, body.account_id);
   }),
   route(getProfile, ({ db }, { actor }) => loadProfile(db, actor.id)),
   route(updateProfile, (platform, { actor, body }) => changeProfile(platform, actor, body)),
+  route(verifyPhone, async (platform, { actor, body }) => {
+    await provePhone(platform, actor, body);
+    return announceProfile(platform, actor.id);
+  }),
+  route(changeEmail, async (platform, { actor, body }) => {
+    await replaceEmail(platform, actor, body);
+    return announceProfile(platform, actor.id);
+  }),
+  route(changePassword, (platform, { actor, body }) => replacePassword(platform, actor, body)),
+  route(deleteAccount, async (platform, { actor, http }) => {
+    await closeAccount(platform, actor);
+    clearRefreshCookie(http, actor.id);
+  }),
   route(getSettings, ({ config }) => ({
     toll_free_number: config.TOLL_FREE_NUMBER,
     phone_region: config.PHONE_REGION,
     time_zone: config.TIME_ZONE,
+    phone_sign_in: smsGatewayOf(config) !== null,
     demo: config.demo,
   })),
 ];

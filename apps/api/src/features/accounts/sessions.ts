@@ -1,6 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, lte, ne } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
@@ -80,6 +80,31 @@ export async function rotateTokens(platform: Platform, token: string): Promise<T
 export async function endSession({ db, bus }: Platform, sessionId: string): Promise<void> {
   const [ended] = await db.delete(sessions).where(eq(sessions.id, sessionId)).returning();
   if (ended) bus.publish([ended.profile_id], { type: "signed_out", session_id: sessionId });
+}
+
+interface EndedSessions {
+  profile_id: string;
+  session_ids: string[];
+}
+
+/** Ends an account's sign-ins inside a transaction. Follow the commit with `announceEnded`. */
+export async function deleteSessions(
+  tx: Db,
+  profileId: string,
+  exceptId?: string,
+): Promise<EndedSessions> {
+  const ended = await tx
+    .delete(sessions)
+    .where(
+      and(eq(sessions.profile_id, profileId), exceptId ? ne(sessions.id, exceptId) : undefined),
+    )
+    .returning({ id: sessions.id });
+  return { profile_id: profileId, session_ids: ended.map(({ id }) => id) };
+}
+
+export function announceEnded({ bus }: Platform, { profile_id, session_ids }: EndedSessions): void {
+  for (const session_id of session_ids)
+    bus.publish([profile_id], { type: "signed_out", session_id });
 }
 
 export async function endSessionOfToken(platform: Platform, token: string): Promise<void> {

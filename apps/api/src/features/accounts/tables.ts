@@ -1,7 +1,16 @@
 import { ROLES } from "@overseas/domain/accounts/profile";
 import { PUSH_KINDS } from "@overseas/domain/contract/push-payload";
 import { sql } from "drizzle-orm";
-import { check, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { instant, isOneOf } from "../../platform/columns.ts";
 import { branches } from "../branches/tables.ts";
@@ -13,6 +22,8 @@ export const profiles = pgTable(
     role: text({ enum: ROLES }).notNull(),
     full_name: text(),
     phone: text(),
+    /** Proved by a code. Only then can a code reach this account. */
+    phone_verified: boolean().notNull().default(false),
     email: text().unique(),
     branch_id: uuid().references(() => branches.id),
     counsellor_id: uuid().references((): AnyPgColumn => profiles.id),
@@ -26,6 +37,8 @@ export const profiles = pgTable(
     handed_over_at: instant(),
     /** A disabled account cannot sign in, and a disabled counsellor is given no students. */
     disabled_at: instant(),
+    /** The student has deleted the account, and the purge job has yet to remove it. */
+    deleted_at: instant(),
   },
   (table) => [
     check("profiles_role", isOneOf(table.role, ROLES)),
@@ -33,6 +46,9 @@ export const profiles = pgTable(
       "profiles_staff",
       sql`${table.role} = 'student' or (${table.counsellor_id} is null and ${table.branch_id} is not null and ${table.full_name} is not null)`,
     ),
+    uniqueIndex("profiles_by_proved_phone")
+      .on(table.phone)
+      .where(sql`${table.phone_verified}`),
     index("profiles_by_counsellor").on(table.counsellor_id),
     index("profiles_staff_by_branch")
       .on(table.branch_id)
@@ -66,3 +82,11 @@ export const refreshTokens = pgTable(
   },
   (table) => [index("refresh_tokens_by_session").on(table.session_id)],
 );
+
+/** A texted or an administrator's code. Subject and code are both keyed hashes. */
+export const oneTimeCodes = pgTable("one_time_codes", {
+  subject: text().primaryKey(),
+  hash: text().notNull(),
+  tries_left: integer().notNull(),
+  expires_at: instant().notNull(),
+});

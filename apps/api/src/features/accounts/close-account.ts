@@ -1,0 +1,36 @@
+import { eq } from "drizzle-orm";
+import { wakeJob } from "../../platform/jobs.ts";
+import type { Platform } from "../../platform/platform.ts";
+import type { Actor } from "../../platform/route.ts";
+import { requireStudent } from "../caseload/student-access.ts";
+import { purgeAccountsJob } from "./purge-accounts.ts";
+import { deleteSessions } from "./sessions.ts";
+import { profiles } from "./tables.ts";
+
+/** Nobody can reach the student from here on, and their e-mail and number are free again. */
+export async function closeAccount(platform: Platform, actor: Actor): Promise<void> {
+  const { db, bus, now } = platform;
+  const student = await db.transaction(async (tx) => {
+    const found = await requireStudent(tx, actor, actor.id, { lock: true });
+    const instant = now().toISOString();
+    await tx
+      .update(profiles)
+      .set({
+        deleted_at: instant,
+        disabled_at: instant,
+        counsellor_id: null,
+        full_name: null,
+        email: null,
+        phone: null,
+        phone_verified: false,
+        password_hash: null,
+        push_token: null,
+      })
+      .where(eq(profiles.id, actor.id));
+    await deleteSessions(tx, actor.id);
+    return found;
+  });
+  bus.publish([student.id], { type: "signed_out" });
+  bus.publish([student.counsellor_id], { type: "student_removed", student_id: student.id });
+  await wakeJob(platform, purgeAccountsJob);
+}
