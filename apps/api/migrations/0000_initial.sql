@@ -1,8 +1,16 @@
+CREATE TABLE "one_time_codes" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"role" text NOT NULL,
 	"full_name" text,
 	"phone" text,
+	"phone_verified" boolean DEFAULT false NOT NULL,
 	"email" text,
 	"branch_id" uuid,
 	"counsellor_id" uuid,
@@ -12,6 +20,7 @@ CREATE TABLE "profiles" (
 	"muted_pushes" text[] DEFAULT '{}' NOT NULL,
 	"handed_over_at" timestamp(3) with time zone,
 	"disabled_at" timestamp(3) with time zone,
+	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "profiles_email_unique" UNIQUE("email"),
 	CONSTRAINT "profiles_role" CHECK ("profiles"."role" in ('student', 'counsellor')),
 	CONSTRAINT "profiles_staff" CHECK ("profiles"."role" = 'student' or ("profiles"."counsellor_id" is null and "profiles"."branch_id" is not null and "profiles"."full_name" is not null))
@@ -137,6 +146,7 @@ ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_id_profiles_id_fk" 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "profiles_by_proved_phone" ON "profiles" USING btree ("phone") WHERE "profiles"."phone_verified";--> statement-breakpoint
 CREATE INDEX "profiles_by_counsellor" ON "profiles" USING btree ("counsellor_id");--> statement-breakpoint
 CREATE INDEX "profiles_staff_by_branch" ON "profiles" USING btree ("branch_id") WHERE "profiles"."role" = 'counsellor';--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
