@@ -1,0 +1,16 @@
+import type { TextStyle } from "react-native";
+
+export interface DateInputProps {
+  mode: "date" | "time" | "year";
+  /** `2027-09-30`, `14:30` or `2024`, and `""` while empty. Text has no time zone to shift it. */
+  value: string;
+  onChange: (value: string) => void;
+  /** Bounds, written as the value is. */
+  min?: string;
+  max?: string;
+  label: string;
+  /** What a phone shows while its picker is shut. */
+  text: string;
+  invalid: boolean;
+  style: TextStyle;
+}

@@ -1,0 +1,75 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactElement, useEffect, useId } from "react";
+import { create } from "zustand";
+import { Button } from "./button";
+import { SheetFrame } from "./sheet-frame";
+import { Text } from "./text";
+
+interface Question {
+  title: string;
+  message?: string;
+  /** Names the act, such as "Cancel booking". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface Asking {
+  question?: Question & { answer: (yes: boolean) => void };
+  hosts: string[];
+}
+
+const useAsking = create<Asking>(() => ({ hosts: [] }));
+
+/** Asks in a sheet, and resolves to whether the person agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  useAsking.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    function answer(yes: boolean): void {
+      useAsking.setState({ question: undefined });
+      resolve(yes);
+    }
+    useAsking.setState({ question: { ...question, answer } });
+  });
+}
+
+/**
+ * Shows the open question. iOS presents a modal only from the topmost one, so the
+ * app and each sheet mount a host, and the newest host does the asking.
+ */
+export function ConfirmHost(): ReactElement | null {
+  const { t } = useLingui();
+  const id = useId();
+  const question = useAsking((state) => (state.hosts.at(-1) === id ? state.question : undefined));
+
+  useEffect(() => {
+    useAsking.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return (): void =>
+      useAsking.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  if (!question) return null;
+  const decline = (): void => question.answer(false);
+  return (
+    <SheetFrame
+      title={question.title}
+      onClose={decline}
+      footer={
+        <>
+          <Button
+            label={question.confirmLabel}
+            variant={question.destructive ? "destructive" : "primary"}
+            onPress={() => question.answer(true)}
+          />
+          <Button
+            label={question.cancelLabel ?? t`Not now`}
+            variant="secondary"
+            onPress={decline}
+          />
+        </>
+      }
+    >
+      {question.message ? <Text color="muted">{question.message}</Text> : null}
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useColors } from "./use-colors";
+
+export function Divider(): ReactElement {
+  const colors = useColors();
+  return <View style={{ height: 1, backgroundColor: colors.hairline }} />;
+}

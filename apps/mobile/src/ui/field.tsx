@@ -1,0 +1,69 @@
+import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, type TextStyle } from "react-native";
+import { Icon } from "./icon";
+import { Stack } from "./stack";
+import { Text } from "./text";
+import { fonts, radius, size, space } from "./tokens";
+import { useColors } from "./use-colors";
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+interface FrameProps extends FieldProps {
+  /** The id that the input names in `aria-describedby`. */
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** A label above an input, and its hint or its error below. The input carries the label itself too. */
+export function Field({ label, hint, error, noteId, children }: FrameProps): ReactElement {
+  return (
+    <Stack gap="xs">
+      <Text aria-hidden variant="captionStrong">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Stack row gap="xs" role="alert" aria-live="polite" id={noteId}>
+          <Icon icon={IconAlertCircle} size={14} color="red" />
+          <Text variant="caption" color="red">
+            {error}
+          </Text>
+        </Stack>
+      ) : null}
+      {!error && hint ? (
+        <Text variant="caption" color="muted" id={noteId}>
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+/** The box and the type that every input shares. */
+export function useInputStyle(error?: string): TextStyle {
+  const colors = useColors();
+  return {
+    ...styles.input,
+    color: colors.ink,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.red : colors.outline,
+  };
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    fontFamily: fonts.mono,
+    // Safari on a phone zooms in on anything smaller.
+    fontSize: 16,
+  },
+});

@@ -1,0 +1,7 @@
+import { type Href, router } from "expo-router";
+
+/** Returns to the screen before, or to `fallback` when this one was opened by a link. */
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}

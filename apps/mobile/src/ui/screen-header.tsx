@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Heading } from "./heading";
+import { Stack } from "./stack";
+import { Text } from "./text";
+import { size } from "./tokens";
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  action?: ReactNode;
+}
+
+/** The mean width of a letter of the large title, for judging whether it fits on one line. */
+const LETTER_WIDTH = 17;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  action,
+}: ScreenHeaderProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const beside = Boolean(leading);
+  const crowded =
+    beside && (Boolean(action) || title.length * LETTER_WIDTH > width - 2 * size.target);
+  return (
+    <Stack row style={styles.header}>
+      {leading}
+      <Stack fill gap="xxs" style={styles.words}>
+        <Heading level={1} variant={crowded ? "heading" : "title"}>
+          {title}
+        </Heading>
+        {subtitle ? (
+          <Text variant={beside ? "caption" : "body"} color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {action}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: "flex-start" },
+  words: { minHeight: size.target, justifyContent: "center" },
+});

@@ -1,0 +1,154 @@
+import { useLingui } from "@lingui/react/macro";
+import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
+import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";
+import type { Href } from "expo-router";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactElement, type ReactNode, use } from "react";
+import { Platform, RefreshControl, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "@/device/keyboard";
+import { PageTitle } from "@/device/page-title";
+import { Banner } from "./banner";
+import { goBack } from "./go-back";
+import { IconButton } from "./icon-button";
+import { ScreenHeader } from "./screen-header";
+import { size, space } from "./tokens";
+import { useColors } from "./use-colors";
+import { useIsOnline } from "./use-is-online";
+import { useSinglePress } from "./use-single-press";
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back button, which leads here when there is no screen to return to. */
+  back?: Href;
+  /** Before the title of a screen with no back button, such as an avatar. */
+  leading?: ReactNode;
+  /** After the title, such as an icon button. */
+  action?: ReactNode;
+  /** Pinned under the content, for the main button. */
+  footer?: ReactNode;
+  /** Turn it off for content that scrolls by itself. The header then stays in place. */
+  scroll?: boolean;
+  /** Makes room for two columns. */
+  wide?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** The Offline banner's words. `null` leaves the banner to another pane. */
+  offlineText?: string | null;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  leading,
+  action,
+  footer,
+  scroll = true,
+  wide,
+  onRefresh,
+  offlineText,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useLingui();
+  const colors = useColors();
+  const online = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const refresh = useSinglePress(onRefresh);
+  // Our own tab bar sits below the screen and clears the home bar; the iOS one floats over it.
+  const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
+
+  const backButton = back !== undefined && (
+    <IconButton icon={IconChevronLeft} label={t`Back`} onPress={() => goBack(back)} />
+  );
+  const floats = scroll && back !== undefined;
+  const top = (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        leading={floats ? <View style={styles.backSpace} /> : backButton || leading}
+        action={action}
+      />
+      {!online && offlineText !== null && (
+        <Banner
+          icon={IconWifiOff}
+          text={offlineText ?? t`Offline · showing what was last loaded`}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <PageTitle title={title} />
+      {floats && (
+        <View style={styles.floating}>
+          <View style={[column, styles.floatingColumn]}>{backButton}</View>
+        </View>
+      )}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={size.control}
+          keyboardShouldPersistTaps="handled"
+          // A page with nothing to press must still scroll by keyboard.
+          tabIndex={Platform.OS === "web" ? 0 : undefined}
+          style={styles.scroller}
+          contentContainerStyle={{ paddingBottom: space.xl + (footer ? 0 : bottom) }}
+          refreshControl={
+            onRefresh && online && Platform.OS !== "web" ? (
+              <RefreshControl refreshing={refresh.pending} onRefresh={refresh.press} />
+            ) : undefined
+          }
+        >
+          <View style={[column, styles.content]}>
+            {top}
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, { paddingBottom: footer ? 0 : bottom }]}>
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+            <View style={[column, styles.content, styles.fixed]}>
+              {top}
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      )}
+      {footer ? (
+        <View style={[column, styles.footer, { paddingBottom: space.md + bottom }]}>{footer}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scroller: { flex: 1, outlineOffset: -2 },
+  column: { width: "100%", alignSelf: "center", paddingHorizontal: space.lg },
+  content: { gap: space.lg, paddingTop: space.xl },
+  fixed: { flex: 1, gap: space.md },
+  backSpace: { width: size.target },
+  // With no height of its own, the bar lets the title scroll under the button.
+  floating: {
+    height: size.target + space.xl,
+    marginBottom: -size.target - space.xl,
+    zIndex: 1,
+    pointerEvents: "box-none",
+  },
+  floatingColumn: { paddingTop: space.xl, pointerEvents: "box-none" },
+  footer: { gap: space.sm, paddingTop: space.sm },
+});
