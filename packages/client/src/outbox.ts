@@ -1,0 +1,264 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { ApiError } from "./api-error.ts";
+import { backoffMs } from "./backoff.ts";
+import type { Clock } from "./clock.ts";
+import type { UploadFile } from "./http-request.ts";
+import type { PickedFile, OutboxItem, StoredItem } from "./outbox-item.ts";
+import { OutboxShelf, type ShelfOptions } from "./outbox-shelf.ts";
+
+const LONGEST_WAIT_MS = 60_000;
+const FILE_GONE = "The file is no longer on this device. Choose it again.";
+
+export interface Attempt {
+  file: UploadFile | undefined;
+  signal: AbortSignal;
+  onProgress: (share: number) => void;
+}
+
+/** The other windows that share this device's storage. */
+export interface SharedWindows {
+  /** Runs `task` while no other window runs one of the same name. */
+  exclusively: (name: string, task: () => Promise<void>) => Promise<void>;
+  /** Calls back when another window writes a key under `prefix`. Returns the function that stops it. */
+  onStored: (prefix: string, listener: () => void) => () => void;
+}
+
+export interface OutboxOptions<Payload> extends ShelfOptions {
+  clock: Clock;
+  windows: SharedWindows;
+  /** Sends the item under its id, so that a repeat is harmless, and shows the result before it resolves. */
+  send: (item: StoredItem<Payload>, attempt: Attempt) => Promise<void>;
+  /** While this says no, an attempt still goes but shows as queued until its file moves. */
+  isOnline: () => boolean;
+}
+
+export interface NewItem<Payload> {
+  id: string;
+  lane: string;
+  payload: Payload;
+  file?: PickedFile;
+}
+
+interface Lane {
+  isBusy: boolean;
+  failures: number;
+  /** A retry was asked for during an attempt, which may be stuck on the old connection. */
+  isNudged: boolean;
+  wait?: { cancel: () => void; isServersWish: boolean };
+}
+
+/**
+ * A queue of writes that survives restarts. An item is stored before `add`
+ * resolves and leaves only when the server has it or its owner discards it.
+ */
+export class Outbox<Payload> {
+  readonly store: StoreApi<{ items: OutboxItem<Payload>[] }> = createStore(() => ({
+    items: [] as OutboxItem<Payload>[],
+  }));
+  private readonly options: OutboxOptions<Payload>;
+  private readonly shelf: OutboxShelf<Payload>;
+  private readonly lanes = new Map<string, Lane>();
+  private readonly attempts = new Map<string, AbortController>();
+  /** Ids that have left the queue but may not yet have left storage. */
+  private readonly leaving = new Set<string>();
+  private writes: Promise<unknown> = Promise.resolve();
+  private stopWatching: (() => void) | undefined;
+
+  constructor(options: OutboxOptions<Payload>) {
+    this.options = options;
+    this.shelf = new OutboxShelf(options);
+  }
+
+  get items(): OutboxItem<Payload>[] {
+    return this.store.getState().items;
+  }
+
+  /** Resolves once the stored queue is shown. */
+  start(): Promise<void> {
+    this.stopWatching = this.options.windows.onStored(this.shelf.prefix, () => void this.reload());
+    return this.reload();
+  }
+
+  /** What is queued stays stored. */
+  stop(): void {
+    this.stopWatching?.();
+    this.stopWatching = undefined;
+    for (const lane of this.lanes.values()) lane.wait?.cancel();
+    for (const attempt of this.attempts.values()) attempt.abort();
+  }
+
+  /** Rejects, and queues nothing, if the device cannot store the item. An id is queued once. */
+  add({ id, lane, payload, file }: NewItem<Payload>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.find(id)) return;
+      const item = await this.shelf.put(
+        { version: 1, id, lane, payload, ...this.placeAtBack() },
+        file,
+      );
+      this.show([...this.items, { ...item, state: "queued" }]);
+      this.resume(lane);
+    });
+  }
+
+  /** A failed item rejoins at the back, which is where it will stand once it is sent. */
+  retry(id: string): Promise<void> {
+    return this.rewrite(id, () => ({ failure: undefined, ...this.placeAtBack() }));
+  }
+
+  /** Also stops an attempt under way. If the server took the item meanwhile, it shows as sent. */
+  discard(id: string): void {
+    this.attempts.get(id)?.abort();
+    this.settle(id);
+  }
+
+  /** The server has the item, as its echo on the socket shows. Any other id is ignored. */
+  settle(id: string): void {
+    const item = this.find(id);
+    if (!item) return;
+    this.leaving.add(id);
+    this.show(this.items.filter((other) => other !== item));
+    // If this fails, the item returns at the next start and is sent again, which is harmless.
+    this.inTurn(() => this.shelf.remove(item)).then(
+      () => this.leaving.delete(id),
+      () => {},
+    );
+    this.resume(item.lane);
+  }
+
+  /** Cuts every backoff short, as on reconnect or return to the foreground. */
+  retryNow(): void {
+    for (const lane of this.lanes.values()) lane.isNudged = lane.isBusy;
+    for (const lane of new Set(this.items.map((item) => item.lane))) this.resume(lane);
+  }
+
+  private find(id: string): OutboxItem<Payload> | undefined {
+    return this.items.find((item) => item.id === id);
+  }
+
+  private show(items: OutboxItem<Payload>[]): void {
+    this.store.setState({
+      items: items.sort((a, b) => a.order - b.order || a.id.localeCompare(b.id)),
+    });
+  }
+
+  private patch(id: string, change: Partial<OutboxItem<Payload>>): void {
+    if (!this.find(id)) return;
+    this.show(this.items.map((item) => (item.id === id ? { ...item, ...change } : item)));
+  }
+
+  /** The order rises even when the device's clock is set back. */
+  private placeAtBack(): Pick<StoredItem<Payload>, "order" | "queued_at"> {
+    const now = this.options.clock.now();
+    const order = Math.max(now, (this.items.at(-1)?.order ?? 0) + 1);
+    return { order, queued_at: new Date(now).toISOString() };
+  }
+
+  /** Storage is touched by one task at a time, in the order asked. */
+  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.writes.then(task);
+    this.writes = result.catch(() => {});
+    return result;
+  }
+
+  private rewrite(id: string, change: () => Partial<StoredItem<Payload>>): Promise<void> {
+    return this.inTurn(async () => {
+      const item = this.find(id);
+      if (!item) return;
+      const { state: _state, progress: _progress, ...stored } = { ...item, ...change() };
+      const state = stored.failure === undefined ? "queued" : "failed";
+      this.patch(id, { ...stored, state, progress: undefined });
+      this.resume(item.lane);
+      if (await this.shelf.has(id)) await this.shelf.put(stored);
+    }).catch(() => {});
+  }
+
+  private reload(): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = (await this.shelf.readAll()).filter(({ id }) => !this.leaving.has(id));
+      const shown = new Map(this.items.map((item) => [item.id, item]));
+      this.show(
+        stored.map((item) => {
+          const known = shown.get(item.id);
+          if (known?.order === item.order && known.failure === item.failure) return known;
+          return { ...item, state: item.failure === undefined ? "queued" : "failed" };
+        }),
+      );
+      for (const [id, attempt] of this.attempts) if (!this.find(id)) attempt.abort();
+      for (const { lane } of stored) if (!this.lanes.get(lane)?.wait) this.resume(lane);
+    }).catch(() => {});
+  }
+
+  private resume(name: string): void {
+    const lane = this.lanes.get(name) ?? { isBusy: false, failures: 0, isNudged: false };
+    this.lanes.set(name, lane);
+    if (!this.stopWatching || lane.isBusy || lane.wait?.isServersWish) return;
+    lane.wait?.cancel();
+    lane.wait = undefined;
+    if (this.headOf(name)) void this.drain(name, lane);
+  }
+
+  private headOf(lane: string): OutboxItem<Payload> | undefined {
+    return this.items.find((item) => item.lane === lane && item.state !== "failed");
+  }
+
+  private async drain(name: string, lane: Lane): Promise<void> {
+    const { windows, clock } = this.options;
+    lane.isBusy = true;
+    lane.isNudged = false;
+    try {
+      await windows.exclusively(this.shelf.prefix + name, () => this.sendHead(name));
+      lane.failures = 0;
+    } catch (error) {
+      const wish = error instanceof ApiError ? error.retryAfterMs : undefined;
+      if (this.stopWatching && (wish !== undefined || !lane.isNudged)) {
+        const cancel = clock.after(
+          wish ?? backoffMs(lane.failures++, LONGEST_WAIT_MS, clock),
+          () => {
+            lane.wait = undefined;
+            this.resume(name);
+          },
+        );
+        lane.wait = { cancel, isServersWish: wish !== undefined };
+      }
+    }
+    lane.isBusy = false;
+    if (!lane.wait) this.resume(name);
+  }
+
+  /** Throws when the same item should be tried again later. */
+  private async sendHead(lane: string): Promise<void> {
+    const { send, isOnline } = this.options;
+    const item = this.headOf(lane);
+    if (!item) return;
+    const { id } = item;
+    // Another window may have sent or discarded it while this one waited for its turn.
+    if (!(await this.shelf.has(id))) return this.settle(id);
+    const file = await this.shelf.openFile(item);
+    if (item.file && !file) return this.rewrite(id, () => ({ failure: FILE_GONE }));
+    if (!this.stopWatching || !this.find(id)) return;
+
+    const attempt = new AbortController();
+    this.attempts.set(id, attempt);
+    if (isOnline()) this.patch(id, { state: "sending" });
+    const onProgress = (progress: number): void => {
+      if (this.attempts.get(id) === attempt) this.patch(id, { state: "sending", progress });
+    };
+    try {
+      await send(item, { file, signal: attempt.signal, onProgress });
+      this.attempts.delete(id);
+      this.settle(id);
+      await this.writes;
+    } catch (error) {
+      this.attempts.delete(id);
+      if (!this.find(id)) return;
+      if (isRefusal(error)) return this.rewrite(id, () => ({ failure: error.message }));
+      this.patch(id, { state: "queued", progress: undefined });
+      throw error;
+    }
+  }
+}
+
+/** A 401 is about the sign-in and not the item, which waits for its owner to return. */
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !error.isTransient && error.status !== 401;
+}
