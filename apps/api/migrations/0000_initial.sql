@@ -83,11 +83,59 @@ CREATE TABLE "branches" (
 	CONSTRAINT "branches_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "edited_guides" (
+	"destination" text PRIMARY KEY NOT NULL,
+	"guide" jsonb NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "edited_guides_destination" CHECK ("edited_guides"."destination" in ('australia', 'uk', 'usa', 'canada', 'new_zealand', 'uae', 'europe', 'ireland'))
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"student_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"uploaded_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "eligibility_results" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"destination" text NOT NULL,
+	"outcome" text NOT NULL,
+	"reasons" text[] NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"notes" text[] NOT NULL,
+	"remedies" jsonb NOT NULL,
+	"advice" text,
+	"computed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "eligibility_results_one_each" UNIQUE("student_id","destination"),
+	CONSTRAINT "eligibility_results_destination" CHECK ("eligibility_results"."destination" in ('australia', 'uk', 'usa', 'canada', 'new_zealand', 'uae', 'europe', 'ireland')),
+	CONSTRAINT "eligibility_results_outcome" CHECK ("eligibility_results"."outcome" in ('eligible', 'borderline', 'not_eligible')),
+	CONSTRAINT "eligibility_results_have_reasons" CHECK (cardinality("eligibility_results"."reasons") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"education_level" text NOT NULL,
+	"grade_pct" numeric NOT NULL,
+	"passing_year" integer NOT NULL,
+	"english_test" text NOT NULL,
+	"english_score" numeric,
+	"aptitude_test" text NOT NULL,
+	"aptitude_score" integer,
+	"gap_years" integer NOT NULL,
+	"target_level" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "qualifications_student_id_unique" UNIQUE("student_id"),
+	CONSTRAINT "qualifications_education" CHECK ("qualifications"."education_level" in ('secondary', 'higher_secondary', 'diploma', 'bachelors', 'masters')),
+	CONSTRAINT "qualifications_english_test" CHECK ("qualifications"."english_test" in ('IELTS', 'TOEFL', 'PTE', 'none')),
+	CONSTRAINT "qualifications_aptitude_test" CHECK ("qualifications"."aptitude_test" in ('GRE', 'GMAT', 'SAT', 'none')),
+	CONSTRAINT "qualifications_target" CHECK ("qualifications"."target_level" in ('UG', 'PG', 'diploma')),
+	CONSTRAINT "qualifications_grade" CHECK ("qualifications"."grade_pct" between 0 and 100),
+	CONSTRAINT "qualifications_gap" CHECK ("qualifications"."gap_years" >= 0),
+	CONSTRAINT "qualifications_scores_match_tests" CHECK (("qualifications"."english_test" = 'none') = ("qualifications"."english_score" is null)
+        and ("qualifications"."aptitude_test" = 'none') = ("qualifications"."aptitude_score" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "institutes" (
@@ -144,6 +192,8 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_previous_application_id_
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_id_profiles_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "eligibility_results" ADD CONSTRAINT "eligibility_results_student_id_qualifications_student_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."qualifications"("student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_by_proved_phone" ON "profiles" USING btree ("phone") WHERE "profiles"."phone_verified";--> statement-breakpoint
