@@ -13,6 +13,8 @@ type Listener = (event: BusEvent) => void;
 /** Carries events to open sockets. Publish only after the commit; delivery is best effort. */
 export class LiveBus {
   readonly #listeners = new Map<string, Set<Listener>>();
+  /** Set by the relay, which carries what is published here to the other processes. */
+  onPublish: ((audience: Audience, event: BusEvent) => void) | undefined;
 
   /** Returns the function that stops listening. */
   subscribe(userId: string, listener: Listener): () => void {
@@ -24,9 +26,21 @@ export class LiveBus {
   }
 
   publish(audience: Audience, event: BusEvent): void {
+    this.deliver(audience, event);
+    this.onPublish?.(audience, event);
+  }
+
+  /** Reaches this process's sockets only. */
+  deliver(audience: Audience, event: BusEvent): void {
     for (const userId of audience === "everyone" ? this.#listeners.keys() : audience) {
       if (userId === null) continue;
       for (const listener of this.#listeners.get(userId) ?? []) listener(event);
     }
+  }
+
+  /** Whether any of the audience has a socket on this process. */
+  reaches(audience: Audience): boolean {
+    if (audience === "everyone") return this.#listeners.size > 0;
+    return audience.some((userId) => userId !== null && this.#listeners.has(userId));
   }
 }

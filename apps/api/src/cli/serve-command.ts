@@ -1,0 +1,27 @@
+import { Command } from "commander";
+import { readRealConfig } from "../platform/config.ts";
+import { readDemoMark } from "../platform/demo-mark.ts";
+import { openPlatform } from "../platform/platform.ts";
+import { connect } from "./connect.ts";
+import { dataFolder } from "./data-folder.ts";
+import { serveUntilStopped } from "./serve-until-stopped.ts";
+
+export const serveCommand: Command = new Command("serve")
+  .summary("run a real consultancy")
+  .description(
+    "Migrate the database, then serve the API and the web app. " +
+      "Needs DATABASE_URL, TOKEN_SECRET and TOLL_FREE_NUMBER; docs/operating.md lists every setting.",
+  )
+  .action(async () => {
+    const config = readRealConfig({ ...process.env, DATA_DIR: dataFolder("real") });
+    const database = await connect(config);
+    if (await readDemoMark(database)) {
+      throw new Error(
+        "The demo filled this database, and its accounts have a public password. Point DATABASE_URL at another.",
+      );
+    }
+    const platform = await openPlatform(config, { database });
+    await serveUntilStopped(platform, (url) => {
+      platform.log.info({ url, data_dir: config.DATA_DIR }, "listening");
+    });
+  });
