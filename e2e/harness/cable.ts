@@ -1,0 +1,55 @@
+import { once } from "node:events";
+import { type AddressInfo, connect, createServer, type Socket } from "node:net";
+
+/**
+ * A loopback port that leads to a server and can be unplugged. A browser's own
+ * offline switch leaves open WebSockets and service workers connected.
+ */
+export class Cable {
+  readonly #sockets = new Set<Socket>();
+  readonly #target: URL;
+  readonly #entry = createServer({ noDelay: true }, (socket) => this.#carry(socket));
+  #isPlugged = true;
+
+  private constructor(target: string) {
+    this.#target = new URL(target);
+  }
+
+  static async to(target: string): Promise<Cable> {
+    const cable = new Cable(target);
+    await once(cable.#entry.listen(0, "127.0.0.1"), "listening");
+    return cable;
+  }
+
+  get url(): string {
+    return `http://127.0.0.1:${(this.#entry.address() as AddressInfo).port}`;
+  }
+
+  unplug(): void {
+    this.#isPlugged = false;
+    for (const socket of this.#sockets) socket.destroy();
+  }
+
+  plugIn(): void {
+    this.#isPlugged = true;
+  }
+
+  close(): void {
+    this.unplug();
+    this.#entry.close();
+  }
+
+  #carry(near: Socket): void {
+    if (!this.#isPlugged) return void near.destroy();
+    const { hostname: host, port } = this.#target;
+    const far = connect({ host, port: Number(port), noDelay: true });
+    for (const [from, to] of [
+      [near, far],
+      [far, near],
+    ] as const) {
+      this.#sockets.add(from);
+      from.on("error", () => to.destroy()).on("close", () => this.#sockets.delete(from));
+      from.pipe(to);
+    }
+  }
+}
