@@ -26,7 +26,7 @@ export function DateInput({
         boxSizing: "border-box",
         width: "100%",
         minHeight: Number(style.minHeight),
-        paddingInline: Number(style.paddingHorizontal),
+        paddingInline: Number(style.paddingLeft),
         border: `1px solid ${String(style.borderColor)}`,
         borderRadius: Number(style.borderRadius),
         background: String(style.backgroundColor),

@@ -1,6 +1,6 @@
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, type TextStyle } from "react-native";
+import type { TextStyle } from "react-native";
 import { Icon } from "./icon";
 import { Stack } from "./stack";
 import { Text } from "./text";
@@ -48,22 +48,21 @@ export function Field({ label, hint, error, noteId, children }: FrameProps): Rea
 export function useInputStyle(error?: string): TextStyle {
   const colors = useColors();
   return {
-    ...styles.input,
+    ...BOX,
     color: colors.ink,
     backgroundColor: colors.card,
     borderColor: error ? colors.red : colors.outline,
   };
 }
 
-const styles = StyleSheet.create({
-  input: {
+const BOX = {
     minHeight: size.control,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg,
+ paddingRight: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.tile,
     borderWidth: 1,
     fontFamily: fonts.mono,
     // Safari on a phone zooms in on anything smaller.
     fontSize: 16,
-  },
-});
+  };

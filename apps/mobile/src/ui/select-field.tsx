@@ -95,6 +95,6 @@ export function SelectField<Value extends string>({
 const styles = StyleSheet.create({
   box: { justifyContent: "center" },
   web: { width: "100%", paddingRight: size.target },
-  android: { paddingVertical: 0, paddingHorizontal: space.xs },
+  android: { paddingVertical: 0, paddingLeft: space.xs, paddingRight: space.xs },
   chevron: { position: "absolute", right: space.lg, pointerEvents: "none" },
 });

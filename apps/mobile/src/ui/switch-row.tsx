@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Switch } from "react-native";
 import { Row } from "./row";
+import { palettes } from "./tokens";
 import { useColors } from "./use-colors";
 
 interface SwitchRowProps {
@@ -30,7 +31,9 @@ export function SwitchRow({
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.blue }}
-          thumbColor={colors.card}
+          thumbColor={palettes.light.card}
+ // The web has a second colour for the thumb, which is teal unless told.
+ {...{ activeThumbColor: palettes.light.card }}
         />
       }
     />

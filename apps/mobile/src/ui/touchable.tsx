@@ -25,8 +25,9 @@ export function Touchable({ href, onPress, style, ...rest }: TouchableProps): Re
     return <Dimming role="button" {...rest} look={style} onPress={() => void onPress?.()} />;
   }
   return (
-    <Link href={href} asChild withAnchor onPress={() => void onPress?.()}>
-      <Dimming {...rest} look={style} />
+    <Link href={href} asChild withAnchor>
+      {/* Given to the Link, `onPress` would replace its own on the web and reload the page. */}
+      <Dimming {...rest} look={style} onPress={() => void onPress?.()} />
     </Link>
   );
 }

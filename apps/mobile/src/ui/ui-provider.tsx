@@ -8,13 +8,10 @@ import { useFonts } from "expo-font";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Toaster } from "sonner-native";
 import { KeyboardProvider } from "@/device/keyboard";
+import { ToastLayer } from "@/device/toast-layer";
 import { ConfirmHost } from "./confirm";
-import { textStyles } from "./text";
-import { palettes, radius } from "./tokens";
+import { fonts, palettes, radius } from "./tokens";
 import { useColors } from "./use-colors";
 
 /** Everything that the kit needs around it. The router already supplies the safe area. */
@@ -38,29 +35,23 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       text: colors.ink,
     },
   };
+  const toastLook = {
+    color: colors.ink,
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    borderRadius: radius.card,
+    fontFamily: fonts.monoMedium,
+    fontSize: 14,
+  };
   return (
-    <GestureHandlerRootView role="main" style={[styles.root, { backgroundColor: colors.page }]}>
+    <ToastLayer look={toastLook}>
       <I18nProvider i18n={i18n}>
         <KeyboardProvider>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
           <ConfirmHost />
-          <Toaster
-            theme="system"
-            closeButton={false}
-            toastOptions={{
-              style: { ...styles.toast, backgroundColor: colors.card, borderColor: colors.outline },
-              titleStyle: { ...textStyles.strong, fontWeight: "normal", color: colors.ink },
-              descriptionStyle: { ...textStyles.caption, color: colors.muted },
-            }}
-          />
           <StatusBar style="auto" />
         </KeyboardProvider>
       </I18nProvider>
-    </GestureHandlerRootView>
+    </ToastLayer>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-  toast: { borderRadius: radius.card, borderWidth: 1 },
-});

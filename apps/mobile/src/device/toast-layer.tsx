@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Toaster } from "sonner-native";
+import type { ToastLayerProps } from "./toast-layer-props";
+
+/** The app's outermost view, which takes gestures and draws toasts over its children. */
+export function ToastLayer({ look, children }: ToastLayerProps): ReactElement {
+  const { color, fontFamily, fontSize, ...box } = look;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      {children}
+      <Toaster
+        theme="system"
+        toastOptions={{
+          style: { ...box, borderWidth: 1 },
+          titleStyle: { color, fontFamily, fontSize, fontWeight: "normal" },
+          descriptionStyle: { color, fontFamily },
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

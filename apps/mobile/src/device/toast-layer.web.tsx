@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { createPortal } from "react-dom";
+import { StyleSheet, View } from "react-native";
+import { Toaster } from "sonner";
+import type { ToastLayerProps } from "./toast-layer-props";
+
+export function ToastLayer({ look, children }: ToastLayerProps): ReactElement {
+  return (
+    <View role="main" style={styles.root}>
+      {children}
+      {/* Outside the app's root, so that toasts show above an open sheet. */}
+      {createPortal(<Toaster theme="system" position="top-center" toastOptions={{ style: look }} />, document.body)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
