@@ -1,0 +1,138 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Application } from "@overseas/domain/applications/application";
+import { hasEverMoved } from "@overseas/domain/applications/history";
+import { isFinal } from "@overseas/domain/applications/status";
+import IconHistory from "@tabler/icons-react-native/IconHistory";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import IconRepeat from "@tabler/icons-react-native/IconRepeat";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useIsOnline } from "@/ui/use-is-online";
+import { Button } from "@/ui/button";
+import { Card } from "@/ui/card";
+import { Columns } from "@/ui/columns";
+import { goBack } from "@/ui/go-back";
+import { Heading } from "@/ui/heading";
+import { Row } from "@/ui/row";
+import { RowGroup } from "@/ui/row-group";
+import { Screen } from "@/ui/screen";
+import { Stack } from "@/ui/stack";
+import { useNow } from "@/ui/use-now";
+import { ApplicationSheet } from "./application-sheet";
+import { NextStepLine } from "./next-step-line";
+import { StatusProgress } from "./status-progress";
+import { standingName } from "./status-words";
+import { StepDoneButton } from "./step-done-button";
+import { Timeline } from "./timeline";
+import { applicationTone } from "./urgency";
+import { useDiscardDraft } from "./use-discard-draft";
+import { useSeenMark } from "./use-seen-mark";
+
+interface ApplicationDetailProps {
+  application: Application;
+  /** The student's applications, among which are this one's earlier and later tries. */
+  all: Application[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ApplicationDetail({
+  application,
+  all,
+  onRefresh,
+}: ApplicationDetailProps): ReactElement {
+  const { t } = useLingui();
+  const now = useNow();
+  const offline = !useIsOnline();
+  const seen_seq = useSeenMark(application);
+  const discard = useDiscardDraft(application);
+  const [sheet, setSheet] = useState<"editing" | "previous">();
+  const { id, student_id, institute, course, intake, status, next_step } = application;
+  const tries = all.filter(
+    (other) =>
+      other.id === application.previous_application_id || other.previous_application_id === id,
+  );
+
+  const standing = (
+    <Card tone={applicationTone(application, "student", now)}>
+      {next_step ? <NextStepLine step={next_step} /> : <StatusProgress application={application} />}
+      {next_step?.owner === "student" && <StepDoneButton id={id} step={next_step} />}
+      {isFinal(status) && (
+        <Button
+          compact
+          variant="secondary"
+          icon={IconRepeat}
+          label={t`Apply again`}
+          disabled={offline}
+          onPress={() => setSheet("previous")}
+        />
+      )}
+      {!hasEverMoved(application) && (
+        <Stack row wrap gap="sm">
+          <Button
+            compact
+            variant="secondary"
+            icon={IconPencil}
+            label={t`Edit draft`}
+            disabled={offline}
+            onPress={() => setSheet("editing")}
+          />
+          <Button
+            compact
+            variant="destructive"
+            icon={IconTrash}
+            label={t`Discard`}
+            disabled={offline}
+            onPress={async () => {
+              if (await discard()) goBack("/applications");
+            }}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+
+  return (
+    <Screen
+      wide
+      title={institute.name}
+      subtitle={`${course} · ${intake}`}
+      back="/applications"
+      onRefresh={onRefresh}
+    >
+      {standing}
+      <Columns
+        left={
+          <Card>
+            <Heading>{t`Timeline`}</Heading>
+            <Timeline application={{ ...application, seen_seq }} />
+          </Card>
+        }
+        right={
+          <RowGroup>
+            {tries.map((other) => (
+              <Row
+                key={other.id}
+                icon={IconHistory}
+                tone="violet"
+                title={
+                  other.previous_application_id === id ? t`Applied again` : t`Earlier application`
+                }
+                subtitle={`${other.institute.name} · ${other.intake} · ${standingName(other)}`}
+                href={`/applications/${other.id}`}
+              />
+            ))}
+          </RowGroup>
+        }
+      />
+      {sheet && (
+        <ApplicationSheet
+          studentId={student_id}
+          {...{ [sheet]: application }}
+          onClose={() => setSheet(undefined)}
+          onSaved={(saved) => saved.id !== id && router.push(`/applications/${saved.id}`)}
+        />
+      )}
+    </Screen>
+  );
+}

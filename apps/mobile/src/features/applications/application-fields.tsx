@@ -1,0 +1,77 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ReactElement, ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { InstitutePicker } from "@/features/institutes/institute-picker";
+import { InstituteRow } from "@/features/institutes/institute-row";
+import { Button } from "@/ui/button";
+import { ChipGroup } from "@/ui/chip-group";
+import { FormError, FormTextField } from "@/ui/form-fields";
+import { RowGroup } from "@/ui/row-group";
+import { Stack } from "@/ui/stack";
+import { useNow } from "@/ui/use-now";
+import { upcomingIntakes } from "./upcoming-intakes";
+import type { ApplicationForm } from "./use-application-form";
+
+interface ApplicationFieldsProps extends Omit<ApplicationForm, "save"> {
+  /** An application that has moved keeps its institute. */
+  instituteIsFixed?: boolean;
+  children?: ReactNode;
+}
+
+/** First the institute, then the course and intake. */
+export function ApplicationFields({
+  form,
+  institute,
+  chooseInstitute,
+  instituteIsFixed,
+  children,
+}: ApplicationFieldsProps): ReactElement {
+  const { t } = useLingui();
+  const { control } = form;
+  const intake = useWatch({ control, name: "intake" });
+  const intakes = upcomingIntakes(useNow()).map((value) => ({ value, label: value }));
+  if (!institute) return <InstitutePicker onChoose={chooseInstitute} />;
+
+  const change = (
+    <Button
+      compact
+      variant="plain"
+      label={t`Change`}
+      aria-label={t`Change institute`}
+      onPress={() => chooseInstitute(undefined)}
+    />
+  );
+  return (
+    <Stack gap="lg">
+      <RowGroup>
+        <InstituteRow institute={institute} trailing={instituteIsFixed ? null : change} />
+      </RowGroup>
+      <FormTextField
+        control={control}
+        name="course"
+        label={t`Course`}
+        placeholder={t`MSc Data Science`}
+        autoCapitalize="words"
+      />
+      <Stack gap="sm">
+        <FormTextField
+          control={control}
+          name="intake"
+          label={t`Intake`}
+          placeholder={t`Month and year`}
+          autoCapitalize="words"
+        />
+        <ChipGroup
+          label={t`Usual start dates`}
+          options={intakes}
+          value={intake}
+          onChange={(value) =>
+            form.setValue("intake", value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </Stack>
+      {children}
+      <FormError control={control} />
+    </Stack>
+  );
+}

@@ -1,0 +1,27 @@
+import { t } from "@lingui/core/macro";
+import type { Application } from "@overseas/domain/applications/application";
+import { standingMoves } from "@overseas/domain/applications/history";
+import { isVisaRefusal, type Status } from "@overseas/domain/applications/status";
+
+export function statusName(status: Status): string {
+  return {
+    draft: t`Draft`,
+    submitted: t`Submitted`,
+    offer_received: t`Offer received`,
+    offer_accepted: t`Offer accepted`,
+    visa_filed: t`Visa filed`,
+    visa_granted: t`Visa granted`,
+    refused: t`Refused`,
+    withdrawn: t`Withdrawn`,
+  }[status];
+}
+
+/** Names a move, telling a refused visa from a refused application. */
+export function moveName(from: Status | null, to: Status): string {
+  if (to !== "refused") return statusName(to);
+  return isVisaRefusal(from, to) ? t`Visa refused` : t`Application refused`;
+}
+
+export function standingName({ events, status }: Application): string {
+  return moveName(standingMoves(events).at(-1)?.from_status ?? null, status);
+}

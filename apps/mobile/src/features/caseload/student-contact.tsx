@@ -1,0 +1,45 @@
+import { useLingui } from "@lingui/react/macro";
+import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
+import IconBuilding from "@tabler/icons-react-native/IconBuilding";
+import IconMail from "@tabler/icons-react-native/IconMail";
+import IconPhone from "@tabler/icons-react-native/IconPhone";
+import type { ReactElement } from "react";
+import { formatDate } from "@/ui/format-date";
+import { dial, openLink } from "@/ui/open-link";
+import { Row } from "@/ui/row";
+import { RowGroup } from "@/ui/row-group";
+
+export function StudentContact({ student }: { student: StudentSummary }): ReactElement {
+  const { t } = useLingui();
+  const { phone, email, branch_name } = student;
+  const joined = formatDate(student.created_at);
+  return (
+    <RowGroup>
+      {phone ? (
+        <Row
+          icon={IconPhone}
+          tone="green"
+          title={phone}
+          subtitle={t`Call`}
+          onPress={() => dial(phone)}
+        />
+      ) : null}
+      {email ? (
+        <Row
+          icon={IconMail}
+          title={email}
+          subtitle={t`Write an e-mail`}
+          onPress={() => openLink(`mailto:${encodeURI(email)}`)}
+        />
+      ) : null}
+      {branch_name ? (
+        <Row
+          icon={IconBuilding}
+          tone="violet"
+          title={branch_name}
+          subtitle={t`Home branch · joined ${joined}`}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,83 @@
+import { useLingui } from "@lingui/react/macro";
+import { hasStatus } from "@overseas/client/api-error";
+import IconPhone from "@tabler/icons-react-native/IconPhone";
+import IconUserShare from "@tabler/icons-react-native/IconUserShare";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { StaffApplications } from "@/features/applications/staff/staff-applications";
+import { Avatar } from "@/ui/avatar";
+import { ChipGroup } from "@/ui/chip-group";
+import { EmptyState } from "@/ui/empty-state";
+import { IconButton } from "@/ui/icon-button";
+import { dial } from "@/ui/open-link";
+import { QueryView } from "@/ui/query-view";
+import { Screen } from "@/ui/screen";
+import { HandOverNotice } from "./hand-over-notice";
+import { StudentContact } from "./student-contact";
+import { studentName } from "./student-name";
+import { useStudent } from "./use-students";
+
+export function StudentPage({
+  id,
+  besideList,
+}: {
+  id: string;
+  besideList?: boolean;
+}): ReactElement {
+  const { t } = useLingui();
+  const params = useLocalSearchParams<{ section?: string; application_id?: string }>();
+  const query = useStudent(id);
+  const student = query.data;
+  const frame = besideList ? { offlineText: null } : ({ back: "/staff/students" } as const);
+
+  if (!student) {
+    return (
+      <Screen {...frame} title={t`Student`}>
+        {hasStatus(query.error, 404) || hasStatus(query.error, 400) ? (
+          <EmptyState
+            icon={IconUserShare}
+            tone="violet"
+            title={t`Not one of your students`}
+            message={t`They may have been handed to another counsellor.`}
+          />
+        ) : (
+          <QueryView query={query}>{() => null}</QueryView>
+        )}
+      </Screen>
+    );
+  }
+
+  const sections = [
+    { value: "applications", label: t`Applications` },
+    { value: "profile", label: t`Profile` },
+  ] as const;
+  const section = sections.find(({ value }) => value === params.section)?.value ?? "applications";
+  const name = studentName(student);
+  const { phone } = student;
+
+  return (
+    <Screen
+      {...frame}
+      title={name}
+      subtitle={[phone, student.branch_name].filter(Boolean).join(" · ")}
+      leading={<Avatar name={name} />}
+      action={
+        phone && <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
+      }
+    >
+      <ChipGroup
+        label={t`Sections`}
+        options={sections}
+        value={section}
+        onChange={(value) => router.setParams({ section: value })}
+      />
+      {section === "applications" && (
+        <>
+          {student.handed_over && <HandOverNotice studentId={id} />}
+          <StaffApplications studentId={id} focusId={params.application_id} />
+        </>
+      )}
+      {section === "profile" && <StudentContact student={student} />}
+    </Screen>
+  );
+}
