@@ -1,20 +1,23 @@
 import { join } from "node:path";
 import type { Readable } from "node:stream";
-import { buffer } from "node:stream/consumers";
-import { Disk } from "flydrive";
-import { FSDriver } from "flydrive/drivers/fs";
 import type { Config } from "../config.ts";
+import { diskStore } from "./disk-store.ts";
+import { memoryStore } from "./memory-store.ts";
+import { s3Store } from "./s3-store.ts";
 
+/** Holds bytes under keys of the form `<folder>/<name>`. A key is written once and never changed. */
 export interface FileStore {
-  put: (key: string, bytes: Readable) => Promise<void>;
+  /** Resolves once the bytes would survive a power cut. */
+  put: (key: string, bytes: Readable, sizeBytes: number) => Promise<void>;
+  get: (key: string) => Promise<Readable | undefined>;
+  /** Like `deleteFolder`, it succeeds if there is nothing to delete. */
+  delete: (key: string) => Promise<void>;
+  /** A student's files are all in the folder named by their id. */
+  deleteFolder: (folder: string) => Promise<void>;
+  keys: () => AsyncIterable<string> | Iterable<string>;
 }
 
 export function openFileStore(config: Config): FileStore {
-  if (!config.DATA_DIR) {
-    const files = new Map<string, Buffer>();
-    return { put: async (key, bytes) => void files.set(key, await buffer(bytes)) };
-  }
-  const location = join(config.DATA_DIR, "files");
-  const disk = new Disk(new FSDriver({ location, visibility: "private" }));
-  return { put: (key, bytes) => disk.putStream(key, bytes) };
+  if (config.S3_ENDPOINT) return s3Store(config);
+  return config.DATA_DIR ? diskStore(join(config.DATA_DIR, "files")) : memoryStore();
 }

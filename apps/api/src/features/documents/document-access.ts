@@ -1,0 +1,40 @@
+import type { Document } from "@overseas/domain/documents/document";
+import { desc, eq } from "drizzle-orm";
+import type { Db } from "../../platform/database.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { notFound } from "../../platform/refusal.ts";
+import type { Actor } from "../../platform/route.ts";
+import { audienceOf, requireStudent } from "../caseload/student-access.ts";
+import type { StudentLink } from "../caseload/student-access.ts";
+import { documents } from "./tables.ts";
+
+export function loadDocuments(db: Db, studentId: string): Promise<Document[]> {
+  return db
+    .select()
+    .from(documents)
+    .where(eq(documents.student_id, studentId))
+    .orderBy(desc(documents.uploaded_at), documents.id);
+}
+
+/** A document and its student, or a 404. With `lock`, nobody else can change it until the transaction ends. */
+export async function requireDocument(
+  db: Db,
+  actor: Pick<Actor, "id">,
+  id: string,
+  { lock = false }: { lock?: boolean } = {},
+): Promise<{ document: Document; student: StudentLink }> {
+  const owner = db.select({ id: documents.student_id }).from(documents).where(eq(documents.id, id));
+  const student = await requireStudent(db, actor, owner, { lock, subject: "document" });
+  const [document] = await db.select().from(documents).where(eq(documents.id, id));
+  if (!document) throw notFound("document");
+  return { document, student };
+}
+
+/** Tells both sides' open apps, and the dashboard that counts pending documents. */
+export function announceDocuments({ bus }: Platform, student: StudentLink): void {
+  bus.publish(audienceOf(student), {
+    type: "changed",
+    topics: ["documents", "caseload"],
+    student_id: student.id,
+  });
+}

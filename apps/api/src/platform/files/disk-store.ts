@@ -1,0 +1,41 @@
+import { createWriteStream } from "node:fs";
+import { glob, mkdir, open, rm } from "node:fs/promises";
+import { dirname, join, sep } from "node:path";
+import { pipeline } from "node:stream/promises";
+import type { FileStore } from "./file-store.ts";
+
+/** A new name survives a power cut only once its directory is synced, which Windows does not offer. */
+async function syncDirectory(path: string): Promise<void> {
+  if (process.platform === "win32") return;
+  const directory = await open(path);
+  try {
+    await directory.sync();
+  } finally {
+    await directory.close();
+  }
+}
+
+/** Files under `root`, readable by the server's user alone. It is not flydrive's driver, which never syncs. */
+export function diskStore(root: string): FileStore {
+  return {
+    async put(key, bytes) {
+      const path = join(root, key);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await pipeline(bytes, createWriteStream(path, { mode: 0o600, flush: true }));
+      await Promise.all([dirname(path), root].map(syncDirectory));
+    },
+    async get(key) {
+      try {
+        return (await open(join(root, key))).createReadStream();
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined;
+        throw error;
+      }
+    },
+    delete: (key) => rm(join(root, key), { force: true }),
+    deleteFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+    async *keys() {
+      for await (const path of glob("*/*", { cwd: root })) yield path.replace(sep, "/");
+    },
+  };
+}
