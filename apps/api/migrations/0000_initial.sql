@@ -90,11 +90,33 @@ CREATE TABLE "edited_guides" (
 	CONSTRAINT "edited_guides_destination" CHECK ("edited_guides"."destination" in ('australia', 'uk', 'usa', 'canada', 'new_zealand', 'uae', 'europe', 'ireland'))
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"student_id" uuid NOT NULL,
+	"application_id" uuid,
+	"category" text NOT NULL,
+	"type" text NOT NULL,
+	"file_key" text NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"preview" jsonb,
 	"status" text NOT NULL,
-	"uploaded_at" timestamp(3) with time zone NOT NULL
+	"reject_reason" text,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp(3) with time zone,
+	"replaces_id" uuid,
+	"uploaded_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "documents_file_key_unique" UNIQUE("file_key"),
+	CONSTRAINT "documents_replaces_id_unique" UNIQUE("replaces_id"),
+	CONSTRAINT "documents_category" CHECK ("documents"."category" in ('academic', 'identity', 'visa')),
+	CONSTRAINT "documents_status" CHECK ("documents"."status" in ('pending', 'verified', 'rejected')),
+	CONSTRAINT "documents_reason" CHECK (("documents"."status" = 'rejected') = ("documents"."reject_reason" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "eligibility_results" (
@@ -176,6 +198,11 @@ CREATE TABLE "threads" (
 	"unanswered_since" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"since" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -191,7 +218,11 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_institute_id_institutes_
 ALTER TABLE "applications" ADD CONSTRAINT "applications_previous_application_id_applications_id_fk" FOREIGN KEY ("previous_application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_id_profiles_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_documents" ADD CONSTRAINT "deleted_documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_reviewed_by_profiles_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_replaces_id_documents_id_fk" FOREIGN KEY ("replaces_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "eligibility_results" ADD CONSTRAINT "eligibility_results_student_id_qualifications_student_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."qualifications"("student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -204,6 +235,9 @@ CREATE INDEX "sessions_by_profile" ON "sessions" USING btree ("profile_id");--> 
 CREATE INDEX "applications_by_student" ON "applications" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "applications_by_previous" ON "applications" USING btree ("previous_application_id") WHERE "applications"."previous_application_id" is not null;--> statement-breakpoint
 CREATE INDEX "status_events_by_author" ON "status_events" USING btree ("by_id");--> statement-breakpoint
+CREATE INDEX "deleted_documents_by_student" ON "deleted_documents" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "documents_by_student" ON "documents" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "documents_by_application" ON "documents" USING btree ("application_id") WHERE "documents"."application_id" is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending" ON "documents" USING btree ("student_id","uploaded_at") WHERE "documents"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "institutes_by_name" ON "institutes" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "institutes_by_destination" ON "institutes" USING btree ("destination","name","id");--> statement-breakpoint
