@@ -4,7 +4,8 @@ import { unreadable } from "./read-sheets.ts";
 import type { Cell } from "./read-sheets.ts";
 import { gist } from "./read-table.ts";
 
-const UNKNOWN = /^([-–—?]*|#?n\.?\/?a\.?|null|nan|none|unknown|tb[acd]|not (known|stated|available))$/i;
+const UNKNOWN =
+  /^([-–—?]*|#?n\.?\/?a\.?|null|nan|none|unknown|tb[acd]|not (known|stated|available))$/i;
 
 /** Lets a cell be empty, or say in the usual words that nobody knows. That is null, never zero. */
 export function orUnknown<Value>(
@@ -38,7 +39,9 @@ export function oneOf<Value extends string>(
 const readCodeText = textUpTo(100);
 export const readCode = orUnknown((cell): string => {
   if (/^\d[.,]\d+E\+\d+$/i.test(String(cell))) {
-    throw unreadable("A spreadsheet has rounded this code. Format the column as text and retype it");
+    throw unreadable(
+      "A spreadsheet has rounded this code. Format the column as text and retype it",
+    );
   }
   return readCodeText(cell);
 });

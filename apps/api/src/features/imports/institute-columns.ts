@@ -16,7 +16,9 @@ import type { Column, Columns } from "./read-table.ts";
 const readDestination = oneOf<Destination>(
   {
     australia: ["AU", "AUS"],
-    uk: "United Kingdom, Great Britain, Britain, GB, England, Scotland, Wales, Northern Ireland".split(","),
+    uk: "United Kingdom, Great Britain, Britain, GB, England, Scotland, Wales, Northern Ireland".split(
+      ",",
+    ),
     usa: ["US", "United States", "United States of America", "America"],
     canada: ["CA", "CAN"],
     new_zealand: ["NZ", "NZL"],

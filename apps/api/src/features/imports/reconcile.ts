@@ -74,7 +74,11 @@ export function reconcile<Stored extends Coded, Values extends Coded>(
     if (values.code && namesakes.length > 0) {
       findings.warn(place, "code", `added as new, though ${codes} has the same name and city`);
     } else if (namesakes.length > 1) {
-      findings.error(place, "code", `${codes} share this name and city. Give the code that is meant`);
+      findings.error(
+        place,
+        "code",
+        `${codes} share this name and city. Give the code that is meant`,
+      );
     }
     return { place, values, stored: values.code ? undefined : namesakes[0] };
   });

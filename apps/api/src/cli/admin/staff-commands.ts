@@ -1,0 +1,127 @@
+import { emailField } from "@overseas/domain/accounts/credentials";
+import { requiredText } from "@overseas/domain/contract/fields";
+import type { Command } from "commander";
+import { issueResetCode, RESET_CODE_HOURS } from "../../features/accounts/password-reset.ts";
+import {
+  findActiveCounsellor,
+  findBranch,
+  findCounsellor,
+  listStaff,
+} from "../../features/administration/directory.ts";
+import {
+  addCounsellor,
+  disableCounsellor,
+  updateCounsellor,
+} from "../../features/administration/staff.ts";
+import type { Assignment } from "../../features/caseload/assignment.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { validate } from "../../platform/read-input.ts";
+import type { WithPlatform } from "./admin-task.ts";
+import { counted, printListing } from "./print.ts";
+
+const BRANCH = "the branch's code or name";
+
+async function printPasswordCode(platform: Platform, email: string): Promise<void> {
+  const code = await issueResetCode(platform, email);
+  console.log(`One-time code for ${email}: ${code}`);
+  console.log(
+    `They enter it within ${RESET_CODE_HOURS} hours, under "Forgot your password?" on Sign in, and choose a password.`,
+  );
+}
+
+function printTaken(done: string, taken: Assignment[]): void {
+  const pickedUp = taken.length > 0 ? ` Assigned ${counted(taken.length, "waiting student")}.` : "";
+  console.log(`${done}.${pickedUp}`);
+}
+
+export function addStaffCommands(program: Command, withPlatform: WithPlatform): void {
+  const staff = program.command("staff").description("add, list, move and disable counsellors");
+
+  staff
+    .command("add")
+    .description("add a counsellor, who takes the branch's waiting students")
+    .argument("<email>", "what they will sign in with")
+    .requiredOption("--name <name>", "their full name, as students will see it")
+    .requiredOption("--branch <branch>", BRANCH)
+    .action((typed: string, options: { name: string; branch: string }) =>
+      withPlatform(async (platform) => {
+        const email = validate(emailField, typed);
+        const full_name = validate(requiredText(100, "Give their name in --name"), options.name);
+        const branch = await findBranch(platform.db, options.branch);
+        const taken = await addCounsellor(platform, { email, full_name, branch_id: branch.id });
+        printTaken(`Added ${full_name} at ${branch.name}`, taken);
+        await printPasswordCode(platform, email);
+      }),
+    );
+
+  staff
+    .command("list")
+    .description("list counsellors and how many students each has")
+    .option("--branch <branch>", BRANCH)
+    .option("--json", "print JSON")
+    .action((options: { branch?: string; json?: true }) =>
+      withPlatform(async ({ db }) => {
+        const branch = options.branch ? await findBranch(db, options.branch) : undefined;
+        const whenEmpty = 'No counsellors. Add one with "overseas staff add".';
+        printListing(await listStaff(db, branch?.id), whenEmpty, options.json);
+      }),
+    );
+
+  staff
+    .command("disable")
+    .description("end a counsellor's access at once, and hand their students on")
+    .argument("<email>")
+    .option("--to <email>", "who takes them all (default: the least loaded at each home branch)")
+    .action((email: string, options: { to?: string }) =>
+      withPlatform(async (platform) => {
+        const leaving = await findCounsellor(platform.db, email);
+        const next = options.to ? await findActiveCounsellor(platform.db, options.to) : undefined;
+        const moves = await disableCounsellor(platform, leaving.id, next?.id ?? null);
+        const waiting = moves.filter(({ to }) => to === null).length;
+        console.log(
+          `Disabled ${leaving.email}. Handed on ${counted(moves.length - waiting, "student")}.`,
+        );
+        if (waiting === 0) return;
+        console.log(
+          `${counted(waiting, "student")} must wait, with no counsellor at their branch. ` +
+            'Add one, or see "overseas students list --waiting".',
+        );
+      }),
+    );
+
+  staff
+    .command("enable")
+    .description("let a disabled counsellor sign in again")
+    .argument("<email>")
+    .action((email: string) =>
+      withPlatform(async (platform) => {
+        const counsellor = await findCounsellor(platform.db, email);
+        const taken = await updateCounsellor(platform, counsellor, { disabled_at: null });
+        printTaken(`Enabled ${counsellor.email}`, taken);
+      }),
+    );
+
+  staff
+    .command("move")
+    .description("move a counsellor to another branch; they keep their students")
+    .argument("<email>")
+    .requiredOption("--branch <branch>", BRANCH)
+    .action((email: string, options: { branch: string }) =>
+      withPlatform(async (platform) => {
+        const counsellor = await findCounsellor(platform.db, email);
+        const branch = await findBranch(platform.db, options.branch);
+        const taken = await updateCounsellor(platform, counsellor, { branch_id: branch.id });
+        printTaken(`Moved ${counsellor.email} to ${branch.name}`, taken);
+      }),
+    );
+
+  program
+    .command("password-code")
+    .summary("issue a one-time code that sets or resets a password")
+    .description(
+      "Issue a one-time code with which a counsellor or student sets a new password. " +
+        "It opens the account, so be sure who is asking. A new code cancels the last.",
+    )
+    .argument("<email>")
+    .action((email: string) => withPlatform((platform) => printPasswordCode(platform, email)));
+}
