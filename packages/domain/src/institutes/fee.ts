@@ -2,7 +2,7 @@ import { readTypedNumber } from "../eligibility/typed-number.ts";
 
 const DOLLARS = ["AUD", "CAD", "NZD", "USD"];
 /** What people write for a currency, besides its code. A bare dollar sign could be any of four. */
-const CURRENCY_MARKS = new Map([
+const CURRENCY_MARKS = new Map<string, readonly string[]>([
   ...["$", "DOLLAR", "DOLLARS"].map((mark) => [mark, DOLLARS] as const),
   ...Object.entries({
     AUD: ["A$", "AU$", "AUD$"],

@@ -1,12 +1,14 @@
 import { readFile, stat } from "node:fs/promises";
 import { CsvError, parse } from "csv-parse/sync";
-import { fileTypeFromBuffer } from "file-type";
 import readExcelFile from "read-excel-file/node";
 import { Refusal } from "../../platform/refusal.ts";
 
 const MAX_MEGABYTES = 50;
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_ROWS = 50;
+const ZIP_SIGNATURE = "504b0304";
+const OLD_OR_LOCKED_EXCEL_SIGNATURE = "d0cf11e0";
+const NOT_A_WORKBOOK = "The workbook cannot be read. Save it as .xlsx with no password, or as CSV";
 
 /** Only a workbook has cells that are numbers. An empty cell is "". */
 export type Cell = string | number;
@@ -45,7 +47,7 @@ function findHeader(rows: Cell[][], rate: RateHeader): { index: number; rating: 
 
 async function readWorkbook(bytes: Buffer, rate: RateHeader): Promise<Sheet[]> {
   const sheets = await readExcelFile(bytes).catch(() => {
-    throw unreadable("The workbook is damaged. Open it and save it again as .xlsx or CSV");
+    throw unreadable(NOT_A_WORKBOOK);
   });
   return sheets.map(({ sheet, data }) => {
     const rows = data.map((row) => row.map(cellOf));
@@ -104,10 +106,8 @@ export async function readSheets(
     throw unreadable(`The file is over ${MAX_MEGABYTES} MB. Split it, and import each part`);
   }
   const bytes = await readFile(path);
-  const kind = (await fileTypeFromBuffer(bytes))?.ext;
-  if (kind === "xlsx" || kind === "xlsm" || kind === "zip") return readWorkbook(bytes, rate);
-  if (kind === "cfb" || kind === "ods" || kind === "pdf") {
-    throw unreadable("Only CSV and .xlsx without a password can be read. Save it as one of those");
-  }
+  const signature = bytes.toString("hex", 0, 4);
+  if (signature === ZIP_SIGNATURE) return readWorkbook(bytes, rate);
+  if (signature === OLD_OR_LOCKED_EXCEL_SIGNATURE) throw unreadable(NOT_A_WORKBOOK);
   return [readDelimited(decode(bytes, encoding), rate)];
 }

@@ -1,3 +1,16 @@
+import {
+  getShortlist,
+  saveShortlistItem,
+  searchShortlist,
+} from "@overseas/domain/shortlist/endpoints";
+import { route } from "../../platform/route.ts";
 import type { Route } from "../../platform/route.ts";
+import { loadShortlist, runSearch, setSaved } from "./service.ts";
 
-export const shortlistRoutes: Route[] = [];
+export const shortlistRoutes: Route[] = [
+  route(searchShortlist, (platform, { actor, body }) => runSearch(platform, actor, body)),
+  route(getShortlist, ({ db }, { actor }) => loadShortlist(db, actor.id)),
+  route(saveShortlistItem, (platform, { actor, params, body }) =>
+    setSaved(platform, actor, params.id, body.saved),
+  ),
+];
