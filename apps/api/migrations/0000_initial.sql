@@ -198,6 +198,32 @@ CREATE TABLE "threads" (
 	"unanswered_since" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "shortlist_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"rank" integer,
+	"score" integer NOT NULL,
+	"points" jsonb NOT NULL,
+	"reasons" text[] NOT NULL,
+	"saved" boolean DEFAULT false NOT NULL,
+	"target_level" text NOT NULL,
+	"field" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "shortlist_items_one_each" UNIQUE("student_id","institute_id"),
+	CONSTRAINT "shortlist_items_score" CHECK ("shortlist_items"."score" between 0 and 100),
+	CONSTRAINT "shortlist_items_have_reasons" CHECK (cardinality("shortlist_items"."reasons") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shortlist_searches" (
+	"student_id" uuid PRIMARY KEY NOT NULL,
+	"destination" text NOT NULL,
+	"target_level" text NOT NULL,
+	"field" text NOT NULL,
+	"budget" numeric NOT NULL,
+	"searched_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "loose_files" (
 	"key" text PRIMARY KEY NOT NULL,
 	"since" timestamp(3) with time zone NOT NULL
@@ -227,6 +253,9 @@ ALTER TABLE "eligibility_results" ADD CONSTRAINT "eligibility_results_student_id
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_searches" ADD CONSTRAINT "shortlist_searches_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_by_proved_phone" ON "profiles" USING btree ("phone") WHERE "profiles"."phone_verified";--> statement-breakpoint
 CREATE INDEX "profiles_by_counsellor" ON "profiles" USING btree ("counsellor_id");--> statement-breakpoint
 CREATE INDEX "profiles_staff_by_branch" ON "profiles" USING btree ("branch_id") WHERE "profiles"."role" = 'counsellor';--> statement-breakpoint
