@@ -1,11 +1,42 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { startCrashReports } from "@/device/crash-reports";
+import { pushEngine } from "@/features/accounts/push-engine";
+import { startSession } from "@/session/session";
+import { SessionProvider } from "@/session/session-provider";
+import { areaOf, useSession } from "@/session/session-store";
 import { UiProvider } from "@/ui/ui-provider";
 
+export { CrashScreen as ErrorBoundary } from "@/features/accounts/crash-screen";
+
+startCrashReports();
+void startSession([pushEngine]);
+
 export default function RootLayout(): ReactElement {
+  const area = useSession(areaOf);
+  const isStarting = useSession(({ status }) => status === "starting");
   return (
     <UiProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SessionProvider>
+        {!isStarting && (
+          <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+            {/* A route that is out of bounds falls back to this one, which leads on. */}
+            <Stack.Screen name="index" />
+            <Stack.Protected guard={area === "auth"}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === "unfinished"}>
+              <Stack.Screen name="finish-sign-up" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === "student"}>
+              <Stack.Screen name="(student)" />
+            </Stack.Protected>
+            <Stack.Protected guard={area === "staff"}>
+              <Stack.Screen name="(staff)" />
+            </Stack.Protected>
+          </Stack>
+        )}
+      </SessionProvider>
     </UiProvider>
   );
 }

@@ -16,12 +16,14 @@ import { cancelSignOut, finishSignOuts, queueSignOut } from "./pending-sign-outs
 import { publicQueries } from "./public-queries";
 import { useSession } from "./session-store";
 import { keepCacheStored } from "./stored-cache";
+import { watchLinks } from "./wanted-link";
 import { watchDevice } from "./watch-device";
 
 let engines: AccountEngine[] = [];
 let open: OpenAccount | undefined;
 /** The last account's erasure, which the next sign-in must not overtake. */
 let erasing: Promise<unknown> = Promise.resolve();
+let pendingDeletion: Promise<unknown> = Promise.resolve();
 
 /** Runs once, at launch, and opens the remembered account if there is one. */
 export async function startSession(accountEngines: AccountEngine[]): Promise<void> {
@@ -33,11 +35,18 @@ export async function startSession(accountEngines: AccountEngine[]): Promise<voi
   const [profiles] = await Promise.all([
     rememberedProfiles().catch(() => []),
     keepCacheStored(publicQueries, "public-cache"),
+    watchLinks(),
   ]);
   const id = await appWindow.chooseAccount(profiles.map((profile) => profile.id));
   const profile = profiles.find((remembered) => remembered.id === id);
   if (profile) await enter(profile);
   else useSession.setState({ status: "signed_out", hasExpired: false }, true);
+}
+
+/** The accounts that this browser's other tabs are signed in to. */
+export async function otherAccounts(): Promise<Profile[]> {
+  await erasing;
+  return rememberedProfiles();
 }
 
 /** Opens an account whose sign-in is already stored on this device. */
@@ -47,7 +56,7 @@ export async function enter(profile: Profile, accessToken?: string): Promise<voi
     accessToken,
     engines,
     onProfile: (latest) => useSession.setState({ profile: latest }),
-    onEnded: () => void leave({ hasExpired: true }),
+    onEnded: () => void expire(),
   });
   open?.close();
   open = opened;
@@ -72,6 +81,11 @@ export async function signIn(
   await enter(profile, access_token);
 }
 
+/** Empties the cache of all that no screen shows, unless it could not be loaded again. */
+export function dropCachedData(): void {
+  if (onlineManager.isOnline()) open?.account.queryClient.removeQueries({ type: "inactive" });
+}
+
 /** How many queued items signing out would discard. */
 export function countUnsent(): number {
   const account = open?.account;
@@ -86,15 +100,26 @@ export async function signOut(): Promise<void> {
   void finishSignOuts();
 }
 
+/** For deleting the account: the server may close the socket before it answers, which is no expiry. */
+export async function signOutAfter(deletion: Promise<unknown>): Promise<void> {
+  pendingDeletion = deletion.then(signOut);
+  await pendingDeletion;
+}
+
+async function expire(): Promise<void> {
+  await pendingDeletion.catch(() => {});
+  await leave({ hasExpired: true });
+}
+
 async function leave({ hasExpired }: { hasExpired: boolean }): Promise<void> {
   if (!open) return;
   const { account, close } = open;
   open = undefined;
-  useSession.setState({ status: "signed_out", hasExpired }, true);
   close();
   appWindow.setAccount(null);
   // An expired sign-in keeps its queue, which is sent when the same person returns.
   erasing = Promise.allSettled([hasExpired ? forgetAccount(account.id) : erase(account.id)]);
+  useSession.setState({ status: "signed_out", hasExpired }, true);
   await erasing;
 }
 

@@ -1,3 +1,4 @@
+import { type Href, router } from "expo-router";
 import { Linking } from "react-native";
 import { type Area, areaOf, useSession } from "./session-store";
 
@@ -16,23 +17,36 @@ function routeOf(url: string): string {
   return `/${url.replace(/^(?:(?:https?|exps?):\/\/[^/?]*(?:\/--)?|[\w.+-]+:)\/*/, "")}`;
 }
 
+function isInside(area: Area): boolean {
+  return area === "student" || area === "staff";
+}
+
 function remember(url: string | null | undefined): void {
-  const area = areaOf(useSession.getState());
-  if (!url || area === "student" || area === "staff") return;
+  if (!url || isInside(areaOf(useSession.getState()))) return;
   if (!BEFORE_SIGN_IN.test(routeOf(url))) wanted = routeOf(url);
 }
 
-/** Keeps a link that arrives before sign-in. Call it once the session has started. */
+/** Keeps a link that arrives before sign-in. Await it before the session starts. */
 export async function watchLinks(): Promise<void> {
   Linking.addEventListener("url", ({ url }) => remember(url));
-  useSession.subscribe((session, previous) => {
-    if (previous.status === "signed_in" && session.status !== "signed_in") wanted = undefined;
+  const url = await Linking.getInitialURL();
+  // The router itself opens the link of someone who turns out to be signed in.
+  const unsubscribe = useSession.subscribe(() => {
+    unsubscribe();
+    remember(url);
   });
-  remember(await Linking.getInitialURL());
 }
 
-/** Where a person lands in `area`: the link that they came by, if it is one of that area's. */
-export function landingOf(area: Area): string {
-  const wantedArea = wanted?.startsWith("/staff/") ? "staff" : "student";
-  return wanted && area === wantedArea ? wanted : STARTS[area];
+/** Where a person lands in `area`: the link that they came by, once, if it is one of that area's. */
+export function takeLanding(area: Area): string {
+  if (!isInside(area)) return STARTS[area];
+  const link = wanted;
+  wanted = undefined;
+  return link && link.startsWith("/staff/") === (area === "staff") ? link : STARTS[area];
+}
+
+/** Opens a route now or, if the app is still starting, as soon as it lands. */
+export function openRoute(route: string): void {
+  if (isInside(areaOf(useSession.getState()))) router.navigate(route as Href);
+  else wanted = route;
 }

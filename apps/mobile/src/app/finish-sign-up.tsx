@@ -1,0 +1,1 @@
+export { FinishSignUpScreen as default } from "@/features/accounts/finish-sign-up-screen";

@@ -1,0 +1,77 @@
+import type * as ExpoNotifications from "expo-notifications";
+
+export type NotificationAccess = "allowed" | "refused" | "unavailable";
+
+export interface Notice {
+  /** A notice replaces an earlier one with the same key. */
+  key: string;
+  title: string;
+  /** Handed back when the notice is opened. */
+  data: Record<string, unknown>;
+}
+
+/**
+ * Importing the module throws in Expo Go on Android, so it is loaded on use. Only local
+ * notifications are used: asking for an Expo push token would call a hosted service.
+ */
+async function attempt<Result>(
+  use: (module: typeof ExpoNotifications) => Result | Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await use(require("expo-notifications") as typeof ExpoNotifications);
+  } catch {
+    return undefined;
+  }
+}
+
+export const notifications = {
+  /** The system asks the person the first time, and answers by itself after that. */
+  async requestAccess(): Promise<NotificationAccess> {
+    const permission = await attempt(async (module) => {
+      const current = await module.getPermissionsAsync();
+      return current.status === module.PermissionStatus.UNDETERMINED
+        ? module.requestPermissionsAsync()
+        : current;
+    });
+    if (!permission) return "unavailable";
+    return permission.granted ? "allowed" : "refused";
+  },
+
+  /** Resolves to whether it was shown. */
+  async show({ key, title, data }: Notice): Promise<boolean> {
+    const shown = await attempt(async (module) => {
+      if (!(await module.getPermissionsAsync()).granted) return false;
+      module.setNotificationHandler({
+        handleNotification: async () => ({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+      });
+      await module.scheduleNotificationAsync({
+        identifier: key,
+        content: { title, data },
+        trigger: null,
+      });
+      return true;
+    });
+    return shown ?? false;
+  },
+
+  /** Includes the notice that launched the app. Returns the function that stops listening. */
+  onOpen(listener: (data: Notice["data"]) => void): () => void {
+    const subscription = attempt((module) => {
+      function open(response: ExpoNotifications.NotificationResponse | null): void {
+        if (!response) return;
+        module.clearLastNotificationResponse();
+        listener(response.notification.request.content.data ?? {});
+      }
+      open(module.getLastNotificationResponse());
+      return module.addNotificationResponseReceivedListener(open);
+    });
+    return () => void subscription.then((active) => active?.remove());
+  },
+
+  clear: (): Promise<void> => attempt((module) => module.dismissAllNotificationsAsync()),
+};

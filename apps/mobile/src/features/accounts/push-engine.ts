@@ -1,0 +1,64 @@
+import { t } from "@lingui/core/macro";
+import type { PushPayload } from "@overseas/domain/contract/push-payload";
+import { focusManager } from "@tanstack/react-query";
+import { Platform } from "react-native";
+import { toast } from "sonner-native";
+import { notifications } from "@/device/notifications";
+import type { Account } from "@/session/account";
+import type { AccountEngine } from "@/session/account-engine";
+import { isThreadOpen } from "@/session/open-subject";
+import { openRoute } from "@/session/wanted-link";
+import { localPushGateway } from "./push-gateway";
+import { pushSubject } from "./push-subject";
+
+const TOAST_MS = 6000;
+
+async function present(
+  account: Account,
+  payload: PushPayload,
+  toastKeys: Set<string>,
+): Promise<void> {
+  const { kind, student_id } = payload;
+  if (kind === "message" && isThreadOpen(student_id) && focusManager.isFocused()) return;
+  const { title, href } = pushSubject(payload, account.profile().role);
+  // A burst of messages is one notice.
+  const key = href;
+  if (await notifications.show({ key, title, data: { account_id: account.id, href } })) return;
+  toastKeys.add(key);
+  toast(title, {
+    id: key,
+    duration: TOAST_MS,
+    action: {
+      label: t`Open`,
+      onClick() {
+        toast.dismiss(key);
+        openRoute(href);
+      },
+    },
+  });
+}
+
+/** Shows each push as a system notification where that is allowed, and otherwise as a toast. */
+export const pushEngine: AccountEngine = {
+  start(account) {
+    const gateway = localPushGateway(account);
+    const toastKeys = new Set<string>();
+    const stops = [
+      gateway.onReceive((payload) => void present(account, payload, toastKeys)),
+      notifications.onOpen(({ account_id, href }) => {
+        if (account_id === account.id && typeof href === "string") openRoute(href);
+      }),
+      account.live.onEvent(({ type }) => {
+        if (type !== "ready") return;
+        void notifications.requestAccess();
+        // The socket finds the device by its sign-in, so the local token need only name the route.
+        if (!account.profile().push_token) gateway.register(`local:${Platform.OS}`).catch(() => {});
+      }),
+    ];
+    return () => {
+      for (const stop of stops) stop();
+      for (const key of toastKeys) toast.dismiss(key);
+      void notifications.clear();
+    };
+  },
+};

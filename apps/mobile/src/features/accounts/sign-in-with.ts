@@ -1,0 +1,25 @@
+import type { CallArguments } from "@overseas/client/http-request";
+import type {
+  logIn,
+  logInByPhone,
+  resetPassword,
+  signUp,
+} from "@overseas/domain/accounts/endpoints";
+import type { RequestOf } from "@overseas/domain/contract/endpoint";
+import { publicApi } from "@/session/server";
+import { signIn } from "@/session/session";
+
+type SignInRoute = typeof logIn | typeof signUp | typeof logInByPhone | typeof resetPassword;
+
+/** On success the route guards take the person onward, so there is nothing to do after it. */
+export function signInWith<Route extends SignInRoute>(
+  route: Route,
+  body: RequestOf<Route>["body"],
+): Promise<void> {
+  return signIn((fields) =>
+    publicApi.call<SignInRoute>(
+      route,
+      ...([{ body: { ...(body as object), ...fields } }] as CallArguments<SignInRoute>),
+    ),
+  );
+}

@@ -1,0 +1,49 @@
+import type { ApiClient } from "@overseas/client/api-client";
+import type { HttpRequest } from "@overseas/client/http-request";
+import type { LiveConnection } from "@overseas/client/live-connection";
+import { getSettings } from "@overseas/domain/accounts/endpoints";
+import type { Profile } from "@overseas/domain/accounts/profile";
+import type { Endpoint } from "@overseas/domain/contract/endpoint";
+import type { LiveEvent } from "@overseas/domain/contract/live-event";
+import type { ReactElement } from "react";
+import { renderScreen } from "@/testing/render-screen";
+import type { Account } from "../account";
+import { createQueryClient } from "../create-query-client";
+import { publicQueries } from "../public-queries";
+import { SessionProvider } from "../session-provider";
+import { useSession } from "../session-store";
+import { SETTINGS, STUDENT } from "./samples";
+
+interface Options {
+  profile?: Partial<Profile>;
+  /** Answers each of the account's calls. Throw an `ApiError` to refuse one. */
+  answer?: (endpoint: Endpoint, request: HttpRequest) => unknown;
+}
+
+/** Draws an element for a signed-in account that has no server. `emit` plays a live event. */
+export async function renderSignedIn(
+  element: ReactElement,
+  { profile: changes, answer = () => ({ items: [], next: null }) }: Options = {},
+): Promise<{ account: Account; emit: (event: LiveEvent) => void }> {
+  const profile = { ...STUDENT, ...changes };
+  const listeners = new Set<(event: LiveEvent) => void>();
+  const call = async (endpoint: Endpoint, request: HttpRequest = {}) => answer(endpoint, request);
+  const account: Account = {
+    id: profile.id,
+    api: { call, download: call, locate: call } as ApiClient,
+    live: {
+      isReady: true,
+      onEvent(listener) {
+        listeners.add(listener);
+        return () => void listeners.delete(listener);
+      },
+      onCatchUp: (_listener) => () => {},
+    } as LiveConnection,
+    queryClient: createQueryClient(),
+    profile: () => profile,
+  };
+  publicQueries.setQueryData(["settings"], getSettings.response.parse(SETTINGS));
+  useSession.setState({ status: "signed_in", account, profile }, true);
+  await renderScreen(<SessionProvider>{element}</SessionProvider>);
+  return { account, emit: (event) => listeners.forEach((listener) => listener(event)) };
+}
