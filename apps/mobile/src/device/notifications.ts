@@ -15,10 +15,10 @@ export interface Notice {
  * notifications are used: asking for an Expo push token would call a hosted service.
  */
 async function attempt<Result>(
-  use: (module: typeof ExpoNotifications) => Result | Promise<Result>,
+  task: (module: typeof ExpoNotifications) => Result | Promise<Result>,
 ): Promise<Result | undefined> {
   try {
-    return await use(require("expo-notifications") as typeof ExpoNotifications);
+    return await task(require("expo-notifications") as typeof ExpoNotifications);
   } catch {
     return undefined;
   }

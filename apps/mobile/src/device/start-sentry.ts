@@ -19,7 +19,15 @@ function codeFrames(frames: StackFrame[] = []): StackFrame[] {
 function anonymous(event: ErrorEvent): ErrorEvent {
   const { event_id, timestamp, level, platform, release, dist, environment, sdk, contexts } = event;
   return {
-    ...{ type: undefined, event_id, timestamp, level, platform, release, dist, environment, sdk },
+    type: undefined,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    dist,
+    environment,
+    sdk,
     contexts: {
       os: { name: contexts?.os?.name, version: contexts?.os?.version },
       device: { model: contexts?.device?.model },

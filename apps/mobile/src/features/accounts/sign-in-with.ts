@@ -5,7 +5,7 @@ import type {
   resetPassword,
   signUp,
 } from "@overseas/domain/accounts/endpoints";
-import type { RequestOf } from "@overseas/domain/contract/endpoint";
+import type { z } from "zod";
 import { publicApi } from "@/session/server";
 import { signIn } from "@/session/session";
 
@@ -14,7 +14,7 @@ type SignInRoute = typeof logIn | typeof signUp | typeof logInByPhone | typeof r
 /** On success the route guards take the person onward, so there is nothing to do after it. */
 export function signInWith<Route extends SignInRoute>(
   route: Route,
-  body: RequestOf<Route>["body"],
+  body: z.input<Route["body"]>,
 ): Promise<void> {
   return signIn((fields) =>
     publicApi.call<SignInRoute>(
