@@ -1,0 +1,66 @@
+import IconFileTypePdf from "@tabler/icons-react-native/IconFileTypePdf";
+import IconPhoto from "@tabler/icons-react-native/IconPhoto";
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+import { Icon } from "@/ui/icon";
+import { radius, size } from "@/ui/tokens";
+import { useColors } from "@/ui/use-colors";
+import { hasPicture, isPdf, type ShownFile } from "./shown-file";
+import { useFileUri } from "./use-file-uri";
+import { useImageFailure } from "./use-image-failure";
+
+interface FileThumbnailProps {
+  file: ShownFile;
+  width?: DimensionValue;
+  height?: number;
+  /** Shows the whole page at its sharpest, for checking it, in place of filling the frame. */
+  whole?: boolean;
+}
+
+/** A picture of a file. Its icon stands in for a PDF, and while the picture is loading or out of reach. */
+export function FileThumbnail({
+  file,
+  width = size.target,
+  height = size.target,
+  whole = false,
+}: FileThumbnailProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={[styles.frame, { width, height, backgroundColor: colors.well }]}>
+      <Icon
+        icon={isPdf(file) ? IconFileTypePdf : IconPhoto}
+        size={height > size.control ? 40 : 22}
+        color="muted"
+      />
+      {hasPicture(file) && <Picture file={file} whole={whole} />}
+    </View>
+  );
+}
+
+function Picture({ file, whole }: { file: ShownFile; whole: boolean }): ReactElement | null {
+  const colors = useColors();
+  const uri = useFileUri(file, whole ? "preview" : "thumbnail").data;
+  const { hasFailed, onError } = useImageFailure(uri);
+  if (!uri || hasFailed) return null;
+  return (
+    <Image
+      source={{ uri }}
+      alt=""
+      cachePolicy="none"
+      contentFit={whole ? "contain" : "cover"}
+      onError={onError}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.well }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    maxWidth: "100%",
+    borderRadius: radius.tile,
+    overflow: "hidden",
+  },
+});
