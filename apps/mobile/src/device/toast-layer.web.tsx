@@ -9,7 +9,10 @@ export function ToastLayer({ look, children }: ToastLayerProps): ReactElement {
     <View role="main" style={styles.root}>
       {children}
       {/* Outside the app's root, so that toasts show above an open sheet. */}
-      {createPortal(<Toaster theme="system" position="top-center" toastOptions={{ style: look }} />, document.body)}
+      {createPortal(
+        <Toaster theme="system" position="top-center" toastOptions={{ style: look }} />,
+        document.body,
+      )}
     </View>
   );
 }

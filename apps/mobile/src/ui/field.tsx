@@ -56,13 +56,13 @@ export function useInputStyle(error?: string): TextStyle {
 }
 
 const BOX = {
-    minHeight: size.control,
-    paddingLeft: space.lg,
- paddingRight: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.tile,
-    borderWidth: 1,
-    fontFamily: fonts.mono,
-    // Safari on a phone zooms in on anything smaller.
-    fontSize: 16,
-  };
+  minHeight: size.control,
+  paddingLeft: space.lg,
+  paddingRight: space.lg,
+  paddingVertical: space.md,
+  borderRadius: radius.tile,
+  borderWidth: 1,
+  fontFamily: fonts.mono,
+  // Safari on a phone zooms in on anything smaller.
+  fontSize: 16,
+};

@@ -32,8 +32,8 @@ export function SwitchRow({
           disabled={disabled}
           trackColor={{ false: colors.outline, true: colors.blue }}
           thumbColor={palettes.light.card}
- // The web has a second colour for the thumb, which is teal unless told.
- {...{ activeThumbColor: palettes.light.card }}
+          // The web has a second colour for the thumb, which is teal unless told.
+          {...{ activeThumbColor: palettes.light.card }}
         />
       }
     />

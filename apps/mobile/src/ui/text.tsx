@@ -18,7 +18,7 @@ export function Text({ variant = "body", color = "ink", style, ...rest }: TextPr
   );
 }
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   title: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 38 },
   heading: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 29 },
   subheading: { fontFamily: fonts.serif, fontSize: 18, lineHeight: 24 },
