@@ -1,0 +1,81 @@
+import { and, eq, inArray, lt, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+import type { Db } from "../../platform/database.ts";
+import { currentMoment } from "../../platform/moment.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { conflict, notFound } from "../../platform/refusal.ts";
+import type { Actor } from "../../platform/route.ts";
+import { announceEvent, announcePlace } from "../branches/branch-events.ts";
+import { requireStudent } from "../caseload/student-access.ts";
+import { batches, enrolments } from "./tables.ts";
+
+export async function takeSeat(
+  platform: Platform,
+  actor: Actor,
+  id: string,
+): Promise<typeof enrolments.$inferSelect> {
+  const { at, today } = currentMoment(platform);
+  const taken = await platform.db.transaction(async (tx) => {
+    await requireStudent(tx, actor, actor.id, { lock: true });
+    const [batch] = await tx.select().from(batches).where(eq(batches.id, id)).for("no key update");
+    if (!batch) throw notFound("batch");
+    if (batch.status === "cancelled") throw conflict("batch_cancelled", "This batch was cancelled");
+    if (batch.start_date < today) throw conflict("batch_started", "This batch has already started");
+
+    const [enrolment] = await tx
+      .insert(enrolments)
+      .values({ batch_id: id, student_id: actor.id, created_at: at })
+      .onConflictDoNothing()
+      .returning();
+    if (!enrolment)
+      throw conflict("already_registered", "You have already registered for this batch");
+    const [seated] = await tx
+      .update(batches)
+      .set({ enrolled: sql`${batches.enrolled} + 1` })
+      .where(and(eq(batches.id, id), lt(batches.enrolled, batches.capacity)))
+      .returning();
+    if (!seated) throw conflict("batch_full", "This batch is full");
+    return { enrolment, ...seated };
+  });
+  if (taken.enrolled === taken.capacity) announceEvent(platform, "batches");
+  else await announcePlace(platform, "batches", actor.id, taken.branch_id);
+  return taken.enrolment;
+}
+
+/** Returns the branch of each batch that got a seat back. */
+async function removeEnrolments(tx: Db, where: SQL | undefined): Promise<{ branch_id: string }[]> {
+  const removed = await tx.delete(enrolments).where(where).returning();
+  const affected = inArray(
+    batches.id,
+    removed.map(({ batch_id }) => batch_id),
+  );
+  // Locked in one order, so that two students who leave the same batches cannot deadlock.
+  await tx
+    .select({ id: batches.id })
+    .from(batches)
+    .where(affected)
+    .orderBy(batches.id)
+    .for("no key update");
+  return tx
+    .update(batches)
+    .set({ enrolled: sql`${batches.enrolled} - 1` })
+    .where(affected)
+    .returning({ branch_id: batches.branch_id });
+}
+
+export async function leaveSeat(platform: Platform, actor: Actor, id: string): Promise<void> {
+  const [batch] = await platform.db.transaction(async (tx) => {
+    await requireStudent(tx, actor, actor.id, { lock: true });
+    return removeEnrolments(
+      tx,
+      and(eq(enrolments.student_id, actor.id), eq(enrolments.batch_id, id)),
+    );
+  });
+  if (!batch) throw notFound("registration");
+  await announcePlace(platform, "batches", actor.id, batch.branch_id);
+}
+
+/** For a student who is deleting their account. The caller holds the student's row. */
+export async function freeSeats(tx: Db, studentId: string): Promise<void> {
+  await removeEnrolments(tx, eq(enrolments.student_id, studentId));
+}
