@@ -69,6 +69,29 @@ CREATE TABLE "status_events" (
 	CONSTRAINT "status_events_kind" CHECK ("status_events"."kind" in ('created', 'moved', 'taken_back', 'note', 'details_changed', 'step_set', 'step_done'))
 );
 --> statement-breakpoint
+CREATE TABLE "batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"exam" text NOT NULL,
+	"start_date" date NOT NULL,
+	"timing" text NOT NULL,
+	"mode" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"enrolled" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	CONSTRAINT "batches_exam" CHECK ("batches"."exam" in ('IELTS', 'TOEFL', 'PTE', 'GRE', 'GMAT', 'SAT')),
+	CONSTRAINT "batches_mode" CHECK ("batches"."mode" in ('in_person', 'online')),
+	CONSTRAINT "batches_status" CHECK ("batches"."status" in ('scheduled', 'cancelled')),
+	CONSTRAINT "batches_seats" CHECK ("batches"."enrolled" between 0 and "batches"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "batch_enrolments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "branches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"code" text,
@@ -224,6 +247,26 @@ CREATE TABLE "shortlist_searches" (
 	"searched_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "visit_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"minutes" integer NOT NULL,
+	"student_id" uuid,
+	"cancelled_for" uuid,
+	CONSTRAINT "visit_slots_minutes" CHECK ("visit_slots"."minutes" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"institute_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"listed_until" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "visits_status" CHECK ("visits"."status" in ('scheduled', 'cancelled'))
+);
+--> statement-breakpoint
 CREATE TABLE "loose_files" (
 	"key" text PRIMARY KEY NOT NULL,
 	"since" timestamp(3) with time zone NOT NULL
@@ -244,6 +287,9 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_institute_id_institutes_
 ALTER TABLE "applications" ADD CONSTRAINT "applications_previous_application_id_applications_id_fk" FOREIGN KEY ("previous_application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_id_profiles_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batches" ADD CONSTRAINT "batches_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batch_enrolments" ADD CONSTRAINT "batch_enrolments_batch_id_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."batches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batch_enrolments" ADD CONSTRAINT "batch_enrolments_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_documents" ADD CONSTRAINT "deleted_documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -256,6 +302,11 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_searches" ADD CONSTRAINT "shortlist_searches_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_slots" ADD CONSTRAINT "visit_slots_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_slots" ADD CONSTRAINT "visit_slots_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_slots" ADD CONSTRAINT "visit_slots_cancelled_for_profiles_id_fk" FOREIGN KEY ("cancelled_for") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_by_proved_phone" ON "profiles" USING btree ("phone") WHERE "profiles"."phone_verified";--> statement-breakpoint
 CREATE INDEX "profiles_by_counsellor" ON "profiles" USING btree ("counsellor_id");--> statement-breakpoint
 CREATE INDEX "profiles_staff_by_branch" ON "profiles" USING btree ("branch_id") WHERE "profiles"."role" = 'counsellor';--> statement-breakpoint
@@ -264,10 +315,19 @@ CREATE INDEX "sessions_by_profile" ON "sessions" USING btree ("profile_id");--> 
 CREATE INDEX "applications_by_student" ON "applications" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "applications_by_previous" ON "applications" USING btree ("previous_application_id") WHERE "applications"."previous_application_id" is not null;--> statement-breakpoint
 CREATE INDEX "status_events_by_author" ON "status_events" USING btree ("by_id");--> statement-breakpoint
+CREATE INDEX "batches_by_date" ON "batches" USING btree ("start_date","id");--> statement-breakpoint
+CREATE INDEX "batches_by_branch" ON "batches" USING btree ("branch_id","start_date","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "batch_enrolments_once" ON "batch_enrolments" USING btree ("student_id","batch_id");--> statement-breakpoint
+CREATE INDEX "batch_enrolments_by_batch" ON "batch_enrolments" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "deleted_documents_by_student" ON "deleted_documents" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "documents_by_student" ON "documents" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "documents_by_application" ON "documents" USING btree ("application_id") WHERE "documents"."application_id" is not null;--> statement-breakpoint
 CREATE INDEX "documents_pending" ON "documents" USING btree ("student_id","uploaded_at") WHERE "documents"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "institutes_by_name" ON "institutes" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "institutes_by_destination" ON "institutes" USING btree ("destination","name","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "institutes_uncoded" ON "institutes" USING btree (lower("name"),lower("city"),"destination") WHERE "institutes"."code" is null;
+CREATE UNIQUE INDEX "institutes_uncoded" ON "institutes" USING btree (lower("name"),lower("city"),"destination") WHERE "institutes"."code" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "visit_slots_by_start" ON "visit_slots" USING btree ("visit_id","starts_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "visit_slots_one_per_student" ON "visit_slots" USING btree ("student_id","visit_id") WHERE "visit_slots"."student_id" is not null;--> statement-breakpoint
+CREATE INDEX "visit_slots_by_cancelled_for" ON "visit_slots" USING btree ("cancelled_for") WHERE "visit_slots"."cancelled_for" is not null;--> statement-breakpoint
+CREATE INDEX "visits_by_date" ON "visits" USING btree ("date","id");--> statement-breakpoint
+CREATE INDEX "visits_by_branch" ON "visits" USING btree ("branch_id","date","id");
