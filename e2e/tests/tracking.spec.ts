@@ -168,7 +168,7 @@ test("a move made elsewhere while the sheet is open is shown, and the choice lap
   await expect(desk.getByRole("textbox", { name: "Note" })).toHaveValue("Half-written");
 });
 
-test("a stale move is refused, and the screen catches up, though no socket told it", async ({
+test("a move that loses a race is refused, and the screen shows the winner", async ({
   people,
   open,
 }) => {
@@ -250,7 +250,11 @@ test("the dashboard is searched and filtered, and opens a student beside the lis
   const desk = await open(counsellor, "/", DESK);
   await expect(desk.getByText(/Pune · \d+ of \d+ are waiting for you/)).toBeVisible();
   await expectAccessible(desk);
-  await desk.getByRole("button", { name: /^Visa granted \d/ }).click();
+  await button(desk, "Status").click();
+  await desk
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Visa granted/ })
+    .click();
   await expect(desk.getByRole("button", { name: /^Asha Patil/ })).toBeHidden();
   await desk.getByRole("searchbox").fill("asha");
   await button(desk, "Show everyone").click();

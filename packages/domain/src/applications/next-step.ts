@@ -20,10 +20,10 @@ export type NextStep = z.infer<typeof nextStepSchema>;
 const DEFAULT_STEPS: Partial<Record<Status, Pick<NextStep, "text" | "owner"> & { days: number }>> =
   {
     draft: { text: "Review and submit the application", owner: "counsellor", days: 7 },
-    submitted: { text: "Decide on the application", owner: "institute", days: 42 },
+    submitted: { text: "A decision on the application", owner: "institute", days: 42 },
     offer_received: { text: "Accept the offer and pay the deposit", owner: "student", days: 14 },
     offer_accepted: { text: "Upload the visa documents", owner: "student", days: 21 },
-    visa_filed: { text: "Decide on the visa", owner: "visa_office", days: 42 },
+    visa_filed: { text: "A decision on the visa", owner: "visa_office", days: 42 },
   };
 const DAYS_TO_CONFIRM = 2;
 

@@ -25,6 +25,19 @@ export function stepCaption(step: NextStep, viewer: Role, now: Date): string {
   return isOurs ? t`${who} · by ${date}` : t`${who} · expected by ${date}`;
 }
 
+/** For the timeline, where the step may be long past: "For you, by 10 Jan". */
+export function stepTerms({ owner, due_on }: NextStep, viewer: Role, now: Date): string {
+  const others = {
+    student: t`the student`,
+    counsellor: t`your counsellor`,
+    institute: t`the institute`,
+    visa_office: t`the visa office`,
+  };
+  const who = owner === viewer ? t`you` : others[owner];
+  const date = due_on && formatDate(due_on, now);
+  return date ? t`For ${who}, by ${date}` : t`For ${who}`;
+}
+
 export function dueWords(daysLeft: number): string {
   if (daysLeft < 0) return plural(-daysLeft, { one: "# day overdue", other: "# days overdue" });
   if (daysLeft === 0) return t`Due today`;

@@ -5,7 +5,7 @@ import { isNewToStudent, standingMoves } from "@overseas/domain/applications/his
 import { stepsAhead } from "@overseas/domain/applications/status";
 import { formatMoment } from "@/ui/format-date";
 import { moveName, statusName } from "./status-words";
-import { stepCaption } from "./step-words";
+import { stepTerms } from "./step-words";
 
 export type Marker = "done" | "current" | "ahead" | "refused" | "withdrawn" | "undone" | "aside";
 
@@ -64,7 +64,7 @@ function wordsFor(
     case "step_set":
       return {
         title: t`Next step set`,
-        lines: step && [step.text, stepCaption(step, viewer.role, now)],
+        lines: step && [step.text, stepTerms(step, viewer.role, now)],
       };
     case "step_done":
       return { title: t`Marked as done`, lines: step && [step.text] };

@@ -1,15 +1,11 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { STATUSES } from "@overseas/domain/applications/status";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { type ReactElement, useState } from "react";
-import { statusName } from "@/features/applications/status-words";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
-import { ChipGroup } from "@/ui/chip-group";
 import { EmptyState } from "@/ui/empty-state";
-import type { Option } from "@/ui/option";
 import { QueryView } from "@/ui/query-view";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
@@ -18,6 +14,7 @@ import type { Action } from "@/ui/touchable";
 import { useDebounced } from "@/ui/use-debounced";
 import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
+import { CaseloadFilters } from "./caseload-filters";
 import { StudentRow } from "./student-row";
 import { type CaseloadFilter, useStudents } from "./use-students";
 
@@ -38,15 +35,6 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
   const counts = query.data?.pages[0]?.counts;
   const { all = 0, waiting = 0 } = counts ?? {};
 
-  const filters: (Option<CaseloadFilter> & { count?: number })[] = [
-    { value: "all", label: t`All`, count: counts?.all },
-    { value: "waiting", label: t`Waiting`, count: counts?.waiting },
-    ...STATUSES.filter((value) => value === filter || counts?.by_status[value]).map((value) => ({
-      value,
-      label: statusName(value),
-      count: counts?.by_status[value],
-    })),
-  ];
   const summary =
     waiting === 0
       ? t`nobody is waiting for you`
@@ -67,15 +55,7 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
         value={search}
         onChangeText={setSearch}
       />
-      <ChipGroup
-        label={t`Filter`}
-        options={filters.map(({ value, label, count }) => ({
-          value,
-          label: `${label} ${count ?? ""}`.trim(),
-        }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      <CaseloadFilters counts={counts} value={filter} onChange={setFilter} />
       <QueryView query={query}>
         {({ pages }) => {
           if (all === 0) {

@@ -89,15 +89,12 @@ export function StaffApplicationCard({
           compact
           variant="plain"
           icon={isOpen ? IconChevronUp : IconChevronDown}
-          label={isOpen ? t`Less` : t`Timeline`}
+          label={isOpen ? t`Less` : t`Timeline and more`}
           onPress={() => setOpen(!isOpen)}
         />
       </Stack>
       {isOpen && (
         <>
-          <Divider />
-          <Timeline application={application} />
-          <Divider />
           <Stack row wrap gap="sm">
             <Button {...opens("note")} label={t`Add a note`} />
             {!isClosed && <Button {...opens("step")} label={t`Set next step`} />}
@@ -116,6 +113,8 @@ export function StaffApplicationCard({
               />
             )}
           </Stack>
+          <Divider />
+          <Timeline application={application} />
         </>
       )}
       {action && sheets[action]}
