@@ -21,6 +21,7 @@ const tasks: Record<string, (args: string[]) => Promise<number>> = {
     return 0;
   },
   bench: (args) => run([process.execPath, "bench/src/run-benchmarks.ts", ...args]),
+  faults: (args) => run([process.execPath, "e2e/faults/fault-run.ts", ...args]),
   overseas: (args) => run([...OVERSEAS, ...args]),
   pnpm: (args) => run(["pnpm", ...args]),
   test: runTests,
