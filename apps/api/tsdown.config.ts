@@ -7,7 +7,7 @@ const isInstalled = (id: string): boolean =>
   installed.some((name) => id === name || id.startsWith(`${name}/`));
 
 export default defineConfig({
-  entry: { overseas: "src/cli/overseas.ts" },
+  entry: { overseas: "src/cli/overseas.ts", "heic-worker": "src/platform/files/heic-worker.ts" },
   // As deep as src/cli, so that paths to the migrations and the web export hold in both.
   outDir: "dist/cli",
   platform: "node",

@@ -2,6 +2,7 @@ import type { HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import { routePath } from "hono/route";
 import { authenticate } from "./features/accounts/authenticate.ts";
+import { isOutage } from "./platform/is-outage.ts";
 import { openApiDocument } from "./platform/openapi-document.ts";
 import type { Platform } from "./platform/platform.ts";
 import { notFound, Refusal } from "./platform/refusal.ts";
@@ -29,6 +30,11 @@ export function createApp(platform: Platform): App {
     if (error instanceof Refusal) {
       if (error.retryAfterSeconds) http.header("Retry-After", String(error.retryAfterSeconds));
       return http.json(error.body, error.status);
+    }
+    if (isOutage(error)) {
+      platform.log.warn({ err: error, route: routePath(http) }, "database unreachable");
+      const message = "Our server is not available just now. Try again in a moment";
+      return http.json({ error: { code: "database_down", message } }, 503);
     }
     platform.log.error({ err: error, route: routePath(http) }, "request failed");
     const message = "Something went wrong on our side. Try again";

@@ -13,7 +13,7 @@ export interface ScratchPostgres {
   /** A superuser's connection string. */
   url: string;
   /** Stops it with no checkpoint, as a crash would, and brings it back on the same port. */
-  crashAndRestart: () => Promise<void>;
+  crashAndRestart: (whileDown?: () => Promise<void>) => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -57,9 +57,13 @@ export async function startScratchPostgres(
   let server = await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    async crashAndRestart() {
+    async crashAndRestart(whileDown) {
       await server.stop("SIGQUIT");
-      server = await start();
+      try {
+        await whileDown?.();
+      } finally {
+        server = await start();
+      }
     },
     async stop() {
       await server.stop("SIGQUIT");

@@ -1,0 +1,67 @@
+import { execFile } from "node:child_process";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { type OverseasProcess, startOverseas } from "@overseas/api/testing/overseas-process";
+import { moveApplication, startApplication } from "@overseas/domain/applications/endpoints";
+import { listInstitutes } from "@overseas/domain/institutes/endpoints";
+import { expect, test } from "@playwright/test";
+import { Devices } from "../harness/devices.ts";
+import { People } from "../harness/people.ts";
+
+const REPOSITORY = join(import.meta.dirname, "../..");
+
+let folder: string;
+let server: OverseasProcess;
+
+function npm(cwd: string, ...args: string[]) {
+  // As from a plain shell, without what the package manager that runs this test has set.
+  const env = Object.fromEntries(
+    Object.entries(process.env).filter(
+      ([name]) => name !== "npm_config_user_agent" && name !== "NODE_PATH",
+    ),
+  );
+  return promisify(execFile)("npm", args, { cwd, env });
+}
+
+test.beforeAll(async () => {
+  test.setTimeout(900_000);
+  folder = await mkdtemp(join(tmpdir(), "overseas-package-"));
+  await npm(REPOSITORY, "pack", "--pack-destination", folder);
+  const [tarball] = await readdir(folder);
+  await npm(folder, "install", "--prefix", folder, "--no-audit", `./${tarball}`);
+  server = await startOverseas("demo", {}, [join(folder, "node_modules/.bin/overseas")]);
+});
+
+test.afterAll(async () => {
+  await server?.stop();
+  await rm(folder, { recursive: true });
+});
+
+test("installed from the tarball, the demo shows a student their counsellor's move", async ({
+  browser,
+}) => {
+  const { student, counsellor } = await new People(server.url).pair();
+  const [institute] = (await student.call(listInstitutes, { query: {} })).items;
+  const { id } = await student.call(startApplication, {
+    body: { institute_id: institute!.id, course: "MSc Robotics", intake: "Sep 2027" },
+  });
+
+  const devices = new Devices(browser, server.url);
+  const page = await devices.open(student, `/applications/${id}`);
+  await expect(page.getByText("MSc Robotics").first()).toBeVisible();
+  await counsellor.call(moveApplication, {
+    params: { id },
+    body: { from_status: "draft", to_status: "submitted", note: "Sent with your transcripts" },
+  });
+  await expect(page.getByText("Sent with your transcripts").first()).toBeVisible();
+
+  const failedFonts = await page.evaluate(async () =>
+    [...(await document.fonts.ready)]
+      .filter(({ status }) => status === "error")
+      .map(({ family }) => family),
+  );
+  expect([...failedFonts, ...devices.faults]).toEqual([]);
+  await devices.close();
+});
