@@ -33,9 +33,17 @@ const demo: Ban = {
   message: "Sample data is reachable only through the demo command.",
 };
 
+const dateBarrel: Ban = {
+  regex: "^date-fns$",
+  message: 'Import by path, as "date-fns/addDays": the whole library takes a second to load.',
+};
+
 /** Bans imports from source files. A later layer replaces an earlier one's list. */
 function layer(files: string[], patterns: Ban[]): OxlintOverride {
-  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
+  return {
+    files,
+    rules: { "no-restricted-imports": ["error", { patterns: [...patterns, dateBarrel] }] },
+  };
 }
 
 export default defineConfig({

@@ -1,7 +1,7 @@
 import { listBatches } from "@overseas/domain/batches/endpoints";
 import { openSlots } from "@overseas/domain/visits/booking-rules";
 import { listVisits } from "@overseas/domain/visits/endpoints";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { expect, test } from "vitest";
 import { testServer } from "../testing/test-server.ts";
 import { seedBranches } from "./seed-branches.ts";

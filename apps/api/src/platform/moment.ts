@@ -1,6 +1,6 @@
 import { tz } from "@date-fns/tz";
 import type { Moment } from "@overseas/domain/applications/next-step";
-import { formatISO } from "date-fns";
+import { formatISO } from "date-fns/formatISO";
 import type { Platform } from "./platform.ts";
 
 /** Now, with today's date in the consultancy's time zone. */

@@ -4,7 +4,7 @@ import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { createVisit } from "@overseas/domain/visits/endpoints";
 import { planSlots } from "@overseas/domain/visits/slot-plan";
 import type { Visit } from "@overseas/domain/visits/visit";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import type { Caller } from "./caller.ts";
 
 export function daysAhead(days: number): string {

@@ -1,5 +1,5 @@
 import { createHmac, randomInt } from "node:crypto";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";

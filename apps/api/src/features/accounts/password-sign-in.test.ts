@@ -6,7 +6,8 @@ import {
   refreshSignIn,
   signUp,
 } from "@overseas/domain/accounts/endpoints";
-import { addDays, addSeconds } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addSeconds } from "date-fns/addSeconds";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { Caller } from "../../testing/caller.ts";

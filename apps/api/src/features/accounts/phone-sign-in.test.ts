@@ -11,7 +11,7 @@ import {
   updateProfile,
   verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { DEMO_ACCESS } from "../../demo/demo-access.ts";
 import { Caller } from "../../testing/caller.ts";

@@ -9,7 +9,7 @@ import {
   resetPassword,
   updateProfile,
 } from "@overseas/domain/accounts/endpoints";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 import { describe, expect, test } from "vitest";
 import { Caller } from "../../testing/caller.ts";
 import { testServer } from "../../testing/test-server.ts";

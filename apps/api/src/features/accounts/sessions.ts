@@ -1,5 +1,5 @@
 import { hash, randomBytes } from "node:crypto";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { and, eq, gt, lte, ne } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";

@@ -7,7 +7,7 @@ import {
   listBatches,
   withdraw,
 } from "@overseas/domain/batches/endpoints";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import { expect, test } from "vitest";
 import { daysAhead, sampleBatch } from "../../testing/sample-events.ts";
 import { postgresUrl } from "../../testing/scratch-database.ts";

@@ -2,7 +2,7 @@ import type { List, ParsedRequestOf } from "@overseas/domain/contract/endpoint";
 import { canCancel, hasStarted } from "@overseas/domain/visits/booking-rules";
 import type { listVisits } from "@overseas/domain/visits/endpoints";
 import type { Visit } from "@overseas/domain/visits/visit";
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { and, eq, gt, gte, inArray, or, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import { pageOf, readCursor } from "../../platform/cursor.ts";

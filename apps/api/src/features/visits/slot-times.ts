@@ -1,6 +1,9 @@
 import { tz, tzOffset } from "@date-fns/tz";
 import type { SlotRequest } from "@overseas/domain/visits/endpoints";
-import { addMinutes, endOfDay, max, parseISO } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { endOfDay } from "date-fns/endOfDay";
+import { max } from "date-fns/max";
+import { parseISO } from "date-fns/parseISO";
 import { badFields } from "../../platform/refusal.ts";
 
 /** An instant as the branch's clock shows it: `2027-01-12T11:30`. */

@@ -7,7 +7,7 @@ import {
   listVisits,
 } from "@overseas/domain/visits/endpoints";
 import { planSlots } from "@overseas/domain/visits/slot-plan";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { describe, expect, test } from "vitest";
 import { daysAhead, sampleVisit } from "../../testing/sample-events.ts";
 import { postgresUrl } from "../../testing/scratch-database.ts";

@@ -1,5 +1,5 @@
 import { FILE_VARIANTS } from "@overseas/domain/files/file-info";
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { eq, lt } from "drizzle-orm";
 import { documents } from "../../features/documents/tables.ts";
 import { messages } from "../../features/messages/tables.ts";
