@@ -24,7 +24,9 @@ export function WelcomePanel({ large }: { large?: boolean }): ReactElement {
           {t`Overseas`}
         </Text>
         <Text variant={large ? "large" : "caption"} color="muted" style={styles.words}>
-          {t`Eight destinations. One counsellor. Every step in view.`}
+          {t`Eight destinations, one counsellor`}
+          {"\n"}
+          {t`Every step in view`}
         </Text>
       </Stack>
     </View>
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
   map: { width: "100%", maxWidth: 320 },
   largeMap: { width: "100%", maxWidth: 520 },
   largeName: { fontSize: 44, lineHeight: 54 },
-  words: { textAlign: "center", maxWidth: 280 },
+  words: { textAlign: "center" },
 });
