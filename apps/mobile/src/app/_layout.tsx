@@ -22,16 +22,16 @@ export default function RootLayout(): ReactElement {
           <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
             {/* A route that is out of bounds falls back to this one, which leads on. */}
             <Stack.Screen name="index" />
-            <Stack.Protected guard={area === "auth"}>
+            <Stack.Protected guard={area === "auth"} redirectTo="index">
               <Stack.Screen name="(auth)" />
             </Stack.Protected>
-            <Stack.Protected guard={area === "unfinished"}>
+            <Stack.Protected guard={area === "unfinished"} redirectTo="index">
               <Stack.Screen name="finish-sign-up" />
             </Stack.Protected>
-            <Stack.Protected guard={area === "student"}>
+            <Stack.Protected guard={area === "student"} redirectTo="index">
               <Stack.Screen name="(student)" />
             </Stack.Protected>
-            <Stack.Protected guard={area === "staff"}>
+            <Stack.Protected guard={area === "staff"} redirectTo="index">
               <Stack.Screen name="(staff)" />
             </Stack.Protected>
           </Stack>
