@@ -1,0 +1,135 @@
+import type { List, ParsedRequestOf } from "@overseas/domain/contract/endpoint";
+import { idField } from "@overseas/domain/contract/fields";
+import { LARGEST_PAGE } from "@overseas/domain/messages/endpoints";
+import type { listMessages, searchMessages } from "@overseas/domain/messages/endpoints";
+import type { Message } from "@overseas/domain/messages/message";
+import { z } from "zod";
+import { pageOf, readCursor } from "../../platform/cursor.ts";
+import { containing, onlyRow } from "../../platform/database.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { notFound } from "../../platform/refusal.ts";
+import type { Actor } from "../../platform/route.ts";
+import { requireStudent } from "../caseload/student-access.ts";
+import { FROM_OTHER_SIDE, MESSAGE, ownMark, REACHABLE, receiptsOf } from "./thread-sql.ts";
+
+const SEARCH_PAGE_SIZE = 30;
+
+/** Since seq has no gaps, a page is a range worked out from the counter, and needs no sort. */
+const PAGE = `
+  select concat(
+    '{"items":', array_to_json(array(
+      select m from (
+        select ${MESSAGE} from messages
+        where student_id = $2 and seq > run.top - $5 and seq <= run.top order by seq
+      ) m
+    )),
+    ',"next":', case
+      when $4 is null and run.top > $5 then concat('"', run.top - $5 + 1, '"')
+      when $4 is not null and run.top < t.last_seq then concat('"', run.top, '"')
+      else 'null' end,
+    ',"last_seq":', coalesce(t.last_seq, 0), ',"receipts":', ${receiptsOf("t")}, '}'
+  ) as json
+  from profiles
+  left join threads t on t.student_id = profiles.id
+  cross join lateral (
+    select coalesce($4::int + $5::int, least($3::int - 1, coalesce(t.last_seq, 0))) as top
+  ) run
+  where profiles.id = $2 and ${REACHABLE}`;
+
+/** The answer as JSON text. The database writes it, which spares the one Node thread fifty rows' parsing. */
+export async function readPage(
+  { database }: Platform,
+  actor: Actor,
+  { params, query }: ParsedRequestOf<typeof listMessages>,
+): Promise<string> {
+  const before = query.cursor ?? query.before ?? null;
+  const after = query.after === undefined ? null : (query.cursor ?? query.after);
+  const { rows } = await database.query<{ json: string }>({
+    name: "message-page",
+    text: PAGE,
+    values: [actor.id, params.id, before, after, query.limit],
+  });
+  if (!rows[0]) throw notFound("student");
+  return rows[0].json;
+}
+
+export async function findMessages(
+  { database, db }: Platform,
+  actor: Actor,
+  { params, query }: ParsedRequestOf<typeof searchMessages>,
+): Promise<List<Message>> {
+  await requireStudent(db, actor, params.id);
+  const { rows } = await database.query<Message>({
+    text: `select ${MESSAGE} from messages
+           where student_id = $1 and ($2::int is null or seq < $2)
+             and concat_ws(' ', body, attachment->>'name') ilike all($3::text[])
+           order by seq desc limit ${SEARCH_PAGE_SIZE + 1}`,
+    values: [
+      params.id,
+      readCursor(query.cursor, z.int32()) ?? null,
+      query.q.split(/\s+/).map(containing),
+    ],
+  });
+  return pageOf(rows, SEARCH_PAGE_SIZE, ({ seq }) => seq);
+}
+
+export async function unreadIn(
+  { database, db }: Platform,
+  actor: Actor,
+  studentId: string,
+): Promise<{ unread: number }> {
+  await requireStudent(db, actor, studentId);
+  const { rows } = await database.query<{ unread: number }>({
+    name: "unread-messages",
+    text: `select count(*)::int as unread from messages m
+           where m.student_id = $2 and ${FROM_OTHER_SIDE}
+             and m.seq > (select ${ownMark("read_seq")} from threads t where t.student_id = $2)`,
+    values: [actor.id, studentId],
+  });
+  return onlyRow(rows);
+}
+
+/** The caller's own messages come too, so that what a device holds of a thread has no holes. */
+const UNDELIVERED = `
+  with waiting as materialized (
+    select t.student_id,
+      greatest(${ownMark("delivered_seq")}, case when t.student_id = $2 then $3::int end) as mark
+    from profiles join threads t on t.student_id = profiles.id
+    where ${REACHABLE} and ($2::uuid is null or t.student_id >= $2) and (
+      select true from messages m
+      where m.student_id = t.student_id and m.seq > ${ownMark("delivered_seq")} and ${FROM_OTHER_SIDE}
+      limit 1
+    )
+  )
+  select m.* from waiting w cross join lateral (
+    select ${MESSAGE} from messages
+    where student_id = w.student_id and seq > w.mark and seq <= w.mark + ${LARGEST_PAGE + 1}
+  ) m
+  order by m.student_id, m.seq limit ${LARGEST_PAGE + 1}`;
+
+export async function undeliveredTo(
+  { database }: Platform,
+  actor: Actor,
+  cursor: string | undefined,
+): Promise<List<Message>> {
+  const from = readCursor(cursor, z.tuple([idField, z.int().min(0).max(2e9)])) ?? [null, null];
+  const { rows } = await database.query<Message>({
+    name: "undelivered-messages",
+    text: UNDELIVERED,
+    values: [actor.id, ...from],
+  });
+  return pageOf(rows, LARGEST_PAGE, ({ student_id, seq }) => [student_id, seq]);
+}
+
+/** For events that reach this process as ids. It checks no access: their audience came with them. */
+export async function loadMessages(
+  { database }: Pick<Platform, "database">,
+  ids: readonly string[],
+): Promise<Message[]> {
+  const { rows } = await database.query<Message>({
+    name: "messages-by-id",
+    text: `select ${MESSAGE} from messages where id = any($1::uuid[])`,
+    values: [ids],
+  });
+  return rows;
+}

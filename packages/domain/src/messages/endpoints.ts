@@ -1,0 +1,130 @@
+import { z } from "zod";
+import { endpoint, listOf } from "../contract/endpoint.ts";
+import { cursorField, idField, idParams, requiredText } from "../contract/fields.ts";
+import { destinationSchema } from "../destinations/destination.ts";
+import { fileQuery } from "../files/file-info.ts";
+import { bodyField, messageSchema } from "./message.ts";
+import { receiptsSchema } from "./receipts.ts";
+
+export const PAGE_SIZE = 50;
+export const LARGEST_PAGE = 200;
+const LARGEST_SEQ = 2 ** 31 - 1 - LARGEST_PAGE;
+const NOT_A_SEQ = "Give a whole number, 0 or more";
+
+/** A number past the end of a thread means its end. */
+const seqField = z
+  .int(NOT_A_SEQ)
+  .min(0, NOT_A_SEQ)
+  .overwrite((seq) => Math.min(seq, LARGEST_SEQ));
+const seqInQuery = z.coerce.number<number | string>(NOT_A_SEQ).pipe(seqField);
+
+export const sendMessage = endpoint({
+  method: "post",
+  path: "/students/:id/messages",
+  summary: "Send a message. Sending the same id again answers with the stored one",
+  access: "signed_in",
+  params: idParams,
+  body: z
+    .object({
+      id: idField,
+      body: bodyField.default(""),
+      application_id: idField.nullish(),
+      destination: destinationSchema.nullish(),
+    })
+    .refine(({ application_id, destination }) => !(application_id && destination), {
+      path: ["destination"],
+      error: "A message is about an application or a destination, not both",
+    }),
+  file: "optional",
+  response: messageSchema,
+});
+
+export const listMessages = endpoint({
+  method: "get",
+  path: "/students/:id/messages",
+  summary: "A run of the thread by rising seq, the latest by default, and its receipts",
+  access: "signed_in",
+  params: idParams,
+  query: z
+    .object({
+      before: seqInQuery.optional(),
+      after: seqInQuery.optional(),
+      /** Takes the place of `after` if that is given, and otherwise of `before`. */
+      cursor: seqInQuery.optional(),
+      limit: seqInQuery
+        .refine((limit) => limit > 0, "Ask for at least one message")
+        .overwrite((limit) => Math.min(limit, LARGEST_PAGE))
+        .default(PAGE_SIZE),
+    })
+    .refine(({ before, after }) => before === undefined || after === undefined, {
+      path: ["after"],
+      error: "Give before or after, not both",
+    }),
+  response: listOf(messageSchema).extend({ last_seq: z.int(), receipts: receiptsSchema }),
+});
+
+export const searchMessages = endpoint({
+  method: "get",
+  path: "/students/:id/messages/search",
+  summary: "Messages whose text or file name holds every word, newest first",
+  access: "signed_in",
+  params: idParams,
+  query: z.object({ q: requiredText(100, "Enter what to look for"), cursor: cursorField }),
+  response: listOf(messageSchema),
+});
+
+export const countUnread = endpoint({
+  method: "get",
+  path: "/students/:id/messages/unread",
+  summary: "How many of the other side's messages are above the caller's read mark",
+  access: "signed_in",
+  params: idParams,
+  response: z.object({ unread: z.int() }),
+});
+
+export const getAttachment = endpoint({
+  method: "get",
+  path: "/students/:id/messages/:message_id/file",
+  summary: "A message's file, or a picture of it",
+  access: "signed_in",
+  params: idParams.extend({ message_id: idField }),
+  query: fileQuery,
+});
+
+export const raiseMarks = endpoint({
+  method: "put",
+  path: "/students/:id/receipts",
+  summary: "Raise the caller's side's marks. A lower mark changes nothing",
+  access: "signed_in",
+  params: idParams,
+  body: z.object({ delivered_seq: seqField.default(0), read_seq: seqField.default(0) }),
+  response: receiptsSchema,
+});
+
+export const sayTyping = endpoint({
+  method: "post",
+  path: "/students/:id/typing",
+  summary: "Tell the other side that the caller is typing",
+  access: "signed_in",
+  params: idParams,
+});
+
+export const listUndelivered = endpoint({
+  method: "get",
+  path: "/deliveries",
+  summary: "Everything above the caller's delivered mark, in each thread where a message awaits them",
+  access: "signed_in",
+  query: z.object({ cursor: cursorField }),
+  response: listOf(messageSchema),
+});
+
+export const acknowledgeDeliveries = endpoint({
+  method: "put",
+  path: "/deliveries",
+  summary: "Raise the delivered mark of many threads. Those that are not the caller's are left out",
+  access: "signed_in",
+  body: z.object({
+    threads: z.array(z.object({ student_id: idField, delivered_seq: seqField })).max(LARGEST_PAGE),
+  }),
+  response: listOf(z.object({ student_id: idField, receipts: receiptsSchema })),
+});

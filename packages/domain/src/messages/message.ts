@@ -1,0 +1,60 @@
+import { z } from "zod";
+import type { Role } from "../accounts/profile.ts";
+import { idField, instantField, optionalText } from "../contract/fields.ts";
+import { destinationSchema } from "../destinations/destination.ts";
+import { fileInfoSchema } from "../files/file-info.ts";
+
+export const MAX_MESSAGE_LENGTH = 4000;
+
+/** What a message is about. An application's name is kept as it was, since a draft can be discarded. */
+export const subjectSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("application"), id: idField, name: z.string() }),
+  z.object({ kind: z.literal("destination"), id: destinationSchema }),
+]);
+export type Subject = z.infer<typeof subjectSchema>;
+
+export const messageSchema = z.object({
+  id: idField,
+  student_id: idField,
+  /** Counts up from 1 in each thread, without gaps. */
+  seq: z.int(),
+  sender_id: idField,
+  /** Set for counsellors, of whom a thread that was handed over has several. */
+  sender_name: z.string().nullable(),
+  body: z.string(),
+  attachment_key: z.string().nullable(),
+  attachment: fileInfoSchema.nullable(),
+  about: subjectSchema.nullable(),
+  sent_at: instantField,
+  delivered_at: instantField.nullable(),
+  read_at: instantField.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export function sideOf({ sender_id, student_id }: Pick<Message, "sender_id" | "student_id">): Role {
+  return sender_id === student_id ? "student" : "counsellor";
+}
+
+export function otherSide(side: Role): Role {
+  return side === "student" ? "counsellor" : "student";
+}
+
+/** In code points, so that an emoji counts as one. */
+export function lengthOf(text: string): number {
+  return Array.from(text).length;
+}
+
+/** True of text that would draw an empty bubble. */
+export function isBlank(text: string): boolean {
+  return /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(text);
+}
+
+/** Multipart turns each line break into two characters, so they are put back before counting. */
+export const bodyField = z
+  .string("Write a message")
+  .overwrite((text) => text.replaceAll("\r\n", "\n").trim())
+  .refine(
+    (text) => text.length <= MAX_MESSAGE_LENGTH || lengthOf(text) <= MAX_MESSAGE_LENGTH,
+    `Use at most ${MAX_MESSAGE_LENGTH} characters`,
+  )
+  .pipe(optionalText(2 * MAX_MESSAGE_LENGTH));
