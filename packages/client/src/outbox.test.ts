@@ -58,6 +58,15 @@ test("a lane sends one item at a time, in order, and does not hold up another", 
   expect(device.values.size).toBe(0);
 });
 
+test("an echo frees the lane without waiting for the reply", async () => {
+  const { outbox, add, states } = await open();
+  await add("a");
+  await add("b");
+  outbox.settle("a");
+  await pass();
+  expect(states()).toBe("b:sending");
+});
+
 test("the order holds when the clock is set back", async () => {
   const { add, states } = await open();
   await add("z");

@@ -58,7 +58,7 @@ export class Outbox<Payload> {
   private readonly options: OutboxOptions<Payload>;
   private readonly shelf: OutboxShelf<Payload>;
   private readonly lanes = new Map<string, Lane>();
-  private readonly attempts = new Map<string, AbortController>();
+  private readonly attempts = new Map<string, { abort: () => void; release: () => void }>();
   /** Ids that have left the queue but may not yet have left storage. */
   private readonly leaving = new Set<string>();
   private writes: Promise<unknown> = Promise.resolve();
@@ -116,6 +116,8 @@ export class Outbox<Payload> {
     const item = this.find(id);
     if (!item) return;
     this.leaving.add(id);
+    // The lane need not wait for a reply that may never come.
+    this.attempts.get(id)?.release();
     this.show(this.items.filter((other) => other !== item));
     // If this fails, the item returns at the next start and is sent again, which is harmless.
     this.inTurn(() => this.shelf.remove(item)).then(
@@ -237,14 +239,17 @@ export class Outbox<Payload> {
     if (item.file && !file) return this.rewrite(id, () => ({ failure: FILE_GONE }));
     if (!this.stopWatching || !this.find(id)) return;
 
-    const attempt = new AbortController();
-    this.attempts.set(id, attempt);
+    const controller = new AbortController();
+    const released = new Promise<void>((release) => {
+      this.attempts.set(id, { abort: () => controller.abort(), release });
+    });
+    const attempt = this.attempts.get(id);
     if (isOnline()) this.patch(id, { state: "sending" });
     const onProgress = (progress: number): void => {
       if (this.attempts.get(id) === attempt) this.patch(id, { state: "sending", progress });
     };
     try {
-      await send(item, { file, signal: attempt.signal, onProgress });
+      await Promise.race([send(item, { file, signal: controller.signal, onProgress }), released]);
       this.attempts.delete(id);
       this.settle(id);
       await this.writes;

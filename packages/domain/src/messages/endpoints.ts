@@ -112,7 +112,8 @@ export const sayTyping = endpoint({
 export const listUndelivered = endpoint({
   method: "get",
   path: "/deliveries",
-  summary: "Everything above the caller's delivered mark, in each thread where a message awaits them",
+  summary:
+    "Everything above the caller's delivered mark, in each thread where a message awaits them",
   access: "signed_in",
   query: z.object({ cursor: cursorField }),
   response: listOf(messageSchema),

@@ -148,7 +148,9 @@ test("typing is heard by the other side alone", async () => {
   const { student, counsellor, params } = await conversation(server);
   const [own, other] = [await student.listen(), await counsellor.listen()];
   await student.call(sayTyping, { params });
-  expect(await heard(server, other, "typing")).toEqual([{ type: "typing", student_id: student.id }]);
+  expect(await heard(server, other, "typing")).toEqual([
+    { type: "typing", student_id: student.id },
+  ]);
   expect(await heard(server, own, "typing")).toEqual([]);
 });
 

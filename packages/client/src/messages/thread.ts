@@ -1,0 +1,337 @@
+import type { Role } from "@overseas/domain/accounts/profile";
+import type { RequestOf, ResponseOf } from "@overseas/domain/contract/endpoint";
+import {
+  countUnread,
+  LARGEST_PAGE,
+  listMessages,
+  PAGE_SIZE,
+  raiseMarks,
+  sayTyping,
+} from "@overseas/domain/messages/endpoints";
+import { type Message, sideOf } from "@overseas/domain/messages/message";
+import { mergeReceipts, type Receipts } from "@overseas/domain/messages/receipts";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { ApiClient } from "../api-client.ts";
+import { type ApiError, hasStatus, localFailure } from "../api-error.ts";
+import type { Clock } from "../clock.ts";
+import { Chore } from "./chore.ts";
+import { HeldMessages } from "./held-messages.ts";
+import { BLANK_THREAD, type SavedThread, type ThreadState } from "./thread-state.ts";
+import { TypingSignal } from "./typing-signal.ts";
+
+/** How much of a thread is kept while no screen shows it, in memory and on the device. */
+const KEPT_MESSAGES = 2 * PAGE_SIZE;
+/** A longer hole is not filled at once: the thread restarts from its latest page. */
+const LONGEST_HOLE = 2 * LARGEST_PAGE;
+
+type Page = ResponseOf<typeof listMessages>;
+
+interface ThreadOptions {
+  studentId: string;
+  side: Role;
+  api: ApiClient;
+  clock: Clock;
+  /** Told of messages as they are first held. */
+  onMessages: (messages: Message[]) => void;
+  /** The server says that this thread is not the caller's. */
+  onGone: () => void;
+}
+
+/** One thread as one device knows it. A screen subscribes to `store` and calls the methods. */
+export class Thread {
+  readonly store: StoreApi<ThreadState> = createStore(() => BLANK_THREAD);
+  readonly typing: TypingSignal;
+  private readonly options: ThreadOptions;
+  private readonly catchingUp: Chore;
+  private readonly marking: Chore;
+  private held = new HeldMessages();
+  private lastSeq = 0;
+  private readHere = 0;
+  private screens = 0;
+  /** The receipts are the server's, and not just the zeros that a thread starts with. */
+  private isKnown = false;
+  /** The place to open at is still being fetched, and showing another would mark it read. */
+  private isLanding = false;
+  /** Rises when everything is dropped, so that a reply from before brings nothing back. */
+  private era = 0;
+
+  constructor(options: ThreadOptions) {
+    const { api, clock, studentId } = options;
+    this.options = options;
+    this.catchingUp = new Chore(clock, () => this.fetchMissed());
+    this.marking = new Chore(clock, () => this.sendReadMark());
+    this.typing = new TypingSignal({
+      clock,
+      announce: () => api.call(sayTyping, { params: { id: studentId } }),
+      onChange: (isOtherTyping) => this.store.setState({ isOtherTyping }),
+    });
+  }
+
+  get state(): ThreadState {
+    return this.store.getState();
+  }
+
+  /** A student's thread always is, since their tab shows its count. */
+  get isFollowed(): boolean {
+    return this.screens > 0 || this.options.side === "student";
+  }
+
+  /** How far this device could truthfully say "delivered". */
+  get receivedSeq(): number {
+    return this.held.endOfRun(this.state.receipts[this.options.side].delivered_seq);
+  }
+
+  private get readSeq(): number {
+    return Math.max(this.readHere, this.state.receipts[this.options.side].read_seq);
+  }
+
+  private get holdsAllUnread(): boolean {
+    return this.held.endOfRun(this.readSeq) >= this.lastSeq;
+  }
+
+  /** A screen shows the thread from now on. Returns the function to call when it no longer does. */
+  open(): () => void {
+    this.screens += 1;
+    if (this.screens === 1) this.isLanding = !this.isKnown || !this.holdsAllUnread;
+    this.publish();
+    this.placeDivider();
+    this.catchUp();
+    return () => {
+      this.screens -= 1;
+      if (this.screens > 0) return;
+      this.held.keepLatest(KEPT_MESSAGES);
+      this.publish({ divider: undefined, paging: {}, landing: this.nextLanding() });
+    };
+  }
+
+  /** Fetches what was missed, and sends a read mark that the server has not had. */
+  catchUp(): void {
+    if (this.isFollowed) this.catchingUp.request();
+    this.marking.request();
+  }
+
+  /** Marks where the unread messages begin, as the reader returns to the screen. */
+  placeDivider(): void {
+    const { unread: count } = this.state;
+    this.store.setState({ divider: count > 0 ? { after: this.readSeq, count } : undefined });
+  }
+
+  /** Everything up to `seq` has been on screen in the foreground. */
+  markRead(seq: number): void {
+    if (seq <= this.readSeq) return;
+    this.readHere = seq;
+    this.publish();
+    this.marking.request();
+  }
+
+  /** Extends the messages shown by a page at one end, if there is more. */
+  async load(end: "older" | "newer"): Promise<void> {
+    const { messages, isDetached, paging } = this.state;
+    const [before, after] = [messages[0]?.seq ?? 1, messages.at(-1)?.seq];
+    if (paging[end] === "loading" || (end === "older" ? before === 1 : !isDetached)) return;
+    const report = (progress?: "loading" | "failed"): void =>
+      this.publish({ paging: { ...this.state.paging, [end]: progress } });
+    report("loading");
+    await this.fetch(end === "older" ? { before } : { after }).then(
+      () => report(),
+      () => report("failed"),
+    );
+  }
+
+  /** Shows the part of the thread around `seq`. Rejects if that cannot be fetched. */
+  async jumpTo(seq: number): Promise<void> {
+    if (!this.held.has(seq)) await this.fetch({ after: Math.max(0, seq - PAGE_SIZE / 2) });
+    if (!this.held.has(seq)) return;
+    if (seq > this.held.tail) this.held.skipTo(seq);
+    this.held.focusOn(seq);
+    this.publish({ paging: {}, landing: this.nextLanding(seq) });
+  }
+
+  showLatest(): void {
+    const landing = this.held.isDetached ? this.nextLanding() : this.state.landing;
+    this.held.focusOn();
+    this.publish({ divider: undefined, landing });
+  }
+
+  /** Takes messages from the socket or a reply, in any order. `wereMissed`: they did not come as they were sent. */
+  accept(messages: readonly Message[], wereMissed = false): void {
+    const { unread, divider } = this.state;
+    const { tail } = this.held;
+    const fresh = this.held.add(messages);
+    if (fresh.length === 0) return;
+    this.lastSeq = Math.max(this.lastSeq, ...fresh.map(({ seq }) => seq));
+    if (this.screens === 0) {
+      this.held.skipTo(this.held.has(this.lastSeq) ? this.lastSeq : tail);
+      this.held.keepLatest(KEPT_MESSAGES);
+    }
+
+    const news = fresh.filter((message) => message.seq > tail && this.isUnread(message)).length;
+    if (news > 0) this.typing.hear(false);
+    const run = unread > 0 && divider ? divider : { after: this.readSeq, count: unread };
+    const isMarked = wereMissed && news > 0 && this.screens > 0;
+    this.publish(isMarked ? { divider: { ...run, count: run.count + news } } : {});
+    this.options.onMessages(fresh);
+    if (!wereMissed) this.mend();
+  }
+
+  acceptReceipts(heard: Receipts): void {
+    const before = this.state.receipts[this.options.side].read_seq;
+    this.takeReceipts(heard);
+    if (heard[this.options.side].read_seq > before) this.mend();
+  }
+
+  /** Undefined while there is nothing worth storing. */
+  save(): SavedThread | undefined {
+    if (!this.isKnown) return undefined;
+    const { receipts, unread } = this.state;
+    const { tail } = this.held;
+    const messages = this.held.between(tail - KEPT_MESSAGES, tail);
+    return {
+      student_id: this.options.studentId,
+      messages,
+      receipts,
+      unread,
+      read_seq: this.readHere,
+    };
+  }
+
+  restore({ messages, receipts, unread, read_seq }: SavedThread): void {
+    const last = messages.at(-1)?.seq ?? 0;
+    this.held.add(messages);
+    this.held.skipTo(last);
+    this.lastSeq = Math.max(this.lastSeq, last);
+    this.readHere = Math.max(this.readHere, read_seq);
+    if (!this.isKnown) this.store.setState({ unread });
+    this.takeReceipts(receipts);
+    if (!this.isLanding || !this.holdsAllUnread) return;
+    this.isLanding = false;
+    this.placeDivider();
+    this.publish();
+  }
+
+  /** Drops everything. The thread can fill again if the student is handed back. */
+  clear(status: "gone" | "loading"): void {
+    this.era += 1;
+    this.held = new HeldMessages();
+    this.lastSeq = this.readHere = 0;
+    this.isKnown = false;
+    this.isLanding = this.screens > 0;
+    this.store.setState({ ...BLANK_THREAD, status, landing: this.nextLanding() });
+  }
+
+  stop(): void {
+    this.catchingUp.stop();
+    this.marking.stop();
+  }
+
+  private isUnread(message: Message): boolean {
+    return message.seq > this.readSeq && sideOf(message) !== this.options.side;
+  }
+
+  private nextLanding(seq?: number): ThreadState["landing"] {
+    return { visit: this.state.landing.visit + 1, seq };
+  }
+
+  /** Asks the server when there is a hole, or the unread cannot be counted from what is held. */
+  private mend(): void {
+    const isWhole = this.held.tail >= this.lastSeq && this.holdsAllUnread;
+    if (this.isFollowed && !isWhole) this.catchingUp.request();
+  }
+
+  private takeReceipts(heard: Receipts): void {
+    this.isKnown = true;
+    this.store.setState({ receipts: mergeReceipts(this.state.receipts, heard) });
+    this.publish();
+  }
+
+  private publish(change: Partial<ThreadState> = {}): void {
+    const { held, state, options } = this;
+    const { error } = { ...state, ...change };
+    const messages = held.window();
+    const ahead = held.between(held.tail).filter((message) => sideOf(message) === options.side);
+    let status: ThreadState["status"] = error ? "failed" : "loading";
+    if (!this.isKnown && state.status === "gone") status = "gone";
+    else if (!this.isLanding && (this.isKnown || messages.length > 0)) status = "ready";
+    this.store.setState({
+      ...change,
+      status,
+      messages,
+      ahead: ahead.length + state.ahead.length > 0 ? ahead : state.ahead,
+      isDetached: held.isDetached,
+      unread:
+        this.isKnown && this.holdsAllUnread
+          ? held.between(this.readSeq).filter((message) => this.isUnread(message)).length
+          : (change.unread ?? state.unread),
+    });
+  }
+
+  private async ask<Answer>(
+    call: (api: ApiClient, params: { id: string }) => Promise<Answer>,
+  ): Promise<Answer> {
+    const { era, options } = this;
+    const answer = await call(options.api, { id: options.studentId }).catch((error: unknown) => {
+      if (hasStatus(error, 404) && era === this.era) options.onGone();
+      throw error;
+    });
+    if (era !== this.era) throw localFailure("cancelled");
+    return answer;
+  }
+
+  private async fetch(query: RequestOf<typeof listMessages>["query"]): Promise<Page> {
+    const knownSeq = this.lastSeq;
+    const page = await this.ask((api, params) => api.call(listMessages, { params, query }));
+    // A thread shrinks only when the server is restored from a backup, and then the server is right.
+    if (page.last_seq < knownSeq) {
+      this.clear("loading");
+      this.catchingUp.request();
+      throw localFailure("cancelled");
+    }
+    this.lastSeq = Math.max(this.lastSeq, page.last_seq);
+    this.takeReceipts(page.receipts);
+    this.accept(page.items, true);
+    return page;
+  }
+
+  private async fetchMissed(): Promise<void> {
+    try {
+      await this.fillToEnd();
+      if (!this.holdsAllUnread) {
+        this.publish(await this.ask((api, params) => api.call(countUnread, { params })));
+      }
+      if (this.isLanding) await this.land();
+      this.publish({ error: undefined });
+    } catch (error) {
+      this.isLanding = false;
+      this.publish({ error: error as ApiError });
+      throw error;
+    }
+  }
+
+  private async fillToEnd(): Promise<void> {
+    let limit = PAGE_SIZE;
+    while (this.held.tail > 0 && this.lastSeq - this.held.tail <= LONGEST_HOLE) {
+      const { next } = await this.fetch({ after: this.held.tail, limit });
+      if (next === null) return;
+      limit = LARGEST_PAGE;
+    }
+    this.isLanding ||= this.screens > 0 && this.lastSeq > this.held.tail;
+    const { last_seq } = await this.fetch({});
+    this.held.skipTo(last_seq);
+  }
+
+  private async land(): Promise<void> {
+    this.publish({ landing: this.nextLanding() });
+    this.placeDivider();
+    if (this.state.divider && !this.holdsAllUnread) {
+      await this.jumpTo(this.readSeq + 1);
+      this.publish({ landing: this.nextLanding() });
+    }
+    this.isLanding = false;
+  }
+
+  private async sendReadMark(): Promise<void> {
+    if (this.readHere <= this.state.receipts[this.options.side].read_seq) return;
+    const body = { read_seq: this.readHere };
+    this.acceptReceipts(await this.ask((api, params) => api.call(raiseMarks, { params, body })));
+  }
+}
