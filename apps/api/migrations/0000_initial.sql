@@ -204,9 +204,13 @@ CREATE TABLE "messages" (
 	"student_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
 	"sender_id" uuid NOT NULL,
+	"sender_name" text,
 	"body" text NOT NULL,
 	"attachment_key" text,
+	"attachment" jsonb,
+	"about" jsonb,
 	"sent_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"delivered_at" timestamp(3) with time zone,
 	"read_at" timestamp(3) with time zone,
 	CONSTRAINT "messages_in_thread" UNIQUE("student_id","seq")
 );
@@ -218,7 +222,9 @@ CREATE TABLE "threads" (
 	"student_read_seq" integer DEFAULT 0 NOT NULL,
 	"counsellor_delivered_seq" integer DEFAULT 0 NOT NULL,
 	"counsellor_read_seq" integer DEFAULT 0 NOT NULL,
-	"unanswered_since" timestamp(3) with time zone
+	"unanswered_since" timestamp(3) with time zone,
+	CONSTRAINT "threads_marks_in_order" CHECK ("threads"."student_delivered_seq" between "threads"."student_read_seq" and "threads"."last_seq"
+        and "threads"."counsellor_delivered_seq" between "threads"."counsellor_read_seq" and "threads"."last_seq")
 );
 --> statement-breakpoint
 CREATE TABLE "shortlist_items" (
@@ -297,7 +303,7 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_reviewed_by_profiles_id_fk" FO
 ALTER TABLE "documents" ADD CONSTRAINT "documents_replaces_id_documents_id_fk" FOREIGN KEY ("replaces_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "eligibility_results" ADD CONSTRAINT "eligibility_results_student_id_qualifications_student_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."qualifications"("student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_student_id_threads_student_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."threads"("student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_student_id_profiles_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
