@@ -4,6 +4,7 @@ import { stringify } from "csv-stringify/sync";
 import { BRANCH_COLUMNS, importBranches } from "../../features/imports/import-branches.ts";
 import { importInstitutes } from "../../features/imports/import-institutes.ts";
 import { INSTITUTE_COLUMNS } from "../../features/imports/institute-columns.ts";
+import type { Columns } from "../../features/imports/read-table.ts";
 import type { ImportReport } from "../../features/imports/run-import.ts";
 import type { WithPlatform } from "./admin-task.ts";
 import { counted, printable } from "./print.ts";
@@ -55,9 +56,10 @@ export function addImportCommands(program: Command, withPlatform: WithPlatform):
     .description("print a CSV file with the headings to import, and one example row")
     .addArgument(kindArgument)
     .action((kind: Kind) => {
-      const { columns } = KINDS[kind];
-      const example = Object.values(columns).map((column) => column.example);
-      console.log(stringify([Object.keys(columns), example], { eof: false }));
+      const columns: Columns = KINDS[kind].columns;
+      const shown = Object.entries(columns).filter(([, { example }]) => example);
+      const row = Object.fromEntries(shown.map(([heading, { example }]) => [heading, example]));
+      console.log(stringify([row], { header: true, eof: false }));
     });
 
   program

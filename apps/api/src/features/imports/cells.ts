@@ -14,9 +14,14 @@ export function orUnknown<Value>(
   return (cell, heading) => (UNKNOWN.test(String(cell)) ? null : read(cell, heading));
 }
 
-export function textUpTo(max: number): (cell: Cell) => string {
-  const schema = requiredText(max, "Fill it in");
-  return (cell) => validate(schema, String(cell));
+/** Text on one line: `lineBreak` takes the place of each break within the cell. */
+export function textUpTo(max: number, lineBreak = " "): (cell: Cell) => string {
+  const schema = requiredText(max, "Fill it in").regex(/^\P{Cc}*$/u, "Remove its control codes");
+  return (cell) =>
+    validate(
+      schema,
+      String(cell).replaceAll(`${lineBreak.trim()}\n`, "\n").replaceAll("\n", lineBreak),
+    );
 }
 
 /** Reads one of a few values by any of the names that people give it. */

@@ -13,11 +13,11 @@ import type { ImportReport, ImportRequest } from "./run-import.ts";
 const POLAR_CIRCLE = 66.5;
 /** 18.5204, 18.5204° N, or 18°31'13.4"N as Google Maps shows it. */
 const COORDINATE =
-  /^(?<degrees>[-−+]?[\d.,]+) ?[°º]? ?(?:(?<minutes>[\d.]+) ?['′’] ?(?:(?<seconds>[\d.]+) ?["″”] ?)?)?(?<side>[NSEW])?$/i;
+  /^(?<degrees>[-−+]?[\d.,]+) ?[°o]? ?(?:(?<minutes>[\d.]+) ?['′’] ?(?:(?<seconds>[\d.]+) ?(?:["”]|['′]{2}) ?)?)?(?<side>[NSEW])?$/i;
 
 function coordinate(limit: number, sides: "NS" | "EW"): (cell: Cell) => number {
   return (cell) => {
-    const parts = COORDINATE.exec(String(cell))?.groups ?? {};
+    const parts = COORDINATE.exec(String(cell).normalize("NFKC"))?.groups ?? {};
     const { degrees = "", minutes = 0, seconds = 0 } = parts;
     const side = parts.side?.toUpperCase() ?? "";
     const whole = readTypedNumber(degrees.replace(/^[-−+]/, "")) ?? Number.NaN;
@@ -54,7 +54,7 @@ export const BRANCH_COLUMNS = {
     headings: ["branch address", "street address", "full address"],
     required: true,
     example: "12 Example Road, Shivajinagar",
-    read: textUpTo(400),
+    read: textUpTo(400, ", "),
   },
   city: { headings: ["town"], required: true, example: "Pune", read: readCity },
   lat: { headings: ["latitude"], required: true, example: "18.5204", read: coordinate(90, "NS") },
@@ -74,7 +74,7 @@ export const BRANCH_COLUMNS = {
     headings: ["opening hours", "office hours", "working hours", "timings", "timing"],
     required: true,
     example: "Mon-Sat 10:00-18:00",
-    read: textUpTo(200),
+    read: textUpTo(200, ", "),
   },
   time_zone: { headings: ["tz"], example: "Asia/Kolkata", read: orUnknown(readTimeZone) },
 } satisfies Columns;

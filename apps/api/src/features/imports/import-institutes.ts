@@ -51,10 +51,11 @@ function mergeInstitute(
   findings: Findings,
 ): Omit<Stored, "id" | "code"> {
   const { values } = row;
+  const english = stated(values.min_english, stored?.min_english);
   const scores = {
-    IELTS: stated(values.min_ielts, stored?.min_english.IELTS),
-    TOEFL: stated(values.min_toefl, stored?.min_english.TOEFL),
-    PTE: stated(values.min_pte, stored?.min_english.PTE),
+    IELTS: stated(values.min_ielts, english?.IELTS),
+    TOEFL: stated(values.min_toefl, english?.TOEFL),
+    PTE: stated(values.min_pte, english?.PTE),
   };
   return {
     name: values.name,

@@ -8,6 +8,7 @@ import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { hundredths, readTypedNumber } from "@overseas/domain/eligibility/typed-number";
 import { currenciesMeant, readAmount } from "@overseas/domain/institutes/fee";
 import type { TypedAmount } from "@overseas/domain/institutes/fee";
+import type { Institute } from "@overseas/domain/institutes/institute";
 import { oneOf, orUnknown, readCity, readCode, textUpTo } from "./cells.ts";
 import { unreadable } from "./read-sheets.ts";
 import type { Cell } from "./read-sheets.ts";
@@ -47,14 +48,14 @@ function split(cell: Cell, separator: RegExp): string[] {
 }
 
 function readLevels(cell: Cell): TargetLevel[] {
-  const levels = split(cell, /[|;,/&+]|\band\b/i).map(readLevel);
+  const levels = split(cell, /[|;,/&+\n]|\band\b/i).map(readLevel);
   return TARGET_LEVELS.filter((level) => levels.includes(level));
 }
 
 const readField = textUpTo(120);
 /** Commas part fields only where nothing else does: registers have "Food, Hospitality and Personal Services". */
 function readFields(cell: Cell): string[] {
-  return split(cell, /[|;]/.test(String(cell)) ? /[|;]/ : /,/).map(readField);
+  return split(cell, /[|;\n]/.test(String(cell)) ? /[|;\n]/ : /,/).map(readField);
 }
 
 function readMinimumGrade(cell: Cell): number {
@@ -70,14 +71,29 @@ function readMinimumGrade(cell: Cell): number {
   return hundredths(grade) / 100;
 }
 
+function readScore(test: EnglishTest, cell: Cell): number {
+  const score = readTypedNumber(cell);
+  if (score === null || !scaleOf(test, score)) throw unreadable(VALID_SCORES[test]);
+  return score;
+}
+
 function minimumScore(test: EnglishTest, example: string): Column<number | null> {
-  const read = (cell: Cell): number => {
-    const score = readTypedNumber(cell);
-    if (score === null || !scaleOf(test, score)) throw unreadable(VALID_SCORES[test]);
-    return score;
-  };
   const headings = [test, `minimum ${test}`, `${test} score`, `${test} min`, `${test} minimum`];
-  return { headings, example, read: orUnknown(read) };
+  return { headings, example, read: orUnknown((cell) => readScore(test, cell)) };
+}
+
+/** Every test in one cell: "IELTS 6.5, TOEFL 88", or the same as JSON. */
+function readScores(cell: Cell): Institute["min_english"] {
+  const named = [...String(cell).matchAll(/(IELTS|TOEFL|PTE)[^\d,;|/]{0,12}(\d+(?:[.,]\d+)?)/gi)];
+  if (named.length === 0 && cell !== "{}") {
+    throw unreadable('Name each test before its score, such as "IELTS 6.5, TOEFL 88"');
+  }
+  return Object.fromEntries(
+    named.map(([, name = "", score = ""]) => {
+      const test = name.toUpperCase() as EnglishTest;
+      return [test, readScore(test, score)];
+    }),
+  );
 }
 
 /** A heading such as "Fee (GBP)" names the currency of each cell that names none. */
@@ -123,6 +139,7 @@ export const INSTITUTE_COLUMNS = {
   min_ielts: minimumScore("IELTS", "6.5"),
   min_toefl: minimumScore("TOEFL", "88"),
   min_pte: minimumScore("PTE", "58"),
+  min_english: { headings: ["english", "minimum english"], read: orUnknown(readScores) },
   tuition_per_year: {
     headings: ["", "annual ", "yearly "].flatMap((period) =>
       ["tuition", "tuition fee", "tuition fees", "fee", "fees", "fee per year"].map(

@@ -35,7 +35,7 @@ function cellOf(value: unknown): Cell {
   return text
     .normalize()
     .replaceAll(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, "")
-    .replaceAll(/\s+/g, " ")
+    .replaceAll(/\s+/g, (gap) => (/[\r\n]/.test(gap) ? "\n" : " "))
     .trim();
 }
 

@@ -6,8 +6,8 @@ export interface Column<Value> {
   /** Other headings that mean this column. Case, spaces and punctuation never matter. */
   headings: string[];
   required?: true;
-  /** What the template shows. */
-  example: string;
+  /** What the template shows. Without one, the template leaves the column out. */
+  example?: string;
   /** Throws a `Refusal` that gives the cause. */
   read: (cell: Cell, heading: string) => Value;
 }
@@ -54,7 +54,7 @@ function columnFinder(columns: Columns): (heading: Cell) => string | undefined {
     ),
   );
   return (heading) =>
-    keys.get(gist(heading)) ?? keys.get(gist(String(heading).replace(/[([].*/, "")));
+    keys.get(gist(heading)) ?? keys.get(gist(String(heading).replace(/[([].*/s, "")));
 }
 
 function readRows<C extends Columns>(

@@ -1,0 +1,141 @@
+import { saveQualification } from "@overseas/domain/eligibility/endpoints";
+import {
+  getShortlist,
+  saveShortlistItem,
+  searchShortlist,
+} from "@overseas/domain/shortlist/endpoints";
+import { eq } from "drizzle-orm";
+import { beforeEach, expect, test } from "vitest";
+import { testServer } from "../../testing/test-server.ts";
+import { loadThresholds } from "../destinations/service.ts";
+import { institutes } from "../institutes/tables.ts";
+import { shortlistItems } from "./tables.ts";
+
+const server = await testServer();
+const { db } = server.platform;
+const SEARCH = { destination: "uk", target_level: "PG", field: "CS", budget: "20,000" };
+const STATED = {
+  levels: ["PG"],
+  fields: ["Computing"],
+  min_grade_pct: 60,
+  min_english: { IELTS: 6.5 },
+  tuition_per_year: 18_000,
+};
+
+async function qualifiedStudent() {
+  const student = await server.student();
+  await student.call(saveQualification, {
+    body: {
+      education_level: "bachelors",
+      grade_pct: 72,
+      passing_year: 2025,
+      english_test: "IELTS",
+      english_score: 6.5,
+      gap_years: 0,
+      target_level: "PG",
+    },
+  });
+  return student;
+}
+const search = (student, changes = {}) =>
+  student.call(searchShortlist, { body: { ...SEARCH, ...changes } });
+const save = (student, { id }, saved = true) =>
+  student.call(saveShortlistItem, { params: { id }, body: { saved } });
+const names = (items) => items.map(({ institute }) => institute.name);
+
+beforeEach(async () => {
+  await db.delete(shortlistItems);
+  await db.delete(institutes);
+});
+
+test("gives the top 20 by score, each with four reasons, and keeps them", async () => {
+  for (let step = 0; step < 24; step++) {
+    await server.institute({ ...STATED, name: `I${step}`, tuition_per_year: 20_000 + step * 400 });
+  }
+  const student = await qualifiedStudent();
+  expect(await student.call(getShortlist)).toMatchObject({ items: [], search: null });
+
+  const shortlist = await search(student);
+  expect(names(shortlist.items)).toEqual(Array.from({ length: 20 }, (_, step) => `I${step}`));
+  expect(shortlist.items[5]).toMatchObject({
+    student_id: student.id,
+    score: 96,
+    saved: false,
+    reasons: [
+      "Grade meets 60%: you have 72%",
+      "IELTS meets 6.5: you have 6.5",
+      "GBP 22,000 a year is GBP 2,000 over your budget",
+      "Teaches Computing",
+    ],
+  });
+  expect(shortlist.search).toMatchObject({ ...SEARCH, budget: 20_000 });
+  expect(await student.call(getShortlist)).toEqual(shortlist);
+});
+
+test("an unknown minimum falls back to the destination's", async () => {
+  await server.institute({ levels: ["PG"] });
+  const { min_grade_pct } = (await loadThresholds(db)).uk.PG;
+  const { items } = await search(await qualifiedStudent());
+  expect(items[0].reasons[0]).toContain(`Grade meets ${min_grade_pct}%`);
+  expect(items[0].reasons[2]).toContain("The fee is unknown");
+});
+
+test("a saved institute outlives new searches, and an unsaved one does not", async () => {
+  await server.institute({ ...STATED, name: "Kept" });
+  await server.institute({ ...STATED, name: "Passed over" });
+  const student = await qualifiedStudent();
+  const [kept] = (await search(student)).items;
+  await save(student, kept);
+
+  const elsewhere = await search(student, { destination: "usa" });
+  expect(elsewhere.items).toEqual([]);
+  expect(elsewhere.saved).toEqual([{ ...kept, saved: true }]);
+  expect(await db.$count(shortlistItems)).toBe(1);
+
+  const again = await search(student, { budget: 12_000 });
+  expect(again.items[0]).toMatchObject({ id: kept.id, saved: true, score: 80 });
+  expect((await save(student, kept, false)).saved).toEqual([]);
+});
+
+test("sees every change to the institutes, however it was made", async () => {
+  const student = await qualifiedStudent();
+  expect((await search(student)).items).toEqual([]);
+  const { id } = await server.institute(STATED);
+  expect((await search(student)).items[0].score).toBe(100);
+  await db.update(institutes).set({ min_grade_pct: 77 }).where(eq(institutes.id, id));
+  expect((await search(student)).items[0].score).toBe(80);
+  await db.delete(shortlistItems);
+  await db.delete(institutes);
+  expect((await search(student)).items).toEqual([]);
+});
+
+test("searches at once leave the results of one of them", async () => {
+  await server.institute({ ...STATED, name: "uk" });
+  await server.institute({ ...STATED, name: "usa", destination: "usa", currency: "USD" });
+  const student = await qualifiedStudent();
+  await Promise.all(
+    ["uk", "usa", "uk", "usa"].map((destination) => search(student, { destination })),
+  );
+  const shortlist = await student.call(getShortlist);
+  expect(names(shortlist.items)).toEqual([shortlist.search.destination]);
+});
+
+test("asks for qualifications first", async () => {
+  const { status, error } = await (
+    await server.student()
+  ).attempt(searchShortlist, { body: SEARCH });
+  expect([status, error.code]).toEqual([409, "no_qualifications"]);
+});
+
+test.each([
+  ["₹20,00,000", "Enter your budget in GBP"],
+  ["$20,000", "Enter your budget in GBP"],
+  ["a lot", "Enter your yearly budget"],
+  [-1, "Enter your yearly budget"],
+  [1e300, "Enter your yearly budget"],
+  [undefined, "Enter your yearly budget"],
+])("a budget of %s is refused beside its field", async (budget, advice) => {
+  const student = await server.student();
+  const { status, error } = await student.attempt(searchShortlist, { body: { ...SEARCH, budget } });
+  expect([status, error.fields.budget]).toEqual([400, expect.stringContaining(advice)]);
+});
