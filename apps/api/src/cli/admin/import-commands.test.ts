@@ -12,7 +12,8 @@ const server = await testServer();
 const { db } = server.platform;
 const overseas = commandsOn(server.platform);
 const file = scratchFiles();
-const counsellor = await server.counsellor();
+const home = await server.branch({ name: "Surat" });
+const counsellor = await server.counsellor({ branch_id: home.id });
 
 const importInstitutes = (content, ...options) =>
   overseas("import", "institutes", file(content), ...options);

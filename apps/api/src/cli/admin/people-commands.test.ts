@@ -71,7 +71,7 @@ describe("staff disable", () => {
     studentSocket.close();
 
     const taken = (await free.call(listStudents)).items;
-    expect(taken.map(({ handed_over_at }) => Boolean(handed_over_at))).toEqual([true, true, true]);
+    expect(taken.map(({ handed_over }) => handed_over)).toEqual([true, true, true]);
     expect((await busy.call(listStudents)).items).toHaveLength(3);
     expect((await overseas("password-code", leaving.email)).failed).toBe(true);
   });
