@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { type ReactElement, type ReactNode, useState } from "react";
+import { hasEveryWord } from "./has-every-word";
 import { Icon } from "./icon";
 import type { Option } from "./option";
 import { Row } from "./row";
@@ -37,9 +38,8 @@ export function ChoiceSheet<Value extends string>({
   const { t } = useLingui();
   const [search, setSearch] = useState("");
   const long = options.length > SHORT_LIST;
-  const words = search.toLowerCase().split(/\s+/);
   const shown = options.filter(({ label, subtitle = "" }) =>
-    words.every((word) => `${label} ${subtitle}`.toLowerCase().includes(word)),
+    hasEveryWord(`${label} ${subtitle}`, search),
   );
   return (
     <Sheet

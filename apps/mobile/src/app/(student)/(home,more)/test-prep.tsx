@@ -1,0 +1,1 @@
+export { TestPrepScreen as default } from "@/features/batches/test-prep-screen";

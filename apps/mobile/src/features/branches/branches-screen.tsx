@@ -1,0 +1,79 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { listBranches } from "@overseas/domain/branches/endpoints";
+import IconMapPin from "@tabler/icons-react-native/IconMapPin";
+import IconPhone from "@tabler/icons-react-native/IconPhone";
+import { type ReactElement, useState } from "react";
+import { useEndpointQuery } from "@/session/use-endpoint-query";
+import { useProfile } from "@/session/use-profile";
+import { useSettings } from "@/session/use-settings";
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+import { hasEveryWord } from "@/ui/has-every-word";
+import { dial } from "@/ui/open-link";
+import { QueryView } from "@/ui/query-view";
+import { Screen } from "@/ui/screen";
+import { SearchField } from "@/ui/search-field";
+import { Text } from "@/ui/text";
+import { BranchCard } from "./branch-card";
+
+export function BranchesScreen(): ReactElement {
+  const { t } = useLingui();
+  const { role, branch_id } = useProfile();
+  const settings = useSettings();
+  const query = useEndpointQuery(["branches"], listBranches);
+  const [search, setSearch] = useState("");
+  const tollFree = settings?.toll_free_number;
+  const count = query.data?.items.length;
+
+  return (
+    <Screen
+      title={t`Branches`}
+      subtitle={
+        count
+          ? plural(count, { one: "Call or visit us", other: "Call or visit any of our #" })
+          : undefined
+      }
+      back={role === "student" ? "/more" : "/staff/more"}
+      onRefresh={query.refetch}
+    >
+      {tollFree ? (
+        <Button
+          icon={IconPhone}
+          label={t`Call toll-free ${tollFree}`}
+          onPress={() => dial(tollFree)}
+        />
+      ) : null}
+      <SearchField
+        label={t`Search branches`}
+        placeholder={t`City or area`}
+        value={search}
+        onChangeText={setSearch}
+      />
+      {settings?.demo ? (
+        <Text
+          variant="caption"
+          color="muted"
+        >{t`These are sample branches, with numbers that ring nobody.`}</Text>
+      ) : null}
+      <QueryView query={query}>
+        {({ items }) => {
+          const found = items
+            .filter(({ name, address, city }) => hasEveryWord(`${name} ${address} ${city}`, search))
+            .sort((a, b) => Number(b.id === branch_id) - Number(a.id === branch_id));
+          return found.length > 0 ? (
+            found.map((branch) => (
+              <BranchCard key={branch.id} branch={branch} isHome={branch.id === branch_id} />
+            ))
+          ) : (
+            <EmptyState
+              icon={IconMapPin}
+              title={t`No branch there`}
+              message={t`Try a nearby city, or call the toll-free number.`}
+            />
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useLingui } from "@lingui/react/macro";
+import { CANCEL_NOTICE_HOURS, type Session } from "@overseas/domain/visits/booking-rules";
+import { cancelBooking } from "@overseas/domain/visits/endpoints";
+import type { ReactElement } from "react";
+import { toast } from "sonner-native";
+import { CancelledTag } from "@/features/branches/cancelled-tag";
+import { useEndpointMutation } from "@/session/use-endpoint-mutation";
+import { Button } from "@/ui/button";
+import { Card } from "@/ui/card";
+import { confirm } from "@/ui/confirm";
+import { Flag } from "@/ui/flag";
+import { Heading } from "@/ui/heading";
+import { Stack } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { slotMoment } from "./slot-words";
+
+export function SessionCard({ session: { visit, slot } }: { session: Session }): ReactElement {
+  const { t } = useLingui();
+  const cancelling = useEndpointMutation(cancelBooking, {
+    invalidates: ["visits"],
+    onSuccess: () => toast.success(t`Session cancelled`),
+    onError: ({ message }) => toast.error(message),
+  });
+  const { institute, branch_name } = visit;
+  const { name } = institute;
+  const { minutes } = slot;
+  const when = slotMoment(slot);
+  const cancelled = visit.status === "cancelled";
+
+  async function askThenCancel(): Promise<void> {
+    const agreed = await confirm({
+      title: t`Cancel this session?`,
+      message: t`Your slot with ${name} on ${when} will be offered to others.`,
+      confirmLabel: t`Cancel session`,
+      cancelLabel: t`Keep it`,
+      destructive: true,
+    });
+    if (agreed) cancelling.mutate({ params: { id: slot.id } });
+  }
+
+  return (
+    <Card tone={cancelled ? "red" : "violet"} aria-label={t`Session with ${name}`}>
+      <Stack row>
+        <Flag destination={institute.destination} />
+        <Stack fill gap="xxs">
+          <Heading level={3}>{name}</Heading>
+          <Text variant="strong">{when}</Text>
+          <Text variant="caption" color="muted">{t`${minutes} min · at ${branch_name}`}</Text>
+        </Stack>
+      </Stack>
+      {cancelled && (
+        <>
+          <CancelledTag />
+          <Text
+            variant="caption"
+            color="muted"
+          >{t`The branch called this visit off. You can book another below.`}</Text>
+        </>
+      )}
+      {slot.can_cancel && (
+        <Button
+          compact
+          variant="secondary"
+          label={t`Cancel session`}
+          busy={cancelling.isPending}
+          onPress={askThenCancel}
+        />
+      )}
+      {!cancelled && !slot.can_cancel && (
+        <Text
+          variant="caption"
+          color="muted"
+        >{t`Cancelling closes ${CANCEL_NOTICE_HOURS} hours before the start. Call the branch if you cannot come.`}</Text>
+      )}
+    </Card>
+  );
+}
