@@ -1,1 +1,10 @@
-export { TabStack as default } from "@/ui/tab-stack";
+import { TabStack } from "@/ui/tab-stack";
+
+/** The screen at the bottom of each tab's stack, also when a link opens one above it. */
+export const unstable_settings = {
+  applications: { anchor: "applications/index" },
+  home: { anchor: "home" },
+  more: { anchor: "more" },
+};
+
+export default TabStack;
