@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";
-import type { Href } from "expo-router";
+import { type Href, useIsFocused } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactElement, type ReactNode, use } from "react";
 import { Platform, RefreshControl, StyleSheet, View } from "react-native";
@@ -54,6 +54,7 @@ export function Screen({
   const { t } = useLingui();
   const colors = useColors();
   const online = useIsOnline();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refresh = useSinglePress(onRefresh);
   // Our own tab bar sits below the screen and clears the home bar; the iOS one floats over it.
@@ -72,7 +73,7 @@ export function Screen({
         leading={floats ? <View style={styles.backSpace} /> : backButton || leading}
         action={action}
       />
-      {!online && offlineText !== null && (
+      {!online && focused && offlineText !== null && (
         <Banner
           icon={IconWifiOff}
           text={offlineText ?? t`Offline · showing what was last loaded`}

@@ -16,6 +16,8 @@ import { FormDateField, FormNumberField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
 import { Sheet } from "@/ui/sheet";
 
+type Plan = z.output<typeof visitPlanSchema>;
+
 const USUAL_PLAN = { start: "10:00", end: "13:00", minutes: 20 };
 
 /** Publishes a visit, or edits `visit`. */
@@ -27,7 +29,7 @@ export function VisitFormSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useLingui();
-  const form = useForm({
+  const form = useForm<Plan>({
     resolver: zodResolver(visitPlanSchema),
     defaultValues: visit ? { institute_id: visit.institute_id, ...planOf(visit) } : USUAL_PLAN,
   });
@@ -41,7 +43,7 @@ export function VisitFormSheet({
   const plan = visitPlanSchema.safeParse(useWatch({ control })).data;
   const count = plan ? planSlots(plan).length : 0;
 
-  async function save(values: z.output<typeof visitPlanSchema>): Promise<void> {
+  async function save(values: Plan): Promise<void> {
     const body = { institute_id: values.institute_id, date: values.date, slots: planSlots(values) };
     if (visit) await editing.mutateAsync({ params: { id: visit.id }, body });
     else await creating.mutateAsync({ body: { ...body, id: idFor(body) } });
