@@ -6,16 +6,12 @@ import { keepUpload } from "../../platform/files/keep-upload.ts";
 import type { UploadedFile } from "../../platform/files/receive-upload.ts";
 import { sendFile } from "../../platform/files/send-file.ts";
 import type { Platform } from "../../platform/platform.ts";
-import type { RateLimit } from "../../platform/rate-limiter.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { requireStudent } from "../caseload/student-access.ts";
 import { addMessage } from "./send-message.ts";
 import type { NewMessage } from "./send-message.ts";
 import { messages } from "./tables.ts";
-
-/** A thread has no limit on its files, so this is what bounds the disk that one account can fill. */
-const ATTACHMENTS: RateLimit = { name: "attachments", tries: 120, seconds: 3600 };
 
 export async function addMessageWithFile(
   platform: Platform,
@@ -25,7 +21,6 @@ export async function addMessageWithFile(
   file: UploadedFile,
 ): Promise<Message> {
   await requireStudent(platform.db, actor, studentId);
-  await platform.limiter.spend(ATTACHMENTS, actor.id);
   return keepUpload(platform, studentId, file, (kept) =>
     addMessage(platform, actor, studentId, message, kept),
   );

@@ -1,7 +1,7 @@
 import type { FileInfo } from "@overseas/domain/files/file-info";
 import type { Subject } from "@overseas/domain/messages/message";
 import { sql } from "drizzle-orm";
-import { check, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { check, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/columns.ts";
 import { profiles } from "../accounts/tables.ts";
 
@@ -49,5 +49,10 @@ export const messages = pgTable(
     delivered_at: instant(),
     read_at: instant(),
   },
-  (table) => [unique("messages_in_thread").on(table.student_id, table.seq)],
+  (table) => [
+    unique("messages_in_thread").on(table.student_id, table.seq),
+    index("messages_by_attachment")
+      .on(table.attachment_key)
+      .where(sql`${table.attachment_key} is not null`),
+  ],
 );

@@ -1,0 +1,3 @@
+export function hasMouse(): boolean {
+  return false;
+}

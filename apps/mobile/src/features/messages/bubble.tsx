@@ -1,0 +1,168 @@
+import { useLingui } from "@lingui/react/macro";
+import { memo, type ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { hasMouse } from "@/device/has-mouse";
+import type { ShownFile } from "@/features/files/shown-file";
+import { UploadProgress } from "@/features/files/upload-progress";
+import { Button } from "@/ui/button";
+import { formatTime } from "@/ui/format-date";
+import { Icon } from "@/ui/icon";
+import { Stack } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { radius, space } from "@/ui/tokens";
+import { Touchable } from "@/ui/touchable";
+import { useColors } from "@/ui/use-colors";
+import { Attachment } from "./attachment";
+import { DELIVERY_LOOKS } from "./delivery-looks";
+import { MessageText } from "./message-text";
+import { SubjectChip } from "./subject-chip";
+import type { Entry } from "./thread-rows";
+
+/** What every bubble of a thread shares. It keeps its identity, so that bubbles do not redraw. */
+export interface BubbleContext {
+  studentId: string;
+  /** The counsellor who is in the thread now. Any other's messages carry their name. */
+  counsellorId: string | null;
+  otherName: string;
+  showDetails: (id: string) => void;
+  openFile: (file: ShownFile) => void;
+  retry: (id: string) => unknown;
+  discard: (id: string) => unknown;
+}
+
+interface BubbleProps {
+  entry: Entry;
+  startsGroup: boolean;
+  endsGroup: boolean;
+  /** The result of a search. */
+  isFound: boolean;
+  context: BubbleContext;
+}
+
+export const Bubble = memo(function Bubble({
+  entry,
+  startsGroup,
+  endsGroup,
+  isFound,
+  context,
+}: BubbleProps): ReactElement {
+  const { t } = useLingui();
+  const colors = useColors();
+  const { id, body, about, file, state, failure } = entry;
+  const isOurs = state !== undefined;
+  const look = state && DELIVERY_LOOKS[state];
+  const formerName = entry.senderId === context.counsellorId ? null : entry.senderName;
+  const sender = formerName ?? (isOurs ? t`You` : context.otherName);
+  const time = entry.seq === undefined ? undefined : formatTime(entry.at);
+  const summary = [time, look && t(look.word)].filter(Boolean).join(" ");
+  const ownFill = state === "failed" ? colors.redTint : colors.blueTint;
+  const showDetails = (): void => context.showDetails(id);
+
+  return (
+    <View
+      testID="message"
+      style={[isOurs ? styles.ours : styles.theirs, endsGroup ? styles.last : styles.joined]}
+    >
+      {/* A larger target for the stamp's button. With a mouse, a click is left for selecting text. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={hasMouse() ? undefined : showDetails}
+        onLongPress={hasMouse() ? undefined : showDetails}
+        style={[
+          styles.bubble,
+          isOurs
+            ? { backgroundColor: ownFill, borderColor: ownFill }
+            : { backgroundColor: colors.card, borderColor: colors.hairline },
+          !startsGroup && (isOurs ? styles.oursBelow : styles.theirsBelow),
+          !endsGroup && (isOurs ? styles.oursAbove : styles.theirsAbove),
+          isFound && { borderColor: colors.amber, boxShadow: `inset 0 0 0 1px ${colors.amber}` },
+        ]}
+      >
+        {startsGroup && formerName ? (
+          <Text variant="captionStrong" color="violet">
+            {formerName}
+          </Text>
+        ) : null}
+        {about && <SubjectChip about={about} studentId={context.studentId} />}
+        {file && <Attachment key={id} file={file} onOpen={context.openFile} />}
+        {entry.progress !== undefined && <UploadProgress share={entry.progress} />}
+        {body ? <MessageText body={body} /> : null}
+        <Touchable
+          aria-label={t`${sender}, ${summary}. Details`}
+          onPress={showDetails}
+          style={styles.stamp}
+        >
+          {time && (
+            <Text variant="caption" color="muted">
+              {time}
+            </Text>
+          )}
+          {look && <Icon icon={look.icon} size={14} color={look.tone} />}
+          {look && (
+            <Text variant="caption" color={look.tone}>
+              {t(look.word)}
+            </Text>
+          )}
+        </Touchable>
+      </Pressable>
+      {failure !== undefined && (
+        <Stack gap="xs" role="alert" style={styles.failure}>
+          <Text variant="caption" color="red" style={styles.reason}>
+            {failure}
+          </Text>
+          <Stack row wrap gap="sm">
+            <Button
+              compact
+              variant="destructive"
+              label={t`Discard`}
+              onPress={() => context.discard(id)}
+            />
+            <Button
+              compact
+              variant="secondary"
+              label={t`Retry`}
+              onPress={() => context.retry(id)}
+            />
+          </Stack>
+        </Stack>
+      )}
+    </View>
+  );
+});
+
+const JOINED_CORNER = 6;
+
+const styles = StyleSheet.create({
+  ours: { alignItems: "flex-end", paddingLeft: "16%" },
+  theirs: { alignItems: "flex-start", paddingRight: "16%" },
+  last: { paddingBottom: space.sm },
+  joined: { paddingBottom: 3 },
+  bubble: {
+    maxWidth: "100%",
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingTop: 10,
+    paddingBottom: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    cursor: "auto",
+    outlineWidth: 0,
+  },
+  oursBelow: { borderTopRightRadius: JOINED_CORNER },
+  oursAbove: { borderBottomRightRadius: JOINED_CORNER },
+  theirsBelow: { borderTopLeftRadius: JOINED_CORNER },
+  theirsAbove: { borderBottomLeftRadius: JOINED_CORNER },
+  stamp: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    alignSelf: "flex-end",
+    gap: space.xs,
+    minHeight: space.xl,
+    marginTop: -6,
+  },
+  failure: { alignItems: "flex-end", paddingVertical: space.xs },
+  reason: { textAlign: "right" },
+});

@@ -1,0 +1,117 @@
+import { useLingui } from "@lingui/react/macro";
+import { searchMessages } from "@overseas/domain/messages/endpoints";
+import type { Message } from "@overseas/domain/messages/message";
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { type ReactElement, useState } from "react";
+import { useAccount } from "@/session/use-account";
+import { Button } from "@/ui/button";
+import { errorMessage } from "@/ui/error-message";
+import { formatMoment } from "@/ui/format-date";
+import { IconButton } from "@/ui/icon-button";
+import { QueryView } from "@/ui/query-view";
+import { Row } from "@/ui/row";
+import { RowGroup } from "@/ui/row-group";
+import { SearchField } from "@/ui/search-field";
+import { Sheet } from "@/ui/sheet";
+import { Text } from "@/ui/text";
+import { useDebounced } from "@/ui/use-debounced";
+import { useIsOnline } from "@/ui/use-is-online";
+import { useNow } from "@/ui/use-now";
+import { excerptOf, matches } from "./search-text";
+import { useThread } from "./use-thread";
+
+interface ThreadSearchProps {
+  studentId: string;
+  otherName: string;
+}
+
+/** The button, for the header above a thread, that searches it. */
+export function ThreadSearch(props: ThreadSearchProps): ReactElement {
+  const { t } = useLingui();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon={IconSearch} label={t`Search messages`} onPress={() => setIsOpen(true)} />
+      {isOpen && <SearchSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function SearchSheet({
+  studentId,
+  otherName,
+  onClose,
+}: ThreadSearchProps & { onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const now = useNow();
+  const { api, id: readerId } = useAccount();
+  const thread = useThread(studentId);
+  const isOnline = useIsOnline();
+  const [text, setText] = useState("");
+  const [fault, setFault] = useState<string>();
+  const q = useDebounced(text.trim());
+
+  const search = useInfiniteQuery({
+    queryKey: ["messages", studentId, "search", q],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.call(searchMessages, { params: { id: studentId }, query: { q, cursor }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    enabled: q !== "" && isOnline,
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
+  const found = isOnline
+    ? search.data
+    : thread.state.messages.filter((message) => matches(message, q)).reverse();
+
+  function resultRow(message: Message): ReactElement {
+    const sender = message.sender_id === readerId ? t`You` : (message.sender_name ?? otherName);
+    return (
+      <Row
+        key={message.id}
+        title={excerptOf(message, q)}
+        subtitle={`${sender} · ${formatMoment(message.sent_at, now)}`}
+        onPress={() =>
+          thread.jumpTo(message.seq).then(onClose, (error) => setFault(errorMessage(error)))
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      tall
+      title={t`Search messages`}
+      subtitle={isOnline ? undefined : t`Offline · searching recent messages only`}
+      onClose={onClose}
+      header={<SearchField label={t`Words or a file name`} value={text} onChangeText={setText} />}
+    >
+      {fault !== undefined && (
+        <Text role="alert" color="red">
+          {fault}
+        </Text>
+      )}
+      {q !== "" && (
+        <QueryView query={{ data: found, error: search.error, refetch: search.refetch }}>
+          {(results) =>
+            results.length > 0 ? (
+              <RowGroup>{results.map(resultRow)}</RowGroup>
+            ) : (
+              <Text color="muted">{t`No message has those words. Try fewer.`}</Text>
+            )
+          }
+        </QueryView>
+      )}
+      {q !== "" && isOnline && search.hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t`Show earlier results`}
+          onPress={() => search.fetchNextPage()}
+        />
+      )}
+    </Sheet>
+  );
+}
