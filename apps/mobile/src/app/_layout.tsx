@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { startCrashReports } from "@/device/crash-reports";
 import { pushEngine } from "@/features/accounts/push-engine";
+import { messageEngine } from "@/features/messages/message-engine";
 import { startSession } from "@/session/session";
 import { SessionProvider } from "@/session/session-provider";
 import { areaOf, useSession } from "@/session/session-store";
@@ -10,7 +11,7 @@ import { UiProvider } from "@/ui/ui-provider";
 export { CrashScreen as ErrorBoundary } from "@/features/accounts/crash-screen";
 
 startCrashReports();
-void startSession([pushEngine]);
+void startSession([pushEngine, messageEngine]);
 
 export default function RootLayout(): ReactElement {
   const area = useSession(areaOf);

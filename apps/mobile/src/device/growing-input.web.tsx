@@ -20,7 +20,8 @@ export function GrowingInput({ inputRef, onEnter, ...input }: GrowingInputProps)
       multiline
       numberOfLines={1}
       onKeyPress={(event) => {
-        const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
+        const { key, shiftKey, isComposing, keyCode } =
+          event.nativeEvent as unknown as KeyboardEvent;
         const isTyping = shiftKey || isComposing || keyCode === INPUT_METHOD_KEY;
         if (key !== "Enter" || isTyping || !hasMouse()) return;
         event.preventDefault();

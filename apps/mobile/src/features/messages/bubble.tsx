@@ -3,7 +3,6 @@ import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { hasMouse } from "@/device/has-mouse";
 import type { ShownFile } from "@/features/files/shown-file";
-import { UploadProgress } from "@/features/files/upload-progress";
 import { Button } from "@/ui/button";
 import { formatTime } from "@/ui/format-date";
 import { Icon } from "@/ui/icon";
@@ -54,7 +53,9 @@ export const Bubble = memo(function Bubble({
   const formerName = entry.senderId === context.counsellorId ? null : entry.senderName;
   const sender = formerName ?? (isOurs ? t`You` : context.otherName);
   const time = entry.seq === undefined ? undefined : formatTime(entry.at);
-  const summary = [time, look && t(look.word)].filter(Boolean).join(" ");
+  const share = entry.progress === undefined ? "" : ` ${Math.round(entry.progress * 100)}%`;
+  const word = look && t(look.word) + share;
+  const summary = [time, word].filter(Boolean).join(" ");
   const ownFill = state === "failed" ? colors.redTint : colors.blueTint;
   const showDetails = (): void => context.showDetails(id);
 
@@ -86,7 +87,6 @@ export const Bubble = memo(function Bubble({
         ) : null}
         {about && <SubjectChip about={about} studentId={context.studentId} />}
         {file && <Attachment key={id} file={file} onOpen={context.openFile} />}
-        {entry.progress !== undefined && <UploadProgress share={entry.progress} />}
         {body ? <MessageText body={body} /> : null}
         <Touchable
           aria-label={t`${sender}, ${summary}. Details`}
@@ -101,7 +101,7 @@ export const Bubble = memo(function Bubble({
           {look && <Icon icon={look.icon} size={14} color={look.tone} />}
           {look && (
             <Text variant="caption" color={look.tone}>
-              {t(look.word)}
+              {word}
             </Text>
           )}
         </Touchable>

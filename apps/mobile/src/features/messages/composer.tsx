@@ -8,9 +8,10 @@ import IconPaperclip from "@tabler/icons-react-native/IconPaperclip";
 import IconX from "@tabler/icons-react-native/IconX";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { GrowingInput } from "@/device/growing-input";
+import type { GrowingInputProps } from "@/device/growing-input-props";
 import { hasMouse } from "@/device/has-mouse";
 import { FileSourceSheet } from "@/features/files/file-source-sheet";
 import type { ShownFile } from "@/features/files/shown-file";
@@ -45,7 +46,7 @@ export function Composer({ studentId, onQueued, onOpenFile }: ComposerProps): Re
   const [file, setFile] = useState<PickedFile>();
   const [isPicking, setIsPicking] = useState(false);
   const [fault, setFault] = useState<string>();
-  const input = useRef<TextInput>(null);
+  const input = useRef<GrowingInputProps["inputRef"]["current"]>(null);
 
   const room = MAX_MESSAGE_LENGTH - lengthOf(body.trim());
   const isSendable = (text: string): boolean =>

@@ -1,7 +1,15 @@
 import type { Thread } from "@overseas/client/messages/thread";
 import type { ThreadState } from "@overseas/client/messages/thread-state";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import {
+  type ComponentRef,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
+import type { ScrollView } from "react-native";
 import type { ThreadRow } from "./thread-rows";
 
 /** Within this many points of the end, the list follows new messages. */
@@ -47,7 +55,12 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   }
 
   function stickToEnd(): void {
-    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    // The list's own `scrollToEnd` waits a tick, in which a new bubble would be drawn out of sight.
+    const scroller = list.current?.getNativeScrollRef() as
+      | ComponentRef<typeof ScrollView>
+      | null
+      | undefined;
+    if (following.current) scroller?.scrollToEnd({ animated: false });
   }
 
   /** For when the list was placed, which makes no scroll event if it had nowhere to go. */
