@@ -332,6 +332,7 @@ CREATE INDEX "documents_pending" ON "documents" USING btree ("student_id","uploa
 CREATE INDEX "institutes_by_name" ON "institutes" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "institutes_by_destination" ON "institutes" USING btree ("destination","name","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "institutes_uncoded" ON "institutes" USING btree (lower("name"),lower("city"),"destination") WHERE "institutes"."code" is null;--> statement-breakpoint
+CREATE INDEX "messages_by_attachment" ON "messages" USING btree ("attachment_key") WHERE "messages"."attachment_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "visit_slots_by_start" ON "visit_slots" USING btree ("visit_id","starts_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "visit_slots_one_per_student" ON "visit_slots" USING btree ("student_id","visit_id") WHERE "visit_slots"."student_id" is not null;--> statement-breakpoint
 CREATE INDEX "visit_slots_by_cancelled_for" ON "visit_slots" USING btree ("cancelled_for") WHERE "visit_slots"."cancelled_for" is not null;--> statement-breakpoint
