@@ -3,6 +3,7 @@ import type { Application } from "@overseas/domain/applications/application";
 import { hasEverMoved } from "@overseas/domain/applications/history";
 import { isFinal } from "@overseas/domain/applications/status";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
+import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconRepeat from "@tabler/icons-react-native/IconRepeat";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
@@ -109,20 +110,27 @@ export function ApplicationDetail({
           </Card>
         }
         right={
-          <RowGroup>
-            {tries.map((other) => (
-              <Row
-                key={other.id}
-                icon={IconHistory}
-                tone="violet"
-                title={
-                  other.previous_application_id === id ? t`Applied again` : t`Earlier application`
-                }
-                subtitle={`${other.institute.name} · ${other.intake} · ${standingName(other)}`}
-                href={`/applications/${other.id}`}
-              />
-            ))}
-          </RowGroup>
+          <>
+            <RowGroup>
+              {tries.map((other) => (
+                <Row
+                  key={other.id}
+                  icon={IconHistory}
+                  tone="violet"
+                  title={
+                    other.previous_application_id === id ? t`Applied again` : t`Earlier application`
+                  }
+                  subtitle={`${other.institute.name} · ${other.intake} · ${standingName(other)}`}
+                  href={`/applications/${other.id}`}
+                />
+              ))}
+            </RowGroup>
+            <Button
+              icon={IconMessageCircle}
+              label={t`Ask about this application`}
+              href={`/messages?application_id=${id}`}
+            />
+          </>
         }
       />
       {sheet && (

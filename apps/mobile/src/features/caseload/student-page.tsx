@@ -5,6 +5,8 @@ import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StaffApplications } from "@/features/applications/staff/staff-applications";
+import { ThreadSearch } from "@/features/messages/thread-search";
+import { ThreadView } from "@/features/messages/thread-view";
 import { Avatar } from "@/ui/avatar";
 import { ChipGroup } from "@/ui/chip-group";
 import { EmptyState } from "@/ui/empty-state";
@@ -16,6 +18,10 @@ import { HandOverNotice } from "./hand-over-notice";
 import { StudentContact } from "./student-contact";
 import { studentName } from "./student-name";
 import { useStudent } from "./use-students";
+
+function counted(label: string, count: number): string {
+  return count > 0 ? `${label} ${count}` : label;
+}
 
 export function StudentPage({
   id,
@@ -49,11 +55,16 @@ export function StudentPage({
 
   const sections = [
     { value: "applications", label: t`Applications` },
+    { value: "messages", label: counted(t`Messages`, student.unread_messages) },
     { value: "profile", label: t`Profile` },
   ] as const;
   const section = sections.find(({ value }) => value === params.section)?.value ?? "applications";
   const name = studentName(student);
   const { phone } = student;
+  const isThread = section === "messages";
+  const call = phone && (
+    <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
+  );
 
   return (
     <Screen
@@ -61,9 +72,8 @@ export function StudentPage({
       title={name}
       subtitle={[phone, student.branch_name].filter(Boolean).join(" · ")}
       leading={<Avatar name={name} />}
-      action={
-        phone && <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
-      }
+      action={isThread ? <ThreadSearch studentId={id} otherName={name} /> : call}
+      scroll={!isThread}
     >
       <ChipGroup
         label={t`Sections`}
@@ -77,6 +87,7 @@ export function StudentPage({
           <StaffApplications studentId={id} focusId={params.application_id} />
         </>
       )}
+      {isThread && <ThreadView studentId={id} otherName={name} />}
       {section === "profile" && <StudentContact student={student} />}
     </Screen>
   );
