@@ -48,7 +48,13 @@ export function serveLiveSockets(
     if (!token || !actor) return socket.close(CLOSE_UNAUTHORISED);
     if (socket.readyState !== socket.OPEN) return;
 
+    const recheck = async (): Promise<void> => {
+      if (!(await authenticate(platform, token))) socket.close(CLOSE_UNAUTHORISED);
+    };
+
     const unsubscribe = platform.bus.subscribe(actor.id, (event) => {
+      // A sign-out may be among the events that this process missed.
+      if (event.type === "resync") recheck().catch(() => socket.close(CLOSE_RESTARTING));
       if (event.type !== "signed_out") {
         if (admitted.has(socket)) send(socket, event);
       } else if ((event.session_id ?? actor.session_id) === actor.session_id) {
@@ -61,7 +67,7 @@ export function serveLiveSockets(
     });
 
     // A revocation between the first check and the subscription would have been missed.
-    if (!(await authenticate(platform, token))) return socket.close(CLOSE_UNAUTHORISED);
+    await recheck();
     if (socket.readyState !== socket.OPEN) return;
     admitted.set(socket, true);
     socket.on("pong", () => admitted.set(socket, true));

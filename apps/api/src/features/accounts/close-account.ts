@@ -2,7 +2,9 @@ import { eq } from "drizzle-orm";
 import { wakeJob } from "../../platform/jobs.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
+import { freeSeats } from "../batches/seats.ts";
 import { requireStudent } from "../caseload/student-access.ts";
+import { freeSlots } from "../visits/bookings.ts";
 import { purgeAccountsJob } from "./purge-accounts.ts";
 import { deleteSessions } from "./sessions.ts";
 import { profiles } from "./tables.ts";
@@ -28,6 +30,8 @@ export async function closeAccount(platform: Platform, actor: Actor): Promise<vo
       })
       .where(eq(profiles.id, actor.id));
     await deleteSessions(tx, actor.id);
+    await freeSlots(tx, actor.id);
+    await freeSeats(tx, actor.id);
     return found;
   });
   bus.publish([student.id], { type: "signed_out" });

@@ -186,6 +186,14 @@ describe("sign-out", () => {
     expect((await caller.listen()).closedWith()).toBe(4401);
   });
 
+  test("one that this process never heard of closes the socket at the next resync", async () => {
+    const { caller } = await newAccount();
+    const socket = await caller.listen();
+    await platform.db.delete(sessions).where(eq(sessions.profile_id, caller.id));
+    platform.bus.publish("everyone", { type: "resync" });
+    await expect.poll(socket.closedWith).toBe(4401);
+  });
+
   test("with no refresh token, it ends the bearer's sign-in", async () => {
     const { caller } = await newAccount();
     await caller.call(logOut);

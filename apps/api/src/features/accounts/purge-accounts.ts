@@ -5,7 +5,8 @@ import { applications, statusEvents } from "../applications/tables.ts";
 import { profiles } from "./tables.ts";
 
 /** The profile row goes last: while it stands, a run that failed halfway is made again. */
-async function purge({ db }: Platform, studentId: string): Promise<void> {
+async function purge({ db, files }: Platform, studentId: string): Promise<void> {
+  await files.deleteFolder(studentId);
   await db.transaction(async (tx) => {
     const isTheirs = eq(applications.student_id, studentId);
     const theirIds = tx.select({ id: applications.id }).from(applications).where(isTheirs);
