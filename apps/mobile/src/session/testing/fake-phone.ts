@@ -1,0 +1,132 @@
+import { SETTINGS } from "./samples";
+
+const MB = 1024 * 1024;
+
+/** AsyncStorage with Android's limits: no read above 2 MB, and 6 MB in all. */
+function androidStorage(values) {
+  const size = (text = "") => Buffer.byteLength(text);
+  return {
+    getAllKeys: async () => [...values.keys()],
+    async getItem(key) {
+      if (size(values.get(key)) > 2 * MB) throw new Error("Row too big to fit into CursorWindow");
+      return values.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      const others = [...values].reduce(
+        (sum, [name, text]) => sum + (name === key ? 0 : size(text)),
+        0,
+      );
+      if (others + size(value) > 6 * MB) throw new Error("database or disk is full");
+      values.set(key, value);
+    },
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export const reply = (status, body) => ({ status, data: JSON.stringify(body), headers: {} });
+export const refusal = (status) =>
+  reply(status, { error: { code: "refused", message: "Refused" } });
+
+/**
+ * A phone whose storage outlives `launch`, with a server that knows the sign-in routes.
+ * Other routes are answered from `routes`, by path. Use it with fake timers.
+ */
+export function fakePhone() {
+  const phone = {
+    storage: new Map(),
+    keychain: new Map(),
+    network: "up",
+    routes: {},
+    requests: [],
+    sockets: [],
+    launch,
+  };
+  const profiles = new Map();
+  const pairOf = (id) => ({
+    access_token: id,
+    refresh_token: `refresh ${id}`,
+    profile: profiles.get(id),
+  });
+
+  async function adapter({ url, data, headers }) {
+    if (phone.network === "down") throw new Error("Network Error");
+    if (phone.network === "portal") return { status: 200, data: "<html>", headers: {} };
+    const request = {
+      url,
+      body: JSON.parse(data ?? "{}"),
+      token: headers.get("Authorization")?.slice(7),
+    };
+    phone.requests.push(request);
+    const routes = {
+      "/health": () => reply(200, {}),
+      "/settings": () => reply(200, SETTINGS),
+      "/profile": () => reply(200, profiles.get(request.token)),
+      "/auth/refresh": () => reply(200, pairOf(request.body.refresh_token.slice(8))),
+      "/auth/logout": () => reply(204),
+      ...phone.routes,
+    };
+    return routes[url](request);
+  }
+
+  class FakeSocket {
+    constructor() {
+      phone.sockets.push(this);
+    }
+    send() {}
+    close() {}
+    say(event) {
+      this.onmessage?.({ data: JSON.stringify(event) });
+    }
+  }
+
+  /** Kills the app, if it is running, and starts it again. */
+  async function launch(engines = []) {
+    jest.clearAllTimers();
+    jest.resetModules();
+    globalThis.WebSocket = FakeSocket;
+    jest.doMock("expo-router", () => ({}));
+    jest.doMock("@react-native-async-storage/async-storage", () => androidStorage(phone.storage));
+    jest.doMock("expo-secure-store", () => ({
+      getItemAsync: async (key) => phone.keychain.get(key) ?? null,
+      setItemAsync: async (key, value) => void phone.keychain.set(key, value),
+      deleteItemAsync: async (key) => void phone.keychain.delete(key),
+    }));
+    jest.doMock("@overseas/client/transport", () => {
+      const real = jest.requireActual("@overseas/client/transport");
+      class Transport extends real.Transport {
+        constructor(options) {
+          super({ ...options, adapter });
+        }
+      }
+      return { ...real, Transport };
+    });
+
+    const session = require("../session");
+    const { currentAccount, useSession } = require("../session-store");
+    const { onlineManager, QueryObserver } = require("@tanstack/react-query");
+    await session.startSession(engines);
+    return {
+      ...session,
+      currentAccount,
+      state: useSession.getState,
+      isOnline: () => onlineManager.isOnline(),
+      netInfo: require("@react-native-community/netinfo"),
+      signInAs(profile) {
+        profiles.set(profile.id, profile);
+        return session.signIn(async () => pairOf(profile.id));
+      },
+      /** Puts a query on screen. */
+      show(queryKey, path) {
+        const { api, queryClient } = currentAccount();
+        const queryFn = () => api.call({ method: "get", path, access: "signed_in" });
+        const observer = new QueryObserver(queryClient, { queryKey, queryFn });
+        return {
+          leave: observer.subscribe(() => {}),
+          result: () => observer.getCurrentResult(),
+          refetch: observer.refetch,
+        };
+      },
+    };
+  }
+  return phone;
+}
