@@ -1,4 +1,8 @@
-import { moveApplication, startApplication } from "@overseas/domain/applications/endpoints";
+import {
+  moveApplication,
+  setNextStep,
+  startApplication,
+} from "@overseas/domain/applications/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect, type Page } from "@playwright/test";
 import { INSTALLED } from "../harness/browser-options.ts";
@@ -112,6 +116,36 @@ test("a captive portal is offline whatever the browser says, and signs nobody ou
   await expect(page.getByRole("switch", { name: "New messages" })).toBeChecked();
   await page.unrouteAll();
   await expect(page.getByText("Offline ·")).toHaveCount(0);
+});
+
+test("a calendar date is the same day in Kolkata, Toronto and Auckland", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const { id } = await apply(student);
+  const due_on = `${new Date().getFullYear() + 1}-03-01`;
+  await counsellor.call(setNextStep, {
+    params: { id },
+    body: { text: "Pay", owner: "student", due_on },
+  });
+  for (const timezoneId of ["Asia/Kolkata", "America/Toronto", "Pacific/Auckland"]) {
+    const page = await open(student, `/applications/${id}`, { timezoneId });
+    await expect(page.getByText(/by 1 Mar/).first()).toBeVisible();
+  }
+});
+
+test("a call that is never answered shows a skeleton, then Retry", async ({ people, open }) => {
+  const student = await people.student();
+  await apply(student);
+  const page = await open(student, "/api/health");
+  await page.route("**/api/applications*", () => {});
+  await page.goto("/applications");
+  await expect(page.getByLabel("Loading").first()).toBeVisible();
+  await expect(page.getByText("took too long")).toBeVisible({ timeout: 60_000 });
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await press(page, "Retry");
+  await expect(page.getByText(COURSE)).toBeVisible();
 });
 
 test("a push opens its subject", async ({ people, open }) => {

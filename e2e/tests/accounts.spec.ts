@@ -72,7 +72,7 @@ test("a demo account is one tap, and staff land on their dashboard", async ({ op
 test("a link survives a wrong password and then sign-in", async ({ people, open }) => {
   const student = await people.student();
   const page = await open(null, "/profile");
-  await signInByForm(page, { ...student, password: "not the one" });
+  await signInByForm(page, { email: student.email, password: "not the one" });
   await expect(page.getByRole("alert")).toHaveText("That e-mail and password do not match");
   await expect(field(page, "E-mail")).toHaveValue(student.email);
   await signInByForm(page, student);

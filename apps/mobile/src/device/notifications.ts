@@ -24,14 +24,17 @@ async function attempt<Result>(
   }
 }
 
+let hasAsked = false;
+
 export const notifications = {
-  /** The system asks the person the first time, and answers by itself after that. */
+  /** Asks the person at most once a launch, and only for as long as the system lets it. */
   async requestAccess(): Promise<NotificationAccess> {
     const permission = await attempt(async (module) => {
       const current = await module.getPermissionsAsync();
-      return current.status === module.PermissionStatus.UNDETERMINED
-        ? module.requestPermissionsAsync()
-        : current;
+      // Android 13 and later report "denied" before anyone has been asked, so the status is no guide.
+      if (current.granted || !current.canAskAgain || hasAsked) return current;
+      hasAsked = true;
+      return module.requestPermissionsAsync();
     });
     if (!permission) return "unavailable";
     return permission.granted ? "allowed" : "refused";

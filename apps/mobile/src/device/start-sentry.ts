@@ -28,6 +28,8 @@ function anonymous(event: ErrorEvent): ErrorEvent {
     dist,
     environment,
     sdk,
+    // Names the bundle's source map.
+    debug_meta: event.debug_meta,
     contexts: {
       os: { name: contexts?.os?.name, version: contexts?.os?.version },
       device: { model: contexts?.device?.model },

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { publicQueries } from "./public-queries";
 import { publicApi } from "./server";
 
+const RETRY_MS = 10_000;
 const startedAt = Date.now();
 
 /** Undefined only until the device has reached the server once. */
@@ -14,6 +15,7 @@ export function useSettings(): ResponseOf<typeof getSettings> | undefined {
       queryFn: () => publicApi.call(getSettings),
       // Asked for once at each launch.
       staleTime: ({ state }) => (state.dataUpdatedAt < startedAt ? 0 : Infinity),
+      refetchInterval: ({ state }) => state.status === "error" && RETRY_MS,
     },
     publicQueries,
   ).data;

@@ -17,7 +17,6 @@ jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
 
 function systemNotifications(granted) {
   return {
-    PermissionStatus: { UNDETERMINED: "undetermined" },
     getPermissionsAsync: async () => ({ granted, status: granted ? "granted" : "denied" }),
     setNotificationHandler: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
@@ -117,4 +116,14 @@ test("the token is local, and signing out clears what was shown", async () => {
   expect(mockNotifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
   stop();
   expect(mockNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test("permission is asked for once, though Android says denied before it has asked", async () => {
+  const unasked = async () => ({ granted: false, status: "denied", canAskAgain: true });
+  const requestPermissionsAsync = jest.fn(unasked);
+  Object.assign(mockNotifications, { getPermissionsAsync: unasked, requestPermissionsAsync });
+  const { emit } = start();
+  await emit({ type: "ready" });
+  await emit({ type: "ready" });
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
