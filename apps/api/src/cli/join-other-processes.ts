@@ -1,3 +1,4 @@
+import { loadMessages } from "../features/messages/read-messages.ts";
 import { LiveRelay } from "../platform/live-relay.ts";
 import type { Platform } from "../platform/platform.ts";
 
@@ -11,7 +12,7 @@ export async function joinOtherProcesses(platform: Platform): Promise<() => Prom
     url: config.DATABASE_URL,
     bus,
     log,
-    loadMessages: async () => new Map(),
+    loadMessages: (ids) => loadMessages(platform, ids),
   });
   await relay.start();
   return () => relay.stop();

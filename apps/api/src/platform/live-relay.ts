@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import type { Message } from "@overseas/domain/messages/message";
 import pg from "pg";
 import type { Logger } from "pino";
 import type { Audience, BusEvent, LiveBus } from "./live-bus.ts";
@@ -19,8 +20,7 @@ export interface RelayOptions {
   url: string;
   bus: LiveBus;
   log: Logger;
-  /** The events of these messages, by message id. */
-  loadMessages: (ids: string[]) => Promise<Map<string, BusEvent>>;
+  loadMessages: (ids: string[]) => Promise<Message[]>;
 }
 
 /**
@@ -117,7 +117,9 @@ export class LiveRelay {
 
   #enqueue(audience: Audience, event: BusEvent): void {
     if (this.#unsent.length >= MAX_BACKLOG) this.#unsent = [["everyone", RESYNC]];
-    this.#unsent.push([audience, event]);
+    const relayed =
+      event.type === "message" ? ({ type: "message_id", id: event.message.id } as const) : event;
+    this.#unsent.push([audience, relayed]);
     this.#sending ??= this.#send();
   }
 
@@ -161,10 +163,11 @@ export class LiveRelay {
   async #messagesIn(batch: Relayed[]): Promise<Map<string, BusEvent>> {
     const ids = batch.flatMap(([, event]) => (event.type === "message_id" ? [event.id] : []));
     try {
-      if (ids.length > 0) return await this.#options.loadMessages(ids);
+      const messages = ids.length > 0 ? await this.#options.loadMessages(ids) : [];
+      return new Map(messages.map((message) => [message.id, { type: "message", message }]));
     } catch (error) {
       this.#options.log.warn({ err: error }, "live relay could not load messages");
+      return new Map();
     }
-    return new Map();
   }
 }
