@@ -20,7 +20,10 @@ const tasks: Record<string, (args: string[]) => Promise<number>> = {
     await buildCommand();
     return 0;
   },
-  bench: (args) => run([process.execPath, "bench/src/run-benchmarks.ts", ...args]),
+  async bench(args) {
+    await buildWebApp();
+    return run([process.execPath, "bench/src/run-benchmarks.ts", ...args]);
+  },
   faults: (args) => run([process.execPath, "e2e/faults/fault-run.ts", ...args]),
   overseas: (args) => run([...OVERSEAS, ...args]),
   pnpm: (args) => run(["pnpm", ...args]),
