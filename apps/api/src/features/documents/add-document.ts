@@ -11,6 +11,7 @@ import type { UploadedFile } from "../../platform/files/receive-upload.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { sendPush } from "../accounts/send-push.ts";
 import { applications } from "../applications/tables.ts";
 import { requireStudent } from "../caseload/student-access.ts";
 import { announceDocuments, loadDocuments } from "./document-access.ts";
@@ -95,5 +96,9 @@ export async function addDocument(
     }),
   );
   if (student) announceDocuments(platform, student);
+  if (student?.counsellor_id) {
+    const push = { kind: "document", id: document.id, student_id: student.id } as const;
+    await sendPush(platform, student.counsellor_id, push);
+  }
   return document;
 }
