@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import sharp from "sharp";
 
 /** A file that starts as a PDF does, of exactly this size. */
@@ -12,4 +13,12 @@ export async function photoFile(): Promise<File> {
   const create = { width: 600, height: 400, channels: 3, background: "teal" } as const;
   const content = await sharp({ create }).jpeg().toBuffer();
   return new File([new Uint8Array(content)], "photo.jpg", { type: "image/jpeg" });
+}
+
+/**
+ * A generated HEIC, since nothing in the workspace can encode one. It is stored
+ * 128 by 64, red then blue, with a quarter turn that puts red on top, and a GPS position.
+ */
+export function heicFile(name = "photo.heic", type = "image/heic"): File {
+  return new File([readFileSync(new URL("sideways.heic", import.meta.url))], name, { type });
 }
