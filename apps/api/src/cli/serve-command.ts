@@ -22,6 +22,8 @@ export const serveCommand: Command = new Command("serve")
     }
     const platform = await openPlatform(config, { database });
     await serveUntilStopped(platform, (url) => {
-      platform.log.info({ url, data_dir: config.DATA_DIR }, "listening");
+      // Said at every log level, since whoever started this process waits for it.
+      const log = platform.log.child({}, { level: "info" });
+      log.info({ url, data_dir: config.DATA_DIR }, "listening");
     });
   });

@@ -2,6 +2,7 @@ import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 
 const KEPT_OUTPUT_CHARS = 1_000_000;
+const READY_DEADLINE_MS = 170_000;
 
 export interface BackgroundProcess {
   pid: number;
@@ -24,6 +25,7 @@ export async function startBackgroundProcess(
   const closed = once(child, "close").finally(() => process.off("exit", interrupt));
 
   let output = "";
+  const deadline = setTimeout(() => child.kill("SIGKILL"), READY_DEADLINE_MS);
   const announcement = await new Promise<RegExpExecArray>((resolve, reject) => {
     let match: RegExpExecArray | null = null;
     for (const stream of [child.stdout, child.stderr]) {
@@ -37,7 +39,7 @@ export async function startBackgroundProcess(
       () => reject(new Error(`${program} ended before it was ready:\n${output}`)),
       reject,
     );
-  });
+  }).finally(() => clearTimeout(deadline));
 
   return {
     pid: child.pid!,
