@@ -38,6 +38,7 @@ export function SelectField<Value extends string>({
   const picker = (
     <Picker<string>
       aria-label={field.label}
+      testID="select"
       mode="dropdown"
       selectedValue={chosen?.value ?? ""}
       onValueChange={(picked) => {
