@@ -93,6 +93,7 @@ test("staff publish a visit, see who booked, and cannot edit a booking away", as
   await expectAccessible(desk);
 
   await desk.getByRole("button", { name: "Institute: Choose" }).click();
+  await expectAccessible(desk);
   await desk.getByRole("searchbox").fill("Northfield");
   await desk
     .getByRole("dialog")

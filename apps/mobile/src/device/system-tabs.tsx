@@ -1,27 +1,5 @@
-import { NativeTabs } from "expo-router/native-tabs";
-import type { SFSymbol } from "expo-symbols";
-import type { ReactElement } from "react";
-import { Platform } from "react-native";
+import type { ComponentType } from "react";
+import type { SystemTabsProps } from "./system-tabs-props";
 
-interface SystemTabsProps {
-  tabs: readonly { name: string; label: string; symbol: SFSymbol; count?: number }[];
-  tint: string;
-}
-
-function IosTabs({ tabs, tint }: SystemTabsProps): ReactElement {
-  return (
-    <NativeTabs backBehavior="history" tintColor={tint}>
-      {tabs.map(({ name, label, symbol, count = 0 }) => (
-        // Screens pad themselves by the safe area, which includes this bar.
-        <NativeTabs.Trigger key={name} name={name} disableAutomaticContentInsets>
-          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
-          <NativeTabs.Trigger.Icon sf={symbol} />
-          {count > 0 && <NativeTabs.Trigger.Badge>{String(count)}</NativeTabs.Trigger.Badge>}
-        </NativeTabs.Trigger>
-      ))}
-    </NativeTabs>
-  );
-}
-
-/** The platform's own tab bar, where the app uses it. */
-export const SystemTabs = Platform.OS === "ios" ? IosTabs : null;
+/** Only iOS uses the system's bar. Importing it on Android would add a 1 MB icon font. */
+export const SystemTabs: ComponentType<SystemTabsProps> | null = null;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Stack } from "./stack";
+import { space } from "./tokens";
 import { useIsWide } from "./use-is-wide";
 
 /** Two columns in a wide window, and one above the other on a phone. */
@@ -18,4 +19,6 @@ export function Columns({ left, right }: { left: ReactNode; right: ReactNode }):
   );
 }
 
-const styles = StyleSheet.create({ wide: { flexDirection: "row", alignItems: "flex-start" } });
+const styles = StyleSheet.create({
+  wide: { flexDirection: "row", alignItems: "flex-start", gap: space.xl },
+});

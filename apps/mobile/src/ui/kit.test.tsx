@@ -48,7 +48,8 @@ test("loaded data outlives a failed refetch, under the Offline banner", async ()
   expect(failed.refetch).toHaveBeenCalledTimes(1);
 
   await act(() => onlineManager.setOnline(false));
-  for (const text of [/^Offline/, "Pune", "Not loaded yet"]) expect(screen.getByText(text)).toBeVisible();
+  for (const text of [/^Offline/, "Pune", "Not loaded yet"])
+    expect(screen.getByText(text)).toBeVisible();
 });
 
 test("a sheet with typed text asks before closing", async () => {
@@ -74,7 +75,14 @@ test("a call is tried without asking first, and offered to copy if it fails", as
 
 test("the carousel draws its first card", async () => {
   const names = ["Australia", "UK", "USA"];
-  await renderScreen(<Carousel label="Places" data={names} keyOf={String} renderItem={(name) => <Text>{name}</Text>} />);
+  await renderScreen(
+    <Carousel
+      label="Places"
+      data={names}
+      keyOf={String}
+      renderItem={(name) => <Text>{name}</Text>}
+    />,
+  );
   expect(await screen.findByText("Australia")).toBeOnTheScreen();
 });
 
@@ -85,7 +93,12 @@ describe("a form", () => {
     return (
       <>
         <FormNumberField control={control} name="grade" label="Grade" />
-        <FormSelectField control={control} name="exam" label="Exam" options={[{ value: "pte", label: "PTE" }]} />
+        <FormSelectField
+          control={control}
+          name="exam"
+          label="Exam"
+          options={[{ value: "pte", label: "PTE" }]}
+        />
         <FormDateField control={control} name="day" label="Day" />
         <FormDateField control={control} name="time" mode="time" label="Time" />
         <FormDateField control={control} name="year" mode="year" label="Year" />
@@ -118,16 +131,28 @@ describe("a form", () => {
     if (Platform.OS === "ios") await press("Done");
     for (const name of [/^Day/, /^Time/, /^Year/]) {
       await press(name);
-      await fireEvent(screen.getByTestId("date-picker"), "valueChange", {}, new Date(2027, 8, 30, 23, 45));
+      await fireEvent(
+        screen.getByTestId("date-picker"),
+        "valueChange",
+        {},
+        new Date(2027, 8, 30, 23, 45),
+      );
       if (Platform.OS === "ios") await press(name);
     }
     await press("Save");
-    expect(save.mock.lastCall[0]).toMatchObject({ exam: "pte", day: "2027-09-30", time: "23:45", year: 2027 });
+    expect(save.mock.lastCall[0]).toMatchObject({
+      exam: "pte",
+      day: "2027-09-30",
+      time: "23:45",
+      year: 2027,
+    });
   });
 
   test("shows each refusal, also one for a field that it lacks, and can be sent again", async () => {
     const fields = { grade: "At most 100", slots: "Slots must not overlap" };
-    const save = jest.fn().mockRejectedValueOnce(new ApiError(400, { code: "invalid", message: "", fields }));
+    const save = jest
+      .fn()
+      .mockRejectedValueOnce(new ApiError(400, { code: "invalid", message: "", fields }));
     await renderScreen(<Form save={save} />);
     await press("Save");
     expect(screen.getByLabelText("Grade")).toHaveProp("accessibilityHint", "At most 100");

@@ -53,7 +53,7 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-        {children}
+        {children ? <View style={styles.extra}>{children}</View> : null}
       </Stack>
       {trailing === undefined ? chevron : trailing}
     </>
@@ -82,4 +82,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.sm,
     borderRadius: radius.tile,
   },
+  extra: { gap: space.xxs, marginTop: space.xxs },
 });

@@ -19,6 +19,8 @@ test.each(Object.entries(palettes))("all text is legible in the %s palette", (_m
     ...["ink", "muted", ...tones].flatMap((text) => grounds.map((ground) => [text, ground])),
     ...tones.flatMap((tone) => ["ink", "muted", tone].map((text) => [text, `${tone}Tint`])),
   ];
-  expect(pairs.filter(([text, ground]) => contrast(colors[text], colors[ground]) < 4.5)).toEqual([]);
+  expect(pairs.filter(([text, ground]) => contrast(colors[text], colors[ground]) < 4.5)).toEqual(
+    [],
+  );
   expect(contrast(colors.outline, colors.card)).toBeGreaterThanOrEqual(3);
 });

@@ -31,7 +31,7 @@ export function BranchesScreen(): ReactElement {
       title={t`Branches`}
       subtitle={
         count
-          ? plural(count, { one: "Call or visit us", other: "Call or visit any of our #" })
+          ? plural(count, { one: "Call or visit us", other: "# places to call or visit" })
           : undefined
       }
       back={role === "student" ? "/more" : "/staff/more"}

@@ -24,10 +24,15 @@ const visitWith = (...slots) => ({
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 test("only free slots are offered, and losing the race is said in the sheet", async () => {
-  const visit = visitWith(slot("a", "10:00", { started: true }), slot("b", "10:30", { taken: true }), slot("c", "11:00"));
+  const visit = visitWith(
+    slot("a", "10:00", { started: true }),
+    slot("b", "10:30", { taken: true }),
+    slot("c", "11:00"),
+  );
   await renderSignedIn(<VisitsScreen />, {
     answer(endpoint) {
-      if (endpoint === bookSlot) throw new ApiError(409, { code: "slot_taken", message: "Slot just taken" });
+      if (endpoint === bookSlot)
+        throw new ApiError(409, { code: "slot_taken", message: "Slot just taken" });
       return { items: endpoint === listVisits ? [visit] : [], next: null };
     },
   });
@@ -39,7 +44,9 @@ test("only free slots are offered, and losing the race is said in the sheet", as
 });
 
 test("the server, not the phone's clock, says when cancelling has closed", async () => {
-  const visit = visitWith(slot("a", "10:00", { student_id: STUDENT.id, taken: true, can_cancel: false }));
+  const visit = visitWith(
+    slot("a", "10:00", { student_id: STUDENT.id, taken: true, can_cancel: false }),
+  );
   await renderSignedIn(<VisitsScreen />, {
     answer: (endpoint) => ({ items: endpoint === listVisits ? [visit] : [], next: null }),
   });

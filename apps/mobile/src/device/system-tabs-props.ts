@@ -1,0 +1,6 @@
+import type { SFSymbol } from "expo-symbols";
+
+export interface SystemTabsProps {
+  tabs: readonly { name: string; label: string; symbol: SFSymbol; count?: number }[];
+  tint: string;
+}
