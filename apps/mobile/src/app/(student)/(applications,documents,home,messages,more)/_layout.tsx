@@ -4,6 +4,7 @@ import { TabStack } from "@/ui/tab-stack";
 export const unstable_settings = {
   applications: { anchor: "applications/index" },
   home: { anchor: "home" },
+  messages: { anchor: "messages" },
   more: { anchor: "more" },
 };
 
