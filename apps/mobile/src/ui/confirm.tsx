@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
-import { type ReactElement, useEffect, useId } from "react";
+import type { ReactElement } from "react";
 import { create } from "zustand";
 import { Button } from "./button";
+import { createPile } from "./create-pile";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
 
@@ -16,10 +17,10 @@ interface Question {
 
 interface Asking {
   question?: Question & { answer: (yes: boolean) => void };
-  hosts: string[];
 }
 
-const useAsking = create<Asking>(() => ({ hosts: [] }));
+const useAsking = create<Asking>(() => ({}));
+const useIsCovered = createPile();
 
 /** Asks in a sheet, and resolves to whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {
@@ -39,16 +40,9 @@ export function confirm(question: Question): Promise<boolean> {
  */
 export function ConfirmHost(): ReactElement | null {
   const { t } = useLingui();
-  const id = useId();
-  const question = useAsking((state) => (state.hosts.at(-1) === id ? state.question : undefined));
-
-  useEffect(() => {
-    useAsking.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return (): void =>
-      useAsking.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
-
-  if (!question) return null;
+  const covered = useIsCovered();
+  const question = useAsking((state) => state.question);
+  if (covered || !question) return null;
   const decline = (): void => question.answer(false);
   return (
     <SheetFrame

@@ -5,6 +5,7 @@ import { Animated, Easing, Modal, Platform, ScrollView, StyleSheet, View } from 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView } from "@/device/keyboard";
 import { useReducedMotion } from "@/device/use-reduced-motion";
+import { createPile } from "./create-pile";
 import { Heading } from "./heading";
 import { IconButton } from "./icon-button";
 import { Stack } from "./stack";
@@ -25,6 +26,8 @@ export interface SheetFrameProps {
   children?: ReactNode;
 }
 
+const useIsCovered = createPile();
+
 /** The panel of a sheet. On the web, Modal closes it on Escape, and traps and returns the focus. */
 export function SheetFrame({
   title,
@@ -38,6 +41,7 @@ export function SheetFrame({
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const covered = useIsCovered();
   const still = useReducedMotion();
   const [drop] = useState(() => new Animated.Value(still ? 0 : 120));
 
@@ -57,6 +61,7 @@ export function SheetFrame({
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
+      aria-hidden={covered && Platform.OS === "web"}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -55,16 +55,7 @@ export function TabBar({
                 if (!current) navigateToTab(route.key);
               }}
             >
-              <View>
-                <Icon icon={icon} size={24} color={color} />
-                {count > 0 && (
-                  <View style={[styles.badge, { backgroundColor: colors.blue }]}>
-                    <Text variant="captionStrong" color="card" allowFontScaling={false}>
-                      {Math.min(count, 99)}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon icon={icon} size={24} color={color} />
               <Text
                 variant={current ? "captionStrong" : "caption"}
                 color={color}
@@ -73,6 +64,13 @@ export function TabBar({
               >
                 {label}
               </Text>
+              {count > 0 && (
+                <View style={[styles.badge, { backgroundColor: colors.blue }]}>
+                  <Text variant="captionStrong" color="card" allowFontScaling={false}>
+                    {Math.min(count, 99)}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -96,8 +94,9 @@ const styles = StyleSheet.create({
   label: { fontSize: 10 },
   badge: {
     position: "absolute",
-    top: -6,
-    left: 14,
+    top: space.xs,
+    left: "50%",
+    marginLeft: space.xxs,
     minWidth: 18,
     paddingHorizontal: space.xs,
     alignItems: "center",
