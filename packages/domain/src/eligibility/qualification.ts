@@ -71,12 +71,16 @@ function readGrade(typed: Typed): number | string {
   return Math.abs(hundredths(grade)) / 100;
 }
 
+export function passingYears(): { earliest: number; latest: number } {
+  return { earliest: EARLIEST_PASSING_YEAR, latest: new Date().getFullYear() + MAX_YEARS_TO_PASSING };
+}
+
 function readPassingYear(typed: Typed): number | string {
   const year = readTypedNumber(typed);
-  const latest = new Date().getFullYear() + MAX_YEARS_TO_PASSING;
-  return year !== null && Number.isInteger(year) && year >= EARLIEST_PASSING_YEAR && year <= latest
+  const { earliest, latest } = passingYears();
+  return year !== null && Number.isInteger(year) && year >= earliest && year <= latest
     ? year
-    : `Enter a year from ${EARLIEST_PASSING_YEAR} to ${latest}`;
+    : `Enter a year from ${earliest} to ${latest}`;
 }
 
 function readGap(typed: Typed): number | string {

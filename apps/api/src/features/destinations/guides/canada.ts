@@ -130,7 +130,7 @@ export const canada: Guide = {
         label: "Provincial attestation letter (PAL or TAL)",
         category: "visa",
         detail: "Confirms that the province or territory has a place for you.",
-        only_if: "Not for a public master's or PhD",
+        only_if: "You are not taking a master's or PhD at a public institution",
       },
       common("financial_evidence", "A GIC, bank statements or an education loan."),
       common(

@@ -1,0 +1,1 @@
+export { DestinationListScreen as default } from "@/features/destinations/destination-list-screen";

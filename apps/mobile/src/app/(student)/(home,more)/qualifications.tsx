@@ -1,0 +1,1 @@
+export { QualificationsScreen as default } from "@/features/eligibility/qualifications-screen";

@@ -1,0 +1,29 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Destination } from "@overseas/domain/destinations/destination";
+import type { Assessment } from "@overseas/domain/eligibility/assessment";
+import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
+import IconSchool from "@tabler/icons-react-native/IconSchool";
+import type { ReactElement } from "react";
+import { Button } from "@/ui/button";
+
+interface AskCounsellorProps {
+  destination: Destination;
+  variant?: "primary" | "secondary";
+}
+
+export function AskCounsellorButton({ destination, variant }: AskCounsellorProps): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Button label={t`Ask my counsellor`} icon={IconMessageCircle} variant={variant} href={{ pathname: "/messages", params: { destination } }} />
+  );
+}
+
+/** Offered only where a better English score is part of the way to being eligible. */
+export function TestPrepButton({ assessment }: { assessment: Assessment }): ReactElement | null {
+  const { t } = useLingui();
+  const exam = assessment.remedies[0]?.english?.test;
+  if (!exam) return null;
+  return (
+    <Button label={t`Prepare for ${exam}`} icon={IconSchool} variant="secondary" href={{ pathname: "/test-prep", params: { exam } }} />
+  );
+}
