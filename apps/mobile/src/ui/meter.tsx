@@ -27,7 +27,15 @@ export function Meter({ max, from = 0, to, mark, tone }: MeterProps): ReactEleme
         <Rect {...BAR} width="100%" fill={colors.hairline} />
         <Rect {...BAR} x={share(from)} width={share(to - from)} fill={colors[tone]} />
         {mark !== undefined && (
-          <Line x1={share(mark)} x2={share(mark)} y1={1} y2={HEIGHT - 1} stroke={colors.ink} strokeWidth={2} strokeLinecap="round" />
+          <Line
+            x1={share(mark)}
+            x2={share(mark)}
+            y1={1}
+            y2={HEIGHT - 1}
+            stroke={colors.ink}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
         )}
       </Svg>
     </View>

@@ -72,7 +72,10 @@ function readGrade(typed: Typed): number | string {
 }
 
 export function passingYears(): { earliest: number; latest: number } {
-  return { earliest: EARLIEST_PASSING_YEAR, latest: new Date().getFullYear() + MAX_YEARS_TO_PASSING };
+  return {
+    earliest: EARLIEST_PASSING_YEAR,
+    latest: new Date().getFullYear() + MAX_YEARS_TO_PASSING,
+  };
 }
 
 function readPassingYear(typed: Typed): number | string {

@@ -8,7 +8,8 @@ import { describeBasis } from "./wording";
 /** The date that a figure applies to, and whether it is only typical. An unsettled one stands out. */
 export function BasisNote({ basis }: { basis: Basis }): ReactElement {
   const words = describeBasis(basis);
-  if (basis.standing === "unsettled") return <Tag tone="amber" icon={IconHelpCircle} label={words} />;
+  if (basis.standing === "unsettled")
+    return <Tag tone="amber" icon={IconHelpCircle} label={words} />;
   return (
     <Text variant="caption" color="muted">
       {words}

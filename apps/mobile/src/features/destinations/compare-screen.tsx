@@ -1,5 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
-import { type Destination, DESTINATION_NAMES, DESTINATIONS, destinationSchema } from "@overseas/domain/destinations/destination";
+import {
+  type Destination,
+  DESTINATION_NAMES,
+  DESTINATIONS,
+  destinationSchema,
+} from "@overseas/domain/destinations/destination";
 import { TARGET_LEVELS, type TargetLevel } from "@overseas/domain/eligibility/target-level";
 import IconArrowsLeftRight from "@tabler/icons-react-native/IconArrowsLeftRight";
 import { router, useLocalSearchParams } from "expo-router";
@@ -21,7 +26,9 @@ const MOST_COMPARED = 3;
 /** The choice lives in the address, as `?ids=uk,canada`, so that it can be linked to. */
 function useChosen(): [Destination[], (destination: Destination) => void] {
   const named = new Set(String(useLocalSearchParams().ids).split(","));
-  const chosen = [...named].flatMap((id) => destinationSchema.safeParse(id).data ?? []).slice(0, MOST_COMPARED);
+  const chosen = [...named]
+    .flatMap((id) => destinationSchema.safeParse(id).data ?? [])
+    .slice(0, MOST_COMPARED);
   function toggle(destination: Destination): void {
     const others = chosen.filter((each) => each !== destination);
     const next = others.length < chosen.length ? others : [...chosen, destination];
@@ -39,7 +46,11 @@ export function CompareScreen(): ReactElement {
   const ownLevel = eligibility?.qualification?.target_level;
   const level = pickedLevel ?? ownLevel ?? "PG";
   return (
-    <Screen title={t`Compare`} subtitle={t`Two or three destinations, side by side`} back="/destinations">
+    <Screen
+      title={t`Compare`}
+      subtitle={t`Two or three destinations, side by side`}
+      back="/destinations"
+    >
       <Stack row wrap gap="sm" role="group" aria-label={t`Destinations to compare`}>
         {DESTINATIONS.map((destination) => (
           <Chip
@@ -61,18 +72,29 @@ export function CompareScreen(): ReactElement {
         <>
           <Stack gap="xs">
             <Text aria-hidden variant="captionStrong">{t`Level of study`}</Text>
-            <ChipGroup wrap label={t`Level of study`} options={TARGET_LEVELS.map((value) => ({ value, label: shortLevelLabel(value) }))} value={level} onChange={setPickedLevel} />
+            <ChipGroup
+              wrap
+              label={t`Level of study`}
+              options={TARGET_LEVELS.map((value) => ({ value, label: shortLevelLabel(value) }))}
+              value={level}
+              onChange={setPickedLevel}
+            />
           </Stack>
           <QueryView query={query}>
             {(guides) => (
               <Comparison
-                guides={chosen.flatMap((id) => guides.filter(({ destination }) => destination === id))}
+                guides={chosen.flatMap((id) =>
+                  guides.filter(({ destination }) => destination === id),
+                )}
                 level={level}
                 results={eligibility && level === ownLevel ? eligibility.items : []}
               />
             )}
           </QueryView>
-          <Text variant="caption" color="muted">{t`Each sum is in its destination's own currency.`}</Text>
+          <Text
+            variant="caption"
+            color="muted"
+          >{t`Each sum is in its destination's own currency.`}</Text>
         </>
       )}
     </Screen>

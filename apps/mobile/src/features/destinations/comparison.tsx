@@ -43,7 +43,13 @@ function topicsAt(level: TargetLevel, today: Date): Topic[] {
       title: t`Getting in`,
       rows: [
         { label: t`Minimum grade and English`, cellOf: (guide) => minimums(guide, level) },
-        { label: t`Intakes`, cellOf: ({ intakes }) => ({ value: intakes.starts.map(({ month }) => monthName(month)).join(", "), basis: intakes.basis }) },
+        {
+          label: t`Intakes`,
+          cellOf: ({ intakes }) => ({
+            value: intakes.starts.map(({ month }) => monthName(month)).join(", "),
+            basis: intakes.basis,
+          }),
+        },
         {
           label: t`In good time for`,
           cellOf({ intakes }) {
@@ -56,7 +62,13 @@ function topicsAt(level: TargetLevel, today: Date): Topic[] {
     {
       title: t`Money`,
       rows: [
-        { label: t`A year's tuition`, cellOf: (guide) => ({ value: tuitionRange(guide, level), basis: guide.costs.tuition[level]?.basis }) },
+        {
+          label: t`A year's tuition`,
+          cellOf: (guide) => ({
+            value: tuitionRange(guide, level),
+            basis: guide.costs.tuition[level]?.basis,
+          }),
+        },
         { label: t`Living funds to show`, cellOf: ({ costs }) => costs.living_funds },
         { label: t`Visa fee`, cellOf: ({ visa }) => visa.fee },
       ],
@@ -97,7 +109,11 @@ export function Comparison({ guides, level, results }: ComparisonProps): ReactEl
                 <Stack key={destination} fill gap="xs">
                   <Flag destination={destination} />
                   <Text variant="captionStrong">{DESTINATION_NAMES[destination]}</Text>
-                  {index === 0 && result && <Text variant="captionStrong" color={OUTCOME_LOOKS[result.outcome].tone}>{outcomeLabel(result.outcome)}</Text>}
+                  {index === 0 && result && (
+                    <Text variant="captionStrong" color={OUTCOME_LOOKS[result.outcome].tone}>
+                      {outcomeLabel(result.outcome)}
+                    </Text>
+                  )}
                 </Stack>
               );
             })}
@@ -105,7 +121,9 @@ export function Comparison({ guides, level, results }: ComparisonProps): ReactEl
           {rows.map(({ label, cellOf }) => (
             <Stack key={label} gap="sm">
               <Divider />
-              <Text role="heading" aria-level={3} variant="strong">{label}</Text>
+              <Text role="heading" aria-level={3} variant="strong">
+                {label}
+              </Text>
               <Stack row gap="sm" style={styles.cells}>
                 {guides.map((guide) => (
                   <ComparedCell key={guide.destination} name={guide.name} cell={cellOf(guide)} />
@@ -125,7 +143,11 @@ function ComparedCell({ name, cell }: { name: string; cell: Cell }): ReactElemen
   return (
     <Stack fill gap="xxs" accessible role="group" aria-label={`${name}: ${value}. ${dated}`}>
       <Text variant="captionStrong">{value}</Text>
-      {basis && <Text variant="caption" color="muted">{dated}</Text>}
+      {basis && (
+        <Text variant="caption" color="muted">
+          {dated}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -25,18 +25,30 @@ export function CostsCard({ guide, wanted }: CostsCardProps): ReactElement {
   const dearest = Math.max(...known.map(({ per_year }) => per_year.high));
   const details = [...new Set(known.flatMap(({ detail }) => detail ?? []))];
   return (
-    <GuideCard title={t`Costs`} subtitle={t`A year's tuition, and living funds`} icon={IconCoins} tone="amber">
+    <GuideCard
+      title={t`Costs`}
+      subtitle={t`A year's tuition, and living funds`}
+      icon={IconCoins}
+      tone="amber"
+    >
       {TARGET_LEVELS.map((level) => {
         const fees = tuition[level];
         return (
           <Stack key={level} gap="xxs">
             <Stack row wrap spread gap="xs">
               <Text>{shortLevelLabel(level)}</Text>
-              <Text variant={fees ? "strong" : "body"} color={fees ? "ink" : "muted"}>{tuitionRange(guide, level)}</Text>
+              <Text variant={fees ? "strong" : "body"} color={fees ? "ink" : "muted"}>
+                {tuitionRange(guide, level)}
+              </Text>
             </Stack>
             {fees && (
               <>
-                <Meter max={dearest} from={fees.per_year.low} to={fees.per_year.high} tone={(wanted ?? level) === level ? "blue" : "neutral"} />
+                <Meter
+                  max={dearest}
+                  from={fees.per_year.low}
+                  to={fees.per_year.high}
+                  tone={(wanted ?? level) === level ? "blue" : "neutral"}
+                />
                 <BasisNote basis={fees.basis} />
               </>
             )}

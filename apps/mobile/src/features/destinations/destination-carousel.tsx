@@ -1,5 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
-import { type Destination, DESTINATION_NAMES, DESTINATIONS } from "@overseas/domain/destinations/destination";
+import {
+  type Destination,
+  DESTINATION_NAMES,
+  DESTINATIONS,
+} from "@overseas/domain/destinations/destination";
 import IconArrowRight from "@tabler/icons-react-native/IconArrowRight";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -30,7 +34,9 @@ export function DestinationCarousel(): ReactElement {
         <Flag destination={destination} width={42} />
         <Stack fill gap="xxs">
           <Text variant="subheading">{DESTINATION_NAMES[destination]}</Text>
-          <Text variant="caption" color="muted">{guide ? intakeMonths(guide) : " "}</Text>
+          <Text variant="caption" color="muted">
+            {guide ? intakeMonths(guide) : " "}
+          </Text>
         </Stack>
         {result && <OutcomeTag outcome={result.outcome} />}
       </Card>
@@ -38,8 +44,24 @@ export function DestinationCarousel(): ReactElement {
   }
 
   return (
-    <Section title={t`Destinations`} action={<IconButton variant="plain" icon={IconArrowRight} label={t`All destinations`} href="/destinations" />}>
-      <Carousel label={t`Destinations`} data={DESTINATIONS} keyOf={(destination) => destination} renderItem={renderCard} itemWidth={160} />
+    <Section
+      title={t`Destinations`}
+      action={
+        <IconButton
+          variant="plain"
+          icon={IconArrowRight}
+          label={t`All destinations`}
+          href="/destinations"
+        />
+      }
+    >
+      <Carousel
+        label={t`Destinations`}
+        data={DESTINATIONS}
+        keyOf={(destination) => destination}
+        renderItem={renderCard}
+        itemWidth={160}
+      />
     </Section>
   );
 }

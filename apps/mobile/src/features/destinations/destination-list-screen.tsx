@@ -25,19 +25,40 @@ export function DestinationListScreen(): ReactElement {
   const query = useGuides();
   const eligibility = useEligibility().data;
   return (
-    <Screen title={t`Destinations`} subtitle={t`Costs, visas and where you stand`} back="/home" onRefresh={query.refetch}>
+    <Screen
+      title={t`Destinations`}
+      subtitle={t`Costs, visas and where you stand`}
+      back="/home"
+      onRefresh={query.refetch}
+    >
       {eligibility?.qualification === null && <CheckEligibilityRow />}
       <Stack row wrap gap="sm">
-        <Button compact variant="secondary" icon={IconArrowsLeftRight} label={t`Compare`} href="/destinations/compare" />
+        <Button
+          compact
+          variant="secondary"
+          icon={IconArrowsLeftRight}
+          label={t`Compare`}
+          href="/destinations/compare"
+        />
         {eligibility?.qualification && (
-          <Button compact variant="secondary" icon={IconChecklist} label={t`My eligibility`} href="/eligibility" />
+          <Button
+            compact
+            variant="secondary"
+            icon={IconChecklist}
+            label={t`My eligibility`}
+            href="/eligibility"
+          />
         )}
       </Stack>
       <QueryView query={query}>
         {(guides) => (
           <RowGroup>
             {guides.map((guide) => (
-              <DestinationRow key={guide.destination} guide={guide} outcome={resultFor(eligibility, guide.destination)?.outcome} />
+              <DestinationRow
+                key={guide.destination}
+                guide={guide}
+                outcome={resultFor(eligibility, guide.destination)?.outcome}
+              />
             ))}
           </RowGroup>
         )}
@@ -49,7 +70,12 @@ export function DestinationListScreen(): ReactElement {
 function DestinationRow({ guide, outcome }: { guide: Guide; outcome?: Outcome }): ReactElement {
   const { destination, name, tagline } = guide;
   return (
-    <Row leading={<Flag destination={destination} width={44} />} title={name} subtitle={tagline} href={`/destinations/${destination}`}>
+    <Row
+      leading={<Flag destination={destination} width={44} />}
+      title={name}
+      subtitle={tagline}
+      href={`/destinations/${destination}`}
+    >
       <Stack row wrap gap="xs" style={styles.tags}>
         {outcome && <OutcomeTag outcome={outcome} />}
         <Tag label={intakeMonths(guide)} />

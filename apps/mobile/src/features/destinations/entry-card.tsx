@@ -23,16 +23,37 @@ export function EntryCard({ entry, own }: EntryCardProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   return (
-    <GuideCard title={t`Entry requirements`} subtitle={describeBasis(entry.basis)} icon={IconCertificate} tone="green">
+    <GuideCard
+      title={t`Entry requirements`}
+      subtitle={describeBasis(entry.basis)}
+      icon={IconCertificate}
+      tone="green"
+    >
       <View role="table" aria-label={t`Minimums by level`} style={styles.table}>
         <TableRow heads cells={[t`Level`, t`Grade`, t`English`]} variant="caption" color="muted" />
         {TARGET_LEVELS.map((level) => {
           const { min_grade_pct, min_ielts } = entry.thresholds[level];
           const wanted = own?.target_level === level;
           return (
-            <View key={level} role="rowgroup" style={[styles.level, wanted && { backgroundColor: colors.blueTint }]}>
-              <TableRow cells={[shortLevelLabel(level), `${min_grade_pct}%`, `IELTS ${min_ielts.toFixed(1)}`]} />
-              {wanted && <TableRow cells={[t`You`, `${own.grade_pct}%`, englishLabel(own)]} variant="strong" color="blue" />}
+            <View
+              key={level}
+              role="rowgroup"
+              style={[styles.level, wanted && { backgroundColor: colors.blueTint }]}
+            >
+              <TableRow
+                cells={[
+                  shortLevelLabel(level),
+                  `${min_grade_pct}%`,
+                  `IELTS ${min_ielts.toFixed(1)}`,
+                ]}
+              />
+              {wanted && (
+                <TableRow
+                  cells={[t`You`, `${own.grade_pct}%`, englishLabel(own)]}
+                  variant="strong"
+                  color="blue"
+                />
+              )}
             </View>
           );
         })}
@@ -54,7 +75,11 @@ function TableRow({ cells, heads, ...look }: TableRowProps): ReactElement {
   return (
     <Stack row role="row" gap="sm" style={styles.row}>
       {cells.map((cell, column) => (
-        <View key={cell} role={heads ? "columnheader" : "cell"} style={{ flex: COLUMN_SHARES[column] }}>
+        <View
+          key={cell}
+          role={heads ? "columnheader" : "cell"}
+          style={{ flex: COLUMN_SHARES[column] }}
+        >
           <Text {...look}>{cell}</Text>
         </View>
       ))}

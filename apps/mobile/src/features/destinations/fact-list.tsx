@@ -11,7 +11,9 @@ export function FactList({ facts }: { facts: Fact[] }): ReactElement[] {
     <Fragment key={label + value}>
       <Divider />
       <Stack gap="xxs">
-        <Text variant="caption" color="muted">{label}</Text>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
         <Text variant="strong">{value}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
         <BasisNote basis={basis} />

@@ -23,7 +23,11 @@ export function GuideCard({ title, subtitle, icon, tone, children }: GuideCardPr
         <IconTile icon={icon} tone={tone} />
         <Stack fill gap="xxs">
           <Heading>{title}</Heading>
-          {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
         </Stack>
       </Stack>
       {children}

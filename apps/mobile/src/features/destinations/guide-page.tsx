@@ -39,7 +39,12 @@ export function GuidePage({ guide }: { guide: Guide }): ReactElement {
       {eligibility && <StandingCard destination={destination} eligibility={eligibility} />}
       <Overview guide={guide} />
       {changes.length > 0 && (
-        <GuideCard title={t`What has changed`} subtitle={t`Older advice may be wrong`} icon={IconSpeakerphone} tone="amber">
+        <GuideCard
+          title={t`What has changed`}
+          subtitle={t`Older advice may be wrong`}
+          icon={IconSpeakerphone}
+          tone="amber"
+        >
           <FactList facts={changes} />
         </GuideCard>
       )}
@@ -51,7 +56,12 @@ export function GuidePage({ guide }: { guide: Guide }): ReactElement {
     <>
       <CostsCard guide={guide} wanted={own?.target_level} />
       <VisaCards visa={guide.visa} />
-      <GuideCard title={t`Work`} subtitle={t`During and after your course`} icon={IconBriefcase} tone="green">
+      <GuideCard
+        title={t`Work`}
+        subtitle={t`During and after your course`}
+        icon={IconBriefcase}
+        tone="green"
+      >
         <FactList facts={[work.during, work.after, ...work.facts]} />
       </GuideCard>
     </>
@@ -107,8 +117,17 @@ function Onward({ guide }: { guide: Guide }): ReactElement {
   return (
     <Section title={t`Go further`}>
       <RowGroup>
-        <Row icon={IconListSearch} title={t`Find institutes`} subtitle={t`Matched to your marks and budget`} href={{ pathname: "/shortlist", params: { destination } }} />
-        <Row icon={IconArrowsLeftRight} title={t`Compare with another destination`} href={{ pathname: "/destinations/compare", params: { ids: destination } }} />
+        <Row
+          icon={IconListSearch}
+          title={t`Find institutes`}
+          subtitle={t`Matched to your marks and budget`}
+          href={{ pathname: "/shortlist", params: { destination } }}
+        />
+        <Row
+          icon={IconArrowsLeftRight}
+          title={t`Compare with another destination`}
+          href={{ pathname: "/destinations/compare", params: { ids: destination } }}
+        />
         {guide.official_links.map(({ label, url }) => (
           <Row
             key={url}

@@ -31,7 +31,12 @@ export function IntakesCard({ intakes }: Pick<Guide, "intakes">): ReactElement {
     { label: t`In good time for`, dated: inTime === next ? undefined : inTime },
   ];
   return (
-    <GuideCard title={t`Intakes`} subtitle={describeBasis(intakes.basis)} icon={IconCalendarEvent} tone="blue">
+    <GuideCard
+      title={t`Intakes`}
+      subtitle={describeBasis(intakes.basis)}
+      icon={IconCalendarEvent}
+      tone="blue"
+    >
       <MonthStrip starts={intakes.starts} today={today} />
       {upcoming.map(
         ({ label, dated }) =>

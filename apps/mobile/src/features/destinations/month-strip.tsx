@@ -39,7 +39,11 @@ export function MonthStrip({ starts, today }: { starts: Intake[]; today: Date })
         {MONTHS.map((month) => (
           <Stack key={month} fill gap="xs">
             <View style={[styles.month, looks[kindOf(month)]]}>
-              <Text variant="captionStrong" color={letters[kindOf(month)]} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="captionStrong"
+                color={letters[kindOf(month)]}
+                maxFontSizeMultiplier={1.5}
+              >
                 {monthName(month, "MMMMM")}
               </Text>
             </View>
@@ -51,7 +55,9 @@ export function MonthStrip({ starts, today }: { starts: Intake[]; today: Date })
         {keys.map(({ mark, label }) => (
           <Stack key={label} row gap="xs">
             {mark}
-            <Text variant="caption" color="muted">{label}</Text>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
           </Stack>
         ))}
       </Stack>
@@ -61,7 +67,13 @@ export function MonthStrip({ starts, today }: { starts: Intake[]; today: Date })
 
 const styles = StyleSheet.create({
   strip: { alignItems: "flex-start" },
-  month: { height: 36, alignItems: "center", justifyContent: "center", borderWidth: 1, borderRadius: radius.sm },
+  month: {
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: radius.sm,
+  },
   key: { width: 10, height: 10, borderWidth: 1, borderRadius: 3 },
   dot: { width: 5, height: 5, borderRadius: radius.pill, alignSelf: "center" },
 });

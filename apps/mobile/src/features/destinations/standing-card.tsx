@@ -15,7 +15,13 @@ export function CheckEligibilityRow(): ReactElement {
   const { t } = useLingui();
   return (
     <RowGroup>
-      <Row icon={IconChecklist} tone="green" title={t`Check my eligibility`} subtitle={t`See where you stand, and why`} href="/qualifications" />
+      <Row
+        icon={IconChecklist}
+        tone="green"
+        title={t`Check my eligibility`}
+        subtitle={t`See where you stand, and why`}
+        href="/qualifications"
+      />
     </RowGroup>
   );
 }

@@ -23,11 +23,15 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
           {visa.steps.map(({ title, detail }, index) => (
             <Stack key={title} row role="listitem" style={styles.step}>
               <View style={[styles.number, { backgroundColor: colors.violetTint }]}>
-                <Text variant="captionStrong" color="violet">{index + 1}</Text>
+                <Text variant="captionStrong" color="violet">
+                  {index + 1}
+                </Text>
               </View>
               <Stack fill gap="xxs">
                 <Text variant="strong">{title}</Text>
-                <Text variant="caption" color="muted">{detail}</Text>
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
               </Stack>
             </Stack>
           ))}
@@ -35,13 +39,22 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
         <BasisNote basis={visa.basis} />
         <FactList facts={[visa.fee, ...visa.facts]} />
       </GuideCard>
-      <GuideCard title={t`Visa documents`} subtitle={describeBasis(visa.basis)} icon={IconFiles} tone="violet">
+      <GuideCard
+        title={t`Visa documents`}
+        subtitle={describeBasis(visa.basis)}
+        icon={IconFiles}
+        tone="violet"
+      >
         <Stack role="list">
           {visa.documents.map(({ key, label, detail, only_if }) => (
             <Stack key={key} role="listitem" gap="xxs">
               <Text variant="strong">{label}</Text>
-              <Text variant="caption" color="muted">{detail}</Text>
-              {only_if ? <Text variant="captionStrong" color="violet">{t`Only if: ${only_if}`}</Text> : null}
+              <Text variant="caption" color="muted">
+                {detail}
+              </Text>
+              {only_if ? (
+                <Text variant="captionStrong" color="violet">{t`Only if: ${only_if}`}</Text>
+              ) : null}
             </Stack>
           ))}
         </Stack>
@@ -52,5 +65,11 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
 
 const styles = StyleSheet.create({
   step: { alignItems: "flex-start" },
-  number: { minWidth: 24, minHeight: 24, alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  number: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
 });

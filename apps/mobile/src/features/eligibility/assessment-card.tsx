@@ -28,12 +28,18 @@ interface AssessmentCardProps {
 }
 
 /** Shut, it gives the outcome, why, and what would help. Open, it draws every criterion. */
-export function AssessmentCard({ assessment, facts, startsOpen = false, children }: AssessmentCardProps): ReactElement {
+export function AssessmentCard({
+  assessment,
+  facts,
+  startsOpen = false,
+  children,
+}: AssessmentCardProps): ReactElement {
   const [open, setOpen] = useState(startsOpen);
   const { destination, outcome, criteria } = assessment;
   const name = DESTINATION_NAMES[destination];
   const unmet = Object.values(criteria).filter((criterion) => criterion.outcome !== "eligible");
-  const inBrief = unmet.length > 0 ? unmet.map(({ reason }) => reason) : [summariseEligible(assessment, facts)];
+  const inBrief =
+    unmet.length > 0 ? unmet.map(({ reason }) => reason) : [summariseEligible(assessment, facts)];
   return (
     <Card tone={OUTCOME_LOOKS[outcome].tone} aria-label={name}>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
@@ -66,6 +72,12 @@ export function AssessmentCard({ assessment, facts, startsOpen = false, children
 
 const styles = StyleSheet.create({
   // The padding makes a thumb-sized target without making the card taller.
-  toggle: { gap: space.sm, minHeight: size.target, padding: 10, margin: -10, borderRadius: radius.tile },
+  toggle: {
+    gap: space.sm,
+    minHeight: size.target,
+    padding: 10,
+    margin: -10,
+    borderRadius: radius.tile,
+  },
   name: { flexShrink: 1 },
 });

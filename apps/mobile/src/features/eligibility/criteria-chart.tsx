@@ -24,7 +24,9 @@ function CriterionBar({ criterion, max }: { criterion: Criterion; max: number })
   return (
     <Stack gap="xxs">
       <Stack row spread gap="sm">
-        <Text variant={criterion.outcome === "eligible" ? "caption" : "captionStrong"}>{criterion.reason}</Text>
+        <Text variant={criterion.outcome === "eligible" ? "caption" : "captionStrong"}>
+          {criterion.reason}
+        </Text>
         <Icon icon={icon} size={14} color={tone} />
       </Stack>
       <Meter max={max} to={criterion.value ?? 0} mark={criterion.limit} tone={tone} />

@@ -1,7 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import { DESTINATION_NAMES } from "@overseas/domain/destinations/destination";
 import type { Assessment } from "@overseas/domain/eligibility/assessment";
-import { BAND_MARGIN, GRADE_MARGIN, LONGEST_GAP_YEARS } from "@overseas/domain/eligibility/criteria";
+import {
+  BAND_MARGIN,
+  GRADE_MARGIN,
+  LONGEST_GAP_YEARS,
+} from "@overseas/domain/eligibility/criteria";
 import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
@@ -61,7 +65,12 @@ function Results({ saved }: { saved: Judged }): ReactElement {
   const figures = summariseFacts(facts);
   const firstShortfall = saved.items.find(({ outcome }) => outcome !== "eligible")?.destination;
   const cards = items.map((assessment) => (
-    <AssessmentCard key={assessment.destination} assessment={assessment} facts={facts} startsOpen={assessment.destination === firstShortfall}>
+    <AssessmentCard
+      key={assessment.destination}
+      assessment={assessment}
+      facts={facts}
+      startsOpen={assessment.destination === firstShortfall}
+    >
       <NextMoves assessment={assessment} />
     </AssessmentCard>
   ));
@@ -76,13 +85,29 @@ function Results({ saved }: { saved: Judged }): ReactElement {
       {trying && <TrialPanel saved={saved.facts} onTry={setTried} onClose={stopTrying} />}
       {trial && <Banner tone="blue" text={t`If you had: ${figures}`} />}
       {!trial && error && (
-        <Banner tone="red" text={t`We could not check those scores, so these are your saved results. Trying scores needs a connection.`} />
+        <Banner
+          tone="red"
+          text={t`We could not check those scores, so these are your saved results. Trying scores needs a connection.`}
+        />
       )}
       <OutcomeCounts assessments={items} />
       {!trying && (
         <Stack row wrap gap="sm">
-          <Button compact variant="secondary" icon={IconAdjustmentsHorizontal} label={t`Try other scores`} onPress={() => setTrying(true)} />
-          <Button compact variant="secondary" icon={IconPencil} label={t`Edit`} aria-label={t`Edit my qualifications`} href="/qualifications" />
+          <Button
+            compact
+            variant="secondary"
+            icon={IconAdjustmentsHorizontal}
+            label={t`Try other scores`}
+            onPress={() => setTrying(true)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon={IconPencil}
+            label={t`Edit`}
+            aria-label={t`Edit my qualifications`}
+            href="/qualifications"
+          />
         </Stack>
       )}
       <GuidanceNote />
@@ -104,8 +129,14 @@ function NextMoves({ assessment }: { assessment: Assessment }): ReactElement {
   return (
     <Stack gap="sm">
       <TestPrepButton assessment={assessment} />
-      {outcome !== "eligible" && <AskCounsellorButton destination={destination} variant="secondary" />}
-      <Button variant="plain" label={t`Open the ${name} guide`} href={`/destinations/${destination}`} />
+      {outcome !== "eligible" && (
+        <AskCounsellorButton destination={destination} variant="secondary" />
+      )}
+      <Button
+        variant="plain"
+        label={t`Open the ${name} guide`}
+        href={`/destinations/${destination}`}
+      />
     </Stack>
   );
 }

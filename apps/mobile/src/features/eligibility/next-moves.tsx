@@ -14,7 +14,12 @@ interface AskCounsellorProps {
 export function AskCounsellorButton({ destination, variant }: AskCounsellorProps): ReactElement {
   const { t } = useLingui();
   return (
-    <Button label={t`Ask my counsellor`} icon={IconMessageCircle} variant={variant} href={{ pathname: "/messages", params: { destination } }} />
+    <Button
+      label={t`Ask my counsellor`}
+      icon={IconMessageCircle}
+      variant={variant}
+      href={{ pathname: "/messages", params: { destination } }}
+    />
   );
 }
 
@@ -24,6 +29,11 @@ export function TestPrepButton({ assessment }: { assessment: Assessment }): Reac
   const exam = assessment.remedies[0]?.english?.test;
   if (!exam) return null;
   return (
-    <Button label={t`Prepare for ${exam}`} icon={IconSchool} variant="secondary" href={{ pathname: "/test-prep", params: { exam } }} />
+    <Button
+      label={t`Prepare for ${exam}`}
+      icon={IconSchool}
+      variant="secondary"
+      href={{ pathname: "/test-prep", params: { exam } }}
+    />
   );
 }

@@ -9,12 +9,20 @@ import { OUTCOME_LOOKS } from "./outcome-looks";
 export function OutcomeCounts({ assessments }: { assessments: Assessment[] }): ReactElement {
   const { t } = useLingui();
   const labelOf = (outcome: Outcome, count: number): string =>
-    ({ eligible: t`${count} eligible`, borderline: t`${count} borderline`, not_eligible: t`${count} not eligible` })[outcome];
+    ({
+      eligible: t`${count} eligible`,
+      borderline: t`${count} borderline`,
+      not_eligible: t`${count} not eligible`,
+    })[outcome];
   return (
     <Stack row wrap gap="sm" role="status" aria-live="polite">
       {OUTCOMES.map((outcome) => {
         const count = assessments.filter((each) => each.outcome === outcome).length;
-        return count > 0 && <Tag key={outcome} label={labelOf(outcome, count)} {...OUTCOME_LOOKS[outcome]} />;
+        return (
+          count > 0 && (
+            <Tag key={outcome} label={labelOf(outcome, count)} {...OUTCOME_LOOKS[outcome]} />
+          )
+        );
       })}
     </Stack>
   );

@@ -1,6 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import { EDUCATION_LEVELS } from "@overseas/domain/eligibility/education-level";
-import { looksLikeCgpa, passingYears, type QualificationFacts } from "@overseas/domain/eligibility/qualification";
+import {
+  looksLikeCgpa,
+  passingYears,
+  type QualificationFacts,
+} from "@overseas/domain/eligibility/qualification";
 import { APTITUDE_TESTS, ENGLISH_TESTS } from "@overseas/domain/eligibility/score-scale";
 import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
 import { router } from "expo-router";
@@ -58,26 +62,62 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
         hint={t`A course that you are still taking counts`}
         options={EDUCATION_LEVELS.map((value) => ({ value, label: educationLabel(value) }))}
       />
-      <FormTextField control={control} name="grade_pct" label={t`Grade percentage`} hint={t`As on your marksheet, or your average so far`} inputMode="decimal" />
+      <FormTextField
+        control={control}
+        name="grade_pct"
+        label={t`Grade percentage`}
+        hint={t`As on your marksheet, or your average so far`}
+        inputMode="decimal"
+      />
       {mayBeCgpa && (touchedFields.grade_pct || isSubmitted) && (
         <CgpaQuestion onDeny={() => setConfirmedGrade(grade)} />
       )}
-      <FormDateField control={control} name="passing_year" mode="year" label={t`Year of passing`} hint={t`Or the year you expect to pass`} min={String(earliest)} max={String(latest)} />
-      <FormTextField control={control} name="gap_years" label={t`Study gap in years`} hint={t`Whole years out of study, working or not`} inputMode="numeric" />
+      <FormDateField
+        control={control}
+        name="passing_year"
+        mode="year"
+        label={t`Year of passing`}
+        hint={t`Or the year you expect to pass`}
+        min={String(earliest)}
+        max={String(latest)}
+      />
+      <FormTextField
+        control={control}
+        name="gap_years"
+        label={t`Study gap in years`}
+        hint={t`Whole years out of study, working or not`}
+        inputMode="numeric"
+      />
     </Card>
   );
   const plans = (
     <>
       <Card>
         <Heading>{t`Your tests`}</Heading>
-        <FormSelectField control={control} name="english_test" label={t`English test`} options={testOptions(ENGLISH_TESTS)} />
+        <FormSelectField
+          control={control}
+          name="english_test"
+          label={t`English test`}
+          options={testOptions(ENGLISH_TESTS)}
+        />
         <ScoreField control={control} kind="english" />
-        <FormSelectField control={control} name="aptitude_test" label={t`Aptitude test`} hint={t`Optional. Your counsellor sees it; the check does not use it.`} options={testOptions(APTITUDE_TESTS)} />
+        <FormSelectField
+          control={control}
+          name="aptitude_test"
+          label={t`Aptitude test`}
+          hint={t`Optional. Your counsellor sees it; the check does not use it.`}
+          options={testOptions(APTITUDE_TESTS)}
+        />
         <ScoreField control={control} kind="aptitude" />
       </Card>
       <Card>
         <Heading>{t`Your goal`}</Heading>
-        <FormSelectField control={control} name="target_level" label={t`Target level`} options={TARGET_LEVELS.map((value) => ({ value, label: levelLabel(value) }))} />
+        <FormSelectField
+          control={control}
+          name="target_level"
+          label={t`Target level`}
+          options={TARGET_LEVELS.map((value) => ({ value, label: levelLabel(value) }))}
+        />
       </Card>
     </>
   );
@@ -87,7 +127,10 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
       <Columns left={education} right={plans} />
       <FormError control={control} />
       {isSubmitted && needsAttention && (
-        <Text variant="caption" color="red">{t`Not saved yet. Check the answers marked above.`}</Text>
+        <Text
+          variant="caption"
+          color="red"
+        >{t`Not saved yet. Check the answers marked above.`}</Text>
       )}
       <Button label={t`Save and check eligibility`} onPress={() => submitForm(form, saveAndShow)} />
     </>

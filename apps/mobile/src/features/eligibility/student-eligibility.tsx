@@ -29,12 +29,20 @@ export function StudentEligibility({ studentId }: { studentId: string }): ReactE
               <OutcomeCounts assessments={items} />
               <Text variant="caption" color="muted">{t`Worded as the student sees it`}</Text>
               {items.map((result) => (
-                <AssessmentCard key={result.destination} assessment={result} facts={qualification} />
+                <AssessmentCard
+                  key={result.destination}
+                  assessment={result}
+                  facts={qualification}
+                />
               ))}
             </Section>
           </>
         ) : (
-          <EmptyState icon={IconChecklist} title={t`No qualifications yet`} message={t`Ask the student to run the eligibility check from their Home screen.`} />
+          <EmptyState
+            icon={IconChecklist}
+            title={t`No qualifications yet`}
+            message={t`Ask the student to run the eligibility check from their Home screen.`}
+          />
         )
       }
     </QueryView>

@@ -1,6 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { whyUnreachable } from "@overseas/domain/eligibility/education-level";
-import { type QualificationFacts, qualificationInputSchema } from "@overseas/domain/eligibility/qualification";
+import {
+  type QualificationFacts,
+  qualificationInputSchema,
+} from "@overseas/domain/eligibility/qualification";
 import { ENGLISH_TESTS } from "@overseas/domain/eligibility/score-scale";
 import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
 import IconX from "@tabler/icons-react-native/IconX";
@@ -51,13 +54,28 @@ export function TrialPanel({ saved, onTry, onClose }: TrialPanelProps): ReactEle
       </Stack>
       <Stack row wrap style={styles.fields}>
         <Stack style={styles.field}>
-          <FormSelectField control={control} name="target_level" label={t`Target level`} options={levels.map((value) => ({ value, label: shortLevelLabel(value) }))} />
+          <FormSelectField
+            control={control}
+            name="target_level"
+            label={t`Target level`}
+            options={levels.map((value) => ({ value, label: shortLevelLabel(value) }))}
+          />
         </Stack>
         <Stack style={styles.field}>
-          <FormTextField control={control} name="grade_pct" label={t`Grade percentage`} inputMode="decimal" />
+          <FormTextField
+            control={control}
+            name="grade_pct"
+            label={t`Grade percentage`}
+            inputMode="decimal"
+          />
         </Stack>
         <Stack style={styles.field}>
-          <FormSelectField control={control} name="english_test" label={t`English test`} options={testOptions(ENGLISH_TESTS)} />
+          <FormSelectField
+            control={control}
+            name="english_test"
+            label={t`English test`}
+            options={testOptions(ENGLISH_TESTS)}
+          />
         </Stack>
         <Stack style={styles.field}>
           <ScoreField control={control} kind="english" />

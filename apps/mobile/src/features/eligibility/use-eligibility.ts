@@ -1,6 +1,11 @@
 import type { Destination } from "@overseas/domain/destinations/destination";
 import type { EligibilityResult } from "@overseas/domain/eligibility/assessment";
-import { checkEligibility, type Eligibility, getEligibility, saveQualification } from "@overseas/domain/eligibility/endpoints";
+import {
+  checkEligibility,
+  type Eligibility,
+  getEligibility,
+  saveQualification,
+} from "@overseas/domain/eligibility/endpoints";
 import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useAccount } from "@/session/use-account";

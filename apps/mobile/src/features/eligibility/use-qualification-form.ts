@@ -1,5 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type QualificationFacts, type QualificationInput, qualificationInputSchema } from "@overseas/domain/eligibility/qualification";
+import {
+  type QualificationFacts,
+  type QualificationInput,
+  qualificationInputSchema,
+} from "@overseas/domain/eligibility/qualification";
 import { formatScore } from "@overseas/domain/eligibility/score-scale";
 import { useEffect } from "react";
 import { type Control, type DefaultValues, useForm, type UseFormReturn } from "react-hook-form";
@@ -18,13 +22,23 @@ const BLANK: DefaultValues<QualificationInput> = {
 
 /** The form holds numbers as text, just as they were typed. The schema reads them. */
 export function asTyped(facts: QualificationFacts): QualificationInput {
-  const { education_level, passing_year, english_test, english_score, aptitude_test, target_level } = facts;
+  const {
+    education_level,
+    passing_year,
+    english_test,
+    english_score,
+    aptitude_test,
+    target_level,
+  } = facts;
   return {
     education_level,
     grade_pct: String(facts.grade_pct),
     passing_year,
     english_test,
-    english_score: english_test === "none" || english_score === null ? "" : formatScore(english_test, english_score),
+    english_score:
+      english_test === "none" || english_score === null
+        ? ""
+        : formatScore(english_test, english_score),
     aptitude_test,
     aptitude_score: String(facts.aptitude_score ?? ""),
     gap_years: String(facts.gap_years),
@@ -58,7 +72,10 @@ function useLinkedErrors({ subscribe, trigger, clearErrors }: QualificationForm)
   }, [subscribe, trigger, clearErrors]);
 }
 
-export function useQualificationForm(saved: QualificationFacts | null, mode: "onTouched" | "onChange" = "onTouched"): QualificationForm {
+export function useQualificationForm(
+  saved: QualificationFacts | null,
+  mode: "onTouched" | "onChange" = "onTouched",
+): QualificationForm {
   const form = useForm<QualificationInput, unknown, QualificationFacts>({
     resolver: zodResolver(qualificationInputSchema),
     defaultValues: saved ? asTyped(saved) : BLANK,

@@ -14,7 +14,10 @@ export interface Judged {
 const KEEP_FOR_MS = 60_000;
 
 /** What other figures would give. The last answer stays up while the next one loads. */
-export function useTrial(facts: QualificationFacts | null): { trial?: Judged; error: ApiError | null } {
+export function useTrial(facts: QualificationFacts | null): {
+  trial?: Judged;
+  error: ApiError | null;
+} {
   const api = useApi();
   const { data, error } = useQuery({
     queryKey: ["eligibility", "trial", facts],

@@ -2,13 +2,18 @@ import { plural, t } from "@lingui/core/macro";
 import type { Assessment, Outcome } from "@overseas/domain/eligibility/assessment";
 import { isToeflBand } from "@overseas/domain/eligibility/concordance";
 import type { EducationLevel } from "@overseas/domain/eligibility/education-level";
-import { englishScoreOf, type QualificationFacts } from "@overseas/domain/eligibility/qualification";
+import {
+  englishScoreOf,
+  type QualificationFacts,
+} from "@overseas/domain/eligibility/qualification";
 import { formatScore } from "@overseas/domain/eligibility/score-scale";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import type { Option } from "@/ui/option";
 
 export function outcomeLabel(outcome: Outcome): string {
-  return { eligible: t`Eligible`, borderline: t`Borderline`, not_eligible: t`Not eligible` }[outcome];
+  return { eligible: t`Eligible`, borderline: t`Borderline`, not_eligible: t`Not eligible` }[
+    outcome
+  ];
 }
 
 export function educationLabel(level: EducationLevel): string {
@@ -32,7 +37,9 @@ export function shortLevelLabel(level: TargetLevel): string {
 /** "IELTS 6.5", or that there is no score yet. */
 export function englishLabel(facts: QualificationFacts): string {
   const english = englishScoreOf(facts);
-  return english ? `${english.test} ${formatScore(english.test, english.score)}` : t`No English test`;
+  return english
+    ? `${english.test} ${formatScore(english.test, english.score)}`
+    : t`No English test`;
 }
 
 export function gapLabel(years: number): string {
@@ -42,7 +49,12 @@ export function gapLabel(years: number): string {
 /** "PG · 62% · IELTS 6.5 · 1 year gap" */
 export function summariseFacts(facts: QualificationFacts): string {
   const { target_level, grade_pct, gap_years } = facts;
-  return [shortLevelLabel(target_level), `${grade_pct}%`, englishLabel(facts), gapLabel(gap_years)].join(" · ");
+  return [
+    shortLevelLabel(target_level),
+    `${grade_pct}%`,
+    englishLabel(facts),
+    gapLabel(gap_years),
+  ].join(" · ");
 }
 
 /** The reasons of an eligible result, cut to a line or two. */
@@ -52,7 +64,9 @@ export function summariseEligible({ criteria }: Assessment, facts: Qualification
   const score = englishLabel(facts);
   const band = criteria.english.limit.toFixed(1);
   const estimated = taken !== null && isToeflBand(taken);
-  const converted = estimated ? t`${score} meets IELTS ${band}, by estimate` : t`${score} meets IELTS ${band}`;
+  const converted = estimated
+    ? t`${score} meets IELTS ${band}, by estimate`
+    : t`${score} meets IELTS ${band}`;
   const english = taken?.test === "IELTS" ? t`${score} meets ${band}` : converted;
   return t`${grade}% meets ${minimumGrade}% · ${english}`;
 }
