@@ -48,7 +48,7 @@ export function FinishSignUpScreen(): ReactElement {
   }
 
   return (
-    <AuthScreen title={t`About you`} subtitle={t`Step 2 of 2, and you meet your counsellor`}>
+    <AuthScreen title={t`About you`} subtitle={t`Step 2 of 2`}>
       <FormTextField
         control={control}
         name="full_name"
