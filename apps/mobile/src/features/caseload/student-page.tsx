@@ -5,6 +5,7 @@ import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StaffApplications } from "@/features/applications/staff/staff-applications";
+import { StudentEligibility } from "@/features/eligibility/student-eligibility";
 import { ThreadSearch } from "@/features/messages/thread-search";
 import { ThreadView } from "@/features/messages/thread-view";
 import { Avatar } from "@/ui/avatar";
@@ -88,7 +89,12 @@ export function StudentPage({
         </>
       )}
       {isThread && <ThreadView studentId={id} otherName={name} />}
-      {section === "profile" && <StudentContact student={student} />}
+      {section === "profile" && (
+        <>
+          <StudentContact student={student} />
+          <StudentEligibility studentId={id} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,20 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
-import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { ApplicationCard } from "@/features/applications/application-card";
 import { byUrgency, daysLeft, hasNews, isOwedThisWeek } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
+import { DestinationCarousel } from "@/features/destinations/destination-carousel";
+import { SessionRow } from "@/features/visits/session-row";
+import { useNextSessions } from "@/features/visits/use-visits";
 import { useProfile } from "@/session/use-profile";
-import { Button } from "@/ui/button";
-import { EmptyState } from "@/ui/empty-state";
 import { QueryView } from "@/ui/query-view";
+import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
 import { Skeleton } from "@/ui/skeleton";
 import { useNow } from "@/ui/use-now";
+import { FirstSteps } from "./first-steps";
 import { greeting } from "./greeting";
 
 /** The current application, and any other that is due, needs the student or has news. */
@@ -31,6 +33,7 @@ export function HomeScreen(): ReactElement {
   const { id, full_name } = useProfile();
   const now = useNow();
   const query = useApplications(id);
+  const sessions = useNextSessions();
   const owed =
     query.data?.filter((application) => isOwedThisWeek(application, "student", now)).length ?? 0;
   const calm = query.data?.length
@@ -54,20 +57,16 @@ export function HomeScreen(): ReactElement {
               <ApplicationCard key={application.id} application={application} />
             ))
           ) : (
-            <EmptyState
-              icon={IconRoute}
-              title={t`Start with an eligibility check`}
-              message={t`You have no applications yet.`}
-            >
-              <Button
-                variant="plain"
-                label={t`I already know where to apply`}
-                href="/applications"
-              />
-            </EmptyState>
+            <FirstSteps />
           )
         }
       </QueryView>
+      <RowGroup>
+        {sessions.map((session) => (
+          <SessionRow key={session.slot.id} session={session} />
+        ))}
+      </RowGroup>
+      <DestinationCarousel />
     </Screen>
   );
 }
