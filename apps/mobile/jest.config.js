@@ -1,3 +1,8 @@
+const PRESETS = {
+  ios: require("jest-expo/ios/jest-preset"),
+  android: require("jest-expo/android/jest-preset"),
+};
+
 /** Packages that ship source or ES modules, which Jest must transform. */
 const UNCOMPILED = [
   ".pnpm",
@@ -16,14 +21,13 @@ const UNCOMPILED = [
 ];
 
 function project(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     // Without this resolver, Reanimated silently loads as an empty object.
     resolver: "react-native-reanimated/jest/resolver.js",
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.mjs$": PRESETS[platform].transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join("|")}))`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     setupFiles: ["react-native-gesture-handler/jestSetup"],

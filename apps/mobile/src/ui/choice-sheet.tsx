@@ -10,7 +10,7 @@ import { SearchField } from "./search-field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 
-export interface Choice<Value extends string> extends Option<Value> {
+interface Choice<Value extends string> extends Option<Value> {
   subtitle?: string;
   leading?: ReactNode;
 }

@@ -2,8 +2,8 @@ import { Appearance } from "react-native";
 import { create } from "zustand";
 import { type Colors, palettes } from "./tokens";
 
-// One listener for the whole app. On the web, `useColorScheme` listens anew at every render,
-// so a component whose parent has just redrawn it can miss the change and stay in the old mode.
+// Asked once, then told. `useColorScheme` asks at every render, and in Chromium a render just
+// as the mode switched left the screen in the old one.
 const useIsDark = create(() => Appearance.getColorScheme() === "dark");
 Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === "dark", true));
 
