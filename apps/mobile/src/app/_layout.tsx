@@ -2,6 +2,8 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { startCrashReports } from "@/device/crash-reports";
 import { pushEngine } from "@/features/accounts/push-engine";
+import { documentOutbox } from "@/features/documents/document-outbox";
+import { fileCopiesEngine } from "@/features/files/file-copies-engine";
 import { messageEngine } from "@/features/messages/message-engine";
 import { startSession } from "@/session/session";
 import { SessionProvider } from "@/session/session-provider";
@@ -11,7 +13,7 @@ import { UiProvider } from "@/ui/ui-provider";
 export { CrashScreen as ErrorBoundary } from "@/features/accounts/crash-screen";
 
 startCrashReports();
-void startSession([pushEngine, messageEngine]);
+void startSession([pushEngine, messageEngine, documentOutbox, fileCopiesEngine]);
 
 export default function RootLayout(): ReactElement {
   const area = useSession(areaOf);

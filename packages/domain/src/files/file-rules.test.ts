@@ -44,9 +44,9 @@ test.each([
   expect(cleanFileName(given, mime)).toBe(name);
 });
 
-test("any name comes out as one that a file system takes, and stays so", () => {
+test("any name comes out as one that a file system takes, and stays so", async () => {
   const names = fc.string({ unit: "binary", maxLength: 400, size: "max" });
-  fc.assert(
+  await fc.assert(
     fc.property(names, fc.constantFrom(...FILE_MIMES), (given, mime) => {
       const name = cleanFileName(given, mime);
       expect(encodeURIComponent(name).replaceAll(/%../g, "x").length).toBeLessThanOrEqual(255);

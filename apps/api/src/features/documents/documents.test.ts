@@ -186,7 +186,7 @@ describe("deleting", () => {
 
   test("a delete racing with a verify has one winner", async () => {
     const { student, counsellor } = await server.pair();
-    const kept = [];
+    const kept: string[] = [];
     for (const document of await times(20, () => upload(student))) {
       const request = { params: { id: document.id }, body: { status: "verified" } };
       const [deletion, verdict] = await Promise.all([

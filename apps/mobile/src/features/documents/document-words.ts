@@ -1,0 +1,52 @@
+import { t } from "@lingui/core/macro";
+import type { DocumentCategory } from "@overseas/domain/documents/document";
+import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
+import IconCheck from "@tabler/icons-react-native/IconCheck";
+import IconClock from "@tabler/icons-react-native/IconClock";
+import IconHourglass from "@tabler/icons-react-native/IconHourglass";
+import IconUpload from "@tabler/icons-react-native/IconUpload";
+import IconX from "@tabler/icons-react-native/IconX";
+import type { IconSource } from "@/ui/icon";
+import type { Tone } from "@/ui/tokens";
+import { countIn, type Entry } from "./checklist";
+
+export function categoryName(category: DocumentCategory): string {
+  return { academic: t`Academic`, identity: t`Identity`, visa: t`Visa` }[category];
+}
+
+interface StateTag {
+  label: string;
+  tone: Tone;
+  icon: IconSource;
+}
+
+export function stateTag(state: Exclude<Entry["state"], "missing" | "optional">): StateTag {
+  const tags: Record<typeof state, StateTag> = {
+    queued: { label: t`Queued`, tone: "neutral", icon: IconClock },
+    sending: { label: t`Uploading`, tone: "blue", icon: IconUpload },
+    failed: { label: t`Not uploaded`, tone: "red", icon: IconAlertCircle },
+    pending: { label: t`Pending`, tone: "amber", icon: IconHourglass },
+    verified: { label: t`Verified`, tone: "green", icon: IconCheck },
+    rejected: { label: t`Rejected`, tone: "red", icon: IconX },
+  };
+  return tags[state];
+}
+
+/** "4 verified · 1 rejected · 2 to add" */
+export function checklistSummary(entries: readonly Entry[]): string {
+  const verified = countIn(entries, "verified");
+  const pending = countIn(entries, "pending");
+  const rejected = countIn(entries, "rejected");
+  const unsent = countIn(entries, "queued", "sending", "failed");
+  const missing = countIn(entries, "missing");
+  return [
+    verified > 0 && t`${verified} verified`,
+    pending > 0 && t`${pending} pending`,
+    rejected > 0 && t`${rejected} rejected`,
+    unsent > 0 && t`${unsent} to upload`,
+    missing > 0 && t`${missing} to add`,
+  ]
+    .filter((part) => part !== false)
+    .map((part) => part.replace(" ", "\u00A0"))
+    .join(" · ");
+}

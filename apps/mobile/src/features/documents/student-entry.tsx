@@ -1,0 +1,92 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Application } from "@overseas/domain/applications/application";
+import IconRefresh from "@tabler/icons-react-native/IconRefresh";
+import IconUpload from "@tabler/icons-react-native/IconUpload";
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import { FileViewer } from "@/features/files/file-viewer";
+import { UploadProgress } from "@/features/files/upload-progress";
+import { useAccount } from "@/session/use-account";
+import { Button } from "@/ui/button";
+import { Stack } from "@/ui/stack";
+import { size, space } from "@/ui/tokens";
+import type { Entry } from "./checklist";
+import { documentOutbox, type QueuedDocument } from "./document-outbox";
+import { EntryRow } from "./entry-row";
+
+interface StudentEntryProps {
+  entry: Entry;
+  applications: Application[];
+  onOpen: () => void;
+  onReupload: () => void;
+}
+
+/** A line of the student's checklist, with the buttons that put it right. */
+export function StudentEntry({
+  entry,
+  applications,
+  onOpen,
+  onReupload,
+}: StudentEntryProps): ReactElement {
+  const { t } = useLingui();
+  const [isViewing, setIsViewing] = useState(false);
+  const { label } = entry;
+  const queued = "queued" in entry ? entry.queued : undefined;
+  return (
+    <>
+      <EntryRow
+        entry={entry}
+        applications={applications}
+        onPress={queued ? () => setIsViewing(true) : onOpen}
+      />
+      {entry.state === "rejected" && (
+        <Stack style={styles.actions}>
+          <Button
+            compact
+            icon={IconUpload}
+            label={t`Re-upload`}
+            aria-label={t`Re-upload ${label}`}
+            onPress={onReupload}
+          />
+        </Stack>
+      )}
+      {queued && <QueueActions queued={queued} label={label} />}
+      <FileViewer file={isViewing ? queued?.file : undefined} onClose={() => setIsViewing(false)} />
+    </>
+  );
+}
+
+function QueueActions({ queued, label }: { queued: QueuedDocument; label: string }): ReactElement {
+  const { t } = useLingui();
+  const outbox = documentOutbox.of(useAccount());
+  const hasFailed = queued.state === "failed";
+  return (
+    <Stack gap="sm" style={styles.actions}>
+      {queued.state === "sending" && <UploadProgress share={queued.progress ?? 0} />}
+      <Stack row wrap gap="sm">
+        {hasFailed && (
+          <Button
+            compact
+            variant="secondary"
+            icon={IconRefresh}
+            label={t`Retry`}
+            aria-label={t`Retry ${label}`}
+            onPress={() => outbox.retry(queued.id)}
+          />
+        )}
+        <Button
+          compact
+          variant={hasFailed ? "destructive" : "secondary"}
+          label={hasFailed ? t`Discard` : t`Cancel upload`}
+          aria-label={hasFailed ? t`Discard ${label}` : t`Cancel upload of ${label}`}
+          onPress={() => outbox.discard(queued.id)}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In line with the row's words, past its tile.
+  actions: { paddingBottom: space.md, paddingStart: size.target + space.md },
+});
