@@ -1,22 +1,26 @@
+import type { DeviceStorage } from "../device-storage.ts";
+import type { FileKeeper, PickedFile } from "../outbox-item.ts";
+import type { SharedWindows } from "../outbox.ts";
+
 /** What a device keeps between runs of the app: its storage, its files and the locks of its windows. */
 export function fakeDevice({ largestValue = Infinity, capacity = Infinity } = {}) {
-  const values = new Map();
+  const values = new Map<string, string>();
   const keptFiles = new Map();
   const pickerCache = new Map();
   const locks = new Map();
-  const watchers = new Set();
-  const bytesOf = (text) => new TextEncoder().encode(text).length;
+  const watchers = new Set<{ window: object; prefix: string; listener: () => void }>();
+  const bytesOf = (text: string) => new TextEncoder().encode(text).length;
   const usedBytes = () => [...values.values()].reduce((sum, value) => sum + bytesOf(value), 0);
 
   /** The services of one window. Like a browser's, it is not told of its own writes. */
   function openWindow() {
     const self = {};
-    const tellOthers = (key) => {
+    const tellOthers = (key: string) => {
       for (const { window, prefix, listener } of watchers) {
         if (window !== self && key.startsWith(prefix)) queueMicrotask(listener);
       }
     };
-    const storage = {
+    const storage: DeviceStorage = {
       getAllKeys: async () => [...values.keys()],
       async getItem(key) {
         if (bytesOf(values.get(key) ?? "") > largestValue) throw new Error("Row too big");
@@ -32,7 +36,7 @@ export function fakeDevice({ largestValue = Infinity, capacity = Infinity } = {}
         if (values.delete(key)) tellOthers(key);
       },
     };
-    const windows = {
+    const windows: SharedWindows = {
       exclusively(name, task) {
         const turn = (locks.get(name) ?? Promise.resolve()).then(task);
         locks.set(
@@ -47,9 +51,9 @@ export function fakeDevice({ largestValue = Infinity, capacity = Infinity } = {}
         return () => void watchers.delete(watcher);
       },
     };
-    const files = {
+    const files: FileKeeper = {
       async keep(accountId, id, { content, ...facts }) {
-        keptFiles.set(`${accountId}/${id}`, pickerCache.get(content.uri));
+        keptFiles.set(`${accountId}/${id}`, pickerCache.get("uri" in content && content.uri));
         return { id, ...facts };
       },
       async open(accountId, { id, name }) {
@@ -65,9 +69,14 @@ export function fakeDevice({ largestValue = Infinity, capacity = Infinity } = {}
   }
 
   /** Leaves `bytes` where a picker would. */
-  function pick(name, mime, bytes) {
+  function pick(name: string, mime: string, bytes: string | Uint8Array): PickedFile {
     pickerCache.set(`cache://${name}`, bytes);
-    return { content: { uri: `cache://${name}` }, name, mime, size_bytes: bytes.length };
+    return {
+      content: { uri: `cache://${name}`, name, type: mime },
+      name,
+      mime,
+      size_bytes: bytes.length,
+    };
   }
 
   return { values, keptFiles, pickerCache, usedBytes, openWindow, pick };

@@ -1,0 +1,188 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { countUnread } from "@overseas/domain/messages/endpoints";
+import { sideOf } from "@overseas/domain/messages/message";
+import { expect, onTestFinished, test } from "vitest";
+import { testServer } from "../../testing/test-server.ts";
+import { openSession } from "../accounts/sessions.ts";
+import { conversation, range, seqsOf } from "./testing/conversation.ts";
+import { CLEAR, signInDevice } from "./testing/device.ts";
+
+const MESSAGES = Number(process.env.SIMULATION_MESSAGES ?? 120);
+const SEEDS = process.env.SIMULATION_SEED ? [Number(process.env.SIMULATION_SEED)] : [1, 2];
+/** The devices' timers run this much faster, so a minute's backoff takes about a second. */
+const SPEED = 50;
+const TOKEN_SECONDS = 900;
+const TIMEOUT_MS = 120_000 + MESSAGES * 300;
+
+const server = await testServer({ ACCESS_TOKEN_SECONDS: TOKEN_SECONDS, RATE_LIMIT_FACTOR: 1e6 });
+
+/** Park and Miller's generator. The seed fixes the script and its faults, though not the real timing. */
+function seeded(seed) {
+  let state = (seed * 7919) % 2_147_483_647 || 1;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+function badNetwork(random, faults) {
+  const strikes = (fault, chance) =>
+    random() < chance && (faults[fault] = (faults[fault] ?? 0) + 1);
+  return {
+    async carry(_request, forward) {
+      if (strikes("dropped request", 0.06)) throw new Error("Request lost");
+      // The longest of these outlasts the client's patience, and lands after its retry.
+      if (strikes("delay", 0.2)) await pause(random() < 0.1 ? 16_000 / SPEED : random() * 20);
+      const reply = await forward();
+      if (strikes("dropped reply", 0.06)) throw new Error("Reply lost");
+      if (strikes("delay", 0.2)) await pause(random() * 20);
+      return reply;
+    },
+    passes: () => !strikes("lost event", 0.03),
+  };
+}
+
+/** Checks what must hold at every moment, for one run of the app. */
+function watch(thread, breaches) {
+  thread.store.subscribe((now, before) => {
+    for (const side of ["student", "counsellor"]) {
+      const [marks, earlier] = [now.receipts[side], before.receipts[side]];
+      if (marks.read_seq < earlier.read_seq || marks.delivered_seq < earlier.delivered_seq)
+        breaches.push("a mark fell");
+      if (marks.read_seq > marks.delivered_seq) breaches.push("read but not delivered");
+    }
+    const first = now.messages[0]?.seq;
+    if (now.messages.some(({ seq }, index) => seq !== first + index)) breaches.push("a hole");
+  });
+}
+
+test.each(SEEDS)(
+  "two devices a side agree after every kind of trouble (seed %i)",
+  { timeout: TIMEOUT_MS },
+  async (seed) => {
+    const random = seeded(seed);
+    const chat = await conversation(server);
+    const { id } = chat.student;
+    const faults = {};
+    const breaches = [];
+    const readSeqs = { student: 0, counsellor: 0 };
+    const clock = {
+      now: () => Date.now(),
+      random: seeded(seed + 1),
+      after(ms, task) {
+        const timer = setTimeout(task, ms / speed);
+        return () => clearTimeout(timer);
+      },
+    };
+    let speed = SPEED;
+
+    const devices = [];
+    for (const side of ["student", "student", "counsellor", "counsellor"]) {
+      const device = await signInDevice(server, chat[side], side, { clock });
+      const network = badNetwork(seeded(seed * 10 + devices.length), faults);
+      devices.push(Object.assign(device, { network, sent: [], close: undefined }));
+      Object.assign(device.link, network);
+      watch(device.thread(id), breaches);
+      onTestFinished(() => device.kill());
+    }
+
+    let total = 0;
+    const actions = {
+      async send(device) {
+        device.sent.push(await device.send(id, `Message ${++total}`));
+      },
+      read(device) {
+        const seq = device.close && device.thread(id).state.messages.at(-1)?.seq;
+        if (!seq) return;
+        device.thread(id).markRead(seq);
+        readSeqs[device.side] = Math.max(readSeqs[device.side], seq);
+      },
+      "open or close"(device) {
+        device.close = device.close ? void device.close() : device.thread(id).open();
+      },
+      "scroll back": (device) => void device.thread(id).load("older"),
+      outage: (device) => device.goOffline(),
+      reconnect(device) {
+        Object.assign(device.link, device.network);
+        device.app.live.reconnect();
+      },
+      "dead socket"({ link, network }) {
+        const dead = link.socketsOpened;
+        link.passes = (frame, socket) => socket > dead && network.passes(frame);
+      },
+      async restart(device) {
+        await device.restart();
+        device.close = undefined;
+        watch(device.thread(id), breaches);
+      },
+      "token expiry": () =>
+        server.setClock(new Date(server.platform.now().getTime() + TOKEN_SECONDS * 1000)),
+    };
+    const weights = { send: 20, read: 6, "open or close": 3, reconnect: 4 };
+    const deck = Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill(name));
+    const pick = (items) => items[Math.floor(random() * items.length)];
+    while (total < MESSAGES) {
+      const [name, device] = [pick(deck), pick(devices)];
+      faults[name] = (faults[name] ?? 0) + 1;
+      await actions[name](device);
+      // The writers slow down to what the network carries, so that the faults fall on traffic.
+      await pause(random() * 4 + Math.min(50, device.app.outbox.items.length));
+    }
+
+    // At this speed a request on a busy machine could time out for ever.
+    speed = 2;
+    for (const device of devices) {
+      Object.assign(device.link, CLEAR);
+      device.close ??= device.thread(id).open();
+      device.app.live.reconnect();
+    }
+    for (const side of ["student", "counsellor"]) {
+      chat[side].token = (await openSession(server.platform, chat[side].id)).access_token;
+    }
+    const settled = { timeout: TIMEOUT_MS, interval: 100 };
+    await expect.poll(() => devices.flatMap(({ app }) => app.outbox.items), settled).toEqual([]);
+
+    const truth = [];
+    while (truth.length < (await chat.read({ limit: 1 })).last_seq) {
+      truth.push(...(await chat.read({ after: truth.length, limit: 200 })).items);
+    }
+    expect(seqsOf(truth)).toEqual(range(1, MESSAGES));
+    for (const { sent } of devices) {
+      const own = new Set(sent);
+      expect(truth.map((message) => message.id).filter((sentId) => own.has(sentId))).toEqual(sent);
+    }
+
+    const disagreements = async () => {
+      const { receipts } = await chat.read({ limit: 1 });
+      const found = [];
+      for (const { side, thread } of devices) {
+        const { state } = thread(id);
+        const theirs = truth.filter((message) => sideOf(message) !== side);
+        const recount = theirs.filter(({ seq }) => seq > receipts[side].read_seq).length;
+        const { unread } = await chat[side].call(countUnread, { params: chat.params });
+        if (state.isDetached) thread(id).showLatest();
+        if (state.messages.at(-1)?.seq !== MESSAGES) found.push("messages");
+        if (JSON.stringify(state.receipts) !== JSON.stringify(receipts)) found.push("receipts");
+        if (state.unread !== recount || unread !== recount) found.push("unread");
+        if (receipts[side].delivered_seq < theirs.at(-1).seq) found.push("undelivered");
+        if (receipts[side].read_seq > readSeqs[side]) found.push("read but never shown");
+      }
+      return found;
+    };
+    await expect.poll(disagreements, settled).toEqual([]);
+
+    for (const device of devices) {
+      const thread = device.thread(id);
+      while (thread.state.messages[0].seq > 1) await thread.load("older").then(() => pause(0));
+      expect(thread.state.messages.map((message) => message.id)).toEqual(
+        truth.map((message) => message.id),
+      );
+    }
+    expect(breaches).toEqual([]);
+    expect(Object.keys(faults)).toEqual(
+      expect.arrayContaining([
+        ...Object.keys(actions),
+        "dropped request",
+        "dropped reply",
+        "delay",
+      ]),
+    );
+  },
+);

@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto";
+import { listMessages, sendMessage } from "@overseas/domain/messages/endpoints";
+import type { Locator, Page } from "@playwright/test";
+import type { Person } from "./people.ts";
+
+export const composerOf = (page: Page): Locator => page.getByRole("textbox", { name: "Message" });
+
+export function bubbleOf(page: Page, text: string | RegExp): Locator {
+  return page.getByTestId("message").filter({ has: page.getByText(text, { exact: true }) });
+}
+
+export async function write(page: Page, text: string): Promise<void> {
+  await composerOf(page).fill(text);
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+}
+
+export const staffThreadPath = ({ id }: Person): string => `/staff/students/${id}?section=messages`;
+
+/** Sends each text through the API, in order. */
+export async function say(who: Person, student: Person, ...texts: string[]): Promise<void> {
+  for (const body of texts) {
+    await who.call(sendMessage, { params: { id: student.id }, body: { id: randomUUID(), body } });
+  }
+}
+
+export function threadOf(student: Person): ReturnType<typeof student.call<typeof listMessages>> {
+  return student.call(listMessages, { params: { id: student.id }, query: {} });
+}

@@ -1,0 +1,148 @@
+import { raiseMarks } from "@overseas/domain/messages/endpoints";
+import { expect } from "@playwright/test";
+import type { Page } from "@playwright/test";
+import { expectAccessible } from "../harness/expect-accessible.ts";
+import type { People, Person } from "../harness/people.ts";
+import { test } from "../harness/test.ts";
+import { bubbleOf, say, threadOf, write } from "../harness/thread-page.ts";
+
+/** "Note 1" and so on from the counsellor, of which the student has read the first `read`. */
+async function history(people: People, count: number, read: number) {
+  const { student, counsellor } = await people.pair();
+  await say(
+    counsellor,
+    student,
+    ...Array.from({ length: count }, (_, index) => `Note ${index + 1}`),
+  );
+  await student.call(raiseMarks, { params: { id: student.id }, body: { read_seq: read } });
+  return { student, counsellor };
+}
+
+const readSeq = async (student: Person) => (await threadOf(student)).receipts.student.read_seq;
+
+async function wheel(page: Page, by: number) {
+  await page.getByTestId("thread").hover();
+  await page.mouse.wheel(0, by);
+}
+
+/** Lets the page run for longer than it takes a message on screen to be marked read. */
+async function outlastGlance(page: Page) {
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)));
+}
+
+test("the thread opens at the unread divider and marks only what was seen", async ({
+  people,
+  open,
+}) => {
+  const { student } = await history(people, 130, 40);
+  const page = await open(student, "/messages");
+  await expect(page.getByText("90 unread messages")).toBeInViewport();
+  await expect(bubbleOf(page, "Note 41")).toBeInViewport();
+  await expect.poll(() => readSeq(student)).toBeGreaterThan(41);
+  expect(await readSeq(student)).toBeLessThan(56);
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: /\d+ new messages/ }).click();
+  await expect(bubbleOf(page, "Note 130")).toBeInViewport();
+  await expect.poll(() => readSeq(student)).toBe(130);
+});
+
+test("nothing is read on another tab, in the background or scrolled up", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await history(people, 40, 40);
+  const page = await open(student, "/messages");
+  const tab = (name: RegExp) => page.getByRole("navigation").getByRole("link", { name });
+  const setVisibility = (state: string) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange", { bubbles: true }));
+    }, state);
+  async function arrivesUnread(seq: number) {
+    await say(counsellor, student, `Note ${seq}`);
+    await expect(tab(/Messages/)).toContainText("1");
+    await outlastGlance(page);
+    expect((await threadOf(student)).receipts.student.read_seq).toBe(seq - 1);
+  }
+  async function isRead(seq: number) {
+    await expect(bubbleOf(page, `Note ${seq}`)).toBeInViewport();
+    await expect.poll(() => readSeq(student)).toBe(seq);
+    await expect(tab(/Messages/)).not.toContainText("1");
+  }
+  await isRead(40);
+
+  await tab(/More/).click();
+  await arrivesUnread(41);
+  await tab(/Messages/).click();
+  await isRead(41);
+
+  await setVisibility("hidden");
+  await arrivesUnread(42);
+  await setVisibility("visible");
+  await isRead(42);
+
+  await wheel(page, -900);
+  await expect(page.getByRole("button", { name: "Go to the latest message" })).toBeVisible();
+  await arrivesUnread(43);
+  await page.getByRole("button", { name: "1 new message" }).click();
+  await isRead(43);
+
+  await say(counsellor, student, "Note 44");
+  await isRead(44);
+});
+
+test("an older page loads without a jump, and few rows stay mounted", async ({ people, open }) => {
+  const { student } = await history(people, 160, 160);
+  const page = await open(student, "/messages");
+  await expect(bubbleOf(page, "Note 160")).toBeInViewport();
+  const held = Promise.withResolvers<void>();
+  await page.route("**/messages?before=111", (route) => held.promise.then(() => route.fallback()));
+
+  const anchor = bubbleOf(page, "Note 113");
+  await expect(async () => {
+    await wheel(page, -4000);
+    await expect(page.getByLabel("Loading messages")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await outlastGlance(page);
+  const { y } = (await anchor.boundingBox())!;
+  held.resolve();
+  await expect(bubbleOf(page, "Note 110")).toBeAttached();
+  await outlastGlance(page);
+  expect(Math.abs((await anchor.boundingBox())!.y - y)).toBeLessThan(2);
+
+  await expect(async () => {
+    await wheel(page, -4000);
+    await expect(bubbleOf(page, "Note 1")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await page.getByTestId("message").count()).toBeLessThan(60);
+
+  await write(page, "Back to now");
+  await expect(bubbleOf(page, "Back to now")).toBeInViewport();
+});
+
+test("search opens the thread at an old message, whose text can be copied", async ({
+  people,
+  open,
+}) => {
+  const { student } = await history(people, 160, 160);
+  const page = await open(student, "/messages", {
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await expect(bubbleOf(page, "Note 160")).toBeInViewport();
+  await page.getByRole("button", { name: "Search messages" }).click();
+  await page.getByRole("searchbox").fill("note 67");
+  const result = page.getByRole("dialog").getByRole("button", { name: /Note 67/ });
+  await expect(result).toBeVisible();
+  await expectAccessible(page);
+  await result.click();
+  await expect(bubbleOf(page, "Note 67")).toBeInViewport();
+
+  await bubbleOf(page, "Note 67")
+    .getByRole("button", { name: /Details/ })
+    .click();
+  await page.getByRole("button", { name: "Copy text" }).click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe("Note 67");
+  await page.getByRole("button", { name: "Go to the latest message" }).click();
+  await expect(bubbleOf(page, "Note 160")).toBeInViewport();
+});
