@@ -53,7 +53,7 @@ test("nothing is read on another tab, in the background or scrolled up", async (
 }) => {
   const { student, counsellor } = await history(people, 40, 40);
   const page = await open(student, "/messages");
-  const tab = (name: RegExp) => page.getByRole("navigation").getByRole("link", { name });
+  const tab = (name: RegExp) => page.getByRole("tab", { name });
   const setVisibility = (state: string) =>
     page.evaluate((value) => {
       Object.defineProperty(document, "visibilityState", { value, configurable: true });
