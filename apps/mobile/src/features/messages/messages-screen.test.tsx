@@ -1,0 +1,124 @@
+import "@shopify/flash-list/jestSetup";
+import { localFailure } from "@overseas/client/api-error";
+import { listMessages, raiseMarks, sendMessage } from "@overseas/domain/messages/endpoints";
+import { NO_RECEIPTS } from "@overseas/domain/messages/receipts";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { renderSignedIn } from "@/session/testing/render-signed-in";
+import { STUDENT } from "@/session/testing/samples";
+import { messageEngine } from "./message-engine";
+import { MessagesScreen } from "./messages-screen";
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+const counsellor = {
+  id: "meera",
+  full_name: "Meera Kulkarni",
+  branch_name: "Pune",
+  branch_phone: "+910000000000",
+};
+const stored = (seq, sender_id, fields) => ({
+  id: `m${seq}`,
+  seq,
+  student_id: STUDENT.id,
+  sender_id,
+  sent_at: "2027-01-05T09:00:00.000Z",
+  ...fields,
+});
+
+let stopEngine;
+afterEach(async () => {
+  stopEngine?.();
+  focusManager.setFocused(undefined);
+  await AsyncStorage.clear();
+});
+
+/** The screen over a server that holds `items`, and answers a send with `send`. */
+async function openThread(items, send) {
+  const marks = [];
+  const { account, emit } = await renderSignedIn(<MessagesScreen />, {
+    profile: { counsellor, counsellor_id: counsellor.id },
+    answer(endpoint, { body }) {
+      if (endpoint === sendMessage) return send(body);
+      if (endpoint === raiseMarks) marks.push(body);
+      if (endpoint === raiseMarks) return NO_RECEIPTS;
+      if (endpoint === listMessages)
+        return { items, next: null, last_seq: items.length, receipts: NO_RECEIPTS };
+      return { items: [{ student_id: STUDENT.id, receipts: NO_RECEIPTS }], next: null };
+    },
+  });
+  await act(async () => void (stopEngine = messageEngine.start(account)));
+  return { account, marks, emit: (event) => act(async () => emit(event)) };
+}
+
+async function write(text) {
+  await fireEvent.changeText(screen.getByLabelText("Message"), text);
+  await fireEvent.press(screen.getByRole("button", { name: "Send" }));
+}
+
+test("a message shows Sending, Sent, Delivered and Read in turn", async () => {
+  let commit;
+  const { emit } = await openThread(
+    [],
+    (body) => new Promise((resolve) => (commit = () => resolve(stored(1, STUDENT.id, body)))),
+  );
+  await write("Is it refunded?");
+  await screen.findByText("Sending");
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+  await act(async () => commit());
+  await screen.findByText("Sent");
+
+  for (const [read_seq, word] of [
+    [0, "Delivered"],
+    [1, "Read"],
+  ]) {
+    const receipts = { ...NO_RECEIPTS, counsellor: { delivered_seq: 1, read_seq } };
+    await emit({ type: "receipts", student_id: STUDENT.id, receipts });
+    await screen.findByText(word);
+  }
+});
+
+test("with no connection a message is queued, and counts against signing out", async () => {
+  const { account } = await openThread([], () => Promise.reject(localFailure("no_connection")));
+  await write("Paid");
+  await screen.findByText("Queued");
+  expect(messageEngine.countUnsent(account)).toBe(1);
+  await messageEngine.erase(account.id);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => /^(outbox|draft)/.test(key))).toEqual(
+    [],
+  );
+});
+
+test("a message that the device cannot store stays in the composer", async () => {
+  await openThread([]);
+  await fireEvent.changeText(screen.getByLabelText("Message"), "Paid");
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Disk full"));
+  await fireEvent.press(screen.getByRole("button", { name: "Send" }));
+  await screen.findByText(/no room to keep the message/);
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Paid");
+});
+
+test("nothing is marked read until the app is in the foreground", async () => {
+  focusManager.setFocused(false);
+  const { marks } = await openThread([stored(1, counsellor.id, { body: "Your offer is in" })]);
+  await screen.findByText("Your offer is in");
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(marks).toEqual([]);
+  await act(async () => focusManager.setFocused(true));
+  await waitFor(() => expect(marks[0]).toEqual({ read_seq: 1 }));
+});
+
+test("a link is handed to the system", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await openThread([stored(1, counsellor.id, { body: "See www.example.com." })]);
+  await fireEvent.press(await screen.findByText("www.example.com"));
+  expect(openURL).toHaveBeenCalledWith("https://www.example.com");
+});
+
+test("a student with no counsellor is offered the toll-free line", async () => {
+  await renderSignedIn(<MessagesScreen />, { profile: { counsellor: null, counsellor_id: null } });
+  expect(screen.getByText("Your counsellor will be assigned soon")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Call/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,15 @@
+import { excerptOf, matches } from "./search-text";
+
+test("every word must be in the text or the file's name", () => {
+  const message = { body: "The Deposit is paid", attachment: { name: "receipt.pdf" } };
+  expect(matches(message, "receipt  deposit")).toBe(true);
+  expect(matches(message, "deposit visa")).toBe(false);
+});
+
+test("an excerpt of a long message starts near the match", () => {
+  const body = `${"before ".repeat(40)}Deposit ${"after ".repeat(40)}`;
+  expect(excerptOf({ body }, "deposit")).toMatch(/^…(before ){4}Deposit after.*…$/);
+  expect(excerptOf({ body: "One two\nthree four five six" }, "six")).toBe(
+    "One two three four five six",
+  );
+});
