@@ -36,9 +36,10 @@ test("the thread opens at the unread divider and marks only what was seen", asyn
 }) => {
   const { student } = await history(people, 130, 40);
   const page = await open(student, "/messages");
+  await expect.poll(() => readSeq(student)).toBeGreaterThan(41);
+  await outlastGlance(page);
   await expect(page.getByText("90 unread messages")).toBeInViewport();
   await expect(bubbleOf(page, "Note 41")).toBeInViewport();
-  await expect.poll(() => readSeq(student)).toBeGreaterThan(41);
   expect(await readSeq(student)).toBeLessThan(56);
   await expectAccessible(page);
 

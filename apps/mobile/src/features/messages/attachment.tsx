@@ -22,9 +22,14 @@ interface AttachmentProps {
 export function Attachment({ file, compact, onOpen }: AttachmentProps): ReactElement {
   const { t } = useLingui();
   const { name } = file;
+  const isPicture = hasPicture(file) && !compact;
   return (
-    <Touchable aria-label={t`Open ${name}`} onPress={() => onOpen(file)} style={styles.line}>
-      {hasPicture(file) && !compact ? (
+    <Touchable
+      aria-label={isPicture ? t`Open ${name}` : undefined}
+      onPress={() => onOpen(file)}
+      style={styles.line}
+    >
+      {isPicture ? (
         <FileThumbnail file={file} {...PICTURE} />
       ) : (
         <>

@@ -33,6 +33,7 @@ interface MessageListProps {
 /** Mounts only the rows near the screen, so a long thread costs no more than a short one. */
 export function MessageList({ ref, context, ...reading }: MessageListProps): ReactElement {
   const { t } = useLingui();
+  const colors = useColors();
   const { thread, state, rows } = reading;
   const { list, listProps, isAtEnd, goToEnd } = useReadingPosition(reading);
   useImperativeHandle(ref, () => ({ goToEnd }));
@@ -51,7 +52,7 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
   }
 
   return (
-    <View style={styles.fill} testID="thread">
+    <View style={[styles.frame, { borderColor: colors.hairline }]} testID="thread">
       <FlashList
         {...listProps}
         ref={list}
@@ -61,10 +62,6 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
         renderItem={drawRow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
-        onStartReached={() => void thread.load("older")}
-        onStartReachedThreshold={1.5}
-        onEndReached={() => void thread.load("newer")}
-        onEndReachedThreshold={1.5}
         ListHeaderComponent={<Edge end="older" thread={thread} state={state} />}
         ListFooterComponent={
           state.isDetached ? <Edge end="newer" thread={thread} state={state} /> : null
@@ -137,7 +134,7 @@ function Edge({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  frame: { flex: 1, borderTopWidth: 1 },
   day: { textAlign: "center", paddingTop: space.sm, paddingBottom: space.sm },
   divider: {
     flexDirection: "row",

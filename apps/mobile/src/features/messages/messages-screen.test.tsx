@@ -117,6 +117,16 @@ test("a link is handed to the system", async () => {
   expect(openURL).toHaveBeenCalledWith("https://www.example.com");
 });
 
+test("a former counsellor's messages carry their name, and a hand-over takes the thread away", async () => {
+  const { emit } = await openThread([
+    stored(1, "vikram", { body: "Welcome", sender_name: "Vikram Sethi" }),
+  ]);
+  await screen.findByText("Vikram Sethi");
+  await emit({ type: "student_removed", student_id: STUDENT.id });
+  expect(screen.getByText("This conversation has moved")).toBeOnTheScreen();
+  expect(screen.queryByText("Welcome")).toBeNull();
+});
+
 test("a student with no counsellor is offered the toll-free line", async () => {
   await renderSignedIn(<MessagesScreen />, { profile: { counsellor: null, counsellor_id: null } });
   expect(screen.getByText("Your counsellor will be assigned soon")).toBeOnTheScreen();

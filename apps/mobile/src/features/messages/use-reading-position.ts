@@ -18,6 +18,9 @@ const NEAR_END = 48;
 const GLANCE_MS = 250;
 /** A little of what came before stays in view above the divider or a search result. */
 const LEAD_IN = -72;
+/** The next page is asked for this many screens before the list runs out. */
+const SCREENS_AHEAD = 1.5;
+const VIEWABILITY = { minimumViewTime: 0 };
 
 interface Options {
   thread: Thread;
@@ -46,6 +49,8 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const [start] = useState(() => startOf(rows, state.landing.seq));
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [visibleRows, setVisibleRows] = useState("");
+  // While the list moves to a row it does not hold its place, so a page added then would make it jump.
+  const [phase, setPhase] = useState<"placing" | "placed" | "steady">("placing");
   const following = useRef(start === undefined);
   const lastOffset = useRef(0);
 
@@ -63,15 +68,8 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     if (following.current) scroller?.scrollToEnd({ animated: false });
   }
 
-  /** For when the list was placed, which makes no scroll event if it had nowhere to go. */
-  function followIfAtEnd(): void {
-    if (!list.current) return;
-    const below =
-      list.current.getChildContainerDimensions().height +
-      list.current.getFirstItemOffset() -
-      list.current.getAbsoluteLastScrollOffset() -
-      list.current.getWindowSize().height;
-    follow(following.current || below < NEAR_END);
+  function loadUnlessFailed(end: "older" | "newer"): void {
+    if (thread.state.paging[end] !== "failed") void thread.load(end);
   }
 
   // Messages that came while the reader was away are read from their first, not their last.
@@ -80,26 +78,37 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     const index = startOf(rows, undefined);
     if (shownDivider.current === state.divider || index === undefined) return;
     shownDivider.current = state.divider;
-    if (!following.current) return;
+    if (!following.current || !list.current) return;
     following.current = false;
-    void list.current?.scrollToIndex({ index, viewOffset: LEAD_IN }).then(followIfAtEnd);
+    setPhase("placing");
+    void list.current?.scrollToIndex({ index, viewOffset: LEAD_IN }).then(() => setPhase("placed"));
   });
   useEffect(() => showDivider(), [state.divider]);
 
-  const markVisible = useEffectEvent(() => {
-    followIfAtEnd();
-    const { endIndex = -1 } = list.current?.computeVisibleIndices() ?? {};
+  const takeStock = useEffectEvent(() => {
+    if (!list.current) return;
+    setPhase("steady");
+    // A list that had nowhere to go made no scroll event, so its ends are measured here.
+    const { height } = list.current.getWindowSize();
+    const above = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset();
+    const below = list.current.getChildContainerDimensions().height - above - height;
+    follow(following.current || below < NEAR_END);
+    if (above < SCREENS_AHEAD * height) loadUnlessFailed("older");
+    if (below < SCREENS_AHEAD * height) loadUnlessFailed("newer");
+
+    const { endIndex } = list.current.computeVisibleIndices();
     // This side's own messages may be from beyond a hole, and say nothing of what was read.
     const seen = rows
       .slice(0, endIndex + 1)
       .findLast((row) => row.kind === "message" && row.entry.state === undefined);
     if (seen?.kind === "message") thread.markRead(seen.entry.seq ?? 0);
   });
+  const isPlaced = phase !== "placing";
   useEffect(() => {
-    if (!isAttended) return undefined;
-    const timer = setTimeout(markVisible, GLANCE_MS);
+    if (!isAttended || !isPlaced) return undefined;
+    const timer = setTimeout(takeStock, GLANCE_MS);
     return (): void => clearTimeout(timer);
-  }, [isAttended, visibleRows, state.messages]);
+  }, [isAttended, isPlaced, visibleRows, state.messages]);
 
   function goToEnd(): void {
     follow(true);
@@ -114,6 +123,11 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
       initialScrollIndex: start,
       initialScrollIndexParams: start === undefined ? undefined : { viewOffset: LEAD_IN },
       maintainVisibleContentPosition: { startRenderingFromBottom: true },
+      onLoad: () => setPhase("placed"),
+      onStartReached: phase === "steady" ? () => void thread.load("older") : undefined,
+      onEndReached: phase === "steady" ? () => void thread.load("newer") : undefined,
+      onStartReachedThreshold: SCREENS_AHEAD,
+      onEndReachedThreshold: SCREENS_AHEAD,
       viewabilityConfig: VIEWABILITY,
       onViewableItemsChanged: ({ viewableItems }) => setVisibleRows(`${viewableItems.at(-1)?.key}`),
       onContentSizeChange: stickToEnd,
@@ -129,5 +143,3 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     },
   };
 }
-
-const VIEWABILITY = { minimumViewTime: 0 };
