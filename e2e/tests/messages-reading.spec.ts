@@ -117,6 +117,13 @@ test("an older page loads without a jump, and few rows stay mounted", async ({ p
     await expect(bubbleOf(page, "Note 1")).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect(await page.getByTestId("message").count()).toBeLessThan(60);
+  // A screen reader follows the page's order, which recycling must not scramble.
+  await expect(page.getByTestId("message")).toContainText([
+    /^Note 1\d\d:/,
+    /^Note 2\d\d:/,
+    /^Note 3\d\d:/,
+    /^Note 9\d\d:/,
+  ]);
 
   await write(page, "Back to now");
   await expect(bubbleOf(page, "Back to now")).toBeInViewport();

@@ -10,7 +10,7 @@ import { Button } from "@/ui/button";
 import { formatDay } from "@/ui/format-date";
 import { IconButton } from "@/ui/icon-button";
 import { Text } from "@/ui/text";
-import { size, space } from "@/ui/tokens";
+import { radius, size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
 import { useNow } from "@/ui/use-now";
 import { Bubble, type BubbleContext } from "./bubble";
@@ -35,7 +35,7 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
   const { t } = useLingui();
   const colors = useColors();
   const { thread, state, rows } = reading;
-  const { list, listProps, isAtEnd, goToEnd } = useReadingPosition(reading);
+  const { list, listProps, isAtStart, isAtEnd, goToEnd } = useReadingPosition(reading);
   useImperativeHandle(ref, () => ({ goToEnd }));
 
   function showLatest(): void {
@@ -62,11 +62,16 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
         renderItem={drawRow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
-        ListHeaderComponent={<Edge end="older" thread={thread} state={state} />}
         ListFooterComponent={
           state.isDetached ? <Edge end="newer" thread={thread} state={state} /> : null
         }
       />
+      {/* As a header it would leave room for one new row to show, whose guessed height would move the rest. */}
+      {isAtStart && state.paging.older && (
+        <View style={styles.top}>
+          <Edge end="older" thread={thread} state={state} />
+        </View>
+      )}
       {(!isAtEnd || state.isDetached) && (
         <View style={[styles.floating, state.unread > 0 && styles.centred]}>
           {state.unread > 0 ? (
@@ -110,7 +115,7 @@ function UnreadLine({ count }: { count: number }): ReactElement {
   );
 }
 
-/** As high whatever it shows, so that nothing moves as a page comes and goes. */
+/** The page beyond one end: on its way, or to be asked for again. */
 function Edge({
   end,
   thread,
@@ -119,15 +124,18 @@ function Edge({
   const { t } = useLingui();
   const colors = useColors();
   const label = end === "older" ? t`Load earlier messages` : t`Load later messages`;
-  const hasMore = end === "newer" || (state.messages[0]?.seq ?? 1) > 1;
   return (
     <View style={styles.edge}>
       {state.paging[end] === "loading" ? (
-        <ActivityIndicator aria-label={t`Loading messages`} color={colors.muted} />
+        <ActivityIndicator
+          aria-label={t`Loading messages`}
+          color={colors.muted}
+          style={[styles.spinner, { backgroundColor: colors.well }]}
+        />
       ) : (
-        hasMore && (
-          <Button compact variant="plain" label={label} onPress={() => void thread.load(end)} />
-        )
+        <View>
+          <Button compact variant="secondary" label={label} onPress={() => void thread.load(end)} />
+        </View>
       )}
     </View>
   );
@@ -145,6 +153,8 @@ const styles = StyleSheet.create({
   },
   rule: { flex: 1, height: 1, opacity: 0.4 },
   edge: { minHeight: size.target, alignItems: "center", justifyContent: "center" },
+  spinner: { padding: space.sm, borderRadius: radius.pill },
+  top: { position: "absolute", top: space.sm, alignSelf: "center" },
   floating: { position: "absolute", right: 0, bottom: space.sm, pointerEvents: "box-none" },
   centred: { left: 0, flexDirection: "row", justifyContent: "center" },
 });

@@ -1,6 +1,11 @@
 import "@shopify/flash-list/jestSetup";
 import { localFailure } from "@overseas/client/api-error";
-import { listMessages, raiseMarks, sendMessage } from "@overseas/domain/messages/endpoints";
+import {
+  acknowledgeDeliveries,
+  listMessages,
+  raiseMarks,
+  sendMessage,
+} from "@overseas/domain/messages/endpoints";
 import { NO_RECEIPTS } from "@overseas/domain/messages/receipts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager } from "@tanstack/react-query";
@@ -46,7 +51,8 @@ async function openThread(items, send) {
       if (endpoint === raiseMarks) return NO_RECEIPTS;
       if (endpoint === listMessages)
         return { items, next: null, last_seq: items.length, receipts: NO_RECEIPTS };
-      return { items: [{ student_id: STUDENT.id, receipts: NO_RECEIPTS }], next: null };
+      const threads = endpoint === acknowledgeDeliveries ? body.threads : [];
+      return { items: threads.map((thread) => ({ ...thread, receipts: NO_RECEIPTS })), next: null };
     },
   });
   await act(async () => void (stopEngine = messageEngine.start(account)));

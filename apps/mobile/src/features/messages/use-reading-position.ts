@@ -10,6 +10,7 @@ import {
   useState,
 } from "react";
 import type { ScrollView } from "react-native";
+import { putRowsInReadingOrder } from "@/device/reading-order";
 import type { ThreadRow } from "./thread-rows";
 
 /** Within this many points of the end, the list follows new messages. */
@@ -32,6 +33,7 @@ interface Options {
 interface ReadingPosition {
   list: RefObject<FlashListRef<ThreadRow> | null>;
   listProps: Partial<FlashListProps<ThreadRow>>;
+  isAtStart: boolean;
   isAtEnd: boolean;
   goToEnd: () => void;
 }
@@ -48,7 +50,8 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const [start] = useState(() => startOf(rows, state.landing.seq));
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const [visibleRows, setVisibleRows] = useState("");
+  const [isAtStart, setIsAtStart] = useState(false);
+  const [lastVisible, setLastVisible] = useState<string>();
   // While the list moves to a row it does not hold its place, so a page added then would make it jump.
   const [phase, setPhase] = useState<"placing" | "placed" | "steady">("placing");
   const following = useRef(start === undefined);
@@ -88,6 +91,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const takeStock = useEffectEvent(() => {
     if (!list.current) return;
     setPhase("steady");
+    putRowsInReadingOrder(list.current);
     // A list that had nowhere to go made no scroll event, so its ends are measured here.
     const { height } = list.current.getWindowSize();
     const above = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset();
@@ -108,7 +112,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     if (!isAttended || !isPlaced) return undefined;
     const timer = setTimeout(takeStock, GLANCE_MS);
     return (): void => clearTimeout(timer);
-  }, [isAttended, isPlaced, visibleRows, state.messages]);
+  }, [isAttended, isPlaced, lastVisible, state.messages]);
 
   function goToEnd(): void {
     follow(true);
@@ -117,6 +121,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
 
   return {
     list,
+    isAtStart,
     isAtEnd,
     goToEnd,
     listProps: {
@@ -129,7 +134,10 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
       onStartReachedThreshold: SCREENS_AHEAD,
       onEndReachedThreshold: SCREENS_AHEAD,
       viewabilityConfig: VIEWABILITY,
-      onViewableItemsChanged: ({ viewableItems }) => setVisibleRows(`${viewableItems.at(-1)?.key}`),
+      onViewableItemsChanged({ viewableItems }) {
+        setIsAtStart(viewableItems[0]?.index === 0);
+        setLastVisible(viewableItems.at(-1)?.key);
+      },
       onContentSizeChange: stickToEnd,
       onLayout: stickToEnd,
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
