@@ -5,7 +5,7 @@
 export function putRowsInReadingOrder(list: { getScrollableNode: () => unknown }): void {
   const scroller = list.getScrollableNode() as HTMLElement | null;
   const parent = scroller?.querySelector(
-    '[style*="position: absolute"][style*="width"]',
+    '[style*="position: absolute"][style*="flex-direction: column"]',
   )?.parentElement;
   if (!parent) return;
   const rows = [...parent.children] as HTMLElement[];
