@@ -7,6 +7,8 @@ export interface ThreadState {
   /** "failed": nothing is stored and nothing could be fetched. "gone": the student was handed over. */
   status: "loading" | "ready" | "failed" | "gone";
   error: ApiError | undefined;
+  /** A list waits for this, since opening decides where it starts. */
+  isOpen: boolean;
   /** An unbroken run, by rising seq. */
   messages: Message[];
   /** This side's messages that are sent, but beyond a hole that is still being filled. */
@@ -27,6 +29,7 @@ export interface ThreadState {
 export const BLANK_THREAD: ThreadState = {
   status: "loading",
   error: undefined,
+  isOpen: false,
   messages: [],
   ahead: [],
   isDetached: false,

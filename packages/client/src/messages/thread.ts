@@ -216,7 +216,12 @@ export class Thread {
     this.lastSeq = this.readHere = 0;
     this.isKnown = false;
     this.isLanding = this.screens > 0;
-    this.store.setState({ ...BLANK_THREAD, status, landing: this.nextLanding() });
+    this.store.setState({
+      ...BLANK_THREAD,
+      status,
+      isOpen: this.screens > 0,
+      landing: this.nextLanding(),
+    });
   }
 
   stop(): void {
@@ -255,6 +260,7 @@ export class Thread {
     this.store.setState({
       ...change,
       status,
+      isOpen: this.screens > 0,
       messages,
       ahead: ahead.length + state.ahead.length > 0 ? ahead : state.ahead,
       isDetached: held.isDetached,
@@ -314,7 +320,7 @@ export class Thread {
       if (next === null) return;
       limit = LARGEST_PAGE;
     }
-    this.isLanding ||= this.screens > 0 && this.lastSeq > this.held.tail;
+    this.isLanding ||= this.screens > 0 && (!this.isKnown || this.lastSeq > this.held.tail);
     const { last_seq } = await this.fetch({});
     this.held.skipTo(last_seq);
   }

@@ -67,7 +67,7 @@ test.each(SEEDS)(
       now: () => Date.now(),
       random: seeded(seed + 1),
       after(ms, task) {
-        const timer = setTimeout(task, ms / speed);
+        const timer = setTimeout(() => task(), ms / speed);
         return () => clearTimeout(timer);
       },
     };

@@ -43,16 +43,11 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
   const queue = useOutboxItems(messageOutbox);
   const isAttended = useIsAttended();
   const list = useRef<MessageListHandle>(null);
-  const [isOpen, setIsOpen] = useState(false);
   const [detailsId, setDetailsId] = useState<string>();
   const [viewed, setViewed] = useState<ShownFile>();
 
   useOpenThread(studentId, isAttended);
-  // The list waits for this, since opening decides where it starts.
-  useLayoutEffect(() => {
-    setIsOpen(true);
-    return thread.open();
-  }, [thread]);
+  useLayoutEffect(() => thread.open(), [thread]);
   useLayoutEffect(() => {
     if (isAttended) thread.placeDivider();
   }, [thread, isAttended]);
@@ -95,7 +90,7 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
 
   return (
     <View style={styles.fill}>
-      {isOpen && rows.length > 0 ? (
+      {state.isOpen && rows.length > 0 ? (
         <MessageList
           key={`${state.landing.visit} ${state.status}`}
           ref={list}
