@@ -10,6 +10,7 @@ import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useIsOnline } from "@/ui/use-is-online";
+import { RelatedDocumentsRow } from "@/features/documents/related-documents-row";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Columns } from "@/ui/columns";
@@ -112,6 +113,7 @@ export function ApplicationDetail({
         right={
           <>
             <RowGroup>
+              <RelatedDocumentsRow application={application} />
               {tries.map((other) => (
                 <Row
                   key={other.id}

@@ -5,6 +5,7 @@ import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StaffApplications } from "@/features/applications/staff/staff-applications";
+import { StaffDocuments } from "@/features/documents/staff/staff-documents";
 import { StudentEligibility } from "@/features/eligibility/student-eligibility";
 import { ThreadSearch } from "@/features/messages/thread-search";
 import { ThreadView } from "@/features/messages/thread-view";
@@ -57,6 +58,7 @@ export function StudentPage({
   const sections = [
     { value: "applications", label: t`Applications` },
     { value: "messages", label: counted(t`Messages`, student.unread_messages) },
+    { value: "documents", label: counted(t`Documents`, student.pending_documents) },
     { value: "profile", label: t`Profile` },
   ] as const;
   const section = sections.find(({ value }) => value === params.section)?.value ?? "applications";
@@ -89,6 +91,7 @@ export function StudentPage({
         </>
       )}
       {isThread && <ThreadView studentId={id} otherName={name} />}
+      {section === "documents" && <StaffDocuments studentId={id} />}
       {section === "profile" && (
         <>
           <StudentContact student={student} />

@@ -6,6 +6,8 @@ import { ApplicationCard } from "@/features/applications/application-card";
 import { byUrgency, daysLeft, hasNews, isOwedThisWeek } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
 import { DestinationCarousel } from "@/features/destinations/destination-carousel";
+import { useDocumentsToFix } from "@/features/documents/use-checklist";
+import { useDocumentActionRows } from "@/features/documents/use-document-action-rows";
 import { SessionRow } from "@/features/visits/session-row";
 import { useNextSessions } from "@/features/visits/use-visits";
 import { useProfile } from "@/session/use-profile";
@@ -34,8 +36,9 @@ export function HomeScreen(): ReactElement {
   const now = useNow();
   const query = useApplications(id);
   const sessions = useNextSessions();
-  const owed =
-    query.data?.filter((application) => isOwedThisWeek(application, "student", now)).length ?? 0;
+  const documentRows = useDocumentActionRows();
+  const steps = query.data?.filter((application) => isOwedThisWeek(application, "student", now));
+  const owed = (steps?.length ?? 0) + useDocumentsToFix();
   const calm = query.data?.length
     ? t`Nothing needs you this week`
     : t`Let's find where you can study`;
@@ -62,6 +65,7 @@ export function HomeScreen(): ReactElement {
         }
       </QueryView>
       <RowGroup>
+        {documentRows}
         {sessions.map((session) => (
           <SessionRow key={session.slot.id} session={session} />
         ))}

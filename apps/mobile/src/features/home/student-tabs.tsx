@@ -7,6 +7,7 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { hasNews } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
+import { useDocumentsToFix } from "@/features/documents/use-checklist";
 import { useUnreadMessages } from "@/features/messages/use-thread";
 import { useProfile } from "@/session/use-profile";
 import { AppTabs } from "@/ui/app-tabs";
@@ -15,6 +16,7 @@ export function StudentTabs(): ReactElement {
   const { t } = useLingui();
   const { id } = useProfile();
   const news = useApplications(id).data?.filter(hasNews).length;
+  const toFix = useDocumentsToFix();
   const unread = useUnreadMessages();
   return (
     <AppTabs
@@ -27,7 +29,13 @@ export function StudentTabs(): ReactElement {
           symbol: "graduationcap",
           count: news,
         },
-        { name: "(documents)", label: t`Documents`, icon: IconFiles, symbol: "doc.on.doc" },
+        {
+          name: "(documents)",
+          label: t`Documents`,
+          icon: IconFiles,
+          symbol: "doc.on.doc",
+          count: toFix,
+        },
         {
           name: "(messages)",
           label: t`Messages`,
