@@ -11,6 +11,7 @@ import { useDocumentActionRows } from "@/features/documents/use-document-action-
 import { SessionRow } from "@/features/visits/session-row";
 import { useNextSessions } from "@/features/visits/use-visits";
 import { useProfile } from "@/session/use-profile";
+import { Columns } from "@/ui/columns";
 import { QueryView } from "@/ui/query-view";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
@@ -47,29 +48,32 @@ export function HomeScreen(): ReactElement {
       ? plural(owed, { one: "One thing needs you this week", other: "# things need you this week" })
       : calm;
 
+  const cards = (
+    <QueryView query={query} skeleton={<Skeleton count={2} />}>
+      {(applications) =>
+        applications.length > 0 ? (
+          worthShowing(applications, now).map((application) => (
+            <ApplicationCard key={application.id} application={application} />
+          ))
+        ) : (
+          <FirstSteps />
+        )
+      }
+    </QueryView>
+  );
+  const rows = [
+    ...documentRows,
+    ...sessions.map((session) => <SessionRow key={session.slot.id} session={session} />),
+  ];
+
   return (
     <Screen
+      wide
       title={greeting(full_name, now)}
       subtitle={query.data && summary}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<Skeleton count={2} />}>
-        {(applications) =>
-          applications.length > 0 ? (
-            worthShowing(applications, now).map((application) => (
-              <ApplicationCard key={application.id} application={application} />
-            ))
-          ) : (
-            <FirstSteps />
-          )
-        }
-      </QueryView>
-      <RowGroup>
-        {documentRows}
-        {sessions.map((session) => (
-          <SessionRow key={session.slot.id} session={session} />
-        ))}
-      </RowGroup>
+      {rows.length > 0 ? <Columns left={cards} right={<RowGroup>{rows}</RowGroup>} /> : cards}
       <DestinationCarousel />
     </Screen>
   );
