@@ -131,7 +131,12 @@ test("a calendar date is the same day in Kolkata, Toronto and Auckland", async (
   });
   for (const timezoneId of ["Asia/Kolkata", "America/Toronto", "Pacific/Auckland"]) {
     const page = await open(student, `/applications/${id}`, { timezoneId });
-    await expect(page.getByText(/by 1 Mar/).filter({ visible: true })).toBeVisible();
+    await expect(
+      page
+        .getByText(/by 1 Mar/)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible();
   }
 });
 

@@ -1,8 +1,8 @@
 import type * as ExpoNotifications from "expo-notifications";
 
-export type NotificationAccess = "allowed" | "refused" | "unavailable";
+type NotificationAccess = "allowed" | "refused" | "unavailable";
 
-export interface Notice {
+interface Notice {
   /** A notice replaces an earlier one with the same key. */
   key: string;
   title: string;

@@ -10,6 +10,7 @@ import { dial } from "@/ui/open-link";
 import { Text } from "@/ui/text";
 import { AuthScreen } from "./auth-screen";
 import { INPUT_KINDS } from "./input-kinds";
+import { NewPasswordField } from "./new-password-field";
 import { PhoneCodeFlow } from "./phone-code-flow";
 import { signInWith } from "./sign-in-with";
 import { useAccountForm } from "./use-account-form";
@@ -76,14 +77,7 @@ function BranchCodeForm(): ReactElement {
         label={t`One-time code`}
         {...INPUT_KINDS.spokenCode}
       />
-      <FormTextField
-        control={control}
-        name="new_password"
-        label={t`New password`}
-        hint={t`At least 8 characters`}
-        {...INPUT_KINDS.newPassword}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={control} onSubmit={submit} />
       <FormError control={control} />
       <Button label={t`Save and sign in`} busy={busy} onPress={submit} />
     </>

@@ -16,6 +16,7 @@ import { FormError, FormTextField } from "@/ui/form-fields";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { INPUT_KINDS } from "./input-kinds";
+import { NewPasswordField } from "./new-password-field";
 import { useAccountForm } from "./use-account-form";
 
 export interface PhoneCode {
@@ -110,16 +111,7 @@ function CodeStep({
         {...INPUT_KINDS.textedCode}
         onSubmitEditing={submit}
       />
-      {asksPassword && (
-        <FormTextField
-          control={control}
-          name="new_password"
-          label={t`New password`}
-          hint={t`At least 8 characters`}
-          {...INPUT_KINDS.newPassword}
-          onSubmitEditing={submit}
-        />
-      )}
+      {asksPassword && <NewPasswordField control={control} onSubmit={submit} />}
       {isResent && <Banner tone="green" text={t`A new code is on its way`} />}
       <FormError control={control} />
       <Button label={submitLabel} busy={busy} onPress={submit} />

@@ -8,6 +8,7 @@ import { FormSelectField, FormTextField } from "@/ui/form-fields";
 import { QueryView } from "@/ui/query-view";
 import { FormSheet } from "./form-sheet";
 import { INPUT_KINDS } from "./input-kinds";
+import { NewPasswordField } from "./new-password-field";
 import { useAccountForm } from "./use-account-form";
 import { useBranchOptions } from "./use-branch-options";
 import { useProfileMutation } from "./use-profile-mutation";
@@ -143,14 +144,7 @@ export function PasswordSheet({ onClose }: SheetProps): ReactElement {
         label={t`Current password`}
         {...INPUT_KINDS.password}
       />
-      <FormTextField
-        control={form.control}
-        name="new_password"
-        label={t`New password`}
-        hint={t`At least 8 characters`}
-        {...INPUT_KINDS.newPassword}
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={form.control} onSubmit={form.submit} />
     </FormSheet>
   );
 }

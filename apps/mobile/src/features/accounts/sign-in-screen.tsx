@@ -1,9 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
-import IconDeviceMobile from "@tabler/icons-react-native/IconDeviceMobile";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import type { ReactElement } from "react";
 import { useSession } from "@/session/session-store";
-import { useSettings } from "@/session/use-settings";
 import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { Stack } from "@/ui/stack";
@@ -11,10 +9,10 @@ import { AuthScreen } from "./auth-screen";
 import { CredentialsForm } from "./credentials-form";
 import { DemoAccounts } from "./demo-accounts";
 import { OpenAccounts } from "./open-accounts";
+import { PhoneSignInButton } from "./phone-sign-in-button";
 
 export function SignInScreen(): ReactElement {
   const { t } = useLingui();
-  const settings = useSettings();
   const hasExpired = useSession((session) => session.status === "signed_out" && session.hasExpired);
   return (
     <AuthScreen welcome title={t`Sign in`}>
@@ -24,14 +22,7 @@ export function SignInScreen(): ReactElement {
       <OpenAccounts />
       <CredentialsForm submitLabel={t`Sign in`} />
       <Stack gap="xs">
-        {settings?.phone_sign_in && (
-          <Button
-            variant="secondary"
-            icon={IconDeviceMobile}
-            label={t`Use my phone number`}
-            href="/phone-sign-in"
-          />
-        )}
+        <PhoneSignInButton />
         <Stack row wrap gap="xxs" style={{ justifyContent: "space-evenly" }}>
           <Button compact variant="plain" label={t`Create account`} href="/sign-up" />
           <Button compact variant="plain" label={t`Forgot password?`} href="/forgot-password" />

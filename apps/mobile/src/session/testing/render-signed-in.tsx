@@ -30,7 +30,7 @@ export async function renderSignedIn(
   const call = async (endpoint: Endpoint, request: HttpRequest = {}) => answer(endpoint, request);
   const account: Account = {
     id: profile.id,
-    api: { call, download: call, locate: call } as ApiClient,
+    api: { call, download: call } as ApiClient,
     live: {
       isReady: true,
       onEvent(listener) {
