@@ -1,0 +1,43 @@
+import { useLingui } from "@lingui/react/macro";
+import {
+  DESTINATION_CURRENCIES,
+  DESTINATION_NAMES,
+} from "@overseas/domain/destinations/destination";
+import { formatFee } from "@overseas/domain/institutes/fee";
+import type { Search } from "@overseas/domain/shortlist/search";
+import type { ReactElement } from "react";
+import { shortLevelLabel } from "@/features/eligibility/wording";
+import { Button } from "@/ui/button";
+import { Flag } from "@/ui/flag";
+import { Row } from "@/ui/row";
+import { RowGroup } from "@/ui/row-group";
+
+interface SearchSummaryProps {
+  search: Search;
+  onChange: () => void;
+}
+
+/** The form, folded away so that a phone has room for the results. */
+export function SearchSummary({ search, onChange }: SearchSummaryProps): ReactElement {
+  const { t } = useLingui();
+  const { destination, target_level, field } = search;
+  const budget = formatFee(search.budget, DESTINATION_CURRENCIES[destination]);
+  return (
+    <RowGroup>
+      <Row
+        leading={<Flag destination={destination} />}
+        title={`${DESTINATION_NAMES[destination]} · ${field || t`Any field`}`}
+        subtitle={`${shortLevelLabel(target_level)} · ${t`${budget} a year`}`}
+        trailing={
+          <Button
+            compact
+            variant="plain"
+            label={t`Change`}
+            aria-label={t`Change the search`}
+            onPress={onChange}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}
