@@ -32,7 +32,7 @@ test("Acceptance 4: shortlist and application", async ({ people, open }) => {
   const page = await open(student, "/eligibility");
   await page.getByRole("link", { name: "See matching institutes" }).click();
 
-  await page.getByLabel("Destination").selectOption("uk");
+  await page.getByRole("combobox", { name: "Destination" }).selectOption("uk");
   await page.getByLabel("Field of study").fill("CS");
   await page.getByLabel("Yearly budget in GBP").fill("₹20,00,000");
   await button(page, "Find matches").click();
@@ -72,7 +72,7 @@ test("a saved institute outlives a new search, and shows offline", async ({ peop
   await expect(page.getByText("Saved 1")).toBeVisible();
 
   await button(page, "Change the search").click();
-  await page.getByLabel("Destination").selectOption("ireland");
+  await page.getByRole("combobox", { name: "Destination" }).selectOption("ireland");
   await button(page, "Find matches").click();
   await expect(cardsOf(page).first()).toContainText("Ireland");
 

@@ -117,14 +117,15 @@ test("40 is in and 39 is out, as are other levels and destinations", () => {
   expect(rank([{ levels: ["UG"] }, { destination: "usa" }])).toEqual([]);
 });
 
-test("ties go to stated figures, then the fee nearest the budget, then the name", () => {
+test("ties go to stated figures, more fields, the fee nearest the budget, then the name", () => {
   const ranked = rank([
     { name: "D", min_grade_pct: null, tuition_per_year: 20_000 },
     { name: "C", tuition_per_year: 9000 },
     { name: "B" },
     { name: "A" },
+    { name: "E", tuition_per_year: 5000, fields: ["IT", "Law"] },
   ]);
-  expect(ranked.map(({ institute }) => institute.name)).toEqual(["A", "B", "C", "D"]);
+  expect(ranked.map(({ institute }) => institute.name)).toEqual(["E", "A", "B", "C", "D"]);
 });
 
 describe("for any institutes", () => {
@@ -138,7 +139,7 @@ describe("for any institutes", () => {
   });
   const options = { seed: 1, numRuns: 100 };
 
-  test("the list is the same in any order, and is the best 20", () => {
+  test("the list is the same in any order, and is the best 20", async () => {
     const many = fc.uniqueArray(anyInstitute, { selector: ({ id }) => id, minLength: 30 });
     const holds = fc.property(many, (institutes) => {
       const ranked = rank(institutes);
@@ -146,10 +147,10 @@ describe("for any institutes", () => {
       const scores = institutes.flatMap((institute) => match(institute)?.score ?? []);
       expect(ranked.map(({ score }) => score)).toEqual(scores.sort((a, b) => b - a).slice(0, 20));
     });
-    fc.assert(holds, options);
+    await fc.assert(holds, options);
   });
 
-  test("a better grade, band or budget never lowers a score", () => {
+  test("a better grade, band or budget never lowers a score", async () => {
     const holds = fc.property(anyInstitute, fc.nat(9), (institute, step) => {
       const scoreAt = (at) =>
         match(
@@ -159,6 +160,6 @@ describe("for any institutes", () => {
         )?.score ?? 0;
       expect(scoreAt(step + 1)).toBeGreaterThanOrEqual(scoreAt(step));
     });
-    fc.assert(holds, options);
+    await fc.assert(holds, options);
   });
 });

@@ -34,8 +34,8 @@ interface Candidate {
 function remembered<Key, Value>(): (key: Key, judge: (key: Key) => Value) => Value {
   const known = new Map<Key, Value>();
   return (key, judge) => {
-    const value = known.get(key) ?? judge(key);
-    known.set(key, value);
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = judge(key)));
     return value;
   };
 }
@@ -48,13 +48,16 @@ function scorer(
   const currency = DESTINATION_CURRENCIES[destination];
   const english = englishScoreOf(applicant);
   const closeness = closenessTo(field);
+  const byGrade = remembered<number | null, Fit>();
   const byEnglish = remembered<string, Fit>();
   const byField = remembered<string, ReturnType<typeof closeness>>();
 
   return (institute) => {
     const { min_english: own, tuition_per_year: fee } = institute;
     const fits = {
-      grade: gradeFit(applicant.grade_pct, institute.min_grade_pct, usual.min_grade_pct),
+      grade: byGrade(institute.min_grade_pct, (minimum) =>
+        gradeFit(applicant.grade_pct, minimum, usual.min_grade_pct),
+      ),
       english: byEnglish(`${own.IELTS} ${own.TOEFL} ${own.PTE}`, () =>
         englishFit(english, own, usual.min_ielts),
       ),
@@ -73,14 +76,18 @@ function scorer(
 }
 
 /**
- * Where minimums are unknown, hundreds tie on score. Cheapest first would then give every
- * student the same list, led by the register's mistakes, so the fee nearest the budget wins.
+ * Where minimums are unknown, hundreds tie on score. A wide range of fields then tells a
+ * university from a small academy. Cheapest first would give every student the same list, led
+ * by the register's mistakes, so the fee nearest the budget comes next.
  */
 function precedes(a: Candidate, b: Candidate): boolean {
   if (a.score !== b.score) return a.score > b.score;
   if (a.unknowns !== b.unknowns) return a.unknowns < b.unknowns;
+  const { institute: first } = a;
+  const { institute: second } = b;
+  if (first.fields.length !== second.fields.length)
+    return first.fields.length > second.fields.length;
   if (a.distance !== b.distance) return a.distance < b.distance;
-  const [first, second] = [a.institute, b.institute];
   return first.name === second.name ? first.id < second.id : first.name < second.name;
 }
 

@@ -46,7 +46,7 @@ export function addStaffCommands(program: Command, withPlatform: WithPlatform): 
     .action((typed: string, options: { name: string; branch: string }) =>
       withPlatform(async (platform) => {
         const email = validate(emailField, typed);
-        const full_name = validate(requiredText(100, "Give their name in --name"), options.name);
+        const full_name = validate(requiredText(120, "Give their name in --name"), options.name);
         const branch = await findBranch(platform.db, options.branch);
         const taken = await addCounsellor(platform, { email, full_name, branch_id: branch.id });
         printTaken(`Added ${full_name} at ${branch.name}`, taken);

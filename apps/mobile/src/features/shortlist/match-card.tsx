@@ -73,7 +73,9 @@ export function MatchCard({ item, application, onApply }: MatchCardProps): React
   const { id, institute, score, points, reasons } = item;
   const { name, city, destination } = institute;
   const saved = saving.isPending ? saving.variables.body.saved : item.saved;
-  const tone = score >= STRONG_SCORE ? "green" : score >= FAIR_SCORE ? "amber" : "neutral";
+  // Field weighs little, so a place that does not teach it can still score 90.
+  const isStrong = score >= STRONG_SCORE && PARTS.every((part) => points[part] > 0);
+  const tone = isStrong ? "green" : score >= FAIR_SCORE ? "amber" : "neutral";
   const level =
     institute.levels.length > 0 ? shortLevelLabel(item.target_level) : t`Levels unknown`;
 

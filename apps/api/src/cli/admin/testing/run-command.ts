@@ -18,8 +18,9 @@ export function commandsOn(platform: Platform): (...args: string[]) => Promise<P
   return async (...args) => {
     const out: string[] = [];
     const err: string[] = [];
-    using _log = vi.spyOn(console, "log").mockImplementation((line) => out.push(line));
-    using _error = vi.spyOn(console, "error").mockImplementation((line) => err.push(line));
+    using spies = new DisposableStack();
+    spies.use(vi.spyOn(console, "log").mockImplementation((line) => out.push(line)));
+    spies.use(vi.spyOn(console, "error").mockImplementation((line) => err.push(line)));
     const program = new Command("overseas").exitOverride().configureOutput({ writeErr() {} });
     addAdminCommands(program, (task) => task(platform));
     const failed = await program.parseAsync(args, { from: "user" }).then(
