@@ -16,9 +16,9 @@ export function FirstSteps(): ReactElement {
       <EmptyState
         icon={IconRoute}
         title={t`Now choose where to apply`}
-        message={t`You have no applications yet. Your results lead to institutes that match.`}
+        message={t`You have no applications yet. Start one from the institutes that match you.`}
       >
-        <Button label={t`See my eligibility`} href="/eligibility" />
+        <Button label={t`See matching institutes`} href="/shortlist" />
         {shortcut}
       </EmptyState>
     );

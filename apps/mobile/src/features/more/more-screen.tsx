@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import IconChecklist from "@tabler/icons-react-native/IconChecklist";
+import IconListSearch from "@tabler/icons-react-native/IconListSearch";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import IconSchool from "@tabler/icons-react-native/IconSchool";
@@ -46,6 +47,13 @@ export function MoreScreen(): ReactElement {
               title={t`Eligibility`}
               subtitle={t`Where you can go, and why`}
               href="/eligibility"
+            />
+            <Row
+              icon={IconListSearch}
+              tone="violet"
+              title={t`Shortlist`}
+              subtitle={t`Institutes that match you`}
+              href="/shortlist"
             />
           </RowGroup>
           <RowGroup>
