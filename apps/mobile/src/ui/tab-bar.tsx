@@ -11,6 +11,7 @@ import { useColors } from "./use-colors";
 
 /** The width of one letter of a label. The face is monospaced, so no label need ever be cut. */
 const LETTER_WIDTH = 6;
+const MOST_COUNTED = 99;
 
 /** The flat bar of Android and the web. */
 export function TabBar({
@@ -34,7 +35,8 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon, count = 0 }) => {
+        {tabs.map(({ name, label, icon, count: waiting = 0 }) => {
+          const count = Math.min(waiting, MOST_COUNTED);
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const current = route === state.routes[state.index];
@@ -67,7 +69,7 @@ export function TabBar({
               {count > 0 && (
                 <View style={[styles.badge, { backgroundColor: colors.blue }]}>
                   <Text variant="captionStrong" color="card" allowFontScaling={false}>
-                    {Math.min(count, 99)}
+                    {count}
                   </Text>
                 </View>
               )}
