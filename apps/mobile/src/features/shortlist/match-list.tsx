@@ -10,7 +10,13 @@ import { useSettings } from "@/session/use-settings";
 import { Text } from "@/ui/text";
 import { MatchCard } from "./match-card";
 
-export function MatchList({ items }: { items: ShortlistItem[] }): ReactElement {
+interface MatchListProps {
+  items: ShortlistItem[];
+  /** Says what the scores are. */
+  note: string;
+}
+
+export function MatchList({ items, note }: MatchListProps): ReactElement {
   const { t } = useLingui();
   const { id } = useAccount();
   const isDemo = Boolean(useSettings()?.demo);
@@ -19,7 +25,7 @@ export function MatchList({ items }: { items: ShortlistItem[] }): ReactElement {
   return (
     <>
       <Text variant="caption" color="muted">
-        {t`A match shows fit with your grade, English, budget and field. It is not a chance of admission.`}
+        {note}
         {isDemo && ` ${t`These institutes and their figures are samples.`}`}
       </Text>
       {items.map((item) => (

@@ -60,7 +60,10 @@ export function Matches({
       <SearchSummary search={search} onChange={change} />
       <SearchCautions search={search} qualification={qualification} results={results} />
       {items.length > 0 ? (
-        <MatchList items={items} />
+        <MatchList
+          items={items}
+          note={t`A match shows how well it fits you, not your chance of admission.`}
+        />
       ) : (
         <EmptyState icon={IconSearch} title={t`No matches; widen budget or destinations`}>
           <Button variant="secondary" label={t`Try another search`} onPress={change} />

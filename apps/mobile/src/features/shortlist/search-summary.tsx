@@ -5,10 +5,11 @@ import {
 } from "@overseas/domain/destinations/destination";
 import { formatFee } from "@overseas/domain/institutes/fee";
 import type { Search } from "@overseas/domain/shortlist/search";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
 import type { ReactElement } from "react";
 import { shortLevelLabel } from "@/features/eligibility/wording";
-import { Button } from "@/ui/button";
 import { Flag } from "@/ui/flag";
+import { IconButton } from "@/ui/icon-button";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
 
@@ -28,15 +29,7 @@ export function SearchSummary({ search, onChange }: SearchSummaryProps): ReactEl
         leading={<Flag destination={destination} />}
         title={`${DESTINATION_NAMES[destination]} · ${field || t`Any field`}`}
         subtitle={`${shortLevelLabel(target_level)} · ${t`${budget} a year`}`}
-        trailing={
-          <Button
-            compact
-            variant="plain"
-            label={t`Change`}
-            aria-label={t`Change the search`}
-            onPress={onChange}
-          />
-        }
+        trailing={<IconButton icon={IconPencil} label={t`Change the search`} onPress={onChange} />}
       />
     </RowGroup>
   );

@@ -78,7 +78,9 @@ function Lists(props: Omit<ComponentProps<typeof Matches>, "asked" | "onSettled"
 
 function Saved({ items }: { items: Shortlist["saved"] }): ReactElement {
   const { t } = useLingui();
-  if (items.length > 0) return <MatchList items={items} />;
+  if (items.length > 0) {
+    return <MatchList items={items} note={t`Each match is as of the search that last found it.`} />;
+  }
   return (
     <EmptyState
       icon={IconBookmark}
