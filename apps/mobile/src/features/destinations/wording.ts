@@ -42,6 +42,7 @@ export function tuitionRange({ destination, costs }: Guide, level: TargetLevel):
   const range = costs.tuition[level]?.per_year;
   if (!range) return t`Ask your counsellor`;
   const currency = DESTINATION_CURRENCIES[destination];
-  const [low, high] = [range.low, range.high].map((fee) => fee.toLocaleString(i18n.locale));
+  const low = range.low.toLocaleString(i18n.locale);
+  const high = range.high.toLocaleString(i18n.locale);
   return t`${currency} ${low} to ${high}`;
 }

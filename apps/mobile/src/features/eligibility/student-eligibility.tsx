@@ -9,6 +9,7 @@ import { QueryView } from "@/ui/query-view";
 import { Section } from "@/ui/section";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { useNow } from "@/ui/use-now";
 import { AssessmentCard } from "./assessment-card";
 import { OutcomeCounts } from "./outcome-counts";
 import { useEligibility } from "./use-eligibility";
@@ -52,7 +53,7 @@ export function StudentEligibility({ studentId }: { studentId: string }): ReactE
 function StatedFigures({ qualification }: { qualification: Qualification }): ReactElement {
   const { t } = useLingui();
   const { aptitude_test, aptitude_score, passing_year } = qualification;
-  const expected = passing_year > new Date().getFullYear();
+  const expected = passing_year > useNow().getFullYear();
   const figures = [
     [t`Education`, educationLabel(qualification.education_level)],
     [t`Grade`, `${qualification.grade_pct}%`],

@@ -59,7 +59,8 @@ export function summariseFacts(facts: QualificationFacts): string {
 
 /** The reasons of an eligible result, cut to a line or two. */
 export function summariseEligible({ criteria }: Assessment, facts: QualificationFacts): string {
-  const { value: grade, limit: minimumGrade } = criteria.grade;
+  const grade = facts.grade_pct;
+  const minimumGrade = criteria.grade.limit;
   const taken = englishScoreOf(facts);
   const score = englishLabel(facts);
   const band = criteria.english.limit.toFixed(1);
