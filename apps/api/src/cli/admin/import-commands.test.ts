@@ -153,6 +153,11 @@ describe("a faulty file", () => {
     });
   });
 
+  test("a cell that has swallowed the rows after it is refused", async () => {
+    const { err } = await importInstitutes(`name,city,country,fee\nA,B,UK,"${"1,".repeat(1e5)}"`);
+    expect(err).toContain("It is far too long");
+  });
+
   test("a file that is not there is named", async () => {
     const { err } = await overseas("import", "institutes", "missing.csv");
     expect(err).toBe("There is no file at missing.csv");

@@ -12,10 +12,7 @@ export interface Assignment {
   to: string | null;
 }
 
-export const isActiveCounsellor = and(
-  eq(profiles.role, "counsellor"),
-  isNull(profiles.disabled_at),
-);
+const isActiveCounsellor = and(eq(profiles.role, "counsellor"), isNull(profiles.disabled_at));
 export const isActiveStudent = and(eq(profiles.role, "student"), isNull(profiles.disabled_at));
 
 /** Tells everyone concerned. Call it after the commit. */

@@ -2,6 +2,8 @@ import { Refusal } from "../../platform/refusal.ts";
 import { readSheets, unreadable } from "./read-sheets.ts";
 import type { Cell, Sheet } from "./read-sheets.ts";
 
+const LONGEST_CELL = 5000;
+
 export interface Column<Value> {
   /** Other headings that mean this column. Case, spaces and punctuation never matter. */
   headings: string[];
@@ -92,7 +94,10 @@ function readRows<C extends Columns>(
     for (const [position, key] of keys.entries()) {
       const [cell = "", heading = ""] = [cells[position], headings[position]];
       try {
-        if (key) values[key] = columns[key]?.read(cell, heading);
+        if (!key) continue;
+        if (String(cell).length > LONGEST_CELL)
+          throw unreadable("It is far too long. Is a quotation mark out of place?");
+        values[key] = columns[key]?.read(cell, heading);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const shown = cell === "" ? "is empty" : `has "${String(cell).slice(0, 60)}"`;
