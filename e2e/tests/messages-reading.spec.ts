@@ -1,6 +1,7 @@
 import { raiseMarks } from "@overseas/domain/messages/endpoints";
 import { expect } from "@playwright/test";
 import type { Page } from "@playwright/test";
+import { goOffline, goOnline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import type { People, Person } from "../harness/people.ts";
 import { test } from "../harness/test.ts";
@@ -92,6 +93,31 @@ test("nothing is read on another tab, in the background or scrolled up", async (
   await say(counsellor, student, "Note 44");
   await isRead(44);
 });
+
+for (const away of ["offline", "on another tab"]) {
+  test(`a backlog that came while ${away} is shown from its first message`, async ({
+    people,
+    open,
+  }) => {
+    const { student, counsellor } = await history(people, 20, 20);
+    const page = await open(student, "/messages");
+    await expect(bubbleOf(page, "Note 20")).toBeInViewport();
+    const messagesTab = page.getByRole("tab", { name: /Messages/ });
+    await (away === "offline" ? goOffline(page) : page.getByRole("tab", { name: /More/ }).click());
+    await say(
+      counsellor,
+      student,
+      ...Array.from({ length: 40 }, (_, index) => `Note ${index + 21}`),
+    );
+    if (away !== "offline") await expect(messagesTab).toContainText("40");
+    await (away === "offline" ? goOnline(page) : messagesTab.click());
+
+    await expect.poll(() => readSeq(student)).toBeGreaterThan(21);
+    await outlastGlance(page);
+    await expect(page.getByText("40 unread messages")).toBeInViewport();
+    expect(await readSeq(student)).toBeLessThan(36);
+  });
+}
 
 test("an older page loads without a jump, and few rows stay mounted", async ({ people, open }) => {
   const { student } = await history(people, 160, 160);

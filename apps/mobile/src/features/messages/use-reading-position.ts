@@ -6,6 +6,7 @@ import {
   type RefObject,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
 } from "react";
@@ -56,6 +57,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const [phase, setPhase] = useState<"placing" | "placed" | "steady">("placing");
   const following = useRef(start === undefined);
   const lastOffset = useRef(0);
+  const lastHeight = useRef(Infinity);
 
   function follow(isFollowing: boolean): void {
     following.current = isFollowing && !thread.state.isDetached;
@@ -86,7 +88,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     setPhase("placing");
     void list.current?.scrollToIndex({ index, viewOffset: LEAD_IN }).then(() => setPhase("placed"));
   });
-  useEffect(() => showDivider(), [state.divider]);
+  useLayoutEffect(() => showDivider(), [state.divider]);
 
   const takeStock = useEffectEvent(() => {
     if (!list.current) return;
@@ -137,6 +139,12 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
       onViewableItemsChanged({ viewableItems }) {
         setIsAtStart(viewableItems[0]?.index === 0);
         setLastVisible(viewableItems.at(-1)?.key);
+      },
+      // This comes before the frame is drawn, and the size event only after it.
+      onCommitLayoutEffect() {
+        const height = list.current?.getChildContainerDimensions().height ?? 0;
+        if (height > lastHeight.current) stickToEnd();
+        lastHeight.current = height;
       },
       onContentSizeChange: stickToEnd,
       onLayout: stickToEnd,
