@@ -31,6 +31,31 @@ test("a message reaches both sides whole, and pushes to the other side without i
   expect(await heard(server, own, "push")).toEqual([]);
 });
 
+test.each(["student", "counsellor"])(
+  "a %s who muted messages still gets them, with no push",
+  async (side) => {
+    const chat = await conversation(server);
+    const [muted, other] =
+      side === "student" ? [chat.student, chat.counsellor] : [chat.counsellor, chat.student];
+    await server.platform.db
+      .update(profiles)
+      .set({ muted_pushes: ["message"] })
+      .where(eq(profiles.id, muted.id));
+    const sockets = [await muted.listen(), await other.listen()];
+    await chat.say(other);
+    await chat.say(muted);
+    expect(await heard(server, sockets[0], "message")).toHaveLength(2);
+    expect(await heard(server, sockets[0], "push")).toHaveLength(0);
+    expect(await heard(server, sockets[1], "push")).toHaveLength(1);
+  },
+);
+
+test("a message to a thread with no counsellor waits for one", async () => {
+  const student = await server.student();
+  const request = { params: { id: student.id }, body: { id: randomUUID(), body: "Anyone?" } };
+  expect((await student.call(sendMessage, request)).seq).toBe(1);
+});
+
 test("a send is one statement", async () => {
   const { student } = await conversation(server);
   const query = vi.fn(server.platform.database.query);

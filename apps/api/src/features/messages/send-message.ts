@@ -1,21 +1,23 @@
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
+import type { PushKind } from "@overseas/domain/contract/push-payload";
 import type { FileInfo } from "@overseas/domain/files/file-info";
 import type { sendMessage } from "@overseas/domain/messages/endpoints";
 import { isBlank } from "@overseas/domain/messages/message";
-import type { Message } from "@overseas/domain/messages/message";
+import type { Message, Subject } from "@overseas/domain/messages/message";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { sendPush } from "../accounts/send-push.ts";
-import { audienceOf } from "../caseload/student-access.ts";
-import { MESSAGE, REACHABLE } from "./thread-sql.ts";
+import { audienceOf, requireStudent } from "../caseload/student-access.ts";
+import { loadMessages } from "./read-messages.ts";
+import { REACHABLE } from "./thread-sql.ts";
 
 export type NewMessage = BodyOf<typeof sendMessage>;
 
-interface Outcome {
+interface Added extends Pick<Message, "seq" | "sender_name"> {
   counsellor_id: string | null;
-  added: Message | null;
-  earlier: Message | null;
+  /** The recipient's. */
+  muted_pushes: PushKind[] | null;
 }
 
 /**
@@ -25,76 +27,112 @@ interface Outcome {
  */
 const SEND = `
   with student as (
-    select id, counsellor_id from profiles where id = $2 and ${REACHABLE} for share
-  ),
-  earlier as (select ${MESSAGE} from messages where id = $3),
-  application as (
-    select jsonb_build_object('kind', 'application', 'id', a.id, 'name', i.name) as about
-    from applications a join institutes i on i.id = a.institute_id
-    where a.id = $6 and a.student_id = $2
+    select id, counsellor_id, muted_pushes from profiles
+    where id = $2 and ${REACHABLE} and not exists (select from messages where id = $3)
+    for share
   ),
   counter as (
     insert into threads as t (student_id, last_seq, unanswered_since)
     select id, 1, case when id = $1 then $5::timestamptz end from student
-    where not exists (select from earlier) and ($6 is null or exists (select from application))
     on conflict (student_id) do update set
       last_seq = t.last_seq + 1,
       unanswered_since = case when t.student_id = $1 then coalesce(t.unanswered_since, $5) end
     returning last_seq
   ),
+  sent as (
+    select last_seq as seq, s.counsellor_id,
+      case when s.id <> $1 then c.full_name end as sender_name,
+      case when s.id = $1 then c.muted_pushes else s.muted_pushes end as muted_pushes
+    from counter, student s left join profiles c on c.id = s.counsellor_id
+  ),
   added as (
     insert into messages
       (id, student_id, seq, sender_id, sender_name, body, sent_at, about, attachment_key, attachment)
-    select $3, $2, last_seq, $1, (select full_name from profiles where id = $1 and $1 <> $2), $4, $5,
-      case when $6 is null then $7::jsonb else (select about from application) end, $8, $9
-    from counter
-    returning ${MESSAGE}
+    select $3, $2, seq, $1, sender_name, $4, $5, $6, $7, $8 from sent
   )
-  select counsellor_id,
-    (select row_to_json(added) from added) as added,
-    (select row_to_json(earlier) from earlier) as earlier
-  from student`;
+  select * from sent`;
 
 const UNIQUE_VIOLATION = "23505";
+
+/** Undefined when nothing was added: the thread is not the sender's, or the id is known. */
+async function insert(
+  { database }: Platform,
+  message: Omit<Message, keyof Added>,
+): Promise<Added | undefined> {
+  const { sender_id, student_id, id, body, sent_at, about, attachment_key, attachment } = message;
+  const values = [sender_id, student_id, id, body, sent_at, about, attachment_key, attachment];
+  try {
+    return (await database.query<Added>({ name: "send-message", text: SEND, values })).rows[0];
+  } catch (error) {
+    // Two copies at once both miss each other. The loser rolls back whole, its seq included.
+    if ((error as { code?: string }).code === UNIQUE_VIOLATION) return undefined;
+    throw error;
+  }
+}
+
+/** Undefined for an application that is not this student's. */
+async function subjectOf(
+  { database }: Platform,
+  studentId: string,
+  { application_id, destination }: NewMessage,
+): Promise<Subject | null | undefined> {
+  if (!application_id) return destination ? { kind: "destination", id: destination } : null;
+  const { rows } = await database.query<Subject>({
+    text: `select 'application' as kind, a.id, i.name
+           from applications a join institutes i on i.id = a.institute_id
+           where a.id = $1 and a.student_id = $2`,
+    values: [application_id, studentId],
+  });
+  return rows[0];
+}
+
+/** The stored message if this was a repeat, and otherwise the reason that nothing was added. */
+async function repeatOrRefuse(
+  platform: Platform,
+  actor: Actor,
+  studentId: string,
+  id: string,
+): Promise<Message> {
+  await requireStudent(platform.db, actor, studentId);
+  const [earlier] = await loadMessages(platform, [id]);
+  if (!earlier) throw notFound("application");
+  if (earlier.sender_id === actor.id && earlier.student_id === studentId) return earlier;
+  throw conflict("id_taken", "Another message already has that id");
+}
 
 export async function addMessage(
   platform: Platform,
   actor: Actor,
   studentId: string,
-  { id, body, application_id, destination }: NewMessage,
+  input: NewMessage,
   file?: FileInfo & { key: string },
 ): Promise<Message> {
+  const { id, body } = input;
   if (!file && isBlank(body)) throw badFields({ body: "Write a message or attach a file" });
-  const { key = null, ...attachment } = file ?? {};
-  const values = [
-    actor.id,
-    studentId,
+  const about = await subjectOf(platform, studentId, input);
+  if (about === undefined) return repeatOrRefuse(platform, actor, studentId, id);
+
+  const { key = null, ...info } = file ?? {};
+  const written = {
     id,
+    student_id: studentId,
+    sender_id: actor.id,
     body,
-    platform.now().toISOString(),
-    application_id ?? null,
-    destination ? { kind: "destination", id: destination } : null,
-    key,
-    file ? attachment : null,
-  ];
-  const run = (): Promise<{ rows: Outcome[] }> =>
-    platform.database.query<Outcome>({ name: "send-message", text: SEND, values });
-  // Two copies at once both miss each other. The loser rolls back whole, and then finds the winner.
-  const { rows } = await run().catch((error: { code?: string }) =>
-    error.code === UNIQUE_VIOLATION ? run() : Promise.reject(error),
-  );
-  if (!rows[0]) throw notFound("student");
-  const { counsellor_id, added, earlier } = rows[0];
+    attachment_key: key,
+    attachment: file ? (info as FileInfo) : null,
+    about,
+    sent_at: platform.now().toISOString(),
+    delivered_at: null,
+    read_at: null,
+  };
+  const added = await insert(platform, written);
+  if (!added) return repeatOrRefuse(platform, actor, studentId, id);
 
-  if (earlier) {
-    if (earlier.sender_id === actor.id && earlier.student_id === studentId) return earlier;
-    throw conflict("id_taken", "Another message already has that id");
-  }
-  if (!added) throw notFound("application");
-
-  const audience = audienceOf({ id: studentId, counsellor_id });
-  platform.bus.publish(audience, { type: "message", message: added });
+  const { counsellor_id, muted_pushes, seq, sender_name } = added;
+  const message = { ...written, seq, sender_name };
+  platform.bus.publish(audienceOf({ id: studentId, counsellor_id }), { type: "message", message });
   const recipient = actor.id === studentId ? counsellor_id : studentId;
-  if (recipient) void sendPush(platform, recipient, { kind: "message", id, student_id: studentId });
-  return added;
+  const push = { kind: "message", id, student_id: studentId } as const;
+  if (recipient) void sendPush(platform, recipient, push, muted_pushes ?? []);
+  return message;
 }
