@@ -34,7 +34,7 @@ export type ThreadRow = { key: string } & (
   | { kind: "message"; entry: Entry; startsGroup: boolean; endsGroup: boolean }
 );
 
-export interface Reader {
+interface Reader {
   id: string;
   role: Role;
 }
