@@ -1,4 +1,5 @@
 import type { Server } from "node:http";
+import type { Duplex } from "node:stream";
 import { CLOSE_UNAUTHORISED, HEARTBEAT_INTERVAL_MS } from "@overseas/domain/contract/live-event";
 import type { LiveEvent } from "@overseas/domain/contract/live-event";
 import { WebSocketServer } from "ws";
@@ -23,6 +24,12 @@ function tokenIn(frame: RawData): string | undefined {
   }
 }
 
+/** Frames sent in one tick, such as a message and its push, leave in one system call. */
+function gatherWrites(stream: Duplex): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 function send(socket: WebSocket, event: LiveEvent): void {
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
   else socket.send(JSON.stringify(event));
@@ -42,7 +49,7 @@ export function serveLiveSockets(
   /** Each admitted socket, and whether it answered the last ping. */
   const admitted = new Map<WebSocket, boolean>();
 
-  async function admit(socket: WebSocket, frame: RawData): Promise<void> {
+  async function admit(socket: WebSocket, stream: Duplex, frame: RawData): Promise<void> {
     const token = tokenIn(frame);
     const actor = token ? await authenticate(platform, token) : null;
     if (!token || !actor) return socket.close(CLOSE_UNAUTHORISED);
@@ -56,6 +63,7 @@ export function serveLiveSockets(
       // A sign-out may be among the events that this process missed.
       if (event.type === "resync") recheck().catch(() => socket.close(CLOSE_RESTARTING));
       if (event.type !== "signed_out") {
+        gatherWrites(stream);
         if (admitted.has(socket)) send(socket, event);
       } else if ((event.session_id ?? actor.session_id) === actor.session_id) {
         socket.close(CLOSE_UNAUTHORISED);
@@ -80,7 +88,7 @@ export function serveLiveSockets(
       socket.on("error", () => socket.terminate());
       socket.once("message", (frame) => {
         clearTimeout(deadline);
-        admit(socket, frame).catch(() => socket.close(CLOSE_RESTARTING));
+        admit(socket, stream, frame).catch(() => socket.close(CLOSE_RESTARTING));
       });
     });
   });

@@ -12,6 +12,10 @@ const signingKey = perPlatform(({ config }) =>
   ),
 );
 
+const MOST_VERIFIED = 10_000;
+/** Checking a signature is a fifth of a short request. Whether the sign-in still stands is asked every time. */
+const verifiedTokens = perPlatform(() => new Map<string, { sid: string; exp: number }>());
+
 export async function signAccessToken(platform: Platform, sessionId: string): Promise<string> {
   const now = Math.floor(platform.now().getTime() / 1000);
   return new SignJWT({ sid: sessionId })
@@ -23,11 +27,20 @@ export async function signAccessToken(platform: Platform, sessionId: string): Pr
 
 /** The sign-in that a token names, or null if the token is not ours or has expired. */
 export async function sessionIdOf(platform: Platform, token: string): Promise<string | null> {
+  const verified = verifiedTokens(platform);
+  const known = verified.get(token);
+  if (known) return platform.now().getTime() < known.exp * 1000 ? known.sid : null;
   try {
-    const { payload } = await jwtVerify<{ sid: string }>(token, await signingKey(platform), {
-      algorithms: ["HS256"],
-      currentDate: platform.now(),
-    });
+    const { payload } = await jwtVerify<{ sid: string; exp: number }>(
+      token,
+      await signingKey(platform),
+      {
+        algorithms: ["HS256"],
+        currentDate: platform.now(),
+      },
+    );
+    if (verified.size >= MOST_VERIFIED) verified.clear();
+    verified.set(token, payload);
     return payload.sid;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;

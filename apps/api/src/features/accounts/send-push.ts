@@ -18,14 +18,18 @@ const mutedKinds = perPlatform(
     ),
 );
 
-/** The sending half of `PushGateway`. Call it after the commit; it never throws. */
+/**
+ * The sending half of `PushGateway`. Call it after the commit; it never throws.
+ * A hot path that has already read the user's `muted_pushes` passes them in.
+ */
 export async function sendPush(
   platform: Platform,
   userId: string,
   payload: PushPayload,
+  knownMuted?: PushKind[],
 ): Promise<void> {
   try {
-    const muted = await mutedKinds(platform).load(userId);
+    const muted = knownMuted ?? (await mutedKinds(platform).load(userId));
     if (!muted.includes(payload.kind)) platform.bus.publish([userId], { type: "push", payload });
   } catch (error) {
     platform.log.warn({ err: error }, "push not sent");
