@@ -98,6 +98,16 @@ test.each([
   expect(Math.max(...waits)).toBeLessThanOrEqual(60_000);
 });
 
+test("messages written during an outage do not lengthen the backoff", async () => {
+  const { add, fail, attempts } = await open();
+  for (const id of "abcdefg") {
+    await add(id);
+    await fail(localFailure("no_connection"));
+  }
+  await pass(1000);
+  expect(attempts).toHaveLength(8);
+});
+
 test("a reconnect cuts a backoff short, but not a wait that the server asked for", async () => {
   const { outbox, add, fail, tried } = await open();
   await add("a");

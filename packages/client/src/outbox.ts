@@ -213,13 +213,12 @@ export class Outbox<Payload> {
     } catch (error) {
       const wish = error instanceof ApiError ? error.retryAfterMs : undefined;
       if (this.stopWatching && (wish !== undefined || !lane.isNudged)) {
-        const cancel = clock.after(
-          wish ?? backoffMs(lane.failures++, LONGEST_WAIT_MS, clock),
-          () => {
-            lane.wait = undefined;
-            this.resume(name);
-          },
-        );
+        const cancel = clock.after(wish ?? backoffMs(lane.failures, LONGEST_WAIT_MS, clock), () => {
+          // Only a wait that ran its course lengthens the next, however much is added meanwhile.
+          lane.failures += 1;
+          lane.wait = undefined;
+          this.resume(name);
+        });
         lane.wait = { cancel, isServersWish: wish !== undefined };
       }
     }
