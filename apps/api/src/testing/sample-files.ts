@@ -22,3 +22,11 @@ export async function photoFile(): Promise<File> {
 export function heicFile(name = "photo.heic", type = "image/heic"): File {
   return new File([readFileSync(new URL("sideways.heic", import.meta.url))], name, { type });
 }
+
+/** A noisy 12-megapixel JPEG of nearly 10 MB, the dearest that a phone is likely to send. */
+export async function cameraPhotoFile(): Promise<File> {
+  const noise = { type: "gaussian", mean: 128, sigma: 40 } as const;
+  const create = { width: 4032, height: 3024, channels: 3, background: "grey", noise } as const;
+  const content = await sharp({ create }).jpeg({ quality: 94 }).toBuffer();
+  return new File([new Uint8Array(content)], "photo.jpg", { type: "image/jpeg" });
+}

@@ -28,6 +28,7 @@ async function tryPreviews({ log }: Platform, file: UploadedFile): Promise<Previ
 async function store(platform: Platform, key: string, file: UploadedFile): Promise<FileInfo> {
   const { name, mime, size_bytes } = file;
   const previews = await tryPreviews(platform, file);
+  await markLoose(platform.db, key, platform.now());
   try {
     if (previews) {
       for (const variant of ["preview", "thumbnail"] as const) {
@@ -56,7 +57,6 @@ export async function keepUpload<Result>(
 ): Promise<Result> {
   await platform.limiter.spend(UPLOADS, studentId);
   const key = `${studentId}/${randomUUID()}`;
-  await markLoose(platform.db, key, platform.now());
   const info = await store(platform, key, file);
   try {
     const result = await writeRow({ key, ...info });

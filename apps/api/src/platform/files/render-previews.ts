@@ -1,4 +1,3 @@
-import { buffer } from "node:stream/consumers";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import type { Sharp } from "sharp";
@@ -26,7 +25,7 @@ export interface Previews {
 }
 
 async function decode(file: UploadedFile): Promise<Sharp> {
-  const bytes = await buffer(file.read());
+  const bytes = Buffer.concat(await file.read().toArray());
   if (file.mime === "image/heic") {
     const job = { bytes, maxPixels: MAX_PIXELS };
     const { data, width, height } = await decodeHeic(job, TIMEOUT_SECONDS * 1000);

@@ -1,14 +1,13 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import { connect } from "node:net";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
-import { pipeline } from "node:stream/promises";
 import { deleteDocument, getDocumentFile } from "@overseas/domain/documents/endpoints";
 import { parse } from "content-disposition";
 import { addHours } from "date-fns";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { documentsOf, storedKeys, tryUpload, upload } from "../../testing/document-steps.ts";
+import { sendEndlessUpload } from "../../testing/endless-upload.ts";
 import { heicFile, pdfFile, photoFile } from "../../testing/sample-files.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { keepUpload } from "./keep-upload.ts";
@@ -111,19 +110,10 @@ describe("the form", () => {
   test.each([
     ["file", DETAILS + filePart()],
     ["field", field("type", "")],
-    ["preamble", ""],
+    ["preamble", "x"],
   ])("an endless %s is cut off", async (_part, start) => {
     const student = await server.student();
-    const socket = connect(Number(new URL(server.url).port), "127.0.0.1");
-    const framed = (text) => `${text.length.toString(16)}\r\n${text}\r\n`;
-    const megabyte = Buffer.from(framed("x".repeat(2 ** 20)));
-    function* endless() {
-      yield `POST /api/documents HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${student.token}\r\n`;
-      yield `Content-Type: ${MULTIPART}\r\nTransfer-Encoding: chunked\r\n\r\n${framed(`${start}x`)}`;
-      // The ceiling only keeps the test finite if the server fails to stop it.
-      for (let sent = 0; sent < 300; sent++) yield megabyte;
-    }
-    await expect(pipeline(endless, socket)).rejects.toThrow(/EPIPE|ECONNRESET|Premature close/);
+    await expect(sendEndlessUpload(student, start)).rejects.toThrow(/EPIPE|ECONNRESET|Premature/);
     expect(await keysOf(student)).toEqual([]);
   });
 
