@@ -47,6 +47,13 @@ export function checklistSummary(entries: readonly Entry[]): string {
     missing > 0 && t`${missing} to add`,
   ]
     .filter((part) => part !== false)
-    .map((part) => part.replace(" ", "\u00A0"))
-    .join(" · ");
+    .map((part) => part.replaceAll(" ", "\u00A0"))
+    .join("\u00A0· ");
+}
+
+/** "4 of 13 verified", once there is a first. */
+export function checklistProgress(entries: readonly Entry[]): string {
+  const verified = countIn(entries, "verified");
+  const total = entries.length - countIn(entries, "optional", "failed");
+  return verified > 0 ? t`${verified} of ${total} verified` : checklistSummary(entries);
 }

@@ -14,7 +14,7 @@ import { Text } from "@/ui/text";
 import { type Entry, needsFixing } from "./checklist";
 import { ChecklistSections } from "./checklist-sections";
 import { DocumentSheet } from "./document-sheet";
-import { checklistSummary } from "./document-words";
+import { checklistProgress } from "./document-words";
 import { StudentEntry } from "./student-entry";
 import { UploadSheet } from "./upload-sheet";
 import { addingTo, replacing, type UploadTarget } from "./upload-target";
@@ -48,7 +48,7 @@ export function DocumentsScreen(): ReactElement {
     <Screen
       wide
       title={t`Documents`}
-      subtitle={checklist && checklistSummary(checklist.entries)}
+      subtitle={checklist && checklistProgress(checklist.entries)}
       offlineText={t`Offline · we'll upload when you're back`}
       onRefresh={query.refetch}
       action={
@@ -56,7 +56,9 @@ export function DocumentsScreen(): ReactElement {
           <IconButton
             icon={IconPlus}
             label={t`Add another document`}
-            onPress={() => setTarget({ details: { type: "", application_id } })}
+            onPress={() =>
+              setTarget({ details: { type: "", category: "academic", application_id } })
+            }
           />
         )
       }

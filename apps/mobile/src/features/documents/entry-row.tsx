@@ -33,7 +33,7 @@ export function EntryRow({ entry, applications, onPress }: EntryRowProps): React
         icon={IconFileText}
         tone={condition ? "neutral" : "blue"}
         title={entry.label}
-        subtitle={condition ? t`Optional: ${condition}` : t`Not added yet`}
+        subtitle={condition ? t`Only if ${condition}` : t`Not added yet`}
         trailing={onPress ? <Icon icon={IconPlus} size={18} color="blue" /> : null}
         onPress={onPress}
       />

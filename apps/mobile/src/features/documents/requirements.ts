@@ -50,7 +50,7 @@ function standardPapers(): VisaDocument[] {
   ];
 }
 
-/** The standard papers and those of the given destinations, each once. */
+/** The standard papers and those of the given destinations, each once, with the optional ones last. */
 export function requirementsOf(guides: readonly Guide[]): Requirement[] {
   const papers = [
     ...standardPapers(),
@@ -65,7 +65,8 @@ export function requirementsOf(guides: readonly Guide[]): Requirement[] {
     const only_if = paper.only_if && first.only_if;
     byKey.set(paper.key, { ...first, only_if, advice: [...first.advice, detail] });
   }
-  return [...byKey.values()];
+  const all = [...byKey.values()];
+  return [...all.filter(({ only_if }) => !only_if), ...all.filter(({ only_if }) => only_if)];
 }
 
 function plain(name: string): string {

@@ -6,7 +6,7 @@ import { uploadDocument } from "@overseas/domain/documents/endpoints";
 import IconUpload from "@tabler/icons-react-native/IconUpload";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
-import { useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import { buzzSuccess } from "@/device/haptics";
 import { FilePreview } from "@/features/files/file-preview";
 import { FileSources } from "@/features/files/file-sources";
@@ -15,7 +15,8 @@ import { useAccount } from "@/session/use-account";
 import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
-import { FormError, FormSelectField, FormTextField } from "@/ui/form-fields";
+import { ChipGroup } from "@/ui/chip-group";
+import { FormError, FormTextField } from "@/ui/form-fields";
 import { Sheet } from "@/ui/sheet";
 import { submitForm } from "@/ui/submit-form";
 import { Text } from "@/ui/text";
@@ -117,11 +118,21 @@ export function UploadSheet({ target, onClose }: UploadSheetProps): ReactElement
             label={t`What is it?`}
             hint={t`Such as a recommendation letter`}
           />
-          <FormSelectField
+          <Controller
             control={form.control}
             name="category"
-            label={t`Category`}
-            options={DOCUMENT_CATEGORIES.map((value) => ({ value, label: categoryName(value) }))}
+            render={({ field }) => (
+              <ChipGroup
+                wrap
+                label={t`Category`}
+                options={DOCUMENT_CATEGORIES.map((value) => ({
+                  value,
+                  label: categoryName(value),
+                }))}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
           />
         </>
       )}

@@ -1,10 +1,12 @@
+import { useLingui } from "@lingui/react/macro";
 import IconFileTypePdf from "@tabler/icons-react-native/IconFileTypePdf";
 import IconPhoto from "@tabler/icons-react-native/IconPhoto";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
 import { Icon } from "@/ui/icon";
-import { radius, size } from "@/ui/tokens";
+import { Text } from "@/ui/text";
+import { palettes, radius, size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
 import { hasPicture, isPdf, type ShownFile } from "./shown-file";
 import { useFileUri } from "./use-file-uri";
@@ -40,17 +42,26 @@ export function FileThumbnail({
 
 function Picture({ file, whole }: { file: ShownFile; whole: boolean }): ReactElement | null {
   const colors = useColors();
+  const { t } = useLingui();
   const uri = useFileUri(file, whole ? "preview" : "thumbnail").data;
   const { hasFailed, onError } = useImageFailure(uri);
+  if (hasFailed && whole) {
+    return <Text variant="caption" color="muted">{t`No preview on this device yet`}</Text>;
+  }
   if (!uri || hasFailed) return null;
+  // What is clear in a PNG is paper, in dark mode too. The server's previews are already so.
+  const isClear = file.mime === "image/png" && !("endpoint" in file);
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="none"
       contentFit={whole ? "contain" : "cover"}
       onError={onError}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.well }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: isClear ? palettes.light.card : colors.well },
+      ]}
     />
   );
 }
@@ -59,6 +70,7 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: "center",
     justifyContent: "center",
+    gap: space.sm,
     maxWidth: "100%",
     borderRadius: radius.tile,
     overflow: "hidden",

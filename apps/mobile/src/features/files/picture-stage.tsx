@@ -7,7 +7,7 @@ import { type ReactElement, useState } from "react";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/ui/icon-button";
 import { Stack } from "@/ui/stack";
-import { space } from "@/ui/tokens";
+import { palettes, space } from "@/ui/tokens";
 
 const MAX_ZOOM = 4;
 /** A browser scrolls a zoomed picture by keyboard once it can take the focus. */
@@ -46,10 +46,17 @@ export function PictureStage({ uri, name, onError }: PictureStageProps): ReactEl
             tabIndex={SCROLL_FOCUS}
             contentContainerStyle={[styles.grow, styles.centred]}
           >
-            <View style={[styles.centred, styles.clipped, { width, height }]}>
+            <View
+              style={[
+                styles.centred,
+                styles.clipped,
+                shape !== undefined && styles.paper,
+                { width, height },
+              ]}
+            >
               <Image
                 source={{ uri }}
-                alt={name}
+                accessibilityLabel={name}
                 cachePolicy="none"
                 contentFit="contain"
                 allowDownscaling={false}
@@ -89,6 +96,8 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   centred: { alignItems: "center", justifyContent: "center" },
   clipped: { overflow: "hidden" },
+  // What is clear in a picture is paper, in dark mode too.
+  paper: { backgroundColor: palettes.light.card },
   picture: { position: "absolute" },
   tools: { justifyContent: "center", padding: space.md },
 });
