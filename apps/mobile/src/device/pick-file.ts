@@ -20,7 +20,7 @@ import type { PickerAsset } from "./file-content-types";
 
 export type FileSource = "camera" | "library" | "files";
 
-export type PickOutcome =
+type PickOutcome =
   | { kind: "picked"; file: PickedFile }
   | { kind: "cancelled" }
   | { kind: "denied" }

@@ -19,6 +19,8 @@ async function openDriver(config: Config): Promise<S3Driver> {
     visibility: "private",
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
+    // Left alone, the client prints plain lines into our JSON log. We log its errors ourselves.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: {
       connectionTimeout: 5000,
       socketTimeout: 60_000,

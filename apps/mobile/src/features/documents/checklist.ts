@@ -24,7 +24,7 @@ export type Entry = {
   | { state: "missing" | "optional" }
 );
 
-export interface ChecklistSources {
+interface ChecklistSources {
   documents: readonly Document[];
   queued: readonly QueuedDocument[];
   applications: readonly Application[];

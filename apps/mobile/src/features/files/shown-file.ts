@@ -3,7 +3,7 @@ import type { Endpoint } from "@overseas/domain/contract/endpoint";
 import type { FileInfo, fileQuery } from "@overseas/domain/files/file-info";
 import type { z } from "zod";
 
-export type FileEndpoint = Endpoint & { params: z.ZodObject; query: typeof fileQuery };
+type FileEndpoint = Endpoint & { params: z.ZodObject; query: typeof fileQuery };
 
 /** A file on the server, with the route that serves it. */
 export interface StoredFile extends FileInfo {
