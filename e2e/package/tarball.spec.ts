@@ -50,12 +50,14 @@ test("installed from the tarball, the demo shows a student their counsellor's mo
 
   const devices = new Devices(browser, server.url);
   const page = await devices.open(student, `/applications/${id}`);
-  await expect(page.getByText("MSc Robotics").first()).toBeVisible();
+  await expect(page.getByText("MSc Robotics").filter({ visible: true }).first()).toBeVisible();
   await counsellor.call(moveApplication, {
     params: { id },
     body: { from_status: "draft", to_status: "submitted", note: "Sent with your transcripts" },
   });
-  await expect(page.getByText("Sent with your transcripts").first()).toBeVisible();
+  await expect(
+    page.getByText("Sent with your transcripts").filter({ visible: true }).first(),
+  ).toBeVisible();
 
   const failedFonts = await page.evaluate(async () =>
     [...(await document.fonts.ready)]
