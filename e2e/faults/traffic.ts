@@ -38,10 +38,9 @@ export class BusyPair {
     this.student = student;
     this.counsellor = counsellor;
     this.#instituteId = instituteId;
-    this.#casework = counsellor.outbox(
-      "casework",
-      async ({ id }) => void (await this.#calls.get(id)!()),
-    );
+    this.#casework = counsellor.outbox("casework", async ({ id }) => {
+      await this.#calls.get(id)!();
+    });
   }
 
   static async start(cast: Cast): Promise<BusyPair> {

@@ -44,7 +44,9 @@ export class Installation {
 
   async start(mode: "serve" | "demo", settings: Settings = {}): Promise<OverseasProcess> {
     const server = await startOverseas(mode, { ...this.settings, ...settings });
-    this.#cleanup.defer(async () => void (await server.stop("SIGKILL")));
+    this.#cleanup.defer(async () => {
+      await server.stop("SIGKILL");
+    });
     return server;
   }
 

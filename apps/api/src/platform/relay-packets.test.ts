@@ -12,8 +12,8 @@ const events = fc.array(
 const perUser = (relayed) =>
   relayed.flatMap(([audience, event]) => audience.map((id) => [id, event]));
 
-test("each user gets their events in order, in distinct packets that PostgreSQL accepts", () => {
-  fc.assert(
+test("each user gets their events in order, in distinct packets that PostgreSQL accepts", async () => {
+  await fc.assert(
     fc.property(events, (relayed) => {
       const packets = pack([...relayed, ...relayed]);
       expect(new Set(packets).size).toBe(packets.length);
