@@ -41,7 +41,7 @@ export async function openOnPhone(
   const reach = address.startsWith("127.") ? "--localhost" : "--lan";
   const code = await run(
     ["pnpm", "--filter", "@overseas/mobile", "exec", "expo", "start", "--go", reach],
-    { EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: address, EXPO_OFFLINE: "" },
+    { EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: address },
   );
   demo.kill();
   await stopped;
