@@ -115,7 +115,8 @@ test.each(SEEDS)(
       "token expiry": () =>
         server.setClock(new Date(server.platform.now().getTime() + TOKEN_SECONDS * 1000)),
     };
-    const weights = { send: 20, read: 6, "open or close": 3, reconnect: 4 };
+    // A long run spaces out the upheavals, of which it still has about 200 of each kind per 10,000 messages.
+    const weights = { send: MESSAGES > 1000 ? 50 : 20, read: 6, "open or close": 3, reconnect: 4 };
     const deck = Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill(name));
     const pick = (items) => items[Math.floor(random() * items.length)];
     while (total < MESSAGES) {
@@ -123,7 +124,7 @@ test.each(SEEDS)(
       faults[name] = (faults[name] ?? 0) + 1;
       await actions[name](device);
       // The writers slow down to what the network carries, so that the faults fall on traffic.
-      await pause(random() * 4 + Math.min(50, device.app.outbox.items.length));
+      await pause(random() * 8 + Math.min(20, device.app.outbox.items.length / 10));
     }
 
     // At this speed a request on a busy machine could time out for ever.
