@@ -3,6 +3,8 @@ import { useLingui } from "@lingui/react/macro";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { type ReactElement, useState } from "react";
+import { Platform, View } from "react-native";
+import { walkedByArrowKeys } from "@/device/arrow-keys";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -93,17 +95,20 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
             );
           }
           return (
-            <RowGroup>
-              {students.map((student) => (
-                <StudentRow
-                  key={student.id}
-                  student={student}
-                  now={now}
-                  selected={student.id === openId}
-                  {...opener(student.id)}
-                />
-              ))}
-            </RowGroup>
+            <View {...walkedByArrowKeys}>
+              <RowGroup>
+                {students.map((student, index) => (
+                  <StudentRow
+                    key={student.id}
+                    student={student}
+                    now={now}
+                    tabIndex={index === 0 || Platform.OS !== "web" ? 0 : -1}
+                    selected={student.id === openId}
+                    {...opener(student.id)}
+                  />
+                ))}
+              </RowGroup>
+            </View>
           );
         }}
       </QueryView>

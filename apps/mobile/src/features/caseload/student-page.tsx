@@ -4,26 +4,26 @@ import IconPhone from "@tabler/icons-react-native/IconPhone";
 import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { StaffApplications } from "@/features/applications/staff/staff-applications";
 import { StaffDocuments } from "@/features/documents/staff/staff-documents";
 import { StudentEligibility } from "@/features/eligibility/student-eligibility";
 import { ThreadSearch } from "@/features/messages/thread-search";
 import { ThreadView } from "@/features/messages/thread-view";
 import { Avatar } from "@/ui/avatar";
-import { ChipGroup } from "@/ui/chip-group";
 import { EmptyState } from "@/ui/empty-state";
 import { IconButton } from "@/ui/icon-button";
 import { dial } from "@/ui/open-link";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
+import { Stack } from "@/ui/stack";
+import { space } from "@/ui/tokens";
 import { HandOverNotice } from "./hand-over-notice";
+import { NextWaitingButton } from "./next-waiting-button";
 import { StudentContact } from "./student-contact";
 import { studentName } from "./student-name";
+import { SECTIONS, StudentSections } from "./student-sections";
 import { useStudent } from "./use-students";
-
-function counted(label: string, count: number): string {
-  return count > 0 ? `${label} ${count}` : label;
-}
 
 export function StudentPage({
   id,
@@ -55,49 +55,69 @@ export function StudentPage({
     );
   }
 
-  const sections = [
-    { value: "applications", label: t`Applications` },
-    { value: "messages", label: counted(t`Messages`, student.unread_messages) },
-    { value: "documents", label: counted(t`Documents`, student.pending_documents) },
-    { value: "profile", label: t`Profile` },
-  ] as const;
-  const section = sections.find(({ value }) => value === params.section)?.value ?? "applications";
+  const section = SECTIONS.find((name) => name === params.section) ?? "applications";
   const name = studentName(student);
   const { phone } = student;
-  const isThread = section === "messages";
-  const call = phone && (
-    <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
+  const actions = (
+    <Stack row gap="sm">
+      {section === "messages" ? (
+        <ThreadSearch key={id} studentId={id} otherName={name} />
+      ) : (
+        phone && <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
+      )}
+      {besideList && <NextWaitingButton openId={id} />}
+    </Stack>
   );
 
+  // The header outlives a change of student or section, and so does the keyboard's focus in it.
   return (
     <Screen
       {...frame}
       title={name}
       subtitle={[phone, student.branch_name].filter(Boolean).join(" · ")}
       leading={<Avatar name={name} />}
-      action={isThread ? <ThreadSearch studentId={id} otherName={name} /> : call}
-      scroll={!isThread}
+      action={actions}
+      scroll={false}
     >
-      <ChipGroup
-        label={t`Sections`}
-        options={sections}
+      <StudentSections
+        student={student}
         value={section}
         onChange={(value) => router.setParams({ section: value })}
       />
-      {section === "applications" && (
-        <>
-          {student.handed_over && <HandOverNotice studentId={id} />}
-          <StaffApplications studentId={id} focusId={params.application_id} />
-        </>
-      )}
-      {isThread && <ThreadView studentId={id} otherName={name} />}
-      {section === "documents" && <StaffDocuments studentId={id} />}
-      {section === "profile" && (
-        <>
-          <StudentContact student={student} />
-          <StudentEligibility studentId={id} />
-        </>
+      {section === "messages" ? (
+        <ThreadView key={id} studentId={id} otherName={name} />
+      ) : (
+        <ScrollView
+          key={`${id} ${section}`}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {section === "applications" && (
+            <>
+              {student.handed_over && <HandOverNotice studentId={id} />}
+              <StaffApplications studentId={id} focusId={params.application_id} />
+            </>
+          )}
+          {section === "documents" && <StaffDocuments studentId={id} />}
+          {section === "profile" && (
+            <>
+              <StudentContact student={student} />
+              <StudentEligibility studentId={id} />
+            </>
+          )}
+        </ScrollView>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -space.lg },
+  content: {
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+});

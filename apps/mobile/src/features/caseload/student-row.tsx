@@ -7,7 +7,6 @@ import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { statusName } from "@/features/applications/status-words";
 import { daysLeft } from "@/features/applications/urgency";
 import { Avatar } from "@/ui/avatar";
@@ -15,13 +14,14 @@ import { formatElapsed } from "@/ui/format-date";
 import { Row } from "@/ui/row";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
-import { space } from "@/ui/tokens";
 import type { Action } from "@/ui/touchable";
 import { studentName } from "./student-name";
 
 interface StudentRowProps extends Action {
   student: StudentSummary;
   selected: boolean;
+  /** One row of the list takes the Tab key; the arrow keys reach the rest. */
+  tabIndex: 0 | -1;
   now: Date;
 }
 
@@ -53,7 +53,7 @@ function Reasons({ student, now }: Pick<StudentRowProps, "student" | "now">): Re
   const mine = steps.filter(({ owner }) => owner === "counsellor");
   const toConfirm = mine.some(({ done_by_student }) => done_by_student);
   return (
-    <Stack row wrap gap="xs" style={styles.tags}>
+    <Stack row wrap gap="xs">
       {unread > 0 && <Tag icon={IconMessageCircle} tone="blue" label={t`${unread} unread`} />}
       {unread === 0 && student.awaiting_reply && (
         <Tag icon={IconMessageCircle} tone="blue" label={t`Needs a reply`} />
@@ -69,5 +69,3 @@ function Reasons({ student, now }: Pick<StudentRowProps, "student" | "now">): Re
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ tags: { marginTop: space.xs } });
