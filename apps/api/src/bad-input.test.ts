@@ -16,6 +16,9 @@ const runs = {
   endOnFailure: true,
 };
 
+/** A check that fails without ending the parse lets these reach code that expects better. */
+const WRONG_VALUES = ["x".repeat(5000), "a\0b", "", 1e308, -1, 0.5, null, [], [{}], {}];
+
 const MALFORMED_BODIES = [
   ["application/json", "{"],
   ["application/json", "null"],
@@ -93,6 +96,19 @@ describe.each(taking.map((endpoint) => [`${endpoint.method} ${endpoint.path}`, e
         if (outcome.status < 300 && endpoint.method !== "get") world = undefined;
       });
       await fc.assert(property, runs);
+    });
+
+    test("answers each kind of wrong value in each field without a 5xx", async () => {
+      const { callers, valid } = await arrange(endpoint);
+      const [{ shaped }] = await fc.sample(trials(endpoint), { seed: 1, numRuns: 1 });
+      for (const part of PARTS.filter((each) => endpoint[each])) {
+        for (const [name] of shapeOf(endpoint[part]).fields) {
+          for (const value of WRONG_VALUES) {
+            const request = change(valid ?? shaped, [[part, name, value]]);
+            expectNoFault(await callers[0].attempt(endpoint, request));
+          }
+        }
+      }
     });
 
     if (!endpoint.body) return;

@@ -8,7 +8,7 @@ const MAX_BUDGET = 100_000_000;
 const ASK_FOR_BUDGET = "Enter your yearly budget for tuition, such as 20,000";
 
 const budgetField = z
-  .union([z.number(), z.string().max(40, ASK_FOR_BUDGET)], ASK_FOR_BUDGET)
+  .union([z.number(), z.string().max(40, { error: ASK_FOR_BUDGET, abort: true })], ASK_FOR_BUDGET)
   .transform((typed, context) => {
     const budget = readAmount(typed);
     if (budget && budget.amount >= 1 && budget.amount <= MAX_BUDGET) return budget;

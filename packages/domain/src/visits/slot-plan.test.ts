@@ -13,11 +13,11 @@ test("only whole slots are made", () => {
   ]);
 });
 
-test("a visit opened for editing and saved unchanged keeps its slots", () => {
+test("a visit opened for editing and saved unchanged keeps its slots", async () => {
   const time = fc
     .integer({ min: 0, max: 1439 })
     .map((minute) => new Date(minute * 60_000).toISOString().slice(11, 16));
-  fc.assert(
+  await fc.assert(
     fc.property(time, time, fc.integer({ min: 5, max: 240 }), (start, end, minutes) => {
       const slots = planSlots({ ...plan, start, end, minutes });
       fc.pre(slots.length > 0);
