@@ -17,7 +17,7 @@ export const EVENT_KINDS = [
 const courseChoiceSchema = z.object({ course: z.string(), intake: z.string() });
 
 /** What an event records beyond its statuses and note. */
-export const eventDetailSchema = z.object({
+const eventDetailSchema = z.object({
   /** `details_changed`: the course and intake before and after. */
   before: courseChoiceSchema.optional(),
   after: courseChoiceSchema.optional(),
@@ -31,7 +31,7 @@ export const eventDetailSchema = z.object({
 export type EventDetail = z.infer<typeof eventDetailSchema>;
 
 /** One line of an application's history. Only `moved` and `taken_back` change the status. */
-export const statusEventSchema = z.object({
+const statusEventSchema = z.object({
   id: idField,
   application_id: idField,
   /** Counts from 1 within the application. */

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { calendarDateField, instantField } from "../contract/fields.ts";
 import type { Status } from "./status.ts";
 
-export const STEP_OWNERS = ["student", "counsellor", "institute", "visa_office"] as const;
+const STEP_OWNERS = ["student", "counsellor", "institute", "visa_office"] as const;
 export const stepOwnerSchema = z.enum(STEP_OWNERS, "Choose who owes this step");
 
 export const nextStepSchema = z.object({

@@ -26,14 +26,12 @@ async function caseloadOf(size) {
   const counsellor = await server.counsellor();
   const student = { role: "student", counsellor_id: counsellor.id };
   // Namesakes make sure that paging does not lean on the name alone.
-  await server.platform.db
-    .insert(profiles)
-    .values(
-      Array.from({ length: size }, (_, index) => ({
-        ...student,
-        full_name: `Student ${index % 7}`,
-      })),
-    );
+  await server.platform.db.insert(profiles).values(
+    Array.from({ length: size }, (_, index) => ({
+      ...student,
+      full_name: `Student ${index % 7}`,
+    })),
+  );
   return counsellor;
 }
 
