@@ -1,6 +1,6 @@
 import type { IncomingMessage } from "node:http";
 import getRawBody from "raw-body";
-import type { z } from "zod";
+import { z } from "zod";
 import { badFields, Refusal } from "./refusal.ts";
 
 const MAX_JSON_BYTES = 65_536;
@@ -20,6 +20,22 @@ export async function readJson(incoming: IncomingMessage): Promise<unknown> {
     }
     throw new Refusal(400, "malformed", "The request is not valid JSON");
   }
+}
+
+/** A query or a form has no other way to leave a field out. */
+export function withoutBlanks(fields: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ""));
+}
+
+/** Many serialisers write null for an unset field. Where the schema has no use for it, it means left out. */
+export function withoutIdleNulls(schema: z.ZodType, body: unknown): unknown {
+  if (!(schema instanceof z.ZodObject) || typeof body !== "object" || body === null) return body;
+  const isIdle = ([name, value]: [string, unknown]): boolean =>
+    value === null &&
+    Object.hasOwn(schema.shape, name) &&
+    !z.safeParse(schema.shape[name], null).success;
+  const fields = Object.entries(body);
+  return fields.some(isIdle) ? Object.fromEntries(fields.filter((field) => !isIdle(field))) : body;
 }
 
 /** Parses input, or refuses with the first fault of each field. */

@@ -1,7 +1,9 @@
+import type { IncomingMessage } from "node:http";
 import type { Endpoint } from "@overseas/domain/contract/endpoint";
 import { receiveUpload } from "./files/receive-upload.ts";
+import type { Upload } from "./files/receive-upload.ts";
 import type { Platform } from "./platform.ts";
-import { readJson, validate } from "./read-input.ts";
+import { readJson, validate, withoutBlanks, withoutIdleNulls } from "./read-input.ts";
 import { badFields, forbidden, notSignedIn } from "./refusal.ts";
 import type { Actor, Http, Route } from "./route.ts";
 
@@ -26,6 +28,18 @@ async function admit(
   return actor;
 }
 
+async function readBody(
+  { method, body: schema }: Endpoint,
+  incoming: IncomingMessage,
+  upload: Upload | undefined,
+): Promise<unknown> {
+  if (!schema) return undefined;
+  if (upload) return validate(schema, withoutBlanks(upload.fields));
+  const json = await readJson(incoming);
+  // In a PATCH, null asks to clear the field, which must not be passed over in silence.
+  return validate(schema, method === "patch" ? json : withoutIdleNulls(schema, json));
+}
+
 /** The path of every request: admit the caller, validate the input, call the handler, answer. */
 export async function serveRoute(
   platform: Platform,
@@ -36,14 +50,13 @@ export async function serveRoute(
   const { incoming } = http.env;
   const actor = await admit(platform, authenticate, endpoint, http);
   const params = endpoint.params && validate(endpoint.params, http.req.param());
-  const query = endpoint.query && validate(endpoint.query, http.req.query());
+  const query = endpoint.query && validate(endpoint.query, withoutBlanks(http.req.query()));
 
   const isMultipart = /^multipart\//i.test(incoming.headers["content-type"] ?? "");
   const upload = endpoint.file && isMultipart ? await receiveUpload(incoming) : undefined;
   try {
     if (endpoint.file === "required" && !upload?.file) throw badFields({ file: "Choose a file" });
-    const body =
-      endpoint.body && validate(endpoint.body, upload?.fields ?? (await readJson(incoming)));
+    const body = await readBody(endpoint, incoming, upload);
     const request = { actor, params, query, body, file: upload?.file, http };
     const answer = await handle(platform, request as never);
     if (answer instanceof Response) return answer;

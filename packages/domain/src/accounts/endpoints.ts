@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { endpoint } from "../contract/endpoint.ts";
-import { idField, optionalText, requiredText } from "../contract/fields.ts";
+import { idField, optionalText, requiredId, requiredText } from "../contract/fields.ts";
 import { PUSH_KINDS } from "../contract/push-payload.ts";
 import {
   codeField,
@@ -130,7 +130,7 @@ export const updateProfile = endpoint({
     .object({
       full_name: requiredText(120, "Enter your full name"),
       phone: phoneField,
-      branch_id: z.uuid("Choose your home branch"),
+      branch_id: requiredId("Choose your home branch"),
       push_token: optionalText(500).nullable(),
       muted_pushes: z.array(z.enum(PUSH_KINDS)).max(PUSH_KINDS.length),
     })

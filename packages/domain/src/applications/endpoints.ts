@@ -5,6 +5,7 @@ import {
   idField,
   idParams,
   optionalText,
+  requiredId,
   requiredText,
 } from "../contract/fields.ts";
 import { applicationSchema } from "./application.ts";
@@ -13,7 +14,7 @@ import { statusSchema } from "./status.ts";
 
 const MAX_NOTE_LENGTH = 2000;
 
-const instituteIdField = z.uuid("Choose an institute");
+const instituteIdField = requiredId("Choose an institute");
 const courseField = requiredText(200, "Enter the course, such as MSc Data Science");
 const intakeField = requiredText(60, "Enter the intake, such as Sep 2027");
 /** Made by the client, so that sending the same request again changes nothing. */

@@ -1,13 +1,19 @@
 import { z } from "zod";
 
-export const idField = z.uuid("That is not a valid id").toLowerCase();
+/** A UUID of any version, in lower case as the database returns it, so that ids compare as text. */
+export function requiredId(whenBad: string): z.ZodGUID {
+  return z.guid(whenBad).toLowerCase();
+}
+
+export const idField = requiredId("That is not a valid id");
 export const instantField = z.iso.datetime({ offset: true, error: "Enter a date and time" });
 export const calendarDateField = z.iso
   .date("Enter a date, such as 2027-09-30")
   .refine((date) => date >= "2000" && date < "2100", "Enter a date between 2000 and 2099");
 
 export const idParams = z.object({ id: idField });
-export const cursorField = z.string().max(600).optional();
+/** Room for an id and a name of 200 four-byte characters, in base64. */
+export const cursorField = z.string().max(1200).optional();
 
 /** PostgreSQL can store neither NUL nor half of a surrogate pair. */
 function isStorable(text: string): boolean {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { eventQuery, newEventFields } from "../branches/branch-event.ts";
 import { endpoint, listOf } from "../contract/endpoint.ts";
-import { calendarDateField, idParams } from "../contract/fields.ts";
+import { calendarDateField, idParams, requiredId } from "../contract/fields.ts";
 import { slotSchema, visitSchema } from "./visit.ts";
 
 export const MAX_SLOTS = 100;
@@ -17,7 +17,7 @@ const slotRequest = z.object({
 export type SlotRequest = z.infer<typeof slotRequest>;
 
 export const visitFields = z.object({
-  institute_id: z.uuid("Choose an institute").toLowerCase(),
+  institute_id: requiredId("Choose an institute"),
   date: calendarDateField,
   slots: z
     .array(slotRequest, "Add at least one slot")

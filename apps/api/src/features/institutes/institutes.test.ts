@@ -40,3 +40,11 @@ test("an unlisted institute is added once, with its figures unknown", async () =
   expect(new Set(added.map(({ id }) => id)).size).toBe(1);
   expect(added[0]).toMatchObject({ currency: "EUR", tuition_per_year: null, min_grade_pct: null });
 });
+
+test("paging passes through the longest names, in any script", async () => {
+  for (let count = 0; count < 51; count += 1)
+    await server.institute({ name: "विद्यापीठ".repeat(22), destination: "canada" });
+  const query = { destination: "canada" };
+  const { next } = await student.call(listInstitutes, { query });
+  expect(await search({ ...query, cursor: next })).toHaveLength(1);
+});
