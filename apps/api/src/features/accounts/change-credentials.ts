@@ -6,10 +6,11 @@ import { z } from "zod";
 import type { Platform } from "../../platform/platform.ts";
 import type { RateLimit } from "../../platform/rate-limiter.ts";
 import { validate } from "../../platform/read-input.ts";
-import { badFields } from "../../platform/refusal.ts";
+import { badFields, notSignedIn } from "../../platform/refusal.ts";
+import type { Refusal } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { fieldConflict, whenTaken } from "./field-conflict.ts";
-import { hashPassword, passwordMatches } from "./passwords.ts";
+import { hashPassword, passwordMatches, stillHasPassword } from "./passwords.ts";
 import { announceEnded, deleteSessions } from "./sessions.ts";
 import { profiles } from "./tables.ts";
 
@@ -19,23 +20,19 @@ const CHANGES: RateLimit = { name: "change-credentials", tries: 10, seconds: 900
 async function startChange(
   { db, limiter }: Platform,
   actor: Actor,
-): Promise<{ email: string | null; password_hash: string | null } | undefined> {
+): Promise<{ email: string | null; password_hash: string | null }> {
   await limiter.spend(CHANGES, actor.id);
   const [own] = await db
     .select({ email: profiles.email, password_hash: profiles.password_hash })
     .from(profiles)
     .where(eq(profiles.id, actor.id));
+  if (!own) throw notSignedIn();
   return own;
 }
 
 /** A 400, not a 401, which the app would take for an expired sign-in. */
-async function requirePassword(
-  stored: string | null | undefined,
-  field: string,
-  typed: string,
-): Promise<void> {
-  if (!(await passwordMatches(stored ?? null, typed)))
-    throw badFields({ [field]: "That is not your current password" });
+function wrongPassword(field: string): Refusal {
+  return badFields({ [field]: "That is not your current password" });
 }
 
 export async function replacePassword(
@@ -44,10 +41,16 @@ export async function replacePassword(
   body: BodyOf<typeof changePassword>,
 ): Promise<void> {
   const own = await startChange(platform, actor);
-  await requirePassword(own?.password_hash, "current_password", body.current_password);
+  if (!(await passwordMatches(own.password_hash, body.current_password)))
+    throw wrongPassword("current_password");
   const password_hash = await hashPassword(body.new_password);
   const ended = await platform.db.transaction(async (tx) => {
-    await tx.update(profiles).set({ password_hash }).where(eq(profiles.id, actor.id));
+    const changed = await tx
+      .update(profiles)
+      .set({ password_hash })
+      .where(stillHasPassword(actor.id, own.password_hash))
+      .returning({ id: profiles.id });
+    if (changed.length === 0) throw wrongPassword("current_password");
     return deleteSessions(tx, actor.id, actor.session_id);
   });
   announceEnded(platform, ended);
@@ -59,12 +62,14 @@ export async function replaceEmail(
   { email, password }: BodyOf<typeof changeEmail>,
 ): Promise<void> {
   const own = await startChange(platform, actor);
-  const isFirst = !own?.email;
+  const isFirst = !own.email;
   if (isFirst) validate(z.object({ password: newPasswordField }), { password });
-  else await requirePassword(own.password_hash, "password", password);
-  await platform.db
+  else if (!(await passwordMatches(own.password_hash, password))) throw wrongPassword("password");
+  const changed = await platform.db
     .update(profiles)
     .set({ email, ...(isFirst && { password_hash: await hashPassword(password) }) })
-    .where(eq(profiles.id, actor.id))
+    .where(stillHasPassword(actor.id, own.password_hash))
+    .returning({ id: profiles.id })
     .catch(whenTaken(fieldConflict("email_taken", "email", "That e-mail already has an account")));
+  if (changed.length === 0) throw wrongPassword("password");
 }

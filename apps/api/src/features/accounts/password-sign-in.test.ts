@@ -8,8 +8,9 @@ import {
 } from "@overseas/domain/accounts/endpoints";
 import { addDays } from "date-fns/addDays";
 import { addSeconds } from "date-fns/addSeconds";
-import { eq } from "drizzle-orm";
+import { eq, like } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { rateLimits } from "../../platform/rate-tables.ts";
 import { Caller } from "../../testing/caller.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { sweepExpiredJob } from "./sweep-expired.ts";
@@ -102,6 +103,26 @@ describe("sign-up and sign-in", () => {
     for (let turn = 0; turn < 12; turn += 1) {
       await anonymous.call(logIn, { body: { email: neighbour.email, password } });
     }
+  });
+
+  test("the right password, sent many times at once, is never taken for guessing", async () => {
+    const { email } = await newAccount();
+    const enter = async () =>
+      (await anonymous.attempt(logIn, { body: { email, password } })).status;
+    expect(await Promise.all(Array.from({ length: 25 }, enter))).toEqual(Array(25).fill(200));
+    expect(await enter()).toBe(200);
+  });
+
+  test("tries that a wider limit refused are not held against the account", async () => {
+    const { email } = await newAccount();
+    const enter = async () =>
+      (await anonymous.attempt(logIn, { body: { email, password } })).status;
+    await enter();
+    const ofAddress = like(rateLimits.key, "guess-address%");
+    await platform.db.update(rateLimits).set({ points: 1000 }).where(ofAddress);
+    for (let turn = 0; turn < 11; turn += 1) expect(await enter()).toBe(429);
+    await platform.db.delete(rateLimits).where(ofAddress);
+    expect(await enter()).toBe(200);
   });
 });
 

@@ -1,4 +1,7 @@
 import { hash, verify } from "@node-rs/argon2";
+import { sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
+import { profiles } from "./tables.ts";
 
 /** The library's defaults are Argon2id with 19 MiB and two passes. */
 export function hashPassword(password: string): Promise<string> {
@@ -10,4 +13,13 @@ export async function passwordMatches(stored: string | null, password: string): 
   if (stored) return verify(stored, password.normalize("NFKC"));
   await hashPassword(password);
   return false;
+}
+
+/**
+ * Checking a password takes long enough for a reset to pass it. So what the check
+ * allows is done under this condition: the account is open, and has that password still.
+ */
+export function stillHasPassword(id: string, checked: string | null): SQL {
+  return sql`${profiles.id} = ${id} and ${profiles.disabled_at} is null
+    and ${profiles.password_hash} is not distinct from ${checked}`;
 }

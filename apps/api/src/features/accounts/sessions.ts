@@ -32,11 +32,17 @@ async function issueTokens(
   return { profile_id: session.profile_id, access_token, refresh_token };
 }
 
+export async function openSessionIn(
+  platform: Platform,
+  tx: Db,
+  profileId: string,
+): Promise<Tokens> {
+  const opened = await tx.insert(sessions).values({ profile_id: profileId }).returning();
+  return issueTokens(platform, tx, onlyRow(opened));
+}
+
 export function openSession(platform: Platform, profileId: string): Promise<Tokens> {
-  return platform.db.transaction(async (tx) => {
-    const opened = await tx.insert(sessions).values({ profile_id: profileId }).returning();
-    return issueTokens(platform, tx, onlyRow(opened));
-  });
+  return platform.db.transaction((tx) => openSessionIn(platform, tx, profileId));
 }
 
 async function findRefreshToken(
