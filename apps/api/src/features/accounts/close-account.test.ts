@@ -185,3 +185,12 @@ test("the job leaves nothing of the person in any table or file, and keeps an an
   await next.call(deleteAccount);
   await expect.poll(() => isStored(next), { timeout: 30_000 }).toBe(false);
 }, 120_000);
+
+test("the places that a deletion frees are announced to the branch that offers them", async () => {
+  const [student, host] = [await server.student(), await server.counsellor()];
+  await student.call(bookSlot, { params: { id: (await sampleVisit(host)).slots[0].id } });
+  await student.call(enrol, { params: { id: (await sampleBatch(host)).id } });
+  const { events } = await host.listen();
+  await student.call(deleteAccount);
+  await expect.poll(() => events.flatMap(({ topics }) => topics)).toEqual(["visits", "batches"]);
+});

@@ -2,7 +2,8 @@ import { eq } from "drizzle-orm";
 import { wakeJob } from "../../platform/jobs.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
-import { freeSeats } from "../batches/seats.ts";
+import { announceFreedSeat, freeSeats } from "../batches/seats.ts";
+import { announcePlace } from "../branches/branch-events.ts";
 import { requireStudent } from "../caseload/student-access.ts";
 import { freeSlots } from "../visits/bookings.ts";
 import { purgeAccountsJob } from "./purge-accounts.ts";
@@ -12,8 +13,11 @@ import { profiles } from "./tables.ts";
 /** Nobody can reach the student from here on, and their e-mail and number are free again. */
 export async function closeAccount(platform: Platform, actor: Actor): Promise<void> {
   const { db, bus, now } = platform;
-  const student = await db.transaction(async (tx) => {
+  const { student, slots, seats } = await db.transaction(async (tx) => {
     const found = await requireStudent(tx, actor, actor.id, { lock: true });
+    // Before the update: clearing a unique column locks out foreign keys, which
+    // would deadlock with the cancellation of a visit that holds the student's slot.
+    const freed = { slots: await freeSlots(tx, actor.id), seats: await freeSeats(tx, actor.id) };
     const instant = now().toISOString();
     await tx
       .update(profiles)
@@ -30,11 +34,11 @@ export async function closeAccount(platform: Platform, actor: Actor): Promise<vo
       })
       .where(eq(profiles.id, actor.id));
     await deleteSessions(tx, actor.id);
-    await freeSlots(tx, actor.id);
-    await freeSeats(tx, actor.id);
-    return found;
+    return { student: found, ...freed };
   });
   bus.publish([student.id], { type: "signed_out" });
   bus.publish([student.counsellor_id], { type: "student_removed", student_id: student.id });
+  for (const { branch_id } of slots) await announcePlace(platform, "visits", student.id, branch_id);
+  for (const batch of seats) await announceFreedSeat(platform, student.id, batch);
   await wakeJob(platform, purgeAccountsJob);
 }

@@ -156,3 +156,10 @@ describe("an administrator's code", () => {
     expect((await reset(undefined, code)).status).toBe(400);
   });
 });
+
+test("students hear at once that their counsellor's name has changed", async () => {
+  const { student, counsellor } = await server.pair();
+  const { events } = await student.listen();
+  await counsellor.call(updateProfile, { body: { full_name: "Meera Joshi" } });
+  await expect.poll(() => events).toEqual([{ type: "changed", topics: ["profile"] }]);
+});

@@ -97,6 +97,14 @@ export async function changeProfile(
         .returning(),
     );
   });
+  if (changed.role === "counsellor" && changes.full_name) {
+    const students = await db
+      .select({ id: profiles.id })
+      .from(profiles)
+      .where(eq(profiles.counsellor_id, actor.id));
+    const audience = students.map(({ id }) => id);
+    platform.bus.publish(audience, { type: "changed", topics: ["profile"] });
+  }
   if (changed.role === "student" && changed.branch_id && !changed.counsellor_id) {
     await assignWaitingStudents(platform, changed.branch_id);
   }

@@ -134,3 +134,11 @@ test.runIf(postgresUrl)("50 students racing for five seats get five", async () =
   expect(await list(counsellor)).toMatchObject([{ enrolled: 5 }]);
   expect((await counsellor.call(listAttendees, { params })).items).toHaveLength(5);
 });
+
+test("everyone who was told that a batch is full hears when a seat comes free", async () => {
+  const { student, params } = await scene({ capacity: 1 });
+  await student.call(enrol, { params });
+  const { events } = await (await server.student()).listen();
+  await student.call(withdraw, { params });
+  await expect.poll(() => events).toEqual([{ type: "changed", topics: ["batches"] }]);
+});

@@ -9,6 +9,8 @@ import { announceEvent, announcePlace } from "../branches/branch-events.ts";
 import { requireStudent } from "../caseload/student-access.ts";
 import { batches, enrolments } from "./tables.ts";
 
+type BatchRow = typeof batches.$inferSelect;
+
 export async function takeSeat(
   platform: Platform,
   actor: Actor,
@@ -42,8 +44,8 @@ export async function takeSeat(
   return taken.enrolment;
 }
 
-/** Returns the branch of each batch that got a seat back. */
-async function removeEnrolments(tx: Db, where: SQL | undefined): Promise<{ branch_id: string }[]> {
+/** Returns each batch that got a seat back. */
+async function removeEnrolments(tx: Db, where: SQL | undefined): Promise<BatchRow[]> {
   const removed = await tx.delete(enrolments).where(where).returning();
   const affected = inArray(
     batches.id,
@@ -60,7 +62,17 @@ async function removeEnrolments(tx: Db, where: SQL | undefined): Promise<{ branc
     .update(batches)
     .set({ enrolled: sql`${batches.enrolled} - 1` })
     .where(affected)
-    .returning({ branch_id: batches.branch_id });
+    .returning();
+}
+
+/** Everyone was told when the batch filled, so everyone hears that it has room again. */
+export async function announceFreedSeat(
+  platform: Platform,
+  studentId: string,
+  { enrolled, capacity, branch_id }: BatchRow,
+): Promise<void> {
+  if (enrolled + 1 === capacity) announceEvent(platform, "batches");
+  else await announcePlace(platform, "batches", studentId, branch_id);
 }
 
 export async function leaveSeat(platform: Platform, actor: Actor, id: string): Promise<void> {
@@ -72,10 +84,10 @@ export async function leaveSeat(platform: Platform, actor: Actor, id: string): P
     );
   });
   if (!batch) throw notFound("registration");
-  await announcePlace(platform, "batches", actor.id, batch.branch_id);
+  await announceFreedSeat(platform, actor.id, batch);
 }
 
 /** For a student who is deleting their account. The caller holds the student's row. */
-export async function freeSeats(tx: Db, studentId: string): Promise<void> {
-  await removeEnrolments(tx, eq(enrolments.student_id, studentId));
+export function freeSeats(tx: Db, studentId: string): Promise<BatchRow[]> {
+  return removeEnrolments(tx, eq(enrolments.student_id, studentId));
 }

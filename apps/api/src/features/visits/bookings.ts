@@ -70,6 +70,11 @@ export async function leaveSlot(platform: Platform, actor: Actor, id: string): P
 }
 
 /** For a student who is deleting their account. The caller holds the student's row. */
-export async function freeSlots(tx: Db, studentId: string): Promise<void> {
-  await tx.update(visitSlots).set({ student_id: null }).where(eq(visitSlots.student_id, studentId));
+export function freeSlots(tx: Db, studentId: string): Promise<{ branch_id: string }[]> {
+  return tx
+    .update(visitSlots)
+    .set({ student_id: null })
+    .from(visits)
+    .where(and(eq(visitSlots.student_id, studentId), eq(visits.id, visitSlots.visit_id)))
+    .returning({ branch_id: visits.branch_id });
 }
