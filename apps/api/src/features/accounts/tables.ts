@@ -50,6 +50,9 @@ export const profiles = pgTable(
       .on(table.phone)
       .where(sql`${table.phone_verified}`),
     index("profiles_by_counsellor").on(table.counsellor_id),
+    index("profiles_to_purge")
+      .on(table.deleted_at)
+      .where(sql`${table.deleted_at} is not null`),
     index("profiles_staff_by_branch")
       .on(table.branch_id)
       .where(sql`${table.role} = 'counsellor'`),

@@ -46,10 +46,16 @@ async function selectVisits(
     .limit(EVENT_PAGE_SIZE + 1);
   if (rows.length === 0) return [];
 
+  const isHost = ({ branch_id }: Pick<Visit, "branch_id">): boolean =>
+    actor.role === "counsellor" && actor.branch_id === branch_id;
+  const hostedIds = rows.filter(isHost).map(({ id }) => id);
   const slotRows = await db
     .select({ slot: visitSlots, full_name: profiles.full_name, phone: profiles.phone })
     .from(visitSlots)
-    .leftJoin(profiles, eq(profiles.id, visitSlots.student_id))
+    .leftJoin(
+      profiles,
+      and(inArray(visitSlots.visit_id, hostedIds), eq(profiles.id, visitSlots.student_id)),
+    )
     .where(
       inArray(
         visitSlots.visit_id,
@@ -61,7 +67,7 @@ async function selectVisits(
   const at = now();
 
   return rows.map((visit) => {
-    const hosts = actor.role === "counsellor" && actor.branch_id === visit.branch_id;
+    const hosts = isHost(visit);
     const slots = (slotsByVisit.get(visit.id) ?? []).map(
       ({ slot: { student_id, cancelled_for, ...slot }, ...attendee }) => ({
         ...slot,
