@@ -315,6 +315,7 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_branch_id_branches_id_fk" FOREIGN KE
 ALTER TABLE "visits" ADD CONSTRAINT "visits_institute_id_institutes_id_fk" FOREIGN KEY ("institute_id") REFERENCES "public"."institutes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "profiles_by_proved_phone" ON "profiles" USING btree ("phone") WHERE "profiles"."phone_verified";--> statement-breakpoint
 CREATE INDEX "profiles_by_counsellor" ON "profiles" USING btree ("counsellor_id");--> statement-breakpoint
+CREATE INDEX "profiles_to_purge" ON "profiles" USING btree ("deleted_at") WHERE "profiles"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "profiles_staff_by_branch" ON "profiles" USING btree ("branch_id") WHERE "profiles"."role" = 'counsellor';--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_profile" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
