@@ -67,7 +67,7 @@ export const australia: Guide = {
       {
         label: "The same floor in other tests",
         value: "PTE 47 or TOEFL 67",
-        basis: typicalAsOf("2025-08"),
+        basis: { standing: "typical", applies: "from", date: "2025-08-07" },
       },
     ],
   },
@@ -162,9 +162,9 @@ export const australia: Guide = {
     },
     after: {
       label: "After you graduate",
-      value: "2 years after a bachelor's, 3 after a master's",
+      value: "2 years, or 3 after a master's",
       detail:
-        "On the subclass 485 visa, for Indian nationals. First-class STEM honours earn 3 years, a PhD 4, and a vocational course 18 months.",
+        "On the subclass 485 visa, for Indian nationals. A bachelor's earns 2 years, or 3 with first-class STEM honours; a PhD earns 4, and a vocational course 18 months.",
       basis: ruleAsOf("2024-10"),
     },
     facts: [

@@ -8,11 +8,15 @@ export const canada: Guide = {
   tagline: "Three intakes, and three years' work after a master's",
   reviewed_on: REVIEWED_ON,
   overview: [
-    "Most applicants also need a letter from the province (PAL) before they can apply for a study permit. Master's and PhD students at public institutions are spared it.",
+    "Universities and colleges take students in September, and many in January and May too. Besides an offer, most applicants need a letter from the province (PAL) before they can apply for a study permit. Master's and PhD students at public institutions are spared it.",
     "Choose the course with the work permit in mind. A master's earns three years, while a college diploma earns a permit only if its field is on the government's list.",
   ],
   changes: [
-    { label: "Living funds", value: "Raised from CAD 22,895", basis: ruleFrom("2026-09-01") },
+    {
+      label: "Living funds",
+      value: "Raised from CAD 22,895 to 23,448",
+      basis: ruleFrom("2026-09-01"),
+    },
     {
       label: "Provincial letter (PAL)",
       value: "Not needed for a public master's or PhD",
@@ -45,7 +49,7 @@ export const canada: Guide = {
         month: 5,
         main: false,
         months_ahead: { low: 6, high: 9 },
-        note: "Spring, for a smaller set of courses.",
+        note: "Spring, also at many institutes.",
       },
     ],
     basis: typicalAsOf("2026-11"),

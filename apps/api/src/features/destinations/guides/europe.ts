@@ -156,7 +156,7 @@ export const europe: Guide = {
     {
       name: "Germany",
       summary:
-        "The cheapest tuition and the hardest entry for a bachelor's. You need an APS certificate before the visa.",
+        "Tuition is mostly free, but Class XII alone does not admit you to a bachelor's. You need an APS certificate before the visa.",
       facts: [
         {
           label: "Entry to a bachelor's",

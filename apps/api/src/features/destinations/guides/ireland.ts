@@ -132,8 +132,8 @@ export const ireland: Guide = {
     },
     after: {
       label: "After you graduate",
-      value: "12 months after a bachelor's, up to 24 after a master's",
-      detail: "On Stamp 1G.",
+      value: "12 to 24 months",
+      detail: "On Stamp 1G: 12 months after a bachelor's, and up to 24 after a master's.",
       basis: TYPICAL,
     },
     facts: [],

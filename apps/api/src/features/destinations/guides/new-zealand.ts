@@ -32,7 +32,7 @@ export const newZealand: Guide = {
         month: 7,
         main: true,
         months_ahead: { low: 4, high: 6 },
-        note: "The second semester, which follows Indian results.",
+        note: "The second semester.",
       },
     ],
     basis: TYPICAL,

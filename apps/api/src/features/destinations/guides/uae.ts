@@ -56,7 +56,7 @@ export const uae: Guide = {
     },
     facts: [
       {
-        label: "One example",
+        label: "One university's tuition",
         value: "AED 45,600 for a bachelor's, 72,000 for a master's",
         detail: "A year's tuition at the American University in the Emirates.",
         basis: TYPICAL,

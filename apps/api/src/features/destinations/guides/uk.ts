@@ -20,7 +20,7 @@ export const uk: Guide = {
     },
     {
       label: "Living funds",
-      value: "Raised",
+      value: "Raised to GBP 1,203 a month, or 1,570 in London",
       detail: "Pages that quote GBP 1,529 and 1,171 a month are out of date.",
       basis: ruleFrom("2026-11-30"),
     },
@@ -32,7 +32,7 @@ export const uk: Guide = {
         month: 9,
         main: true,
         months_ahead: { low: 3, high: 11 },
-        note: "Nearly every course. Some begin in October.",
+        note: "Nearly every course; some begin in October. A bachelor's has an earlier UCAS date, given below.",
       },
       {
         month: 1,

@@ -84,7 +84,7 @@ export const usa: Guide = {
       UG: {
         per_year: { low: 10_900, high: 55_900 },
         detail:
-          "In 2022-23 the middle fee was USD 20,200 at public universities and 33,100 at private ones.",
+          "In 2022-23 the middle fee was USD 20,200 at public universities (out of state) and 33,100 at private ones.",
         basis: typicalAsOf("2023"),
       },
       PG: { per_year: { low: 20_000, high: 60_000 }, basis: TYPICAL },
