@@ -1,7 +1,6 @@
-import { t } from "@lingui/core/macro";
 import { usePreventRemove } from "expo-router";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
-import { confirm } from "./confirm";
+import { confirmDiscard } from "./confirm-discard";
 
 /**
  * Asks before a screen is left with changes in its form. Call the returned function once
@@ -14,13 +13,7 @@ export function useUnsavedGuard<Values extends FieldValues, Output>(
   const settle = (): void => form.reset(form.getValues());
 
   async function askThen(leave: () => void): Promise<void> {
-    const discard = await confirm({
-      title: t`Discard your changes?`,
-      confirmLabel: t`Discard`,
-      cancelLabel: t`Keep editing`,
-      destructive: true,
-    });
-    if (!discard) return;
+    if (!(await confirmDiscard())) return;
     settle();
     leave();
   }

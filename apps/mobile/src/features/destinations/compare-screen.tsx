@@ -20,6 +20,7 @@ import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Comparison } from "./comparison";
 import { useGuides } from "./use-guides";
+import { USUAL_LEVEL } from "./wording";
 
 const MOST_COMPARED = 3;
 
@@ -44,7 +45,7 @@ export function CompareScreen(): ReactElement {
   const [chosen, toggle] = useChosen();
   const [pickedLevel, setPickedLevel] = useState<TargetLevel>();
   const ownLevel = eligibility?.qualification?.target_level;
-  const level = pickedLevel ?? ownLevel ?? "PG";
+  const level = pickedLevel ?? ownLevel ?? USUAL_LEVEL;
   return (
     <Screen
       title={t`Compare`}

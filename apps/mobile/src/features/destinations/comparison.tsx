@@ -1,11 +1,10 @@
 import { t } from "@lingui/core/macro";
 import { DESTINATION_NAMES } from "@overseas/domain/destinations/destination";
 import type { Basis, Guide } from "@overseas/domain/destinations/guide";
-import { intakeOutlook } from "@overseas/domain/destinations/intake-calendar";
 import type { Assessment } from "@overseas/domain/eligibility/assessment";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
-import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { Fragment, type ReactElement } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { OUTCOME_LOOKS } from "@/features/eligibility/outcome-looks";
 import { outcomeLabel } from "@/features/eligibility/wording";
 import { Card } from "@/ui/card";
@@ -14,8 +13,10 @@ import { Flag } from "@/ui/flag";
 import { Heading } from "@/ui/heading";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { space } from "@/ui/tokens";
+import { useColors } from "@/ui/use-colors";
 import { useNow } from "@/ui/use-now";
-import { describeBasis, formatPeriod, monthName, tuitionRange } from "./wording";
+import { describeBasis, intakeInTime, monthName, tuitionRange } from "./wording";
 
 interface Cell {
   value: string;
@@ -52,10 +53,7 @@ function topicsAt(level: TargetLevel, today: Date): Topic[] {
         },
         {
           label: t`In good time for`,
-          cellOf({ intakes }) {
-            const { inTime } = intakeOutlook(intakes.starts, today);
-            return { value: inTime ? formatPeriod(inTime.starts) : t`Ask your counsellor` };
-          },
+          cellOf: (guide) => ({ value: intakeInTime(guide, today) }),
         },
       ],
     },
@@ -102,7 +100,7 @@ export function Comparison({ guides, level, results }: ComparisonProps): ReactEl
       <Heading>{title}</Heading>
       <ScrollView horizontal contentContainerStyle={{ width: "100%", minWidth }}>
         <Stack fill>
-          <Stack row gap="sm" style={styles.cells}>
+          <Cells>
             {guides.map(({ destination }) => {
               const result = results.find((each) => each.destination === destination);
               return (
@@ -117,24 +115,39 @@ export function Comparison({ guides, level, results }: ComparisonProps): ReactEl
                 </Stack>
               );
             })}
-          </Stack>
+          </Cells>
           {rows.map(({ label, cellOf }) => (
             <Stack key={label} gap="sm">
               <Divider />
               <Text role="heading" aria-level={3} variant="strong">
                 {label}
               </Text>
-              <Stack row gap="sm" style={styles.cells}>
+              <Cells>
                 {guides.map((guide) => (
                   <ComparedCell key={guide.destination} name={guide.name} cell={cellOf(guide)} />
                 ))}
-              </Stack>
+              </Cells>
             </Stack>
           ))}
         </Stack>
       </ScrollView>
     </Card>
   ));
+}
+
+/** One cell for each destination, ruled apart so that a line of one does not run into the next. */
+function Cells({ children }: { children: ReactElement[] }): ReactElement {
+  const rule = [styles.rule, { backgroundColor: useColors().hairline }];
+  return (
+    <Stack row gap="xs" style={styles.cells}>
+      {children.map((cell, index) => (
+        <Fragment key={cell.key}>
+          {index > 0 && <View style={rule} />}
+          {cell}
+        </Fragment>
+      ))}
+    </Stack>
+  );
 }
 
 function ComparedCell({ name, cell }: { name: string; cell: Cell }): ReactElement {
@@ -152,4 +165,7 @@ function ComparedCell({ name, cell }: { name: string; cell: Cell }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ cells: { alignItems: "flex-start" } });
+const styles = StyleSheet.create({
+  cells: { alignItems: "stretch" },
+  rule: { width: 1, marginEnd: space.xxs },
+});

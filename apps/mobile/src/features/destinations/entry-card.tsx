@@ -22,6 +22,17 @@ interface EntryCardProps extends Pick<Guide, "entry"> {
 export function EntryCard({ entry, own }: EntryCardProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
+  const stricterCountries = TARGET_LEVELS.flatMap((level) =>
+    (entry.thresholds[level].stricter ?? []).map(({ country, min_grade_pct, also }) => {
+      const levelName = shortLevelLabel(level);
+      return {
+        label: t`${country} asks for more`,
+        value: t`${min_grade_pct}% for ${levelName}`,
+        detail: also && t`It also asks for ${also}.`,
+        basis: entry.basis,
+      };
+    }),
+  );
   return (
     <GuideCard
       title={t`Entry requirements`}
@@ -58,7 +69,7 @@ export function EntryCard({ entry, own }: EntryCardProps): ReactElement {
           );
         })}
       </View>
-      <FactList facts={entry.facts} />
+      <FactList facts={[...stricterCountries, ...entry.facts]} />
     </GuideCard>
   );
 }

@@ -24,9 +24,10 @@ import { EntryCard } from "./entry-card";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
 import { IntakesCard } from "./intakes-card";
+import { KeyFigures } from "./key-figures";
 import { StandingCard } from "./standing-card";
 import { VisaCards } from "./visa-cards";
-import { formatPeriod } from "./wording";
+import { formatPeriod, USUAL_LEVEL } from "./wording";
 
 /** A guide in the order of a student's questions: can I go, when, at what cost, and then what? */
 export function GuidePage({ guide }: { guide: Guide }): ReactElement {
@@ -37,6 +38,7 @@ export function GuidePage({ guide }: { guide: Guide }): ReactElement {
   const gettingIn = (
     <>
       {eligibility && <StandingCard destination={destination} eligibility={eligibility} />}
+      <KeyFigures guide={guide} level={own?.target_level ?? USUAL_LEVEL} />
       <Overview guide={guide} />
       {changes.length > 0 && (
         <GuideCard

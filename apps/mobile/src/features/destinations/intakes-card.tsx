@@ -18,7 +18,7 @@ function whenToApply({ window }: DatedIntake): string {
   const closes = formatPeriod(window.closes);
   return {
     ahead: t`Apply between ${opens} and ${closes}.`,
-    open: t`Apply now, and by ${closes}.`,
+    open: t`Apply now. Most applications are in by ${closes}.`,
     closed: t`Most applications were in by ${closes}.`,
   }[window.state];
 }

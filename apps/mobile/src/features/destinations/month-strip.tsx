@@ -29,7 +29,9 @@ export function MonthStrip({ starts, today }: { starts: Intake[]; today: Date })
   }
   const keys = [
     { mark: <View style={[styles.key, looks.main]} />, label: t`Main` },
-    { mark: <View style={[styles.key, looks.smaller]} />, label: t`Smaller` },
+    ...(starts.every(({ main }) => main)
+      ? []
+      : [{ mark: <View style={[styles.key, looks.smaller]} />, label: t`Smaller` }]),
     { mark: dot, label: t`This month` },
   ];
 

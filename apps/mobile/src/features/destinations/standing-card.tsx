@@ -37,7 +37,7 @@ export function StandingCard({ destination, eligibility }: StandingCardProps): R
   const result = resultFor(eligibility, destination);
   if (!result || !eligibility.qualification) return <CheckEligibilityRow />;
   return (
-    <AssessmentCard assessment={result} facts={eligibility.qualification}>
+    <AssessmentCard assessment={result} facts={eligibility.qualification} title={t`Your result`}>
       <GuidanceNote />
       <TestPrepButton assessment={result} />
       <Button variant="plain" label={t`See all my results`} href="/eligibility" />

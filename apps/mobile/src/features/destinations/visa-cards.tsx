@@ -2,8 +2,11 @@ import { useLingui } from "@lingui/react/macro";
 import type { Guide } from "@overseas/domain/destinations/guide";
 import IconEPassport from "@tabler/icons-react-native/IconEPassport";
 import IconFiles from "@tabler/icons-react-native/IconFiles";
+import IconFileText from "@tabler/icons-react-native/IconFileText";
+import IconFileUnknown from "@tabler/icons-react-native/IconFileUnknown";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/ui/icon";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { radius } from "@/ui/tokens";
@@ -47,14 +50,19 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
       >
         <Stack role="list">
           {visa.documents.map(({ key, label, detail, only_if }) => (
-            <Stack key={key} role="listitem" gap="xxs">
-              <Text variant="strong">{label}</Text>
-              <Text variant="caption" color="muted">
-                {detail}
-              </Text>
-              {only_if ? (
-                <Text variant="captionStrong" color="violet">{t`Only if: ${only_if}`}</Text>
-              ) : null}
+            <Stack key={key} row role="listitem" style={styles.step}>
+              <View style={styles.number}>
+                <Icon icon={only_if ? IconFileUnknown : IconFileText} size={20} color="violet" />
+              </View>
+              <Stack fill gap="xxs">
+                <Text variant="strong">{label}</Text>
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
+                {only_if ? (
+                  <Text variant="captionStrong" color="violet">{t`Only if: ${only_if}`}</Text>
+                ) : null}
+              </Stack>
             </Stack>
           ))}
         </Stack>

@@ -2,9 +2,13 @@ import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { Basis, Guide } from "@overseas/domain/destinations/guide";
+import { intakeOutlook } from "@overseas/domain/destinations/intake-calendar";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+
+/** The level shown to a student who has not chosen one. */
+export const USUAL_LEVEL: TargetLevel = "PG";
 
 /** A year, a month or a day, each as exactly as it is known: "2026", "Nov 2026", "30 Nov 2026". */
 export function formatPeriod(date: string): string {
@@ -17,12 +21,12 @@ export function monthName(month: number, pattern: "MMMMM" | "MMM" | "MMMM" = "MM
   return format(new Date(2000, month - 1), pattern);
 }
 
-/** "From 30 Nov 2026", or "Typical, as of Jan 2027". */
+/** "From 30 Nov 2026", or "Typical, Jan 2027". */
 export function describeBasis({ standing, applies, date }: Basis): string {
   const when = formatPeriod(date);
   const wordings = {
     rule: { from: t`From ${when}`, as_of: t`As of ${when}` },
-    typical: { from: t`Typical, from ${when}`, as_of: t`Typical, as of ${when}` },
+    typical: { from: t`Typical, from ${when}`, as_of: t`Typical, ${when}` },
     unsettled: { from: t`Unsettled, from ${when}`, as_of: t`Unsettled, as of ${when}` },
   };
   return wordings[standing][applies];
@@ -35,6 +39,12 @@ export function intakeMonths({ intakes }: Guide): string {
     .slice(0, 2)
     .map(({ month }) => monthName(month))
     .join(" · ");
+}
+
+/** The first intake that is not too late to apply for. */
+export function intakeInTime({ intakes }: Guide, today: Date): string {
+  const { inTime } = intakeOutlook(intakes.starts, today);
+  return inTime ? formatPeriod(inTime.starts) : t`Ask your counsellor`;
 }
 
 /** "GBP 13,000 to 40,000" */

@@ -22,6 +22,8 @@ interface AssessmentCardProps {
   assessment: Assessment;
   /** What it was worked out from. */
   facts: QualificationFacts;
+  /** In place of the flag and name, on a page that already shows them. */
+  title?: string;
   startsOpen?: boolean;
   /** Buttons, shown while the card is open. */
   children?: ReactNode;
@@ -31,12 +33,13 @@ interface AssessmentCardProps {
 export function AssessmentCard({
   assessment,
   facts,
+  title,
   startsOpen = false,
   children,
 }: AssessmentCardProps): ReactElement {
   const [open, setOpen] = useState(startsOpen);
   const { destination, outcome, criteria } = assessment;
-  const name = DESTINATION_NAMES[destination];
+  const name = title ?? DESTINATION_NAMES[destination];
   const unmet = Object.values(criteria).filter((criterion) => criterion.outcome !== "eligible");
   const inBrief =
     unmet.length > 0 ? unmet.map(({ reason }) => reason) : [summariseEligible(assessment, facts)];
@@ -44,9 +47,9 @@ export function AssessmentCard({
     <Card tone={OUTCOME_LOOKS[outcome].tone} aria-label={name}>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
         <Stack row gap="sm">
-          <Stack row wrap spread fill gap="xs">
+          <Stack row wrap spread fill gap="sm">
             <Stack row style={styles.name}>
-              <Flag destination={destination} />
+              {title === undefined && <Flag destination={destination} />}
               <Text variant="subheading">{name}</Text>
             </Stack>
             <OutcomeTag outcome={outcome} />

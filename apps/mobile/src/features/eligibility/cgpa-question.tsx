@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 import { Well } from "@/ui/well";
@@ -14,8 +14,16 @@ export function CgpaQuestion({ onDeny }: { onDeny: () => void }): ReactElement {
         <Text variant="caption">
           {t`Enter the percentage on your marksheet, or ask your college for it. We do not convert a CGPA, because universities' formulas differ by up to nine points.`}
         </Text>
-        <Button compact variant="plain" label={t`No, it is a percentage`} onPress={onDeny} />
+        <Button
+          compact
+          variant="plain"
+          label={t`No, it is a percentage`}
+          onPress={onDeny}
+          style={styles.deny}
+        />
       </Well>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ deny: { paddingHorizontal: 0 } });

@@ -117,6 +117,7 @@ function Results({ saved }: { saved: Judged }): ReactElement {
         <Text variant="caption" color="muted">
           {t`Each bar is your figure, and its tick is the limit. Borderline means that you are up to ${GRADE_MARGIN} points or ${BAND_MARGIN} of an IELTS band short, or have no English test yet. More than that, or a gap of over ${LONGEST_GAP_YEARS} years, is not eligible. Each institute sets its own requirements.`}
         </Text>
+        <AskCounsellorButton variant="secondary" />
       </Card>
     </>
   );

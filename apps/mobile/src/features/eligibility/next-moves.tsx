@@ -7,7 +7,8 @@ import type { ReactElement } from "react";
 import { Button } from "@/ui/button";
 
 interface AskCounsellorProps {
-  destination: Destination;
+  /** What the message will be about. */
+  destination?: Destination;
   variant?: "primary" | "secondary";
 }
 
@@ -18,7 +19,7 @@ export function AskCounsellorButton({ destination, variant }: AskCounsellorProps
       label={t`Ask my counsellor`}
       icon={IconMessageCircle}
       variant={variant}
-      href={{ pathname: "/messages", params: { destination } }}
+      href={destination ? { pathname: "/messages", params: { destination } } : "/messages"}
     />
   );
 }

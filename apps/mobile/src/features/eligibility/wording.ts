@@ -46,15 +46,12 @@ export function gapLabel(years: number): string {
   return plural(years, { 0: "No gap", one: "# year gap", other: "# year gap" });
 }
 
-/** "PG · 62% · IELTS 6.5 · 1 year gap" */
+/** "PG · 62% · IELTS 6.5 · 1 year gap", which wraps only between figures. */
 export function summariseFacts(facts: QualificationFacts): string {
   const { target_level, grade_pct, gap_years } = facts;
-  return [
-    shortLevelLabel(target_level),
-    `${grade_pct}%`,
-    englishLabel(facts),
-    gapLabel(gap_years),
-  ].join(" · ");
+  return [shortLevelLabel(target_level), `${grade_pct}%`, englishLabel(facts), gapLabel(gap_years)]
+    .map((figure) => figure.replaceAll(" ", "\u00A0"))
+    .join(" · ");
 }
 
 /** The reasons of an eligible result, cut to a line or two. */
