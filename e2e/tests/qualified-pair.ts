@@ -1,4 +1,5 @@
 import { saveQualification } from "@overseas/domain/eligibility/endpoints";
+import type { People } from "../harness/people.ts";
 
 /** Eligible in all eight destinations. */
 export const GRADUATE = {
@@ -9,10 +10,10 @@ export const GRADUATE = {
   english_score: 6.5,
   gap_years: 1,
   target_level: "PG",
-};
+} as const;
 
 /** A new student with saved qualifications, and their counsellor. */
-export async function qualifiedPair(people, changes = {}) {
+export async function qualifiedPair(people: People, changes = {}): ReturnType<People["pair"]> {
   const pair = await people.pair();
   await pair.student.call(saveQualification, { body: { ...GRADUATE, ...changes } });
   return pair;

@@ -8,7 +8,6 @@ import {
 } from "@overseas/domain/eligibility/criteria";
 import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
 import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
-import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
@@ -103,7 +102,6 @@ function Results({ saved }: { saved: Judged }): ReactElement {
           <Button
             compact
             variant="secondary"
-            icon={IconPencil}
             label={t`Edit`}
             aria-label={t`Edit my qualifications`}
             href="/qualifications"

@@ -12,7 +12,7 @@ function readingOf(test: ScoredTest, score: number): string | undefined {
   const scale = scaleOf(test, score);
   const points = toeflOutOf120(score);
   if (scale === SCORE_SCALES.toefl_bands) {
-    return t`Read on the 1-6 scale, as ${points} out of 120. That is an estimate, so enter the 0-120 figure if your report has one.`;
+    return t`Read on the 1-6 scale, as ${points} out of 120. An estimate: enter the 0-120 figure if you have it.`;
   }
   if (scale === SCORE_SCALES.toefl_120) return t`Read on the 0-120 scale`;
   if (scale === SCORE_SCALES.gmat_focus) return t`Read as GMAT Focus`;
