@@ -33,7 +33,7 @@ export const CLEAR = {
   carry: (_request, forward) => forward(),
   passes: () => true,
 } satisfies Partial<Link>;
-export const CUT = { carry: () => Promise.reject(new Error("Offline")), passes: () => false };
+const CUT = { carry: () => Promise.reject(new Error("Offline")), passes: () => false };
 
 async function overHttp(request: Request): Promise<Reply> {
   const isForm = request.data instanceof FormData;
