@@ -11,7 +11,7 @@ import {
 } from "./credentials.ts";
 import { profileSchema } from "./profile.ts";
 
-export const signInSchema = z.object({
+const signInSchema = z.object({
   access_token: z.string(),
   /** Absent when it travels as a cookie. */
   refresh_token: z.string().optional(),

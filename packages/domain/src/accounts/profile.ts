@@ -3,7 +3,7 @@ import { idField, instantField } from "../contract/fields.ts";
 import { PUSH_KINDS } from "../contract/push-payload.ts";
 
 export const ROLES = ["student", "counsellor"] as const;
-export const roleSchema = z.enum(ROLES);
+const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 /** Name, phone and branch are null until the second step of sign-up is done. */

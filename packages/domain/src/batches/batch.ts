@@ -4,7 +4,6 @@ import { calendarDateField, idField, requiredText } from "../contract/fields.ts"
 
 export const EXAMS = ["IELTS", "TOEFL", "PTE", "GRE", "GMAT", "SAT"] as const;
 export const examSchema = z.enum(EXAMS, "Choose an exam");
-export type Exam = z.infer<typeof examSchema>;
 
 export const BATCH_MODES = ["in_person", "online"] as const;
 export type BatchMode = (typeof BATCH_MODES)[number];
