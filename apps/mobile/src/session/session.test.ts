@@ -205,6 +205,29 @@ describe("live changes", () => {
     expect(onDevice()).not.toContain("Glaciology");
     expect(onDevice()).toContain("Passport");
   });
+
+  test("a student who was handed over while the app was closed is dropped once it connects", async () => {
+    const other = "00000000-0000-4000-8000-00000000000e";
+    const { queryClient } = (await signedIn(MEERA)).currentAccount();
+    queryClient.setQueryData(["documents", STUDENT.id], "Glaciology marks");
+    queryClient.setQueryData(["documents", other], "Passport");
+    await settle();
+
+    phone.routes["/deliveries"] = () => reply(200, { items: [{ student_id: other }] });
+    await phone.launch();
+    await settle();
+    say({ type: "ready" });
+    await settle();
+    expect(onDevice()).not.toContain("Glaciology");
+    expect(onDevice()).toContain("Passport");
+  });
+
+  test("the timer spares the destination guides, which are large and seldom change", async () => {
+    phone.routes["/destinations"] = jest.fn(() => reply(200, {}));
+    (await signedIn()).show(["destinations"], "/destinations");
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(phone.routes["/destinations"]).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("real replies overrule NetInfo both ways, and its probe never leaves for another host", async () => {

@@ -8,7 +8,13 @@ import Constants from "expo-constants";
 /** Android cannot read a value above 2 MB or hold over 6 MB in all, and the outbox needs its share. */
 const BUDGET_BYTES = 1_500_000;
 /** What has to open offline. It is kept ahead of anything newer. */
-const ESSENTIAL: unknown[] = ["applications", "documents", "batches", "branches"] satisfies Topic[];
+const ESSENTIAL: unknown[] = [
+  "applications",
+  "documents",
+  "batches",
+  "branches",
+  "destinations",
+] satisfies Topic[];
 
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
