@@ -38,7 +38,12 @@ export async function startServer(platform: Platform, webRoot?: string): Promise
   );
 
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_DEADLINE_MS },
+    {
+      keepAliveTimeout: KEEP_ALIVE_MS,
+      requestTimeout: REQUEST_DEADLINE_MS,
+      // Some clients offer HTTP/2 with every request, which must still be answered as it is.
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === "websocket",
+    },
     (request, response) => {
       if (API_PATH.test(request.url ?? "")) {
         logRequest(request, response);

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { get } from "node:http";
 import { expect, test } from "vitest";
 import { testServer } from "../testing/test-server.ts";
 
@@ -29,4 +31,10 @@ test("an oversize body is refused though it states no length", async () => {
 test("a bad id and an unknown path get errors in the usual shape", async () => {
   expect(await send("/applications/%E0%A4%A")).toEqual([400, "invalid"]);
   expect(await send("/nothing-here")).toEqual([404, "not_found"]);
+});
+
+test("an offer of HTTP/2, which Java's client makes unasked, is passed over", async () => {
+  const headers = { connection: "Upgrade, HTTP2-Settings", upgrade: "h2c", "http2-settings": "" };
+  const [response] = await once(get(`${server.url}/api/health`, { headers }), "response");
+  expect(response.resume().statusCode).toBe(200);
 });
