@@ -49,8 +49,11 @@ export const listMessages = endpoint({
     .object({
       before: seqInQuery.optional(),
       after: seqInQuery.optional(),
-      /** Takes the place of `after` if that is given, and otherwise of `before`. */
-      cursor: seqInQuery.optional(),
+      /** Takes the place of both: `after-50` goes forward, and a bare seq goes back. */
+      cursor: z
+        .string()
+        .regex(/^(after-)?\d{1,9}$/, "That page no longer exists. Reload the list")
+        .optional(),
       limit: seqInQuery
         .refine((limit) => limit > 0, "Ask for at least one message")
         .overwrite((limit) => Math.min(limit, LARGEST_PAGE))

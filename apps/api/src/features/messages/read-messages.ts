@@ -13,6 +13,8 @@ import { requireStudent } from "../caseload/student-access.ts";
 import { FROM_OTHER_SIDE, MESSAGE, ownMark, REACHABLE, receiptsOf } from "./thread-sql.ts";
 
 const SEARCH_PAGE_SIZE = 30;
+/** A cursor carries its direction, since a caller may pass it without the `after` that began the walk. */
+const FORWARD = "after-";
 
 /** Since seq has no gaps, a page is a range worked out from the counter, and needs no sort. */
 const PAGE = `
@@ -25,7 +27,7 @@ const PAGE = `
     )),
     ',"next":', case
       when $4 is null and run.top > $5 then concat('"', run.top - $5 + 1, '"')
-      when $4 is not null and run.top < t.last_seq then concat('"', run.top, '"')
+      when $4 is not null and run.top < t.last_seq then concat('"${FORWARD}', run.top, '"')
       else 'null' end,
     ',"last_seq":', coalesce(t.last_seq, 0), ',"receipts":', ${receiptsOf("t")}, '}'
   ) as json
@@ -36,14 +38,19 @@ const PAGE = `
   ) run
   where profiles.id = $2 and ${REACHABLE}`;
 
+function boundOf(cursor: string): { before?: number; after?: number } {
+  return cursor.startsWith(FORWARD)
+    ? { after: Number(cursor.slice(FORWARD.length)) }
+    : { before: Number(cursor) };
+}
+
 /** The answer as JSON text. The database writes it, which spares the one Node thread fifty rows' parsing. */
 export async function readPage(
   { database }: Platform,
   actor: Actor,
   { params, query }: ParsedRequestOf<typeof listMessages>,
 ): Promise<string> {
-  const before = query.cursor ?? query.before ?? null;
-  const after = query.after === undefined ? null : (query.cursor ?? query.after);
+  const { before = null, after = null } = query.cursor ? boundOf(query.cursor) : query;
   const { rows } = await database.query<{ json: string }>({
     name: "message-page",
     text: PAGE,
