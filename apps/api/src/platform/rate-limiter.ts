@@ -1,6 +1,6 @@
 import { createHmac } from "node:crypto";
 import { getTableName } from "drizzle-orm";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Config } from "./config.ts";
 import type { Database } from "./database.ts";
 import { rateLimits } from "./rate-tables.ts";
@@ -12,27 +12,38 @@ export interface RateLimit {
   seconds: number;
 }
 
+/** Far above what a person or a reconnecting outbox does; it stops a runaway program. */
+const WRITES_A_MINUTE = 3000;
+
+function refuseOverLimit(error: unknown): never {
+  if (!(error instanceof RateLimiterRes)) throw error;
+  const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
+  const message = `Too many tries. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`;
+  throw Object.assign(new Refusal(429, "rate_limited", message), { retryAfterSeconds });
+}
+
 /** Counts tries in the database, so that every API process shares them. */
 export class RateLimiter {
   readonly #counters = new Map<string, RateLimiterPostgres>();
+  readonly #writes: RateLimiterMemory;
   readonly #database: Database;
   readonly #config: Config;
 
   constructor(database: Database, config: Config) {
     this.#database = database;
     this.#config = config;
+    const points = Math.ceil(WRITES_A_MINUTE * config.RATE_LIMIT_FACTOR);
+    this.#writes = new RateLimiterMemory({ points, duration: 60 });
   }
 
   /** Uses up one try, or refuses with a 429. Never call it inside a transaction. */
   async spend(limit: RateLimit, subject: string): Promise<void> {
-    try {
-      await this.#counter(limit).consume(this.#key(subject));
-    } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-      const message = `Too many tries. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`;
-      throw Object.assign(new Refusal(429, "rate_limited", message), { retryAfterSeconds });
-    }
+    await this.#counter(limit).consume(this.#key(subject)).catch(refuseOverLimit);
+  }
+
+  /** Counted in this process alone, since a query for each message would slow every send. */
+  async spendWrite(accountId: string): Promise<void> {
+    await this.#writes.consume(accountId).catch(refuseOverLimit);
   }
 
   /** Gives back a try that turned out honest. */

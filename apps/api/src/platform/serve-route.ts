@@ -17,7 +17,7 @@ const WRONG_ROLE = {
 async function admit(
   platform: Platform,
   authenticate: Authenticate,
-  { access }: Endpoint,
+  { access, method }: Endpoint,
   http: Http,
 ): Promise<Actor | undefined> {
   if (access === "public") return undefined;
@@ -25,6 +25,7 @@ async function admit(
   const actor = token ? await authenticate(platform, token) : null;
   if (!actor) throw notSignedIn();
   if (access !== "signed_in" && access !== actor.role) throw forbidden(WRONG_ROLE[access]);
+  if (method !== "get") await platform.limiter.spendWrite(actor.id);
   return actor;
 }
 
