@@ -1,10 +1,10 @@
-export const PUSH_KINDS = ["application", "message", "document", "visit"] as const;
+export const PUSH_KINDS = ["application", "message", "document", "visit", "batch"] as const;
 export type PushKind = (typeof PUSH_KINDS)[number];
 
 /** Names a subject to open. It holds no text or decision, since a lock screen may show it. */
 export interface PushPayload {
   kind: PushKind;
-  /** The application, message, document or visit. */
+  /** The application, message, document, visit or batch. */
   id: string;
   student_id: string;
 }

@@ -142,3 +142,19 @@ test("everyone who was told that a batch is full hears when a seat comes free", 
   await student.call(withdraw, { params });
   await expect.poll(() => events).toEqual([{ type: "changed", topics: ["batches"] }]);
 });
+
+test("cancelling pushes once to those who registered, and to nobody else", async () => {
+  const { student, counsellor, params } = await scene();
+  await student.call(enrol, { params });
+  const sockets = [await student.listen(), await (await server.student(counsellor)).listen()];
+  await counsellor.call(cancelBatch, { params });
+  await counsellor.call(cancelBatch, { params });
+  server.platform.bus.publish("everyone", { type: "resync" });
+  await expect
+    .poll(() => sockets.map(({ events }) => events.at(-1)?.type))
+    .toEqual(["resync", "resync"]);
+  expect(sockets.map(({ events }) => events.filter(({ type }) => type === "push"))).toEqual([
+    [{ type: "push", payload: { kind: "batch", id: params.id, student_id: student.id } }],
+    [],
+  ]);
+});

@@ -8,6 +8,7 @@ import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { sendPush } from "../accounts/send-push.ts";
 import { profiles } from "../accounts/tables.ts";
 import { announceEvent, ownBranch } from "../branches/branch-events.ts";
 import { loadBatch } from "./load-batches.ts";
@@ -77,9 +78,17 @@ export async function changeBatch(
 /** Enrolments stay, so that students see it cancelled under My batches and staff can ring them. */
 export async function callOffBatch(platform: Platform, actor: Actor, id: string): Promise<Batch> {
   const { db } = platform;
-  await requireBatch(db, actor, id);
-  await db.update(batches).set({ status: "cancelled" }).where(eq(batches.id, id));
+  const registered = await db.transaction(async (tx) => {
+    if ((await requireBatch(tx, actor, id)).status === "cancelled") return [];
+    await tx.update(batches).set({ status: "cancelled" }).where(eq(batches.id, id));
+    return tx.select().from(enrolments).where(eq(enrolments.batch_id, id));
+  });
   announceEvent(platform, "batches");
+  await Promise.all(
+    registered.map(({ student_id }) =>
+      sendPush(platform, student_id, { kind: "batch", id, student_id }),
+    ),
+  );
   return loadBatch(db, actor, id);
 }
 

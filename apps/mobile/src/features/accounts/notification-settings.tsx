@@ -32,8 +32,13 @@ export function NotificationSettings(): ReactElement {
     { kind: "application", title: t`Application updates` },
     { kind: "message", title: t`New messages` },
     { kind: "document", title: role === "student" ? t`Document reviews` : t`New documents` },
-    ...(role === "student" ? [{ kind: "visit" as const, title: t`Changes to visits` }] : []),
   ];
+  if (role === "student") {
+    kinds.push(
+      { kind: "visit", title: t`Changes to visits` },
+      { kind: "batch", title: t`Changes to batches` },
+    );
+  }
 
   function choose(kind: PushKind, isWanted: boolean): void {
     const others = muted.filter((other) => other !== kind);

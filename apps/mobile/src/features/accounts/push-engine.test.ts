@@ -64,7 +64,8 @@ test.each([
   ["student", "message", "/messages"],
   ["student", "document", "/documents"],
   ["student", "visit", "/visits"],
-  ["counsellor", "application", "/staff/students/asha?section=applications"],
+  ["student", "batch", "/test-prep"],
+  ["counsellor", "application", "/staff/students/asha?section=applications&application_id=7"],
   ["counsellor", "message", "/staff/students/asha?section=messages"],
   ["counsellor", "document", "/staff/students/asha?section=documents"],
 ])("a %s's %s push is a notification that opens %s", async (role, kind, href) => {

@@ -14,15 +14,17 @@ export function pushSubject(
       message: { title: t`New message from your counsellor`, href: "/messages" },
       document: { title: t`A document has been reviewed`, href: "/documents" },
       visit: { title: t`A visit that you booked has changed`, href: "/visits" },
+      batch: { title: t`A batch that you joined has changed`, href: "/test-prep" },
     },
     counsellor: {
       application: {
         title: t`A student has updated an application`,
-        href: `${student}applications`,
+        href: `${student}applications&application_id=${id}`,
       },
       message: { title: t`New message from a student`, href: `${student}messages` },
       document: { title: t`A document is waiting for review`, href: `${student}documents` },
       visit: { title: t`A visit has changed`, href: "/staff/events" },
+      batch: { title: t`A batch has changed`, href: "/staff/events" },
     },
   };
   return subjects[role][kind];
