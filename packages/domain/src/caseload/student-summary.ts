@@ -7,6 +7,7 @@ import { instantField } from "../contract/fields.ts";
 export const studentSummarySchema = profileSchema
   .pick({
     id: true,
+    role: true,
     full_name: true,
     phone: true,
     email: true,

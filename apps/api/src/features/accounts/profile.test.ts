@@ -163,3 +163,11 @@ test("students hear at once that their counsellor's name has changed", async () 
   await counsellor.call(updateProfile, { body: { full_name: "Meera Joshi" } });
   await expect.poll(() => events).toEqual([{ type: "changed", topics: ["profile"] }]);
 });
+
+test("a number from abroad needs only the right length, and one from home a real range", async () => {
+  const student = await server.student();
+  const attempt = (phone) => student.attempt(updateProfile, { body: { phone } });
+  expect((await attempt("+44 7700 900123")).body.phone).toBe("+447700900123");
+  expect((await attempt("+44 7700")).status).toBe(400);
+  expect((await attempt("+91 00000 00001")).status).toBe(400);
+});

@@ -67,7 +67,7 @@ const SUMMARIES = `
       from caseload) as by_status,
     (select coalesce(json_agg(json_build_object(
       'sort_key', json_build_array(c.urgency, c.waited_from, c.name, c.id),
-      'id', p.id, 'full_name', p.full_name, 'phone', p.phone, 'email', p.email,
+      'id', p.id, 'role', p.role, 'full_name', p.full_name, 'phone', p.phone, 'email', p.email,
       'branch_id', p.branch_id, 'counsellor_id', p.counsellor_id, 'created_at', p.created_at,
       'branch_name', (select name from branches where id = p.branch_id),
       'waiting_since', c.since,
