@@ -36,6 +36,7 @@ export interface Database {
 }
 
 const migrationsFolder = join(import.meta.dirname, "../../migrations");
+export const UNIQUE_VIOLATION = "23505";
 const MIGRATION_LOCK = 7_100_001;
 
 function openPostgres(url: string, poolSize: number, log: Logger): Database {

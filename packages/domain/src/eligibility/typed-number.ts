@@ -2,7 +2,7 @@
 const INDIAN_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
 const ZERO_OFFSET = 6;
 
-function withLatinDigits(text: string): string {
+export function withLatinDigits(text: string): string {
   return text
     .normalize("NFKC")
     .replace(INDIAN_DIGIT, (digit) => String(((digit.codePointAt(0) ?? 0) % 16) - ZERO_OFFSET));

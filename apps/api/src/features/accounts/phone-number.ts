@@ -1,13 +1,7 @@
+import { withLatinDigits } from "@overseas/domain/eligibility/typed-number";
 import { getCountryCallingCode, parsePhoneNumberFromString } from "libphonenumber-js";
 import type { CountryCode } from "libphonenumber-js";
 import { badFields } from "../../platform/refusal.ts";
-
-/** Keyboards for Indian scripts type their own digits. In each script's block, zero sits at 0x66 or 0xE6. */
-function withLatinDigits(typed: string): string {
-  return typed.replaceAll(/(?=\p{Nd})[\u0966-\u0D6F]/gu, (digit) =>
-    String((digit.charCodeAt(0) & 0xf) - 6),
-  );
-}
 
 /** A number as people type it, in E.164. */
 export function readPhoneNumber(typed: string, region: string): string {

@@ -6,11 +6,10 @@ import { alias } from "drizzle-orm/pg-core";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
-import { badFields, forbidden, notSignedIn } from "../../platform/refusal.ts";
+import { badFields, fieldConflict, forbidden, notSignedIn } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { branches } from "../branches/tables.ts";
 import { assignWaitingStudents } from "../caseload/assignment.ts";
-import { fieldConflict } from "./field-conflict.ts";
 import { readPhoneNumber } from "./phone-number.ts";
 import { profiles } from "./tables.ts";
 

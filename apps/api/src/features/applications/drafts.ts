@@ -7,12 +7,11 @@ import { isFinal } from "@overseas/domain/applications/status";
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { eq } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
-import type { Db } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict } from "../../platform/refusal.ts";
 import { requireStudent, studentMeant } from "../caseload/student-access.ts";
-import { institutes } from "../institutes/tables.ts";
+import { requireInstitute } from "../institutes/service.ts";
 import { requireApplication } from "./application-access.ts";
 import { loadApplications } from "./load-applications.ts";
 import { announceChange, recordChange } from "./record-change.ts";
@@ -20,12 +19,6 @@ import type { Author } from "./record-change.ts";
 import { applications, statusEvents } from "./tables.ts";
 
 const MAX_APPLICATIONS = 200;
-
-async function requireInstitute(db: Db, id: string): Promise<void> {
-  if ((await db.$count(institutes, eq(institutes.id, id))) === 0) {
-    throw badFields({ institute_id: "Choose an institute from the list" });
-  }
-}
 
 export async function startDraft(
   platform: Platform,

@@ -1,12 +1,12 @@
 import type { Batch } from "@overseas/domain/batches/batch";
 import type { createBatch, editBatch } from "@overseas/domain/batches/endpoints";
 import type { Attendee } from "@overseas/domain/branches/branch-event";
-import type { ParsedRequestOf } from "@overseas/domain/contract/endpoint";
+import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { eq } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
-import { badFields, conflict, notFound } from "../../platform/refusal.ts";
+import { badFields, conflict, fieldConflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { sendPush } from "../accounts/send-push.ts";
 import { profiles } from "../accounts/tables.ts";
@@ -33,7 +33,7 @@ function refusePastStart(platform: Platform, startDate: string): void {
 export async function publishBatch(
   platform: Platform,
   actor: Actor,
-  { id = crypto.randomUUID(), branch_id, ...fields }: ParsedRequestOf<typeof createBatch>["body"],
+  { id = crypto.randomUUID(), branch_id, ...fields }: BodyOf<typeof createBatch>,
 ): Promise<Batch> {
   const { db } = platform;
   const branch = await ownBranch(db, actor, branch_id);
@@ -51,7 +51,7 @@ export async function changeBatch(
   platform: Platform,
   actor: Actor,
   id: string,
-  changes: ParsedRequestOf<typeof editBatch>["body"],
+  changes: BodyOf<typeof editBatch>,
 ): Promise<Batch> {
   await platform.db.transaction(async (tx) => {
     const batch = await requireBatch(tx, actor, id);
@@ -60,11 +60,11 @@ export async function changeBatch(
     if (start_date !== batch.start_date) refusePastStart(platform, start_date);
     if (capacity < batch.enrolled) {
       const message = `${batch.enrolled} have registered, so keep at least that many seats`;
-      throw Object.assign(conflict("below_enrolment", message), { fields: { capacity: message } });
+      throw fieldConflict("below_enrolment", "capacity", message);
     }
     if (exam !== batch.exam && batch.enrolled > 0) {
       const message = `Students have registered for ${batch.exam}. Publish a new batch for another exam`;
-      throw Object.assign(conflict("has_enrolments", message), { fields: { exam: message } });
+      throw fieldConflict("has_enrolments", "exam", message);
     }
     await tx
       .update(batches)

@@ -1,4 +1,4 @@
-import type { List, ParsedRequestOf } from "@overseas/domain/contract/endpoint";
+import type { BodyOf, List, ParsedRequestOf } from "@overseas/domain/contract/endpoint";
 import { idField, optionalText } from "@overseas/domain/contract/fields";
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { addInstitute, listInstitutes } from "@overseas/domain/institutes/endpoints";
@@ -8,6 +8,7 @@ import { z } from "zod";
 import { pageOf, readCursor } from "../../platform/cursor.ts";
 import { containing, onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
+import { badFields } from "../../platform/refusal.ts";
 import { institutes } from "./tables.ts";
 
 const PAGE_SIZE = 50;
@@ -39,7 +40,7 @@ export async function searchInstitutes(
 
 export async function findOrAddInstitute(
   db: Db,
-  { name, city, destination }: ParsedRequestOf<typeof addInstitute>["body"],
+  { name, city, destination }: BodyOf<typeof addInstitute>,
 ): Promise<Institute> {
   const namesakes = (): Promise<Institute[]> =>
     db
@@ -59,4 +60,9 @@ export async function findOrAddInstitute(
     .onConflictDoNothing()
     .returning();
   return added ?? onlyRow(await namesakes());
+}
+
+export async function requireInstitute(db: Db, id: string): Promise<void> {
+  const listed = await db.$count(institutes, eq(institutes.id, id));
+  if (listed === 0) throw badFields({ institute_id: "Choose an institute from the list" });
 }

@@ -4,6 +4,7 @@ import type { FileInfo } from "@overseas/domain/files/file-info";
 import type { sendMessage } from "@overseas/domain/messages/endpoints";
 import { isBlank } from "@overseas/domain/messages/message";
 import type { Message, Subject } from "@overseas/domain/messages/message";
+import { UNIQUE_VIOLATION } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
@@ -51,8 +52,6 @@ const SEND = `
     select $3, $2, seq, $1, sender_name, $4, $5, $6, $7, $8 from sent
   )
   select * from sent`;
-
-const UNIQUE_VIOLATION = "23505";
 
 /** Undefined when nothing was added: the thread is not the sender's, or the id is known. */
 async function insert(

@@ -1,4 +1,4 @@
-import type { ParsedRequestOf } from "@overseas/domain/contract/endpoint";
+import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { hasStarted } from "@overseas/domain/visits/booking-rules";
 import type { createVisit, editVisit, SlotRequest } from "@overseas/domain/visits/endpoints";
 import type { Visit } from "@overseas/domain/visits/visit";
@@ -9,7 +9,7 @@ import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
 import { sendPush } from "../accounts/send-push.ts";
 import { announceEvent, ownBranch } from "../branches/branch-events.ts";
-import { institutes } from "../institutes/tables.ts";
+import { requireInstitute } from "../institutes/service.ts";
 import { loadVisit } from "./load-visits.ts";
 import { localStart, readSchedule } from "./slot-times.ts";
 import { visits, visitSlots } from "./tables.ts";
@@ -29,11 +29,6 @@ async function lockVisit(
   return visit;
 }
 
-async function requireInstitute(tx: Db, id: string): Promise<void> {
-  const listed = await tx.$count(institutes, eq(institutes.id, id));
-  if (listed === 0) throw badFields({ institute_id: "Choose an institute from the list" });
-}
-
 async function addSlots(tx: Db, visit_id: string, slots: SlotRequest[], now: Date): Promise<void> {
   if (slots.some(({ starts_at }) => hasStarted(starts_at, now))) {
     throw badFields({ date: "That date and time have already passed" });
@@ -45,13 +40,7 @@ async function addSlots(tx: Db, visit_id: string, slots: SlotRequest[], now: Dat
 export async function publishVisit(
   platform: Platform,
   actor: Actor,
-  {
-    id,
-    branch_id,
-    institute_id,
-    date,
-    slots: requested,
-  }: ParsedRequestOf<typeof createVisit>["body"],
+  { id, branch_id, institute_id, date, slots: requested }: BodyOf<typeof createVisit>,
 ): Promise<Visit> {
   const branch = await ownBranch(platform.db, actor, branch_id);
   const { slots, listed_until } = readSchedule(date, requested, branch.time_zone);
@@ -75,7 +64,7 @@ export async function changeVisit(
   platform: Platform,
   actor: Actor,
   id: string,
-  changes: ParsedRequestOf<typeof editVisit>["body"],
+  changes: BodyOf<typeof editVisit>,
 ): Promise<Visit> {
   const branch = await ownBranch(platform.db, actor);
   await platform.db.transaction(async (tx) => {
