@@ -36,3 +36,30 @@ test("a tab opens by keyboard", async ({ people, open }) => {
   await page.getByRole("tab", { name: "More" }).press("Enter");
   await expect(page).toHaveURL(/\/more$/);
 });
+
+test("the browser's Back closes a sheet and keeps the page, asking first if text would be lost", async ({
+  people,
+  open,
+}) => {
+  const page = await open((await people.samples()).student, "/more");
+  // Playwright's own goBack waits for a navigation, and none should happen.
+  const browser = await page.context().newCDPSession(page);
+  async function pressBack() {
+    const { entries, currentIndex } = await browser.send("Page.getNavigationHistory");
+    await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+  }
+  await page.getByRole("link", { name: /Asha Patil/ }).click();
+  await page.getByRole("button", { name: /^Name/ }).click();
+  await page.getByRole("textbox", { name: "Full name" }).fill("Asha P");
+  await pressBack();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await expect(page.getByRole("textbox", { name: "Full name" })).toHaveValue("Asha P");
+
+  await page.getByRole("textbox", { name: "Full name" }).fill("Asha Patil");
+  await page.getByRole("textbox", { name: "Full name" }).click();
+  await pressBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page).toHaveURL(/\/profile$/);
+  await pressBack();
+  await expect(page).toHaveURL(/\/more$/);
+});

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { Animated, Easing, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView } from "@/device/keyboard";
+import { useBrowserBack } from "@/device/use-browser-back";
 import { useReducedMotion } from "@/device/use-reduced-motion";
 import { createPile } from "./create-pile";
 import { Heading } from "./heading";
@@ -12,6 +13,7 @@ import { Stack } from "./stack";
 import { Text } from "./text";
 import { space } from "./tokens";
 import { useColors } from "./use-colors";
+import { useIsCramped } from "./use-is-cramped";
 
 export interface SheetFrameProps {
   title: string;
@@ -42,8 +44,10 @@ export function SheetFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const covered = useIsCovered();
+  const cramped = useIsCramped();
   const still = useReducedMotion();
   const [drop] = useState(() => new Animated.Value(still ? 0 : 120));
+  useBrowserBack(onClose);
 
   useEffect(() => {
     Animated.timing(drop, {
@@ -53,6 +57,12 @@ export function SheetFrame({
       useNativeDriver: Platform.OS !== "web",
     }).start();
   }, [drop]);
+
+  const caption = subtitle ? (
+    <Text variant="caption" color="muted">
+      {subtitle}
+    </Text>
+  ) : null;
 
   return (
     <Modal
@@ -90,12 +100,10 @@ export function SheetFrame({
             <Stack style={styles.top}>
               <Stack row>
                 <Stack fill gap="xxs">
-                  <Heading variant="heading">{title}</Heading>
-                  {subtitle ? (
-                    <Text variant="caption" color="muted">
-                      {subtitle}
-                    </Text>
-                  ) : null}
+                  <Heading variant={cramped ? "subheading" : "heading"} numberOfLines={3}>
+                    {title}
+                  </Heading>
+                  {!cramped && caption}
                 </Stack>
                 <IconButton icon={IconX} label={t`Close`} variant="plain" onPress={onClose} />
               </Stack>
@@ -107,6 +115,8 @@ export function SheetFrame({
               style={styles.scroller}
               contentContainerStyle={styles.content}
             >
+              {/* Pinned, it would leave large text no room to scroll in. */}
+              {cramped && caption}
               {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,6 +1,7 @@
-import { useLingui } from "@lingui/react/macro";
+import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
-import { confirm, ConfirmHost } from "./confirm";
+import { ConfirmHost } from "./confirm";
+import { confirmDiscard } from "./confirm-discard";
 import { SheetFrame, type SheetFrameProps } from "./sheet-frame";
 
 interface SheetProps extends SheetFrameProps {
@@ -18,17 +19,12 @@ export function Sheet({
   children,
   ...rest
 }: SheetProps): ReactElement | null {
-  const { t } = useLingui();
-  if (!open) return null;
+  // A modal would otherwise stay up over whichever screen came next.
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
 
   async function askThenClose(): Promise<void> {
-    const discard = await confirm({
-      title: t`Discard your changes?`,
-      confirmLabel: t`Discard`,
-      cancelLabel: t`Keep editing`,
-      destructive: true,
-    });
-    if (discard) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   return (

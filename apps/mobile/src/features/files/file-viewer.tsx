@@ -10,6 +10,7 @@ import { ActivityIndicator, Modal, Platform, StyleSheet, View } from "react-nati
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { previewContent, saveContent } from "@/device/file-content";
 import { PdfFrame } from "@/device/pdf-frame";
+import { useBrowserBack } from "@/device/use-browser-back";
 import { useAccount } from "@/session/use-account";
 import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
@@ -46,6 +47,7 @@ function OpenViewer({ file, onClose }: { file: ShownFile; onClose: () => void })
   const account = useAccount();
   const [failure, setFailure] = useState<string>();
   const isWeb = Platform.OS === "web";
+  useBrowserBack(onClose);
 
   async function save(): Promise<void> {
     setFailure(undefined);
