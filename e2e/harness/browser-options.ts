@@ -24,6 +24,10 @@ export const PHONE = {
   serviceWorkers: "block",
 } satisfies BrowserContextOptions;
 
+export const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+} satisfies BrowserContextOptions;
+
 export const DESK = { viewport: { width: 1280, height: 800 } } satisfies BrowserContextOptions;
 
 /** For a page that is to be reloaded or reopened while offline. */

@@ -6,7 +6,7 @@ import {
 } from "@overseas/domain/applications/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect } from "@playwright/test";
-import { DESK, INSTALLED } from "../harness/browser-options.ts";
+import { DESK, INSTALLED, SMALL_PHONE } from "../harness/browser-options.ts";
 import { goOffline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
@@ -98,7 +98,7 @@ test("a student starts, edits and discards a draft, and their counsellor sees ea
 
 test("a start whose reply is lost, tried again, makes one draft", async ({ people, open }) => {
   const { student } = await people.pair();
-  const phone = await open(student, "/applications");
+  const phone = await open(student, "/applications", SMALL_PHONE);
   await button(phone, "Start an application").click();
   await phone.getByRole("button", { name: /Aldermoor/ }).click();
   await phone.getByRole("textbox", { name: "Course" }).fill("BEng");
@@ -112,7 +112,7 @@ test("a start whose reply is lost, tried again, makes one draft", async ({ peopl
     { times: 1 },
   );
   await button(phone, "Start the draft").click();
-  await expect(phone.getByRole("dialog").getByRole("alert")).toBeVisible();
+  await expect(phone.getByRole("dialog").getByRole("alert")).toBeInViewport({ ratio: 1 });
   await expect(async () => {
     await button(phone, "Start the draft").click({ timeout: 1000 });
     await expect(entry(phone, "Draft")).toBeVisible({ timeout: 2000 });

@@ -35,10 +35,14 @@ export function FormSheet<Values extends FieldValues, Output>({
       title={title}
       dirty={isDirty}
       onClose={onClose}
-      footer={<Button label={saveLabel} onPress={() => submitForm(form, saveAndClose)} />}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={saveLabel} onPress={() => submitForm(form, saveAndClose)} />
+        </>
+      }
     >
       {children}
-      <FormError control={form.control} />
     </Sheet>
   );
 }

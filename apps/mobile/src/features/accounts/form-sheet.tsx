@@ -26,10 +26,14 @@ export function FormSheet<Values extends FieldValues, Output>({
     <Sheet
       {...sheet}
       dirty={isDirty}
-      footer={<Button label={t`Save`} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t`Save`} busy={busy} onPress={submit} />
+        </>
+      }
     >
       {children}
-      <FormError control={control} />
     </Sheet>
   );
 }

@@ -4,9 +4,7 @@ import { hasEverMoved } from "@overseas/domain/applications/history";
 import { isFinal } from "@overseas/domain/applications/status";
 import IconHistory from "@tabler/icons-react-native/IconHistory";
 import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
-import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconRepeat from "@tabler/icons-react-native/IconRepeat";
-import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useIsOnline } from "@/ui/use-is-online";
@@ -22,8 +20,7 @@ import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
 import { useNow } from "@/ui/use-now";
 import { ApplicationSheet } from "./application-sheet";
-import { NextStepLine } from "./next-step-line";
-import { StatusProgress } from "./status-progress";
+import { ApplicationStanding } from "./application-standing";
 import { standingName } from "./status-words";
 import { StepDoneButton } from "./step-done-button";
 import { Timeline } from "./timeline";
@@ -57,7 +54,7 @@ export function ApplicationDetail({
 
   const standing = (
     <Card tone={applicationTone(application, "student", now)}>
-      {next_step ? <NextStepLine step={next_step} /> : <StatusProgress application={application} />}
+      <ApplicationStanding application={application} />
       {next_step?.owner === "student" && <StepDoneButton id={id} step={next_step} />}
       {isFinal(status) && (
         <Button
@@ -74,7 +71,6 @@ export function ApplicationDetail({
           <Button
             compact
             variant="secondary"
-            icon={IconPencil}
             label={t`Edit draft`}
             disabled={offline}
             onPress={() => setSheet("editing")}
@@ -82,7 +78,6 @@ export function ApplicationDetail({
           <Button
             compact
             variant="destructive"
-            icon={IconTrash}
             label={t`Discard`}
             disabled={offline}
             onPress={async () => {

@@ -1,11 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
 import type { ReactElement, ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { InstitutePicker } from "@/features/institutes/institute-picker";
 import { InstituteRow } from "@/features/institutes/institute-row";
-import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
-import { FormError, FormTextField } from "@/ui/form-fields";
+import { FormTextField } from "@/ui/form-fields";
+import { IconButton } from "@/ui/icon-button";
 import { RowGroup } from "@/ui/row-group";
 import { Stack } from "@/ui/stack";
 import { useNow } from "@/ui/use-now";
@@ -33,11 +34,10 @@ export function ApplicationFields({
   if (!institute) return <InstitutePicker onChoose={chooseInstitute} />;
 
   const change = (
-    <Button
-      compact
+    <IconButton
       variant="plain"
-      label={t`Change`}
-      aria-label={t`Change institute`}
+      icon={IconPencil}
+      label={t`Change institute`}
       onPress={() => chooseInstitute(undefined)}
     />
   );
@@ -71,7 +71,6 @@ export function ApplicationFields({
         />
       </Stack>
       {children}
-      <FormError control={control} />
     </Stack>
   );
 }

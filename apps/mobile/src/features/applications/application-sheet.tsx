@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
-import { FormTextField } from "@/ui/form-fields";
+import { FormError, FormTextField } from "@/ui/form-fields";
 import { Sheet } from "@/ui/sheet";
 import { ApplicationFields } from "./application-fields";
 import { type ApplicationFormOptions, useApplicationForm } from "./use-application-form";
@@ -42,7 +42,10 @@ export function ApplicationSheet({
       onClose={onClose}
       footer={
         fields.institute && (
-          <Button label={editing ? t`Save changes` : t`Start the draft`} onPress={save} />
+          <>
+            <FormError control={control} />
+            <Button label={editing ? t`Save changes` : t`Start the draft`} onPress={save} />
+          </>
         )
       }
     >

@@ -1,12 +1,11 @@
 import type { Application } from "@overseas/domain/applications/application";
 import type { ReactElement, ReactNode } from "react";
-import { Divider } from "@/ui/divider";
 import { Flag } from "@/ui/flag";
 import { Heading } from "@/ui/heading";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { NextStepLine } from "./next-step-line";
-import { StatusProgress } from "./status-progress";
+import { useIsCramped } from "@/ui/use-is-cramped";
+import { ApplicationStanding } from "./application-standing";
 
 /** The face of an application's card, the same for student and counsellor. */
 export function ApplicationSummary({
@@ -16,25 +15,20 @@ export function ApplicationSummary({
   application: Application;
   tag?: ReactNode;
 }): ReactElement {
-  const { institute, course, intake, next_step } = application;
+  const { institute, course, intake } = application;
+  const beside = !useIsCramped();
   return (
     <>
-      <Stack row>
+      <Stack row={beside}>
         <Flag destination={institute.destination} />
-        <Stack fill gap="xxs">
+        <Stack fill={beside} gap="xxs">
           <Heading>{institute.name}</Heading>
           <Text variant="caption" color="muted">
             {course} · {intake}
           </Text>
         </Stack>
       </Stack>
-      <StatusProgress application={application}>{tag}</StatusProgress>
-      {next_step && (
-        <>
-          <Divider />
-          <NextStepLine step={next_step} />
-        </>
-      )}
+      <ApplicationStanding application={application} tag={tag} />
     </>
   );
 }

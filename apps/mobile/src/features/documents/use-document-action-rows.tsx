@@ -9,7 +9,7 @@ import { Row } from "@/ui/row";
 import { type Entry, needsFixing } from "./checklist";
 import { useChecklist } from "./use-checklist";
 
-/** Rows for Home: each document to put right, then what a student who has applied is still to add. */
+/** Rows for Home: each document to put right, then what an application under way still needs. */
 export function useDocumentActionRows(): ReactElement[] {
   const { t } = useLingui();
   const { entries = [], applications = [] } = useChecklist(useProfile().id).data ?? {};
@@ -33,7 +33,10 @@ export function useDocumentActionRows(): ReactElement[] {
 
   const missing = entries.filter(({ state }) => state === "missing");
   const next = missing[0]?.label;
-  if (!next || applications.every(({ status }) => isFinal(status))) return rows;
+  const isUnderWay = applications.some(
+    ({ status }) => !isFinal(status) && status !== "visa_granted",
+  );
+  if (!next || !isUnderWay) return rows;
   return [
     ...rows,
     <Row

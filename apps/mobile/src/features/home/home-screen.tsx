@@ -1,5 +1,4 @@
-import { plural } from "@lingui/core/macro";
-import { useLingui } from "@lingui/react/macro";
+import { plural, t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import type { ReactElement } from "react";
 import { ApplicationCard } from "@/features/applications/application-card";
@@ -31,8 +30,21 @@ function worthShowing(applications: Application[], now: Date): Application[] {
   );
 }
 
+function summary(applications: Application[], owed: number): string {
+  if (owed > 0) {
+    return plural(owed, {
+      one: "One thing needs you this week",
+      other: "# things need you this week",
+    });
+  }
+  if (applications.some(({ status }) => status === "visa_granted"))
+    return t`Congratulations on your visa`;
+  return applications.length > 0
+    ? t`Nothing needs you this week`
+    : t`Let's find where you can study`;
+}
+
 export function HomeScreen(): ReactElement {
-  const { t } = useLingui();
   const { id, full_name } = useProfile();
   const now = useNow();
   const query = useApplications(id);
@@ -40,13 +52,6 @@ export function HomeScreen(): ReactElement {
   const documentRows = useDocumentActionRows();
   const steps = query.data?.filter((application) => isOwedThisWeek(application, "student", now));
   const owed = (steps?.length ?? 0) + useDocumentsToFix();
-  const calm = query.data?.length
-    ? t`Nothing needs you this week`
-    : t`Let's find where you can study`;
-  const summary =
-    owed > 0
-      ? plural(owed, { one: "One thing needs you this week", other: "# things need you this week" })
-      : calm;
 
   const cards = (
     <QueryView query={query} skeleton={<Skeleton count={2} />}>
@@ -70,7 +75,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       wide
       title={greeting(full_name, now)}
-      subtitle={query.data && summary}
+      subtitle={query.data && summary(query.data, owed)}
       onRefresh={query.refetch}
     >
       {rows.length > 0 ? <Columns left={cards} right={<RowGroup>{rows}</RowGroup>} /> : cards}
