@@ -8,7 +8,7 @@
     />
     <title>Overseas</title>
     <style>
-      /* The page colour and the blue of src/ui/tokens.ts, needed here before any script runs. */
+      /* The page, muted and blue colours of src/ui/tokens.ts, needed here before any script runs. */
       html {
         color-scheme: light dark;
         background: light-dark(#f7f5f2, #1b1a20);
@@ -19,6 +19,9 @@
       }
       select {
         appearance: none;
+      }
+      select,
+      input {
         text-overflow: ellipsis;
       }
       html,
@@ -31,6 +34,19 @@
       }
       #root {
         display: flex;
+      }
+      /* Seen while the app downloads, and covered by its first screen. */
+      body::before {
+        content: "Overseas" / "";
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        place-content: center;
+        font:
+          30px Georgia,
+          serif;
+        color: light-dark(#5e5a52, #aeb2c2);
       }
     </style>
   </head>

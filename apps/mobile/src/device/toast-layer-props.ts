@@ -9,5 +9,7 @@ export interface ToastLayerProps {
     fontFamily: string;
     fontSize: number;
   };
+  /** The button in a toast, such as Open. */
+  actionLook: { color: string; backgroundColor: string; borderRadius: number; height: number };
   children: ReactNode;
 }

@@ -5,8 +5,9 @@ import { Toaster } from "sonner-native";
 import type { ToastLayerProps } from "./toast-layer-props";
 
 /** The app's outermost view, which takes gestures and draws toasts over its children. */
-export function ToastLayer({ look, children }: ToastLayerProps): ReactElement {
+export function ToastLayer({ look, actionLook, children }: ToastLayerProps): ReactElement {
   const { color, fontFamily, fontSize, ...box } = look;
+  const { color: actionColor, ...actionBox } = actionLook;
   return (
     <GestureHandlerRootView style={styles.root}>
       {children}
@@ -16,6 +17,8 @@ export function ToastLayer({ look, children }: ToastLayerProps): ReactElement {
           style: { ...box, borderWidth: 1 },
           titleStyle: { color, fontFamily, fontSize, fontWeight: "normal" },
           descriptionStyle: { color, fontFamily },
+          actionButtonStyle: { ...actionBox, justifyContent: "center" },
+          actionButtonTextStyle: { color: actionColor, fontFamily, fontWeight: "normal" },
         }}
       />
     </GestureHandlerRootView>

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
-import { type Colors, radius, size, space } from "./tokens";
+import { type Colors, size, space } from "./tokens";
 import { type Action, Touchable } from "./touchable";
 import { useColors } from "./use-colors";
+import { useIsCramped } from "./use-is-cramped";
 import { useSinglePress } from "./use-single-press";
 
 type Variant = "primary" | "secondary" | "destructive" | "plain";
@@ -44,6 +45,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const cramped = useIsCramped();
   const { press, pending } = useSinglePress(onPress);
   const working = busy === true || pending;
   const { text, fill, border } = LOOKS[disabled ? "disabled" : variant];
@@ -67,7 +69,7 @@ export function Button({
       {working ? (
         <ActivityIndicator aria-hidden size="small" color={colors[text]} />
       ) : (
-        icon && <Icon icon={icon} size={18} color={text} />
+        icon && !cramped && <Icon icon={icon} size={18} color={text} />
       )}
       <Text variant="strong" color={text} style={styles.label}>
         {label}
@@ -84,11 +86,12 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.control,
     maxWidth: "100%",
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    // A pill on one line, and still clear of the words on several.
+    borderRadius: size.control / 2,
     borderWidth: 1,
   },
-  compact: { minHeight: size.target, paddingHorizontal: space.lg, alignSelf: "flex-start" },
+  compact: { minHeight: size.target, alignSelf: "flex-start" },
   label: { textAlign: "center" },
 });

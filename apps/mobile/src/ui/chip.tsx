@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
-import { radius, size, space } from "./tokens";
+import { size, space } from "./tokens";
 import { type Action, Touchable } from "./touchable";
 import { useColors } from "./use-colors";
 
@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     maxWidth: "100%",
     paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: size.control / 2,
     borderWidth: 1,
   },
   disabled: { opacity: 0.6 },

@@ -7,6 +7,9 @@ import { parseISO } from "date-fns/parseISO";
 // Each function takes an ISO instant, shown in the device's zone, or a `YYYY-MM-DD` date.
 // parseISO reads the latter as local midnight, where `new Date` would shift it by the zone.
 
+/** A line never breaks between the two. */
+const DAY_AND_MONTH = "d\u00A0MMM";
+
 function withYearIfOther(value: string, pattern: string, now: Date): string {
   const date = parseISO(value);
   return format(date, date.getFullYear() === now.getFullYear() ? pattern : `${pattern} yyyy`);
@@ -19,12 +22,12 @@ export function formatTime(instant: string): string {
 
 /** "10 Jan", with the year when it is another. */
 export function formatDate(value: string, now = new Date()): string {
-  return withYearIfOther(value, "d MMM", now);
+  return withYearIfOther(value, DAY_AND_MONTH, now);
 }
 
 /** "Tue 12 Jan", with the year when it is another. */
 export function formatWeekday(value: string, now = new Date()): string {
-  return withYearIfOther(value, "EEE d MMM", now);
+  return withYearIfOther(value, `EEE ${DAY_AND_MONTH}`, now);
 }
 
 /** Calendar days from today: 0 today, 1 tomorrow, -1 yesterday. */

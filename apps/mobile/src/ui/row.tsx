@@ -8,6 +8,7 @@ import { Text } from "./text";
 import { radius, size, space, type Tone } from "./tokens";
 import { type Action, Touchable } from "./touchable";
 import { useColors } from "./use-colors";
+import { useIsCramped } from "./use-is-cramped";
 
 interface RowProps extends Action {
   title: string;
@@ -24,6 +25,7 @@ interface RowProps extends Action {
   selected?: boolean;
   disabled?: boolean;
   "aria-label"?: string;
+  tabIndex?: 0 | -1;
   testID?: string;
 }
 
@@ -41,11 +43,13 @@ export function Row({
   ...rest
 }: RowProps): ReactElement {
   const colors = useColors();
+  const cramped = useIsCramped();
+  const picture = icon ? <IconTile icon={icon} tone={tone} /> : leading;
   const acts = href !== undefined || onPress !== undefined;
   const chevron = acts && <Icon icon={IconChevronRight} size={18} color="muted" />;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!cramped && picture}
       <Stack fill gap="xxs">
         <Text variant="strong">{title}</Text>
         {subtitle ? (

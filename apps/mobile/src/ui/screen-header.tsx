@@ -4,6 +4,7 @@ import { Heading } from "./heading";
 import { Stack } from "./stack";
 import { Text } from "./text";
 import { size } from "./tokens";
+import { useIsCramped } from "./use-is-cramped";
 
 interface ScreenHeaderProps {
   title: string;
@@ -22,23 +23,28 @@ export function ScreenHeader({
   action,
 }: ScreenHeaderProps): ReactElement {
   const { width } = useWindowDimensions();
+  const cramped = useIsCramped();
   const beside = Boolean(leading);
   const crowded =
     beside && (Boolean(action) || title.length * LETTER_WIDTH > width - 2 * size.target);
+  const caption = subtitle ? (
+    <Text variant={beside || cramped ? "caption" : "body"} color="muted">
+      {subtitle}
+    </Text>
+  ) : null;
   return (
-    <Stack row style={styles.header}>
-      {leading}
-      <Stack fill gap="xxs" style={styles.words}>
-        <Heading level={1} variant={crowded ? "heading" : "title"}>
-          {title}
-        </Heading>
-        {subtitle ? (
-          <Text variant={beside ? "caption" : "body"} color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+    <Stack gap="xxs">
+      <Stack row style={styles.header}>
+        {leading}
+        <Stack fill gap="xxs" style={styles.words}>
+          <Heading level={1} variant={crowded || cramped ? "heading" : "title"}>
+            {title}
+          </Heading>
+          {!cramped && caption}
+        </Stack>
+        {action}
       </Stack>
-      {action}
+      {cramped && caption}
     </Stack>
   );
 }

@@ -74,10 +74,7 @@ export function Screen({
         action={action}
       />
       {!online && focused && offlineText !== null && (
-        <Banner
-          icon={IconWifiOff}
-          text={offlineText ?? t`Offline · showing what was last loaded`}
-        />
+        <Banner icon={IconWifiOff} text={offlineText ?? t`Offline · showing a saved copy`} />
       )}
     </>
   );

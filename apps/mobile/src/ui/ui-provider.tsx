@@ -11,7 +11,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardProvider } from "@/device/keyboard";
 import { ToastLayer } from "@/device/toast-layer";
 import { ConfirmHost } from "./confirm";
-import { fonts, palettes, radius } from "./tokens";
+import { fonts, palettes, radius, size } from "./tokens";
 import { useColors } from "./use-colors";
 
 /** Everything that the kit needs around it. The router already supplies the safe area. */
@@ -43,8 +43,14 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
     fontFamily: fonts.monoMedium,
     fontSize: 14,
   };
+  const actionLook = {
+    color: colors.page,
+    backgroundColor: colors.ink,
+    borderRadius: radius.pill,
+    height: size.target,
+  };
   return (
-    <ToastLayer look={toastLook}>
+    <ToastLayer look={toastLook} actionLook={actionLook}>
       <I18nProvider i18n={i18n}>
         <KeyboardProvider>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>

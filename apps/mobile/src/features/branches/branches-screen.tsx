@@ -23,7 +23,8 @@ export function BranchesScreen(): ReactElement {
   const settings = useSettings();
   const query = useEndpointQuery(["branches"], listBranches);
   const [search, setSearch] = useState("");
-  const tollFree = settings?.toll_free_number;
+  // A line never breaks inside the number.
+  const tollFree = settings?.toll_free_number.replaceAll(" ", "\u00A0");
   const count = query.data?.items.length;
 
   return (

@@ -10,6 +10,7 @@ import { Stack } from "@/ui/stack";
 import { Text, type TextProps } from "@/ui/text";
 import { radius, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
 import { describeBasis } from "./wording";
@@ -83,13 +84,15 @@ interface TableRowProps extends Pick<TextProps, "variant" | "color"> {
 const COLUMN_SHARES = [1, 0.9, 1.3];
 
 function TableRow({ cells, heads, ...look }: TableRowProps): ReactElement {
+  // With no room for three columns, the cells run on like words.
+  const cramped = useIsCramped();
   return (
-    <Stack row role="row" gap="sm" style={styles.row}>
+    <Stack row wrap={cramped} role="row" gap="sm" style={styles.row}>
       {cells.map((cell, column) => (
         <View
           key={cell}
           role={heads ? "columnheader" : "cell"}
-          style={{ flex: COLUMN_SHARES[column] }}
+          style={!cramped && { flex: COLUMN_SHARES[column] }}
         >
           <Text {...look}>{cell}</Text>
         </View>

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import IconRefresh from "@tabler/icons-react-native/IconRefresh";
 import IconUpload from "@tabler/icons-react-native/IconUpload";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { FileViewer } from "@/features/files/file-viewer";
 import { UploadProgress } from "@/features/files/upload-progress";
@@ -10,6 +10,7 @@ import { useAccount } from "@/session/use-account";
 import { Button } from "@/ui/button";
 import { Stack } from "@/ui/stack";
 import { size, space } from "@/ui/tokens";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import type { Entry } from "./checklist";
 import { documentOutbox, type QueuedDocument } from "./document-outbox";
 import { EntryRow } from "./entry-row";
@@ -40,7 +41,7 @@ export function StudentEntry({
         onPress={queued ? () => setIsViewing(true) : onOpen}
       />
       {entry.state === "rejected" && (
-        <Stack style={styles.actions}>
+        <Actions>
           <Button
             compact
             icon={IconUpload}
@@ -48,7 +49,7 @@ export function StudentEntry({
             aria-label={t`Re-upload ${label}`}
             onPress={onReupload}
           />
-        </Stack>
+        </Actions>
       )}
       {queued && <QueueActions queued={queued} label={label} />}
       <FileViewer file={isViewing ? queued?.file : undefined} onClose={() => setIsViewing(false)} />
@@ -61,7 +62,7 @@ function QueueActions({ queued, label }: { queued: QueuedDocument; label: string
   const outbox = documentOutbox.of(useAccount());
   const hasFailed = queued.state === "failed";
   return (
-    <Stack gap="sm" style={styles.actions}>
+    <Actions>
       {queued.state === "sending" && <UploadProgress share={queued.progress ?? 0} />}
       <Stack row wrap gap="sm">
         {hasFailed && (
@@ -82,11 +83,21 @@ function QueueActions({ queued, label }: { queued: QueuedDocument; label: string
           onPress={() => outbox.discard(queued.id)}
         />
       </Stack>
+    </Actions>
+  );
+}
+
+function Actions({ children }: { children: ReactNode }): ReactElement {
+  const cramped = useIsCramped();
+  return (
+    <Stack gap="sm" style={[styles.actions, !cramped && styles.pastTile]}>
+      {children}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  // In line with the row's words, past its tile.
-  actions: { paddingBottom: space.md, paddingStart: size.target + space.md },
+  actions: { paddingBottom: space.md },
+  // In line with the row's words.
+  pastTile: { paddingStart: size.target + space.md },
 });

@@ -12,27 +12,32 @@ import { dial } from "@/ui/open-link";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
 import { useWindowDimensions } from "react-native";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import { ThreadSearch } from "./thread-search";
 import { ThreadView } from "./thread-view";
 import { useLinkedSubject } from "./use-linked-subject";
 
-/** Below this width, in points of text, the avatar gives its room to the name. */
+/** Below this width, in points of text, the avatar and the branch give their room to the name. */
 const ROOM_FOR_AVATAR = 375;
 
 export function MessagesScreen(): ReactElement {
   const { t } = useLingui();
   const { id, counsellor } = useProfile();
   const { width, fontScale } = useWindowDimensions();
+  const cramped = useIsCramped();
   useLinkedSubject();
   if (!counsellor) return <AwaitingCounsellor />;
 
   const { full_name: name, branch_name: branch, branch_phone } = counsellor;
+  const roomy = width / fontScale >= ROOM_FOR_AVATAR;
+  const role = roomy ? t`Your counsellor · ${branch}` : t`Your counsellor`;
   return (
     <Screen
       scroll={false}
       title={name}
-      subtitle={t`Your counsellor · ${branch}`}
-      leading={width / fontScale >= ROOM_FOR_AVATAR ? <Avatar name={name} tone="violet" /> : <></>}
+      // The header never scrolls away, so large text needs its room for the thread.
+      subtitle={cramped ? undefined : role}
+      leading={roomy ? <Avatar name={name} tone="violet" /> : <></>}
       action={
         <Stack row gap="xs">
           <ThreadSearch studentId={id} otherName={name} />

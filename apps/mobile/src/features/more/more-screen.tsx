@@ -38,21 +38,21 @@ export function MoreScreen(): ReactElement {
             <Row
               icon={IconWorld}
               title={t`Destinations`}
-              subtitle={t`Intakes, costs and visas`}
+              subtitle={t`Intakes, costs, visas`}
               href="/destinations"
             />
             <Row
               icon={IconChecklist}
               tone="green"
               title={t`Eligibility`}
-              subtitle={t`Where you can go, and why`}
+              subtitle={t`Where you can go`}
               href="/eligibility"
             />
             <Row
               icon={IconListSearch}
               tone="violet"
               title={t`Shortlist`}
-              subtitle={t`Institutes that match you`}
+              subtitle={t`Institutes that fit`}
               href="/shortlist"
             />
           </RowGroup>
@@ -61,7 +61,7 @@ export function MoreScreen(): ReactElement {
               icon={IconCalendarEvent}
               tone="violet"
               title={t`University visits`}
-              subtitle={t`Book a one-on-one session`}
+              subtitle={t`Book a one-on-one`}
               href="/visits"
             />
             <Row
@@ -78,7 +78,7 @@ export function MoreScreen(): ReactElement {
         <Row
           icon={IconMapPin}
           title={t`Branches`}
-          subtitle={t`Hours, phone and directions`}
+          subtitle={t`Hours and directions`}
           href={isStudent ? "/branches" : "/staff/branches"}
         />
         {settings && (

@@ -12,10 +12,12 @@ import { Flag } from "@/ui/flag";
 import { Heading } from "@/ui/heading";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import { slotMoment } from "./slot-words";
 
 export function SessionCard({ session: { visit, slot } }: { session: Session }): ReactElement {
   const { t } = useLingui();
+  const beside = !useIsCramped();
   const cancelling = useEndpointMutation(cancelBooking, {
     invalidates: ["visits"],
     onSuccess: () => toast.success(t`Session cancelled`),
@@ -40,9 +42,9 @@ export function SessionCard({ session: { visit, slot } }: { session: Session }):
 
   return (
     <Card tone={cancelled ? "red" : "violet"} aria-label={t`Session with ${name}`}>
-      <Stack row>
+      <Stack row={beside}>
         <Flag destination={institute.destination} />
-        <Stack fill gap="xxs">
+        <Stack fill={beside} gap="xxs">
           <Heading level={3}>{name}</Heading>
           <Text variant="strong">{when}</Text>
           <Text variant="caption" color="muted">{t`${minutes} min · at ${branch_name}`}</Text>
