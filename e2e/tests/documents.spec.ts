@@ -5,6 +5,7 @@ import { getDocumentFile } from "@overseas/domain/documents/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect } from "@playwright/test";
 import { DESK, INSTALLED } from "../harness/browser-options.ts";
+import { chooseFile } from "../harness/choose-file.ts";
 import { goOffline, goOnline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
@@ -14,15 +15,6 @@ const STATEMENT = { category: "visa", type: "financial_evidence" };
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const row = (page, label) => page.getByRole("button", { name: new RegExp(`^${label}`) });
 const reviewDesk = (student) => `/staff/students/${student.id}?section=documents`;
-
-async function choose(page, file, source = "Files") {
-  const buffer = Buffer.from(await file.arrayBuffer());
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    button(page, source).click(),
-  ]);
-  await chooser.setFiles({ name: file.name, mimeType: file.type, buffer });
-}
 
 const keptFileCount = (page) =>
   page.evaluate(
@@ -44,11 +36,11 @@ test("Acceptance 5: oversize upload blocked", async ({ people, open }) => {
 
   await row(page, "Passport Not added").click();
   await expectAccessible(page);
-  await choose(page, pdfFile(12 * 2 ** 20));
+  await chooseFile(page, pdfFile(12 * 2 ** 20));
   await expect(page.getByText("That file is too large. The limit is 10 MB.")).toBeVisible();
 
   await row(page, "Passport Not added").click();
-  await choose(page, new File(["<html>"], "passport.pdf", { type: "application/pdf" }));
+  await chooseFile(page, new File(["<html>"], "passport.pdf", { type: "application/pdf" }));
   await expect(page.getByText("That file is not a PDF, JPEG, PNG or HEIC.")).toBeVisible();
 
   expect(posts.filter((url) => url.endsWith("/documents"))).toEqual([]);
@@ -74,7 +66,7 @@ test("Acceptance 6: document rejection and re-upload", async ({ people, open }) 
   await expect(row(phone, "Bank statement")).toContainText("The <b>last</b> page is missing");
   await expectAccessible(phone);
   await button(phone, "Re-upload Bank statement").click();
-  await choose(phone, pdfFile(3000, "All pages.pdf"));
+  await chooseFile(phone, pdfFile(3000, "All pages.pdf"));
   await button(phone, "Upload").click();
 
   await expect(row(phone, "Bank statement")).toContainText("Pending");
@@ -105,7 +97,7 @@ test("an upload made offline survives a restart and arrives once", async ({ peop
   const file = pdfFile(200_000, "पासपोर्ट.pdf");
   for (const label of ["Passport Not added", "English test report"]) {
     await row(page, label).click();
-    await choose(page, file);
+    await chooseFile(page, file);
     await button(page, "Upload when online").click();
   }
   await button(page, "Cancel upload of English test report").click();
@@ -129,7 +121,7 @@ test("a refused upload says why, and waits to be discarded", async ({ people, op
   const page = await open(student, "/documents");
   await button(page, "Re-upload Passport").click();
   await goOffline(page);
-  await choose(page, pdfFile());
+  await chooseFile(page, pdfFile());
   await button(page, "Upload when online").click();
   await upload(student, { replaces_id: id });
 
@@ -147,7 +139,7 @@ test("a large photo is shrunk, named, previewed and deleted", async ({ people, o
   const photo = new File([await photoFile(), new Uint8Array(11 * 2 ** 20)], "IMG_7.JPG", {
     type: "image/jpeg",
   });
-  await choose(page, photo, "Photo library");
+  await chooseFile(page, photo, "Photo library");
   await button(page, "Upload").click();
   await expect(page.getByText("Say what this document is")).toBeVisible();
   await page.getByRole("textbox", { name: "What is it?" }).fill("Reference letter");
@@ -206,7 +198,7 @@ test("an application brings its visa papers, and leads to them", async ({ people
   await page.goto(`/applications/${id}`);
   await page.getByRole("link", { name: /Related documents 1\srejected/ }).click();
   await row(page, "TB test certificate").click();
-  await choose(page, pdfFile());
+  await chooseFile(page, pdfFile());
   await button(page, "Upload").click();
   await expect(row(page, "TB test certificate")).toContainText(/For Northfield.*Pending/);
   expect((await documentsOf(student))[0]).toMatchObject({ type: "tb_test", application_id: id });
@@ -217,7 +209,7 @@ test("signing out leaves no queued file in the browser", async ({ people, open }
   const page = await open(student, "/documents");
   await page.route("**/api/documents", (route) => route.abort());
   await row(page, "Passport Not added").click();
-  await choose(page, pdfFile());
+  await chooseFile(page, pdfFile());
   await button(page, "Upload").click();
   await expect.poll(() => keptFileCount(page)).toBe(1);
 

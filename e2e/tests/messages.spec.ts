@@ -5,6 +5,7 @@ import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect } from "@playwright/test";
 import type { Page } from "@playwright/test";
 import { DESK, INSTALLED } from "../harness/browser-options.ts";
+import { chooseFile } from "../harness/choose-file.ts";
 import { goOffline, goOnline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
@@ -19,10 +20,7 @@ import {
 
 async function attach(page: Page, file: File) {
   await page.getByRole("button", { name: "Attach a file" }).click();
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Files" }).click();
-  const buffer = Buffer.from(await file.arrayBuffer());
-  await (await chooser).setFiles({ name: file.name, mimeType: file.type, buffer });
+  await chooseFile(page, file);
   await expect(page.getByRole("button", { name: `Remove ${file.name}` })).toBeVisible();
 }
 
