@@ -98,8 +98,8 @@ test("a student starts, edits and discards a draft, and their counsellor sees ea
 
 test("a start whose reply is lost, tried again, makes one draft", async ({ people, open }) => {
   const { student } = await people.pair();
-  const phone = await open(student, "/applications", SMALL_PHONE);
-  await button(phone, "Start an application").click();
+  const phone = await open(student, "/home", SMALL_PHONE);
+  await button(phone, "I know where to apply").click();
   await phone.getByRole("button", { name: /Aldermoor/ }).click();
   await phone.getByRole("textbox", { name: "Course" }).fill("BEng");
   await phone.getByRole("textbox", { name: "Intake" }).fill("Jan 2028");

@@ -41,5 +41,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   card: { alignItems: "center", gap: space.sm, paddingVertical: space.xl },
   words: { textAlign: "center", maxWidth: 440 },
-  actions: { gap: space.sm, marginTop: space.sm, maxWidth: "100%" },
+  actions: { gap: space.sm, marginTop: space.sm, width: 280, maxWidth: "100%" },
 });

@@ -14,6 +14,7 @@ import { IconButton } from "./icon-button";
 import { ScreenHeader } from "./screen-header";
 import { size, space } from "./tokens";
 import { useColors } from "./use-colors";
+import { useIsCramped } from "./use-is-cramped";
 import { useIsOnline } from "./use-is-online";
 import { useSinglePress } from "./use-single-press";
 
@@ -54,6 +55,7 @@ export function Screen({
   const { t } = useLingui();
   const colors = useColors();
   const online = useIsOnline();
+  const cramped = useIsCramped();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refresh = useSinglePress(onRefresh);
@@ -65,6 +67,8 @@ export function Screen({
     <IconButton icon={IconChevronLeft} label={t`Back`} onPress={() => goBack(back)} />
   );
   const floats = scroll && back !== undefined;
+  // A header that never scrolls away must leave large text some room.
+  const offlineWords = cramped && !scroll ? t`Offline` : offlineText;
   const top = (
     <>
       <ScreenHeader
@@ -74,7 +78,7 @@ export function Screen({
         action={action}
       />
       {!online && focused && offlineText !== null && (
-        <Banner icon={IconWifiOff} text={offlineText ?? t`Offline · showing a saved copy`} />
+        <Banner icon={IconWifiOff} text={offlineWords ?? t`Offline · showing a saved copy`} />
       )}
     </>
   );

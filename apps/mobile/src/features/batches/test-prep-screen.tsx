@@ -3,7 +3,6 @@ import { BATCH_MODES, type BatchMode, EXAMS, examSchema } from "@overseas/domain
 import IconBook from "@tabler/icons-react-native/IconBook";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
 import { BranchFilter } from "@/features/branches/branch-filter";
 import { EventListView } from "@/features/branches/event-list-view";
 import { useProfile } from "@/session/use-profile";
@@ -15,6 +14,7 @@ import { Section } from "@/ui/section";
 import { Stack } from "@/ui/stack";
 import { SelectField } from "@/ui/select-field";
 import { useNow } from "@/ui/use-now";
+import { WrapItem } from "@/ui/wrap-item";
 import { BatchCard } from "./batch-card";
 import { modeName } from "./batch-words";
 import { useBatches } from "./use-batches";
@@ -65,10 +65,10 @@ export function TestPrepScreen(): ReactElement {
           onChange={(value) => router.setParams({ exam: value === "all" ? undefined : value })}
         />
         <Stack row wrap gap="sm">
-          <Stack style={styles.branch}>
+          <WrapItem width={184}>
             <BranchFilter value={branch_id} onChange={setBranch} />
-          </Stack>
-          <Stack style={styles.mode}>
+          </WrapItem>
+          <WrapItem width={156}>
             <SelectField
               label={t`Mode`}
               options={[
@@ -78,7 +78,7 @@ export function TestPrepScreen(): ReactElement {
               value={mode ?? "any"}
               onChange={(value) => setMode(value === "any" ? undefined : value)}
             />
-          </Stack>
+          </WrapItem>
         </Stack>
         <EventListView list={batches} empty={empty}>
           {(items) => {
@@ -94,8 +94,3 @@ export function TestPrepScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  branch: { flexGrow: 3, flexBasis: 184 },
-  mode: { flexGrow: 2, flexBasis: 156 },
-});

@@ -15,6 +15,7 @@ import { Heading } from "@/ui/heading";
 import { IconButton } from "@/ui/icon-button";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { WrapItem } from "@/ui/wrap-item";
 import { ScoreField } from "./score-field";
 import { useQualificationForm } from "./use-qualification-form";
 import { shortLevelLabel, testOptions } from "./wording";
@@ -53,33 +54,33 @@ export function TrialPanel({ saved, onTry, onClose }: TrialPanelProps): ReactEle
         <IconButton variant="plain" icon={IconX} label={t`Back to my scores`} onPress={onClose} />
       </Stack>
       <Stack row wrap style={styles.fields}>
-        <Stack style={styles.field}>
+        <WrapItem width={120}>
           <FormSelectField
             control={control}
             name="target_level"
             label={t`Target level`}
             options={levels.map((value) => ({ value, label: shortLevelLabel(value) }))}
           />
-        </Stack>
-        <Stack style={styles.field}>
+        </WrapItem>
+        <WrapItem width={120}>
           <FormTextField
             control={control}
             name="grade_pct"
             label={t`Grade percentage`}
             inputMode="decimal"
           />
-        </Stack>
-        <Stack style={styles.field}>
+        </WrapItem>
+        <WrapItem width={120}>
           <FormSelectField
             control={control}
             name="english_test"
             label={t`English test`}
             options={testOptions(ENGLISH_TESTS)}
           />
-        </Stack>
-        <Stack style={styles.field}>
+        </WrapItem>
+        <WrapItem width={120}>
           <ScoreField control={control} kind="english" />
-        </Stack>
+        </WrapItem>
       </Stack>
     </Card>
   );
@@ -87,5 +88,4 @@ export function TrialPanel({ saved, onTry, onClose }: TrialPanelProps): ReactEle
 
 const styles = StyleSheet.create({
   fields: { alignItems: "flex-start" },
-  field: { flexGrow: 1, flexBasis: 120, minWidth: 120 },
 });

@@ -5,6 +5,7 @@ import IconFileTypePdf from "@tabler/icons-react-native/IconFileTypePdf";
 import IconPhotoOff from "@tabler/icons-react-native/IconPhotoOff";
 import IconShare2 from "@tabler/icons-react-native/IconShare2";
 import IconX from "@tabler/icons-react-native/IconX";
+import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ActivityIndicator, Modal, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,7 +38,8 @@ interface FileViewerProps {
 
 /** A file on the whole screen. Inside a sheet, mount it as the sheet's child, as iOS requires. */
 export function FileViewer({ file, onClose }: FileViewerProps): ReactElement | null {
-  return file ? <OpenViewer file={file} onClose={onClose} /> : null;
+  const focused = useIsFocused();
+  return file && focused ? <OpenViewer file={file} onClose={onClose} /> : null;
 }
 
 function OpenViewer({ file, onClose }: { file: ShownFile; onClose: () => void }): ReactElement {

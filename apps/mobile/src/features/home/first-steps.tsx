@@ -5,12 +5,20 @@ import type { ReactElement } from "react";
 import { useEligibility } from "@/features/eligibility/use-eligibility";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
+import { useIsOnline } from "@/ui/use-is-online";
 
 /** What Home offers until there is an application. */
-export function FirstSteps(): ReactElement {
+export function FirstSteps({ onStart }: { onStart: () => void }): ReactElement {
   const { t } = useLingui();
   const hasChecked = Boolean(useEligibility().data?.qualification);
-  const shortcut = <Button variant="plain" label={t`I know where to apply`} href="/applications" />;
+  const shortcut = (
+    <Button
+      variant="plain"
+      label={t`I know where to apply`}
+      disabled={!useIsOnline()}
+      onPress={onStart}
+    />
+  );
   if (hasChecked) {
     return (
       <EmptyState

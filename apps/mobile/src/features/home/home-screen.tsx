@@ -1,7 +1,9 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
-import type { ReactElement } from "react";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
 import { ApplicationCard } from "@/features/applications/application-card";
+import { ApplicationSheet } from "@/features/applications/application-sheet";
 import { byUrgency, daysLeft, hasNews, isOwedThisWeek } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
 import { DestinationCarousel } from "@/features/destinations/destination-carousel";
@@ -48,6 +50,7 @@ export function HomeScreen(): ReactElement {
   const { id, full_name } = useProfile();
   const now = useNow();
   const query = useApplications(id);
+  const [isStarting, setStarting] = useState(false);
   const sessions = useNextSessions();
   const documentRows = useDocumentActionRows();
   const steps = query.data?.filter((application) => isOwedThisWeek(application, "student", now));
@@ -61,7 +64,7 @@ export function HomeScreen(): ReactElement {
             <ApplicationCard key={application.id} application={application} />
           ))
         ) : (
-          <FirstSteps />
+          <FirstSteps onStart={() => setStarting(true)} />
         )
       }
     </QueryView>
@@ -80,6 +83,13 @@ export function HomeScreen(): ReactElement {
     >
       {rows.length > 0 ? <Columns left={cards} right={<RowGroup>{rows}</RowGroup>} /> : cards}
       <DestinationCarousel />
+      {isStarting && (
+        <ApplicationSheet
+          studentId={id}
+          onClose={() => setStarting(false)}
+          onSaved={(draft) => router.push(`/applications/${draft.id}`)}
+        />
+      )}
     </Screen>
   );
 }
