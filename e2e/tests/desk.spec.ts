@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { updateProfile } from "@overseas/domain/accounts/endpoints";
 import { listApplications, startApplication } from "@overseas/domain/applications/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { sendMessage } from "@overseas/domain/messages/endpoints";
@@ -58,6 +59,16 @@ test("a counsellor clears their queue by keyboard alone", async ({ people, open 
 
   const rows = button(/^Tara Nair/);
   await expect(rows).toHaveCount(30 - 2);
+  // A change elsewhere refetches the list while the next page is on its way.
+  await desk.route(
+    /students\?.*cursor=\w/,
+    async (route) => {
+      await applicant.call(updateProfile, { body: { full_name: "Ira Renamed" } });
+      await button(/^Ira Renamed/).waitFor();
+      await route.continue().catch(() => {});
+    },
+    { times: 1 },
+  );
   await button("Show more students").click();
   await expect(rows).toHaveCount(33);
 });

@@ -1,13 +1,10 @@
 import type { Application } from "@overseas/domain/applications/application";
 import { markApplicationSeen } from "@overseas/domain/applications/endpoints";
-import { focusManager } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
+import { useIsAttended } from "@/ui/use-is-attended";
 import { useIsOnline } from "@/ui/use-is-online";
 import { hasNews } from "./urgency";
 import { useApplicationChange } from "./use-applications";
-
-const watchForeground = (notify: () => void): (() => void) => focusManager.subscribe(notify);
 
 /**
  * Tells the server what the student has had on screen. Returns the mark as it was
@@ -16,10 +13,9 @@ const watchForeground = (notify: () => void): (() => void) => focusManager.subsc
 export function useSeenMark(application: Application): number {
   const [markOnArrival] = useState(application.seen_seq);
   const { mutate } = useApplicationChange(markApplicationSeen);
-  const inForeground = useSyncExternalStore(watchForeground, () => focusManager.isFocused());
-  const isFocused = useIsFocused();
+  const isAttended = useIsAttended();
   const isOnline = useIsOnline();
-  const shouldMark = isFocused && inForeground && isOnline && hasNews(application);
+  const shouldMark = isAttended && isOnline && hasNews(application);
   const { id } = application;
   const seq = application.events.length;
 

@@ -1,9 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement, ReactNode } from "react";
-import { Banner } from "@/ui/banner";
-import { Button } from "@/ui/button";
-import { errorMessage } from "@/ui/error-message";
 import { QueryView } from "@/ui/query-view";
+import { ShowMoreButton } from "@/ui/show-more-button";
 import type { EventList } from "./use-event-list";
 
 interface EventListViewProps<Item> {
@@ -21,10 +19,7 @@ export function EventListView<Item>({
   return (
     <>
       <QueryView query={list}>{(items) => (items.length > 0 ? children(items) : empty)}</QueryView>
-      {list.isFetchNextPageError && <Banner tone="red" text={errorMessage(list.error)} />}
-      {list.hasNextPage && (
-        <Button variant="secondary" label={t`Show more`} onPress={() => list.fetchNextPage()} />
-      )}
+      <ShowMoreButton query={list} label={t`Show more`} sizeOf={(items) => items.length} />
     </>
   );
 }

@@ -9,12 +9,12 @@ import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { QueryView } from "@/ui/query-view";
+import { ShowMoreButton } from "@/ui/show-more-button";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
 import { SearchField } from "@/ui/search-field";
 import type { Action } from "@/ui/touchable";
 import { useDebounced } from "@/ui/use-debounced";
-import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
 import { CaseloadFilters } from "./caseload-filters";
 import { StudentRow } from "./student-row";
@@ -30,7 +30,6 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
   const { t } = useLingui();
   const branch = useProfile().branch_name ?? "";
   const now = useNow();
-  const isOnline = useIsOnline();
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<CaseloadFilter>("all");
   const query = useStudents(filter, useDebounced(search.trim()));
@@ -112,14 +111,11 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
           );
         }}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={t`Show more students`}
-          disabled={!isOnline}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton
+        query={query}
+        label={t`Show more students`}
+        sizeOf={({ pages }) => pages.length}
+      />
     </Screen>
   );
 }

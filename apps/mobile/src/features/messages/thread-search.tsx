@@ -5,7 +5,6 @@ import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useAccount } from "@/session/use-account";
-import { Button } from "@/ui/button";
 import { errorMessage } from "@/ui/error-message";
 import { formatMoment } from "@/ui/format-date";
 import { IconButton } from "@/ui/icon-button";
@@ -14,6 +13,7 @@ import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
 import { SearchField } from "@/ui/search-field";
 import { Sheet } from "@/ui/sheet";
+import { ShowMoreButton } from "@/ui/show-more-button";
 import { Text } from "@/ui/text";
 import { useDebounced } from "@/ui/use-debounced";
 import { useIsOnline } from "@/ui/use-is-online";
@@ -105,11 +105,11 @@ function SearchSheet({
           }
         </QueryView>
       )}
-      {q !== "" && isOnline && search.hasNextPage && (
-        <Button
-          variant="secondary"
+      {q !== "" && isOnline && (
+        <ShowMoreButton
+          query={search}
           label={t`Show earlier results`}
-          onPress={() => search.fetchNextPage()}
+          sizeOf={(items) => items.length}
         />
       )}
     </Sheet>

@@ -20,7 +20,7 @@ import { MessageDetails } from "./message-details";
 import { messageOutbox } from "./message-engine";
 import { MessageList, type MessageListHandle } from "./message-list";
 import { threadRows } from "./thread-rows";
-import { useIsAttended } from "./use-is-attended";
+import { useIsAttended } from "@/ui/use-is-attended";
 import { useThread } from "./use-thread";
 
 interface ThreadViewProps {

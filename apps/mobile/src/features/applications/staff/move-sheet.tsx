@@ -58,12 +58,15 @@ export function MoveSheet({ application, onClose }: ActionSheetProps): ReactElem
       dirty={Boolean(note)}
       onClose={onClose}
       footer={
-        <Button
-          label={target ? t`Move to ${target}` : t`Choose a status`}
-          variant={chosen && isFinal(chosen) ? "destructive" : "primary"}
-          disabled={!target}
-          onPress={save}
-        />
+        <>
+          <FormError control={control} />
+          <Button
+            label={target ? t`Move to ${target}` : t`Choose a status`}
+            variant={chosen && isFinal(chosen) ? "destructive" : "primary"}
+            disabled={!target}
+            onPress={save}
+          />
+        </>
       }
     >
       {from === openedAt ? (
@@ -85,7 +88,6 @@ export function MoveSheet({ application, onClose }: ActionSheetProps): ReactElem
         hint={t`Optional. The student sees it.`}
         multiline
       />
-      <FormError control={control} />
     </Sheet>
   );
 }
