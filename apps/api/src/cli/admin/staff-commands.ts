@@ -25,7 +25,7 @@ async function printPasswordCode(platform: Platform, email: string): Promise<voi
   const code = await issueResetCode(platform, email);
   console.log(`One-time code for ${email}: ${code}`);
   console.log(
-    `They enter it within ${RESET_CODE_HOURS} hours, under "Forgot your password?" on Sign in, and choose a password.`,
+    `They enter it within ${RESET_CODE_HOURS} hours, under "Forgot password?" on Sign in, and choose a password.`,
   );
 }
 
