@@ -4,7 +4,6 @@ import { readDemoMark } from "../platform/demo-mark.ts";
 import { openPlatform } from "../platform/platform.ts";
 import { connect } from "./connect.ts";
 import { dataFolder } from "./data-folder.ts";
-import { serveUntilStopped } from "./serve-until-stopped.ts";
 
 export const serveCommand: Command = new Command("serve")
   .summary("run a real consultancy")
@@ -21,6 +20,8 @@ export const serveCommand: Command = new Command("serve")
       );
     }
     const platform = await openPlatform(config, { database });
+    // Loaded only now, so that the administration commands start without the whole server.
+    const { serveUntilStopped } = await import("./serve-until-stopped.ts");
     await serveUntilStopped(platform, (url) => {
       // Said at every log level, since whoever started this process waits for it.
       const log = platform.log.child({}, { level: "info" });

@@ -26,7 +26,7 @@ const SUMMARIES = `
   with caseload as materialized (
     select p.id, coalesce(p.full_name, '') as name, a.statuses, w.since,
       case when a.is_due then 0 when w.since is not null then 1 else 2 end as urgency,
-      coalesce(extract(epoch from w.since)::float8, 0) as waited_from
+      coalesce(date_part('epoch', w.since), 0) as waited_from
     from profiles p
     left join threads t on t.student_id = p.id
     cross join lateral (
