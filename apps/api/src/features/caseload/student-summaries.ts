@@ -17,6 +17,11 @@ type Dashboard = ResponseOf<typeof listStudents>;
 type Filters = ParsedRequestOf<typeof listStudents>["query"] & { student_id?: string };
 type RankedSummary = StudentSummary & { sort_key: z.infer<typeof cursorKey> };
 
+/** A student's statuses travel as bits, which cost far less than an array for each student. */
+function bitOf(status: Status): number {
+  return 1 << STATUSES.indexOf(status);
+}
+
 /**
  * One statement for the page and the counts. Waiting is worked out from the rows
  * themselves each time, so it cannot drift; only the page's students are described in full.
@@ -30,9 +35,9 @@ const SUMMARIES = `
     from profiles p
     left join threads t on t.student_id = p.id
     cross join lateral (
-      select array_agg(status) as statuses,
-        min(next_step->>'due_on') <= $2 as is_due,
-        min(next_step->>'due_on') as due_on,
+      select bit_or(case status ${STATUSES.map((status) => `when '${status}' then ${bitOf(status)}`).join(" ")} end) as statuses,
+        min((next_step->>'due_on') collate "C") <= $2 as is_due,
+        min((next_step->>'due_on') collate "C") as due_on,
         min(next_step->>'since') filter (where next_step->>'owner' = 'counsellor') as owed_since
       from applications where student_id = p.id
     ) a
@@ -47,7 +52,7 @@ const SUMMARIES = `
   ),
   page as (
     select * from caseload c
-    where ($5::text is null or $5 = any(c.statuses))
+    where ($5::int is null or c.statuses & $5 > 0)
       and (not $6 or c.since is not null)
       and ($7::int is null or (c.urgency, c.waited_from, c.name, c.id) > ($7, $8::float8, $9::text, $10::uuid))
       and ($11::text[] is null or c.id in (
@@ -63,7 +68,7 @@ const SUMMARIES = `
   select
     (select count(*)::int from caseload) as "all",
     (select count(since)::int from caseload) as waiting,
-    (select json_build_object(${STATUSES.map((status) => `'${status}', count(*) filter (where '${status}' = any(statuses))`).join(", ")})
+    (select json_build_object(${STATUSES.map((status) => `'${status}', count(*) filter (where statuses & ${bitOf(status)} > 0)`).join(", ")})
       from caseload) as by_status,
     (select coalesce(json_agg(json_build_object(
       'sort_key', json_build_array(c.urgency, c.waited_from, c.name, c.id),
@@ -116,7 +121,7 @@ export async function summariseStudents(
       currentMoment(platform).today,
       platform.config.TIME_ZONE,
       student_id ?? null,
-      status ?? null,
+      status ? bitOf(status) : null,
       waiting !== undefined,
       ...(readCursor(cursor, cursorKey) ?? [null, null, null, null]),
       q ? q.split(/\s+/).map(containing) : null,
