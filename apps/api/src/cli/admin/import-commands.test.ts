@@ -68,6 +68,10 @@ describe("a file as people save it", () => {
     ["under a title", `sep=,\nOur "partners", by name; 2027\n,,,\n${CLEAN}`],
     ["with empty rows and columns", `${HEADER},,\n\n${NORTHFIELD},,\n,,, ,\n${GRUNAU}\n\n`],
     ["pasted together", [HEADER, NORTHFIELD, HEADER, GRUNAU, NORTHFIELD].join("\n")],
+    [
+      "with short headings",
+      CLEAN.replace("fields", "Courses").replace("min_grade_pct", "Minimum %"),
+    ],
     ["with decomposed accents", CLEAN.normalize("NFD")],
     [
       "in its own words and order",

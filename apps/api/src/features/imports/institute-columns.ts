@@ -127,12 +127,20 @@ export const INSTITUTE_COLUMNS = {
     read: orUnknown(readLevels),
   },
   fields: {
-    headings: ["field", "fields of study", "subjects"],
+    headings: ["field", "fields of study", "subjects", "courses", "programmes", "programs"],
     example: "Computer Science|Business",
     read: orUnknown(readFields),
   },
   min_grade_pct: {
-    headings: ["min grade", "minimum grade", "grade", "min percentage", "minimum percentage"],
+    headings: [
+      "min grade",
+      "minimum grade",
+      "grade",
+      "min percentage",
+      "minimum percentage",
+      "min %",
+      "minimum %",
+    ],
     example: "60",
     read: orUnknown(readMinimumGrade),
   },
