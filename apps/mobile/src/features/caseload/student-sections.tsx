@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/text";
 import { radius, size, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
@@ -16,7 +16,7 @@ interface StudentSectionsProps {
   onChange: (section: SectionName) => void;
 }
 
-/** The four parts of a student's page, in one bar that fits a phone. */
+/** The four parts of a student's page, in a bar that wraps on the smallest phones. */
 export function StudentSections({ student, value, onChange }: StudentSectionsProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
@@ -27,50 +27,44 @@ export function StudentSections({ student, value, onChange }: StudentSectionsPro
     profile: { label: t`Profile` },
   };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.grow}
+    <View
+      role="tablist"
+      aria-label={t`Sections`}
+      style={[styles.bar, { backgroundColor: colors.well }]}
     >
-      <View
-        role="tablist"
-        aria-label={t`Sections`}
-        style={[styles.grow, styles.bar, { backgroundColor: colors.well }]}
-      >
-        {SECTIONS.map((name) => {
-          const { label, count = 0 } = sections[name];
-          const isOpen = name === value;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isOpen}
-              onPress={() => onChange(name)}
-              style={[styles.grow, styles.tab, isOpen && { backgroundColor: colors.ink }]}
-            >
-              <Text variant="captionStrong" color={isOpen ? "page" : "ink"}>
-                {label}
-                {count > 0 && (
-                  <Text
-                    variant="captionStrong"
-                    color={isOpen ? "page" : "blue"}
-                  >{` ${count}`}</Text>
-                )}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+      {SECTIONS.map((name) => {
+        const { label, count = 0 } = sections[name];
+        const isOpen = name === value;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => onChange(name)}
+            style={[styles.tab, isOpen && { backgroundColor: colors.ink }]}
+          >
+            <Text variant="captionStrong" color={isOpen ? "page" : "ink"}>
+              {label}
+              {count > 0 && (
+                <Text variant="captionStrong" color={isOpen ? "page" : "blue"}>{` ${count}`}</Text>
+              )}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  grow: { flexGrow: 1 },
-  bar: { flexDirection: "row", padding: space.xxs, borderRadius: radius.pill },
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: space.xxs,
+    borderRadius: size.target / 2 + space.xxs,
+  },
   tab: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     minHeight: size.target,
