@@ -1,4 +1,6 @@
+import { readdirSync } from "node:fs";
 import { defineConfig, type OxlintOverride } from "oxlint";
+import { FEATURE_LAYERS } from "./feature-layers.ts";
 
 interface Ban {
   regex: string;
@@ -28,6 +30,10 @@ const routes: Ban = {
   regex: "^(@/|(\\.\\./)+)app/",
   message: "Only the router imports a route file.",
 };
+const assembly: Ban = {
+  regex: "^(\\.\\./)+((features|app|server)\\.ts$|cli/)",
+  message: "The assembly imports features, never the other way round.",
+};
 const demo: Ban = {
   regex: "^\\.{1,2}/(.*/)?demo/",
   message: "Sample data is reachable only through the demo command.",
@@ -44,6 +50,24 @@ function layer(files: string[], patterns: Ban[]): OxlintOverride {
     files,
     rules: { "no-restricted-imports": ["error", { patterns: [...patterns, dateBarrel] }] },
   };
+}
+
+/** Bans each feature of an app from importing those that follow it in the table. */
+function featureOrder(app: keyof typeof FEATURE_LAYERS, bans: Ban[]): OxlintOverride[] {
+  const folder = `apps/${app}/src/features`;
+  const order = Object.values(FEATURE_LAYERS[app]).flat();
+  const unplaced = readdirSync(new URL(folder, import.meta.url)).find(
+    (name) => !order.includes(name),
+  );
+  if (unplaced) throw new Error(`Give ${folder}/${unplaced} its place in feature-layers.ts.`);
+
+  return order.map((name, index) => {
+    const higher: Ban = {
+      regex: `^(@/|(\\.\\./)+)(features/)?(${order.slice(index + 1).join("|")})/`,
+      message: `That feature is above ${name} in feature-layers.ts. Let the higher one compose the two.`,
+    };
+    return layer([`${folder}/${name}/**`], [...bans, higher]);
+  });
 }
 
 export default defineConfig({
@@ -73,9 +97,12 @@ export default defineConfig({
     layer(["packages/domain/src/**"], [apps, react, nodeBuiltins, io]),
     layer(["packages/client/src/**"], [apps, react, nodeBuiltins]),
     layer(["apps/api/src/**"], [apps, react, demo]),
+    layer(["apps/api/src/platform/**"], [apps, react, demo, assembly, features]),
+    ...featureOrder("api", [apps, react, demo, assembly]),
     layer(["apps/api/src/demo/**", "apps/api/src/cli/demo-command.ts"], [apps, react]),
     layer(["apps/mobile/src/**"], [apps, nodeBuiltins, routes]),
     layer(["apps/mobile/src/{ui,device,session}/**"], [apps, nodeBuiltins, routes, features]),
+    ...featureOrder("mobile", [apps, nodeBuiltins, routes]),
     {
       files: ["apps/mobile/**"],
       plugins: ["react"],

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { buffer } from "node:stream/consumers";
-import { sweepLooseFiles } from "@overseas/api/platform/files/loose-files";
+import { fileSweep } from "@overseas/api/features";
 import type { Installation } from "../harness/installation.ts";
 import { type BusyPair, digestOf } from "./traffic.ts";
 
@@ -64,7 +64,7 @@ async function auditFiles(
   const storedKeys = async (): Promise<string[]> =>
     (await Array.fromAsync(platform.files.keys())).sort();
   const before = await storedKeys();
-  await sweepLooseFiles({ ...platform, now: () => new Date(Date.now() + PAST_THE_GRACE_MS) });
+  await fileSweep.run({ ...platform, now: () => new Date(Date.now() + PAST_THE_GRACE_MS) });
 
   const rows = await installation.rows<{ id: string; key: string }>(
     `select id, file_key as key from documents

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { hashPassword } from "@overseas/api/features/accounts/passwords";
+import { hashPassword } from "@overseas/api/features/sign-in/passwords";
 import { Caller } from "@overseas/api/testing/caller";
 import type { Cast, Person } from "@overseas/api/testing/cast";
 import { pdfFile } from "@overseas/api/testing/sample-files";

@@ -65,7 +65,7 @@ export class Installation {
   }
 
   async rows<Row extends object>(text: string, values?: unknown[]): Promise<Row[]> {
-    return (await (await this.platform()).database.query<Row>({ text, values })).rows;
+    return (await (await this.platform()).pool.query<Row>({ text, values })).rows;
   }
 
   close(): Promise<void> {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { routes } from "./routes.ts";
+import { routes } from "./features.ts";
 import { testServer } from "./testing/test-server.ts";
 
 const server = await testServer();

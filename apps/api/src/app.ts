@@ -1,13 +1,13 @@
 import type { HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import { routePath } from "hono/route";
-import { authenticate } from "./features/accounts/authenticate.ts";
+import { authenticate } from "./features/sign-in/authenticate.ts";
 import { isOutage } from "./platform/is-outage.ts";
 import { openApiDocument } from "./platform/openapi-document.ts";
 import type { Platform } from "./platform/platform.ts";
 import { notFound, Refusal } from "./platform/refusal.ts";
 import { serveRoute } from "./platform/serve-route.ts";
-import { routes } from "./routes.ts";
+import { routes } from "./features.ts";
 
 export type App = Hono<{ Bindings: HttpBindings }>;
 

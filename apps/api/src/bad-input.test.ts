@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { routes } from "./routes.ts";
+import { routes } from "./features.ts";
 import { anyValue, shapeOf } from "./testing/schema-arbitrary.ts";
 import { testServer } from "./testing/test-server.ts";
 

@@ -5,7 +5,7 @@ import { isIPv6 } from "node:net";
 import type { AddressInfo } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import { createApp } from "./app.ts";
-import { authenticate } from "./features/accounts/authenticate.ts";
+import { authenticate } from "./features/sign-in/authenticate.ts";
 import { serveLiveSockets } from "./platform/live-sockets.ts";
 import type { Platform } from "./platform/platform.ts";
 import { requestLog } from "./platform/request-log.ts";

@@ -1,27 +1,27 @@
 import { mkdir } from "node:fs/promises";
 import { lock } from "proper-lockfile";
 import type { Config } from "../platform/config.ts";
-import { openDatabase } from "../platform/database.ts";
-import type { Database } from "../platform/database.ts";
+import { openPool } from "../platform/database.ts";
+import type { Pool } from "../platform/database.ts";
 import { openLog } from "../platform/log.ts";
 
 /** A killed process leaves its lock behind. The next one takes over once it has gone this stale. */
 const LOCK_STALE_MS = 5000;
 
 /** Opens the configured database, or says in an operator's words why it cannot. */
-export async function connect(config: Config): Promise<Database> {
+export async function connect(config: Config): Promise<Pool> {
   const unlock = config.DATABASE_URL ? undefined : await lockEmbedded(config.DATA_DIR!);
-  const database = await openDatabase(config, openLog(config.LOG_LEVEL));
+  const pool = await openPool(config, openLog(config.LOG_LEVEL));
   try {
-    await database.query({ text: "select 1" });
+    await pool.query({ text: "select 1" });
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`The database at DATABASE_URL did not let us in: ${message || code}`);
   }
   return {
-    ...database,
+    ...pool,
     async close() {
-      await database.close();
+      await pool.close();
       await unlock?.();
     },
   };

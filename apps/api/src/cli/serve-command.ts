@@ -13,13 +13,13 @@ export const serveCommand: Command = new Command("serve")
   )
   .action(async () => {
     const config = readRealConfig({ ...process.env, DATA_DIR: dataFolder("real") });
-    const database = await connect(config);
-    if (await readDemoMark(database)) {
+    const pool = await connect(config);
+    if (await readDemoMark(pool)) {
       throw new Error(
         "The demo filled this database, and its accounts have a public password. Point DATABASE_URL at another.",
       );
     }
-    const platform = await openPlatform(config, { database });
+    const platform = await openPlatform(config, { pool });
     // Loaded only now, so that the administration commands start without the whole server.
     const { serveUntilStopped } = await import("./serve-until-stopped.ts");
     await serveUntilStopped(platform, (url) => {

@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { jobs } from "../jobs.ts";
+import { jobs } from "../features.ts";
 import { startJobs } from "../platform/jobs.ts";
 import type { Platform } from "../platform/platform.ts";
 import { startServer } from "../server.ts";

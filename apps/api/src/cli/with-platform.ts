@@ -23,12 +23,12 @@ function realConfig(): Config {
 export async function withPlatform(task: (platform: Platform) => Promise<void>): Promise<void> {
   const mayBeDemo = Boolean(process.env.DATABASE_URL) || existsSync(dataFolder("demo"));
   const assumed = mayBeDemo ? readConfig({ ...demoSettings(), ...QUIET }, null) : realConfig();
-  const database = await connect(assumed);
-  const mark = await readDemoMark(database);
+  const pool = await connect(assumed);
+  const mark = await readDemoMark(pool);
   const config = mark ? { ...assumed, TOKEN_SECRET: mark.token_secret } : realConfig();
 
   await using open = new AsyncDisposableStack();
-  const platform = await openPlatform(config, { database });
+  const platform = await openPlatform(config, { pool });
   open.defer(platform.close);
   open.defer(await joinOtherProcesses(platform));
   await task(platform);

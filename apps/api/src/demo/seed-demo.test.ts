@@ -37,7 +37,7 @@ test("there are 23 branches that ring nobody, all but one staffed, and institute
   const student = await signIn("student@example.com");
   const { items } = await student.call(listBranches);
   expect(items.filter(({ phone }) => phone.startsWith("+910"))).toHaveLength(23);
-  const { rows } = await server.platform.database.query({
+  const { rows } = await server.platform.pool.query({
     text: "select distinct branch_id from profiles where role = 'counsellor'",
   });
   expect(rows).toHaveLength(22);

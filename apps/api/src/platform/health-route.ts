@@ -3,9 +3,9 @@ import { Refusal } from "./refusal.ts";
 import { route } from "./route.ts";
 import type { Route } from "./route.ts";
 
-export const healthRoute: Route = route(getHealth, async ({ database }) => {
+export const healthRoute: Route = route(getHealth, async ({ pool }) => {
   try {
-    await database.query({ text: "select 1" });
+    await pool.query({ text: "select 1" });
   } catch {
     throw new Refusal(503, "database_down", "The database is not answering");
   }

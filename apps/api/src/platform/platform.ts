@@ -1,7 +1,7 @@
 import type { Logger } from "pino";
 import type { Config } from "./config.ts";
-import { openDatabase } from "./database.ts";
-import type { Database, Db } from "./database.ts";
+import { openPool } from "./database.ts";
+import type { Pool, Db } from "./database.ts";
 import { openFileStore } from "./files/file-store.ts";
 import type { FileStore } from "./files/file-store.ts";
 import { LiveBus } from "./live-bus.ts";
@@ -11,7 +11,7 @@ import { RateLimiter } from "./rate-limiter.ts";
 /** Everything outside the process that a service may use. */
 export interface Platform {
   config: Config;
-  database: Database;
+  pool: Pool;
   db: Db;
   bus: LiveBus;
   files: FileStore;
@@ -24,20 +24,20 @@ export interface Platform {
 
 export async function openPlatform(
   config: Config,
-  given: Partial<Pick<Platform, "database" | "now">> = {},
+  given: Partial<Pick<Platform, "pool" | "now">> = {},
 ): Promise<Platform> {
   const log = openLog(config.LOG_LEVEL);
-  const database = given.database ?? (await openDatabase(config, log));
-  await database.migrate();
+  const pool = given.pool ?? (await openPool(config, log));
+  await pool.migrate();
   return {
     config,
-    database,
-    db: database.db,
+    pool,
+    db: pool.db,
     bus: new LiveBus(),
     files: openFileStore(config),
-    limiter: new RateLimiter(database, config),
+    limiter: new RateLimiter(pool, config),
     log,
     now: given.now ?? (() => new Date()),
-    close: () => database.close(),
+    close: () => pool.close(),
   };
 }

@@ -2,7 +2,7 @@ import { createHmac } from "node:crypto";
 import { getTableName } from "drizzle-orm";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Config } from "./config.ts";
-import type { Database } from "./database.ts";
+import type { Pool } from "./database.ts";
 import { rateLimits } from "./rate-tables.ts";
 import { Refusal } from "./refusal.ts";
 
@@ -26,11 +26,11 @@ function refuseOverLimit(error: unknown): never {
 export class RateLimiter {
   readonly #counters = new Map<string, RateLimiterPostgres>();
   readonly #writes: RateLimiterMemory;
-  readonly #database: Database;
+  readonly #pool: Pool;
   readonly #config: Config;
 
-  constructor(database: Database, config: Config) {
-    this.#database = database;
+  constructor(pool: Pool, config: Config) {
+    this.#pool = pool;
     this.#config = config;
     const points = Math.ceil(WRITES_A_MINUTE * config.RATE_LIMIT_FACTOR);
     this.#writes = new RateLimiterMemory({ points, duration: 60 });
@@ -60,7 +60,7 @@ export class RateLimiter {
     const counter =
       this.#counters.get(name) ??
       new RateLimiterPostgres({
-        storeClient: this.#database,
+        storeClient: this.#pool,
         storeType: "pool",
         tableName: getTableName(rateLimits),
         tableCreated: true,

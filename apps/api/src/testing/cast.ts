@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { openSession } from "../features/accounts/sessions.ts";
-import { profiles } from "../features/accounts/tables.ts";
+import { openSession } from "../features/sign-in/sessions.ts";
+import { profiles } from "../features/profiles/tables.ts";
 import { branches } from "../features/branches/tables.ts";
 import { institutes } from "../features/institutes/tables.ts";
 import { onlyRow } from "../platform/database.ts";

@@ -27,9 +27,9 @@ export default async function prepareTemplate(project: TestProject): Promise<() 
   }
   const folder = await mkdtemp(join(tmpdir(), "overseas-test-"));
   const path = join(folder, `${randomUUID()}.tar`);
-  const database = await openEmbedded({});
-  const platform = await openPlatform(testConfig(), { database });
-  const dump = await (database.driver as PGlite).dumpDataDir("none");
+  const pool = await openEmbedded({});
+  const platform = await openPlatform(testConfig(), { pool });
+  const dump = await (pool.driver as PGlite).dumpDataDir("none");
   await writeFile(path, await dump.bytes());
   await platform.close();
   project.provide("template", path);

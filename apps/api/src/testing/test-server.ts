@@ -23,14 +23,14 @@ export async function testServer(
 ): Promise<TestServer> {
   const template = inject("template");
   const scratch = postgresUrl ? await createScratchDatabase(template) : undefined;
-  const database = scratch
+  const pool = scratch
     ? undefined
     : await openEmbedded({ loadDataDir: await openAsBlob(template) });
 
   let clockOffset = 0;
   const config = { ...testConfig({ DATABASE_URL: scratch?.url, ...settings }), demo };
   const platform = await openPlatform(config, {
-    database,
+    pool,
     now: () => new Date(Date.now() + clockOffset),
   });
   const server = await startServer(platform);

@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { startCrashReports } from "@/device/crash-reports";
-import { pushEngine } from "@/features/accounts/push-engine";
+import { pushEngine } from "@/features/notices/push-engine";
 import { documentOutbox } from "@/features/documents/document-outbox";
 import { fileCopiesEngine } from "@/features/files/file-copies-engine";
 import { messageEngine } from "@/features/messages/message-engine";
@@ -10,7 +10,7 @@ import { SessionProvider } from "@/session/session-provider";
 import { areaOf, useSession } from "@/session/session-store";
 import { UiProvider } from "@/ui/ui-provider";
 
-export { CrashScreen as ErrorBoundary } from "@/features/accounts/crash-screen";
+export { CrashScreen as ErrorBoundary } from "@/features/crashes/crash-screen";
 
 startCrashReports();
 void startSession([pushEngine, messageEngine, documentOutbox, fileCopiesEngine]);

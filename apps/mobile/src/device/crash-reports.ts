@@ -1,9 +1,11 @@
+import { onFailure } from "@overseas/client/report-failure";
 import type { captureException } from "@sentry/react-native";
 
 let capture: Promise<typeof captureException | undefined> | undefined;
 
 /** With no DSN at build time, the bundler drops Sentry altogether. With one, the web loads it apart. */
 export function startCrashReports(): void {
+  onFailure(reportCrash);
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     capture = import("./start-sentry")
       .then(({ startSentry }) => startSentry(process.env.EXPO_PUBLIC_SENTRY_DSN))

@@ -6,7 +6,7 @@ import { Icon } from "./icon";
 import type { Option } from "./option";
 import { Row } from "./row";
 import { RowGroup } from "./row-group";
-import { SearchField } from "./search-field";
+import { SearchBox } from "./search-box";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 
@@ -46,7 +46,7 @@ export function ChoiceSheet<Value extends string>({
       title={title}
       onClose={onClose}
       tall={long}
-      header={long && <SearchField label={t`Search`} value={search} onChangeText={setSearch} />}
+      header={long && <SearchBox label={t`Search`} value={search} onChangeText={setSearch} />}
     >
       {shown.length === 0 && <Text color="muted">{t`Nothing matches. Try fewer letters.`}</Text>}
       <RowGroup>

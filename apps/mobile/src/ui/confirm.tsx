@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { create } from "zustand";
 import { Button } from "./button";
-import { createPile } from "./create-pile";
+import { createOverlayStack } from "./create-overlay-stack";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
 
@@ -20,7 +20,7 @@ interface Asking {
 }
 
 const useAsking = create<Asking>(() => ({}));
-const useIsCovered = createPile();
+const useIsCovered = createOverlayStack();
 
 /** Asks in a sheet, and resolves to whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {

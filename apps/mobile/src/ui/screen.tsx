@@ -11,7 +11,7 @@ import { PageTitle } from "@/device/page-title";
 import { Banner } from "./banner";
 import { goBack } from "./go-back";
 import { IconButton } from "./icon-button";
-import { ScreenHeader } from "./screen-header";
+import { TitleBar } from "./title-bar";
 import { size, space } from "./tokens";
 import { useColors } from "./use-colors";
 import { useIsCramped } from "./use-is-cramped";
@@ -71,7 +71,7 @@ export function Screen({
   const offlineWords = cramped && !scroll ? t`Offline` : offlineText;
   const top = (
     <>
-      <ScreenHeader
+      <TitleBar
         title={title}
         subtitle={subtitle}
         leading={floats ? <View style={styles.backSpace} /> : backButton || leading}

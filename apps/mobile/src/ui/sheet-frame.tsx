@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView } from "@/device/keyboard";
 import { useBrowserBack } from "@/device/use-browser-back";
 import { useReducedMotion } from "@/device/use-reduced-motion";
-import { createPile } from "./create-pile";
+import { createOverlayStack } from "./create-overlay-stack";
 import { Heading } from "./heading";
 import { IconButton } from "./icon-button";
 import { Stack } from "./stack";
@@ -28,7 +28,7 @@ export interface SheetFrameProps {
   children?: ReactNode;
 }
 
-const useIsCovered = createPile();
+const useIsCovered = createOverlayStack();
 
 /** The panel of a sheet. On the web, Modal closes it on Escape, and traps and returns the focus. */
 export function SheetFrame({

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Tab } from "./app-tabs";
+import type { Tab } from "./role-tabs";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { radius, size, space } from "./tokens";

@@ -14,7 +14,7 @@ import type { DeviceStorage } from "../device-storage.ts";
 import type { CatchUpReason, LiveConnection } from "../live-connection.ts";
 import type { StoredItem } from "../outbox-item.ts";
 import type { Attempt, Outbox } from "../outbox.ts";
-import { Chore } from "./chore.ts";
+import { BackgroundTask } from "../background-task.ts";
 import { type Draft, Drafts, EMPTY_DRAFT } from "./drafts.ts";
 import { ThreadHistory } from "./thread-history.ts";
 import { Thread } from "./thread.ts";
@@ -40,7 +40,7 @@ export class Inbox {
   private readonly options: InboxOptions;
   private readonly history: ThreadHistory;
   private readonly threads = new Map<string, Thread>();
-  private readonly delivering: Chore;
+  private readonly delivering: BackgroundTask;
   /** The delivered mark to send for each thread. A zero only asks whether the thread is still ours. */
   private readonly owed = new Map<string, number>();
   private mayHaveMissed = false;
@@ -53,7 +53,7 @@ export class Inbox {
     this.options = options;
     this.drafts = new Drafts(options.storage, options.accountId);
     this.history = new ThreadHistory(options.storage, options.accountId);
-    this.delivering = new Chore(options.clock, () => this.deliver());
+    this.delivering = new BackgroundTask(options.clock, () => this.deliver());
   }
 
   /** Call it before the socket opens. Resolves once the stored history is shown. */

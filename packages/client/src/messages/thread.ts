@@ -14,7 +14,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ApiClient } from "../api-client.ts";
 import { type ApiError, hasStatus, localFailure } from "../api-error.ts";
 import type { Clock } from "../clock.ts";
-import { Chore } from "./chore.ts";
+import { BackgroundTask } from "../background-task.ts";
 import { HeldMessages } from "./held-messages.ts";
 import { BLANK_THREAD, type SavedThread, type ThreadState } from "./thread-state.ts";
 import { TypingSignal } from "./typing-signal.ts";
@@ -42,8 +42,8 @@ export class Thread {
   readonly store: StoreApi<ThreadState> = createStore(() => BLANK_THREAD);
   readonly typing: TypingSignal;
   private readonly options: ThreadOptions;
-  private readonly catchingUp: Chore;
-  private readonly marking: Chore;
+  private readonly catchingUp: BackgroundTask;
+  private readonly marking: BackgroundTask;
   private held = new HeldMessages();
   private lastSeq = 0;
   private readHere = 0;
@@ -53,13 +53,13 @@ export class Thread {
   /** The place to open at is still being fetched, and showing another would mark it read. */
   private isLanding = false;
   /** Rises when everything is dropped, so that a reply from before brings nothing back. */
-  private era = 0;
+  private resetCount = 0;
 
   constructor(options: ThreadOptions) {
     const { api, clock, studentId } = options;
     this.options = options;
-    this.catchingUp = new Chore(clock, () => this.fetchMissed());
-    this.marking = new Chore(clock, () => this.sendReadMark());
+    this.catchingUp = new BackgroundTask(clock, () => this.fetchMissed());
+    this.marking = new BackgroundTask(clock, () => this.sendReadMark());
     this.typing = new TypingSignal({
       clock,
       announce: () => api.call(sayTyping, { params: { id: studentId } }),
@@ -171,13 +171,13 @@ export class Thread {
     const isMarked = wereMissed && news > 0 && this.screens > 0;
     this.publish(isMarked ? { divider: { ...run, count: run.count + news } } : {});
     this.options.onMessages(fresh);
-    if (!wereMissed) this.mend();
+    if (!wereMissed) this.catchUpIfIncomplete();
   }
 
   acceptReceipts(heard: Receipts): void {
     const before = this.state.receipts[this.options.side].read_seq;
     this.takeReceipts(heard);
-    if (heard[this.options.side].read_seq > before) this.mend();
+    if (heard[this.options.side].read_seq > before) this.catchUpIfIncomplete();
   }
 
   /** Undefined while there is nothing worth storing. */
@@ -211,7 +211,7 @@ export class Thread {
 
   /** Drops everything. The thread can fill again if the student is handed back. */
   clear(status: "gone" | "loading"): void {
-    this.era += 1;
+    this.resetCount += 1;
     this.held = new HeldMessages();
     this.lastSeq = this.readHere = 0;
     this.isKnown = false;
@@ -238,7 +238,7 @@ export class Thread {
   }
 
   /** Asks the server when there is a hole, or the unread cannot be counted from what is held. */
-  private mend(): void {
+  private catchUpIfIncomplete(): void {
     const isWhole = this.held.tail >= this.lastSeq && this.holdsAllUnread;
     if (this.isFollowed && !isWhole) this.catchingUp.request();
   }
@@ -274,12 +274,12 @@ export class Thread {
   private async ask<Answer>(
     call: (api: ApiClient, params: { id: string }) => Promise<Answer>,
   ): Promise<Answer> {
-    const { era, options } = this;
+    const { resetCount, options } = this;
     const answer = await call(options.api, { id: options.studentId }).catch((error: unknown) => {
-      if (hasStatus(error, 404) && era === this.era) options.onGone();
+      if (hasStatus(error, 404) && resetCount === this.resetCount) options.onGone();
       throw error;
     });
-    if (era !== this.era) throw localFailure("cancelled");
+    if (resetCount !== this.resetCount) throw localFailure("cancelled");
     return answer;
   }
 

@@ -2,7 +2,7 @@ import { getProfile, resetPassword } from "@overseas/domain/accounts/endpoints";
 import { getStudent, listStudents } from "@overseas/domain/caseload/endpoints";
 import { CLOSE_UNAUTHORISED } from "@overseas/domain/contract/live-event";
 import { describe, expect, test } from "vitest";
-import { assignWaitingStudents } from "../../features/caseload/assignment.ts";
+import { assignWaitingStudents } from "../../features/assignments/assignment.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { commandsOn } from "./testing/run-command.ts";
 

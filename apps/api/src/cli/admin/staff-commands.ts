@@ -1,7 +1,7 @@
 import { emailField } from "@overseas/domain/accounts/credentials";
 import { requiredText } from "@overseas/domain/contract/fields";
 import type { Command } from "commander";
-import { issueResetCode, RESET_CODE_HOURS } from "../../features/accounts/password-reset.ts";
+import { issueResetCode, RESET_CODE_HOURS } from "../../features/sign-in/password-reset.ts";
 import {
   findActiveCounsellor,
   findBranch,
@@ -13,7 +13,7 @@ import {
   disableCounsellor,
   updateCounsellor,
 } from "../../features/administration/staff.ts";
-import type { Assignment } from "../../features/caseload/assignment.ts";
+import type { Assignment } from "../../features/assignments/assignment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { validate } from "../../platform/read-input.ts";
 import type { WithPlatform } from "./admin-task.ts";

@@ -7,7 +7,7 @@ import {
   findStudent,
   listStudents,
 } from "../../features/administration/directory.ts";
-import { reassignStudents } from "../../features/caseload/assignment.ts";
+import { reassignStudents } from "../../features/assignments/assignment.ts";
 import type { WithPlatform } from "./admin-task.ts";
 import { counted, printListing } from "./print.ts";
 

@@ -13,9 +13,9 @@ import { addHours } from "date-fns/addHours";
 import { describe, expect, test } from "vitest";
 import { Caller } from "../../testing/caller.ts";
 import { testServer } from "../../testing/test-server.ts";
-import { issueResetCode, RESET_CODE_HOURS } from "./password-reset.ts";
-import { hashPassword } from "./passwords.ts";
-import { sendPush } from "./send-push.ts";
+import { issueResetCode, RESET_CODE_HOURS } from "../sign-in/password-reset.ts";
+import { hashPassword } from "../sign-in/passwords.ts";
+import { sendPush } from "../notices/send-push.ts";
 
 const server = await testServer();
 const { anonymous, platform } = server;

@@ -4,10 +4,10 @@ import { alias } from "drizzle-orm/pg-core";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, Refusal } from "../../platform/refusal.ts";
-import { readPhoneNumber } from "../accounts/phone-number.ts";
-import { profiles } from "../accounts/tables.ts";
+import { readPhoneNumber } from "../profiles/phone-number.ts";
+import { profiles } from "../profiles/tables.ts";
 import { branches } from "../branches/tables.ts";
-import { isActiveStudent } from "../caseload/assignment.ts";
+import { isActiveStudent } from "../assignments/assignment.ts";
 
 // Finds people and branches by what an administrator knows of them, which is rarely an id.
 

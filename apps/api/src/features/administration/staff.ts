@@ -1,16 +1,16 @@
 import { eq, or } from "drizzle-orm";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict } from "../../platform/refusal.ts";
-import { announceEnded, deleteSessions } from "../accounts/sessions.ts";
-import { profiles } from "../accounts/tables.ts";
+import { announceEnded, deleteSessions } from "../sign-in/sessions.ts";
+import { profiles } from "../profiles/tables.ts";
 import {
   announceAssignments,
   assignWaitingStudents,
   dealWaitingStudents,
   lockBranches,
   moveStudents,
-} from "../caseload/assignment.ts";
-import type { Assignment } from "../caseload/assignment.ts";
+} from "../assignments/assignment.ts";
+import type { Assignment } from "../assignments/assignment.ts";
 import type { Account } from "./directory.ts";
 
 interface NewCounsellor {

@@ -3,8 +3,8 @@ import { eq } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { requireStudent } from "../caseload/student-access.ts";
-import type { StudentLink } from "../caseload/student-access.ts";
+import { requireStudent } from "../profiles/student-access.ts";
+import type { StudentLink } from "../profiles/student-access.ts";
 import { loadApplications } from "./load-applications.ts";
 import { applications } from "./tables.ts";
 

@@ -10,7 +10,7 @@ import { onlyRow } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict } from "../../platform/refusal.ts";
-import { requireStudent, studentMeant } from "../caseload/student-access.ts";
+import { requireStudent, studentMeant } from "../profiles/student-access.ts";
 import { requireInstitute } from "../institutes/service.ts";
 import { requireApplication } from "./application-access.ts";
 import { loadApplications } from "./load-applications.ts";

@@ -2,7 +2,7 @@ import type { Application } from "@overseas/domain/applications/application";
 import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Db } from "../../platform/database.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 import { institutes } from "../institutes/tables.ts";
 import { applications, statusEvents } from "./tables.ts";
 

@@ -9,7 +9,7 @@ import type { Db } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
-import { EVENT_PAGE_SIZE, eventCursorKey } from "../branches/branch-events.ts";
+import { EVENT_PAGE_SIZE, eventCursorKey } from "../branch-events/branch-events.ts";
 import { branches } from "../branches/tables.ts";
 import { batches, enrolments } from "./tables.ts";
 

@@ -8,9 +8,9 @@ import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, fieldConflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../accounts/send-push.ts";
-import { profiles } from "../accounts/tables.ts";
-import { announceEvent, ownBranch } from "../branches/branch-events.ts";
+import { sendPush } from "../notices/send-push.ts";
+import { profiles } from "../profiles/tables.ts";
+import { announceEvent, ownBranch } from "../branch-events/branch-events.ts";
 import { loadBatch } from "./load-batches.ts";
 import { batches, enrolments } from "./tables.ts";
 

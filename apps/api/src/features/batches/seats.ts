@@ -1,12 +1,13 @@
 import { and, eq, inArray, lt, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
+import type { AccountHook } from "../../platform/feature.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { announceEvent, announcePlace } from "../branches/branch-events.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { announceEvent, announcePlace } from "../branch-events/branch-events.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { batches, enrolments } from "./tables.ts";
 
 type BatchRow = typeof batches.$inferSelect;
@@ -66,7 +67,7 @@ async function removeEnrolments(tx: Db, where: SQL | undefined): Promise<BatchRo
 }
 
 /** Everyone was told when the batch filled, so everyone hears that it has room again. */
-export async function announceFreedSeat(
+async function announceFreedSeat(
   platform: Platform,
   studentId: string,
   { enrolled, capacity, branch_id }: BatchRow,
@@ -87,7 +88,7 @@ export async function leaveSeat(platform: Platform, actor: Actor, id: string): P
   await announceFreedSeat(platform, actor.id, batch);
 }
 
-/** For a student who is deleting their account. The caller holds the student's row. */
-export function freeSeats(tx: Db, studentId: string): Promise<BatchRow[]> {
-  return removeEnrolments(tx, eq(enrolments.student_id, studentId));
-}
+export const freeSeats: AccountHook = async (platform, tx, studentId) => {
+  for (const batch of await removeEnrolments(tx, eq(enrolments.student_id, studentId)))
+    tx.afterCommit(() => announceFreedSeat(platform, studentId, batch));
+};

@@ -6,8 +6,8 @@ import {
 import { acknowledgeHandOver, getStudent, listStudents } from "@overseas/domain/caseload/endpoints";
 import { expect, test, vi } from "vitest";
 import { testServer } from "../../testing/test-server.ts";
-import { profiles } from "../accounts/tables.ts";
-import { reassignStudents } from "./assignment.ts";
+import { profiles } from "../profiles/tables.ts";
+import { reassignStudents } from "../assignments/assignment.ts";
 
 const server = await testServer();
 const institute = await server.institute({ name: "Harbour Institute" });
@@ -108,7 +108,7 @@ test("paging gives every student once", async () => {
 test("the dashboard takes two queries, sign-in included, at 50 students and at 500", async () => {
   for (const size of [50, 500]) {
     const counsellor = await caseloadOf(size);
-    const query = vi.spyOn(server.platform.database, "query");
+    const query = vi.spyOn(server.platform.pool, "query");
     expect((await counsellor.call(listStudents)).counts.all).toBe(size);
     expect(query).toHaveBeenCalledTimes(2);
     query.mockRestore();

@@ -1,8 +1,8 @@
 import { eq } from "drizzle-orm";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
-import { profiles } from "../accounts/tables.ts";
-import { requireStudent } from "./student-access.ts";
+import { profiles } from "../profiles/tables.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 
 export async function clearHandOver(
   { db, bus }: Platform,

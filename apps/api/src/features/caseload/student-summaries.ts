@@ -108,7 +108,7 @@ export async function summariseStudents(
   counsellorId: string,
   { student_id, status, waiting, q, cursor }: Filters,
 ): Promise<Dashboard> {
-  const { rows } = await platform.database.query<{
+  const { rows } = await platform.pool.query<{
     all: number;
     waiting: number;
     by_status: Record<Status, number>;

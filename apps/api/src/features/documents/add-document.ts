@@ -11,9 +11,9 @@ import type { UploadedFile } from "../../platform/files/receive-upload.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../accounts/send-push.ts";
+import { sendPush } from "../notices/send-push.ts";
 import { applications } from "../applications/tables.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { announceDocuments, loadDocuments } from "./document-access.ts";
 import { deletedDocuments, documents } from "./tables.ts";
 
@@ -74,7 +74,8 @@ export async function addDocument(
   const stored = await admit(platform.db, actor.id, body);
   if (stored) return stored;
 
-  const { document, student } = await keepUpload(platform, actor.id, file, ({ key, ...info }) =>
+  const place = { studentId: actor.id, column: documents.file_key };
+  const { document, student } = await keepUpload(platform, place, file, ({ key, ...info }) =>
     platform.db.transaction(async (tx) => {
       const owner = await requireStudent(tx, actor, actor.id, { lock: true });
       const repeated = await admit(tx, owner.id, body);

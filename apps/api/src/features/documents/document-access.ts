@@ -4,8 +4,8 @@ import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { audienceOf, requireStudent } from "../caseload/student-access.ts";
-import type { StudentLink } from "../caseload/student-access.ts";
+import { audienceOf, requireStudent } from "../profiles/student-access.ts";
+import type { StudentLink } from "../profiles/student-access.ts";
 import { documents } from "./tables.ts";
 
 export function loadDocuments(db: Db, studentId: string): Promise<Document[]> {

@@ -6,7 +6,7 @@ import { markLoose, settleLoose } from "../../platform/files/loose-files.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../accounts/send-push.ts";
+import { sendPush } from "../notices/send-push.ts";
 import { announceDocuments, requireDocument } from "./document-access.ts";
 import { deletedDocuments, documents } from "./tables.ts";
 
@@ -57,5 +57,5 @@ export async function withdrawDocument(
     return found;
   });
   announceDocuments(platform, student);
-  await settleLoose(platform, document.file_key);
+  await settleLoose(platform, document.file_key, [documents.file_key]);
 }

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { check, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { instant, isOneOf } from "../../platform/columns.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 import { applications } from "../applications/tables.ts";
 
 export const documents = pgTable(

@@ -9,7 +9,7 @@ import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
-import { audienceOf, requireStudent } from "../caseload/student-access.ts";
+import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { loadThresholds } from "../destinations/service.ts";
 import { eligibilityResults, qualifications } from "./tables.ts";
 

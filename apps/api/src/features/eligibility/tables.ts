@@ -7,7 +7,7 @@ import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
 import { sql } from "drizzle-orm";
 import { check, integer, jsonb, numeric, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant, isOneOf } from "../../platform/columns.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 
 export const qualifications = pgTable(
   "qualifications",

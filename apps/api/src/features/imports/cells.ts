@@ -2,7 +2,7 @@ import { requiredText } from "@overseas/domain/contract/fields";
 import { validate } from "../../platform/read-input.ts";
 import { unreadable } from "./read-sheets.ts";
 import type { Cell } from "./read-sheets.ts";
-import { gist } from "./read-table.ts";
+import { lettersAndDigits } from "./read-table.ts";
 
 const UNKNOWN =
   /^([-–—?]*|#?n\.?\/?a\.?|null|nan|none|unknown|tb[acd]|not (known|stated|available))$/i;
@@ -31,11 +31,11 @@ export function oneOf<Value extends string>(
 ): (cell: Cell) => Value {
   const values = new Map(
     (Object.keys(names) as Value[]).flatMap((value) =>
-      [value, ...names[value]].map((name) => [gist(name), value]),
+      [value, ...names[value]].map((name) => [lettersAndDigits(name), value]),
     ),
   );
   return (cell) => {
-    const value = values.get(gist(cell));
+    const value = values.get(lettersAndDigits(cell));
     if (!value) throw unreadable(advice);
     return value;
   };

@@ -1,11 +1,11 @@
 import { readTypedNumber } from "@overseas/domain/eligibility/typed-number";
 import type { Platform } from "../../platform/platform.ts";
-import { readPhoneNumber } from "../accounts/phone-number.ts";
+import { readPhoneNumber } from "../profiles/phone-number.ts";
 import { branches } from "../branches/tables.ts";
 import { orUnknown, readCity, readCode, textUpTo } from "./cells.ts";
 import { unreadable } from "./read-sheets.ts";
 import type { Cell } from "./read-sheets.ts";
-import { gist } from "./read-table.ts";
+import { lettersAndDigits } from "./read-table.ts";
 import type { Columns } from "./read-table.ts";
 import { runImport } from "./run-import.ts";
 import type { ImportReport, ImportRequest } from "./run-import.ts";
@@ -90,7 +90,7 @@ export function importBranches(platform: Platform, request: ImportRequest): Prom
     {
       table: branches,
       columns: { ...BRANCH_COLUMNS, phone },
-      nameKey: ({ name, city }) => `${gist(name)}|${gist(city)}`,
+      nameKey: ({ name, city }) => `${lettersAndDigits(name)}|${lettersAndDigits(city)}`,
       merge({ place, values: { code: _code, time_zone, ...values } }, stored, findings) {
         if (Math.abs(values.lat) > POLAR_CIRCLE) {
           findings.warn(place, "lat", `${values.lat} is near a pole. Are lat and lng swapped?`);

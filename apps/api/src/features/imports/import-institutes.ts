@@ -3,7 +3,7 @@ import { formatFee, isImplausibleFee } from "@overseas/domain/institutes/fee";
 import type { Platform } from "../../platform/platform.ts";
 import { institutes } from "../institutes/tables.ts";
 import { INSTITUTE_COLUMNS } from "./institute-columns.ts";
-import { gist } from "./read-table.ts";
+import { lettersAndDigits } from "./read-table.ts";
 import type { Findings, Row } from "./read-table.ts";
 import { runImport } from "./run-import.ts";
 import type { ImportReport, ImportRequest } from "./run-import.ts";
@@ -78,7 +78,8 @@ export function importInstitutes(
     {
       table: institutes,
       columns: INSTITUTE_COLUMNS,
-      nameKey: ({ name, city, destination }) => `${gist(name)}|${gist(city)}|${destination}`,
+      nameKey: ({ name, city, destination }) =>
+        `${lettersAndDigits(name)}|${lettersAndDigits(city)}|${destination}`,
       merge: mergeInstitute,
       topics: ["institutes", "shortlist", "applications", "visits"],
     },

@@ -41,7 +41,7 @@ export class Findings {
 }
 
 /** Text without its case, accents, spaces and punctuation, for telling what was meant. */
-export function gist(text: Cell): string {
+export function lettersAndDigits(text: Cell): string {
   return String(text)
     .normalize("NFKD")
     .toLowerCase()
@@ -52,11 +52,12 @@ export function gist(text: Cell): string {
 function columnFinder(columns: Columns): (heading: Cell) => string | undefined {
   const keys = new Map(
     Object.entries(columns).flatMap(([key, { headings }]) =>
-      [key, ...headings].map((heading) => [gist(heading), key]),
+      [key, ...headings].map((heading) => [lettersAndDigits(heading), key]),
     ),
   );
   return (heading) =>
-    keys.get(gist(heading)) ?? keys.get(gist(String(heading).replace(/[([].*/s, "")));
+    keys.get(lettersAndDigits(heading)) ??
+    keys.get(lettersAndDigits(String(heading).replace(/[([].*/s, "")));
 }
 
 function readRows<C extends Columns>(

@@ -8,7 +8,7 @@ import { sendFile } from "../../platform/files/send-file.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { addMessage } from "./send-message.ts";
 import type { NewMessage } from "./send-message.ts";
 import { messages } from "./tables.ts";
@@ -21,7 +21,7 @@ export async function addMessageWithFile(
   file: UploadedFile,
 ): Promise<Message> {
   await requireStudent(platform.db, actor, studentId);
-  return keepUpload(platform, studentId, file, (kept) =>
+  return keepUpload(platform, { studentId, column: messages.attachment_key }, file, (kept) =>
     addMessage(platform, actor, studentId, message, kept),
   );
 }

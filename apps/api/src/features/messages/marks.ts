@@ -1,7 +1,7 @@
 import type { Marks, Receipts } from "@overseas/domain/messages/receipts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
-import { audienceOf } from "../caseload/student-access.ts";
+import { audienceOf } from "../profiles/student-access.ts";
 import { FROM_OTHER_SIDE, REACHABLE, receiptsOf } from "./thread-sql.ts";
 
 interface ThreadReceipts {
@@ -60,11 +60,11 @@ const RAISE = { student: raising("student"), counsellor: raising("counsellor") }
 
 /** Raises the actor's side's marks, and returns the receipts of each thread that they may reach. */
 export async function raiseMarksIn(
-  { database, bus, now }: Platform,
+  { pool, bus, now }: Platform,
   actor: Actor,
   asked: readonly (Partial<Marks> & { student_id: string })[],
 ): Promise<ThreadReceipts[]> {
-  const { rows } = await database.query<
+  const { rows } = await pool.query<
     ThreadReceipts & { counsellor_id: string | null; has_moved: boolean }
   >({
     name: `raise-${actor.role}-marks`,

@@ -9,7 +9,7 @@ import { containing, onlyRow } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { FROM_OTHER_SIDE, MESSAGE, ownMark, REACHABLE, receiptsOf } from "./thread-sql.ts";
 
 const SEARCH_PAGE_SIZE = 30;
@@ -46,12 +46,12 @@ function boundOf(cursor: string): { before?: number; after?: number } {
 
 /** The answer as JSON text. The database writes it, which spares the one Node thread fifty rows' parsing. */
 export async function readPage(
-  { database }: Platform,
+  { pool }: Platform,
   actor: Actor,
   { params, query }: ParsedRequestOf<typeof listMessages>,
 ): Promise<string> {
   const { before = null, after = null } = query.cursor ? boundOf(query.cursor) : query;
-  const { rows } = await database.query<{ json: string }>({
+  const { rows } = await pool.query<{ json: string }>({
     name: "message-page",
     text: PAGE,
     values: [actor.id, params.id, before, after, query.limit],
@@ -61,12 +61,12 @@ export async function readPage(
 }
 
 export async function findMessages(
-  { database, db }: Platform,
+  { pool, db }: Platform,
   actor: Actor,
   { params, query }: ParsedRequestOf<typeof searchMessages>,
 ): Promise<List<Message>> {
   await requireStudent(db, actor, params.id);
-  const { rows } = await database.query<Message>({
+  const { rows } = await pool.query<Message>({
     text: `select ${MESSAGE} from messages
            where student_id = $1 and ($2::int is null or seq < $2)
              and concat_ws(' ', body, attachment->>'name') ilike all($3::text[])
@@ -81,12 +81,12 @@ export async function findMessages(
 }
 
 export async function unreadIn(
-  { database, db }: Platform,
+  { pool, db }: Platform,
   actor: Actor,
   studentId: string,
 ): Promise<{ unread: number }> {
   await requireStudent(db, actor, studentId);
-  const { rows } = await database.query<{ unread: number }>({
+  const { rows } = await pool.query<{ unread: number }>({
     name: "unread-messages",
     text: `select count(*)::int as unread from messages m
            where m.student_id = $2 and ${FROM_OTHER_SIDE}
@@ -115,12 +115,12 @@ const UNDELIVERED = `
   order by m.student_id, m.seq limit ${LARGEST_PAGE + 1}`;
 
 export async function undeliveredTo(
-  { database }: Platform,
+  { pool }: Platform,
   actor: Actor,
   cursor: string | undefined,
 ): Promise<List<Message>> {
   const from = readCursor(cursor, z.tuple([idField, z.int().min(0).max(2e9)])) ?? [null, null];
-  const { rows } = await database.query<Message>({
+  const { rows } = await pool.query<Message>({
     name: "undelivered-messages",
     text: UNDELIVERED,
     values: [actor.id, ...from],
@@ -130,10 +130,10 @@ export async function undeliveredTo(
 
 /** For events that reach this process as ids. It checks no access: their audience came with them. */
 export async function loadMessages(
-  { database }: Pick<Platform, "database">,
+  { pool }: Pick<Platform, "pool">,
   ids: readonly string[],
 ): Promise<Message[]> {
-  const { rows } = await database.query<Message>({
+  const { rows } = await pool.query<Message>({
     name: "messages-by-id",
     text: `select ${MESSAGE} from messages where id = any($1::uuid[])`,
     values: [ids],

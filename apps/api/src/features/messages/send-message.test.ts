@@ -5,7 +5,7 @@ import { eq } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
 import { pdfFile } from "../../testing/sample-files.ts";
 import { testServer } from "../../testing/test-server.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 import { addMessage } from "./send-message.ts";
 import { conversation, heard, range, seqsOf } from "./testing/conversation.ts";
 
@@ -58,8 +58,8 @@ test("a message to a thread with no counsellor waits for one", async () => {
 
 test("a send is one statement", async () => {
   const { student } = await conversation(server);
-  const query = vi.fn(server.platform.database.query);
-  const platform = { ...server.platform, db: undefined, database: { query } };
+  const query = vi.fn(server.platform.pool.query);
+  const platform = { ...server.platform, db: undefined, pool: { query } };
   await addMessage(platform, student, student.id, { id: randomUUID(), body: "Hello" });
   expect(query.mock.calls.map(([{ name }]) => name)).toEqual(["send-message"]);
 });

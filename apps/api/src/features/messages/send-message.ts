@@ -8,8 +8,8 @@ import { UNIQUE_VIOLATION } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../accounts/send-push.ts";
-import { audienceOf, requireStudent } from "../caseload/student-access.ts";
+import { sendPush } from "../notices/send-push.ts";
+import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { loadMessages } from "./read-messages.ts";
 import { REACHABLE } from "./thread-sql.ts";
 
@@ -55,13 +55,13 @@ const SEND = `
 
 /** Undefined when nothing was added: the thread is not the sender's, or the id is known. */
 async function insert(
-  { database }: Platform,
+  { pool }: Platform,
   message: Omit<Message, keyof Added>,
 ): Promise<Added | undefined> {
   const { sender_id, student_id, id, body, sent_at, about, attachment_key, attachment } = message;
   const values = [sender_id, student_id, id, body, sent_at, about, attachment_key, attachment];
   try {
-    return (await database.query<Added>({ name: "send-message", text: SEND, values })).rows[0];
+    return (await pool.query<Added>({ name: "send-message", text: SEND, values })).rows[0];
   } catch (error) {
     // Two copies at once both miss each other. The loser rolls back whole, its seq included.
     if ((error as { code?: string }).code === UNIQUE_VIOLATION) return undefined;
@@ -71,12 +71,12 @@ async function insert(
 
 /** Undefined for an application that is not this student's. */
 async function subjectOf(
-  { database }: Platform,
+  { pool }: Platform,
   studentId: string,
   { application_id, destination }: NewMessage,
 ): Promise<Subject | null | undefined> {
   if (!application_id) return destination ? { kind: "destination", id: destination } : null;
-  const { rows } = await database.query<Subject>({
+  const { rows } = await pool.query<Subject>({
     text: `select 'application' as kind, a.id, i.name
            from applications a join institutes i on i.id = a.institute_id
            where a.id = $1 and a.student_id = $2`,

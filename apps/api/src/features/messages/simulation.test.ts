@@ -3,7 +3,7 @@ import { countUnread } from "@overseas/domain/messages/endpoints";
 import { sideOf } from "@overseas/domain/messages/message";
 import { expect, onTestFinished, test } from "vitest";
 import { testServer } from "../../testing/test-server.ts";
-import { openSession } from "../accounts/sessions.ts";
+import { openSession } from "../sign-in/sessions.ts";
 import { conversation, range, seqsOf } from "./testing/conversation.ts";
 import { CLEAR, signInDevice } from "./testing/device.ts";
 

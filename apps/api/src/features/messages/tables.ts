@@ -3,7 +3,7 @@ import type { Subject } from "@overseas/domain/messages/message";
 import { sql } from "drizzle-orm";
 import { check, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/columns.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 
 /** The counter and marks of one thread. The first message makes the row. */
 export const threads = pgTable(

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
-import { reachableBy } from "../caseload/student-access.ts";
+import { reachableBy } from "../profiles/student-access.ts";
 
 // Parts of this feature's prepared statements, in which `$1` is always the actor's id.
 

@@ -7,7 +7,7 @@ import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { loadThresholds } from "../destinations/service.ts";
 import { findQualification } from "../eligibility/service.ts";
 import { institutes } from "../institutes/tables.ts";

@@ -14,7 +14,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/columns.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 import { institutes } from "../institutes/tables.ts";
 
 /** Each student's latest search. */

@@ -3,11 +3,12 @@ import type { Slot } from "@overseas/domain/visits/visit";
 import { and, eq, isNull } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
+import type { AccountHook } from "../../platform/feature.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { announcePlace } from "../branches/branch-events.ts";
-import { requireStudent } from "../caseload/student-access.ts";
+import { announcePlace } from "../branch-events/branch-events.ts";
+import { requireStudent } from "../profiles/student-access.ts";
 import { loadVisit } from "./load-visits.ts";
 import { visits, visitSlots } from "./tables.ts";
 
@@ -69,12 +70,13 @@ export async function leaveSlot(platform: Platform, actor: Actor, id: string): P
   await announcePlace(platform, "visits", actor.id, branchId);
 }
 
-/** For a student who is deleting their account. The caller holds the student's row. */
-export function freeSlots(tx: Db, studentId: string): Promise<{ branch_id: string }[]> {
-  return tx
+export const freeSlots: AccountHook = async (platform, tx, studentId) => {
+  const freed = await tx
     .update(visitSlots)
     .set({ student_id: null })
     .from(visits)
     .where(and(eq(visitSlots.student_id, studentId), eq(visits.id, visitSlots.visit_id)))
     .returning({ branch_id: visits.branch_id });
-}
+  for (const { branch_id } of freed)
+    tx.afterCommit(() => announcePlace(platform, "visits", studentId, branch_id));
+};

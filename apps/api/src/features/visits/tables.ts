@@ -2,7 +2,7 @@ import { EVENT_STATUSES } from "@overseas/domain/branches/branch-event";
 import { sql } from "drizzle-orm";
 import { check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant, isOneOf } from "../../platform/columns.ts";
-import { profiles } from "../accounts/tables.ts";
+import { profiles } from "../profiles/tables.ts";
 import { branches } from "../branches/tables.ts";
 import { institutes } from "../institutes/tables.ts";
 

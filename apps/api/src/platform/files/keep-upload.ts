@@ -5,6 +5,7 @@ import type { Platform } from "../platform.ts";
 import type { RateLimit } from "../rate-limiter.ts";
 import { Refusal } from "../refusal.ts";
 import { markLoose, settleLoose } from "./loose-files.ts";
+import type { FileColumn } from "./loose-files.ts";
 import type { UploadedFile } from "./receive-upload.ts";
 import type { Previews } from "./render-previews.ts";
 import { storeFailure, variantKey } from "./stored-file.ts";
@@ -45,13 +46,13 @@ async function store(platform: Platform, key: string, file: UploadedFile): Promi
 }
 
 /**
- * Stores a student's file, then lets `writeRow` commit the row that names it,
+ * Stores a student's file, then lets `writeRow` commit the row whose `column` names it,
  * so no row ever points at a missing file. If `writeRow` refuses, or writes no
  * such row, the file is removed again. Never call it inside a transaction.
  */
 export async function keepUpload<Result>(
   platform: Platform,
-  studentId: string,
+  { studentId, column }: { studentId: string; column: FileColumn },
   file: UploadedFile,
   writeRow: (stored: StoredFile) => Promise<Result>,
 ): Promise<Result> {
@@ -60,11 +61,11 @@ export async function keepUpload<Result>(
   const info = await store(platform, key, file);
   try {
     const result = await writeRow({ key, ...info });
-    await settleLoose(platform, key);
+    await settleLoose(platform, key, [column]);
     return result;
   } catch (error) {
     // After any other failure the commit may yet land, so only the sweep can judge.
-    if (error instanceof Refusal) await settleLoose(platform, key);
+    if (error instanceof Refusal) await settleLoose(platform, key, [column]);
     throw error;
   }
 }

@@ -11,7 +11,9 @@ import { sendEndlessUpload } from "../../testing/endless-upload.ts";
 import { heicFile, pdfFile, photoFile } from "../../testing/sample-files.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { keepUpload } from "./keep-upload.ts";
-import { markLoose, sweepLooseFiles } from "./loose-files.ts";
+import { fileSweep } from "../../features.ts";
+import { documents } from "../../features/documents/tables.ts";
+import { markLoose } from "./loose-files.ts";
 import { looseFiles } from "./tables.ts";
 
 const server = await testServer({ LOG_LEVEL: "silent" });
@@ -157,7 +159,7 @@ describe("downloads", () => {
 describe("a failing store", () => {
   const sweepInTwoHours = () => {
     server.setClock(addHours(new Date(), 2));
-    return sweepLooseFiles(platform);
+    return fileSweep.run(platform);
   };
 
   test("gives a 503 and no row, and what it did store is swept up", async () => {
@@ -169,7 +171,7 @@ describe("a failing store", () => {
     expect((await tryUpload(student, {}, await photoFile())).status).toBe(503);
     expect(await documentsOf(student)).toEqual([]);
 
-    await sweepLooseFiles(platform);
+    await fileSweep.run(platform);
     expect(await keysOf(student), "an upload may still be under way").toHaveLength(1);
     await sweepInTwoHours();
     expect(await keysOf(student)).toEqual([]);
@@ -193,7 +195,9 @@ describe("a failing store", () => {
     const read = () => Readable.from(Buffer.from("%PDF-"));
     const file = { name: "a.pdf", mime: "application/pdf", size_bytes: 5, read };
     const lost = () => Promise.reject(new Error("Connection lost"));
-    await expect(keepUpload(platform, student.id, file, lost)).rejects.toThrow("Connection lost");
+    await expect(
+      keepUpload(platform, { studentId: student.id, column: documents.file_key }, file, lost),
+    ).rejects.toThrow("Connection lost");
     expect(await keysOf(student)).toHaveLength(1);
     await sweepInTwoHours();
     expect(await keysOf(student)).toEqual([]);

@@ -1,1 +1,1 @@
-export { StaffTabs as default } from "@/features/caseload/staff-tabs";
+export { StaffTabs as default } from "@/features/tabs/staff-tabs";

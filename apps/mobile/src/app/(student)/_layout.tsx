@@ -1,1 +1,1 @@
-export { StudentTabs as default } from "@/features/home/student-tabs";
+export { StudentTabs as default } from "@/features/tabs/student-tabs";

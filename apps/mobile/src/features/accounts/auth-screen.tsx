@@ -9,7 +9,7 @@ import { PageTitle } from "@/device/page-title";
 import { Banner } from "@/ui/banner";
 import { goBack } from "@/ui/go-back";
 import { IconButton } from "@/ui/icon-button";
-import { ScreenHeader } from "@/ui/screen-header";
+import { TitleBar } from "@/ui/title-bar";
 import { size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
 import { useIsOnline } from "@/ui/use-is-online";
@@ -65,7 +65,7 @@ export function AuthScreen({
       >
         <View style={styles.column}>
           {welcome && !wide && <WelcomePanel />}
-          <ScreenHeader
+          <TitleBar
             title={title}
             subtitle={subtitle}
             leading={

@@ -15,7 +15,7 @@ import { Tag } from "@/ui/tag";
 import { AuthScreen } from "./auth-screen";
 import { INPUT_KINDS } from "./input-kinds";
 import { useAccountForm } from "./use-account-form";
-import { useBranchOptions } from "./use-branch-options";
+import { useBranchOptions } from "@/features/branches/use-branch-options";
 import { useProfileMutation } from "./use-profile-mutation";
 import { VerifyPhoneSheet } from "./verify-phone-sheet";
 

@@ -10,7 +10,7 @@ import { FormSheet } from "./form-sheet";
 import { INPUT_KINDS } from "./input-kinds";
 import { NewPasswordField } from "./new-password-field";
 import { useAccountForm } from "./use-account-form";
-import { useBranchOptions } from "./use-branch-options";
+import { useBranchOptions } from "@/features/branches/use-branch-options";
 import { useProfileMutation } from "./use-profile-mutation";
 
 interface SheetProps {

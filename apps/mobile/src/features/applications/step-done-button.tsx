@@ -9,7 +9,7 @@ import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { errorMessage } from "@/ui/error-message";
 import { useApplicationChange } from "./use-applications";
-import { useClientId } from "./use-client-id";
+import { useClientId } from "@/session/use-client-id";
 
 export function StepDoneButton({ id, step }: { id: string; step: NextStep }): ReactElement {
   const { t } = useLingui();

@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { STUDENT } from "@/session/testing/samples";
-import { ApplicationDetail } from "./application-detail";
+import { ApplicationDetail } from "@/features/season/application-detail";
 import { StaffApplications } from "./staff/staff-applications";
 import { timelineEntries } from "./timeline-entries";
 import { byUrgency } from "./urgency";

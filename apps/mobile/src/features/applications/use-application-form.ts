@@ -7,7 +7,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { submitForm } from "@/ui/submit-form";
 import { useApplicationChange } from "./use-applications";
-import { useClientId } from "./use-client-id";
+import { useClientId } from "@/session/use-client-id";
 
 const formSchema = startApplication.body
   .pick({ institute_id: true, course: true, intake: true })

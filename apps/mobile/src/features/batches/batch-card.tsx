@@ -6,7 +6,7 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
 import { toast } from "sonner-native";
 import { buzzSuccess } from "@/device/haptics";
-import { CancelledTag } from "@/features/branches/cancelled-tag";
+import { CancelledTag } from "@/features/branch-events/cancelled-tag";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";

@@ -4,7 +4,7 @@ import IconBook from "@tabler/icons-react-native/IconBook";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
-import { EventListView } from "@/features/branches/event-list-view";
+import { EventListView } from "@/features/branch-events/event-list-view";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";

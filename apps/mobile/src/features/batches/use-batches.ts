@@ -1,7 +1,7 @@
 import type { Batch } from "@overseas/domain/batches/batch";
 import { listBatches } from "@overseas/domain/batches/endpoints";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
-import { type EventList, useEventList } from "@/features/branches/use-event-list";
+import { type EventList, useEventList } from "@/features/branch-events/use-event-list";
 import { useApi } from "@/session/use-api";
 
 export function useBatches(query: RequestOf<typeof listBatches>["query"]): EventList<Batch> {

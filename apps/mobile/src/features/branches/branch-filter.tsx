@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
-import { useBranchOptions } from "@/features/accounts/use-branch-options";
+import { useBranchOptions } from "./use-branch-options";
 import { useProfile } from "@/session/use-profile";
 import { SelectField } from "@/ui/select-field";
 

@@ -13,7 +13,7 @@ import { hasEveryWord } from "@/ui/has-every-word";
 import { dial } from "@/ui/open-link";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
-import { SearchField } from "@/ui/search-field";
+import { SearchBox } from "@/ui/search-box";
 import { Text } from "@/ui/text";
 import { BranchCard } from "./branch-card";
 
@@ -45,7 +45,7 @@ export function BranchesScreen(): ReactElement {
           onPress={() => dial(tollFree)}
         />
       ) : null}
-      <SearchField
+      <SearchBox
         label={t`Search branches`}
         placeholder={t`City or area`}
         value={search}

@@ -12,7 +12,7 @@ import { QueryView } from "@/ui/query-view";
 import { ShowMoreButton } from "@/ui/show-more-button";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
-import { SearchField } from "@/ui/search-field";
+import { SearchBox } from "@/ui/search-box";
 import type { Action } from "@/ui/touchable";
 import { useDebounced } from "@/ui/use-debounced";
 import { useNow } from "@/ui/use-now";
@@ -50,7 +50,7 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
       subtitle={counts ? `${branch} · ${summary}` : branch}
       onRefresh={query.refetch}
     >
-      <SearchField
+      <SearchBox
         label={t`Search students`}
         placeholder={t`Name, phone or institute`}
         value={search}

@@ -6,7 +6,7 @@ import { ApplicationCard } from "@/features/applications/application-card";
 import { ApplicationSheet } from "@/features/applications/application-sheet";
 import { byUrgency, daysLeft, hasNews, isOwedThisWeek } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
-import { DestinationCarousel } from "@/features/destinations/destination-carousel";
+import { DestinationCarousel } from "@/features/guides/destination-carousel";
 import { useDocumentsToFix } from "@/features/documents/use-checklist";
 import { useDocumentActionRows } from "@/features/documents/use-document-action-rows";
 import { SessionRow } from "@/features/visits/session-row";

@@ -16,7 +16,7 @@ import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
 import { QueryView } from "@/ui/query-view";
 import { RowGroup } from "@/ui/row-group";
-import { SearchField } from "@/ui/search-field";
+import { SearchBox } from "@/ui/search-box";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useDebounced } from "@/ui/use-debounced";
@@ -61,7 +61,7 @@ export function InstitutePicker({
     : t`No institute matches. Try fewer words, or ask your counsellor to add it.`;
   return (
     <Stack>
-      <SearchField
+      <SearchBox
         label={t`Search institutes`}
         placeholder={t`Institute or city`}
         value={search}

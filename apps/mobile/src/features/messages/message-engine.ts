@@ -1,6 +1,6 @@
 import { plural } from "@lingui/core/macro";
 import { systemClock } from "@overseas/client/clock";
-import { Chore } from "@overseas/client/messages/chore";
+import { BackgroundTask } from "@overseas/client/background-task";
 import { type Draft, Drafts } from "@overseas/client/messages/drafts";
 import { Inbox } from "@overseas/client/messages/inbox";
 import { ThreadHistory } from "@overseas/client/messages/thread-history";
@@ -46,7 +46,7 @@ export function inboxOf(account: Account): Inbox {
 
 /** The dashboard's counts are the server's. A burst of messages refetches them twice, not once each. */
 function keepCaseloadCounted({ live, queryClient }: Account): () => void {
-  const recount = new Chore(systemClock, () => refetchTopics(queryClient, ["caseload"]));
+  const recount = new BackgroundTask(systemClock, () => refetchTopics(queryClient, ["caseload"]));
   const readMarks = new Map<string, number>();
   return live.onEvent((event) => {
     if (event.type === "message") recount.request();

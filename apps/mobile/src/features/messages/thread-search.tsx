@@ -11,7 +11,7 @@ import { IconButton } from "@/ui/icon-button";
 import { QueryView } from "@/ui/query-view";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
-import { SearchField } from "@/ui/search-field";
+import { SearchBox } from "@/ui/search-box";
 import { Sheet } from "@/ui/sheet";
 import { ShowMoreButton } from "@/ui/show-more-button";
 import { Text } from "@/ui/text";
@@ -87,7 +87,7 @@ function SearchSheet({
       title={t`Search messages`}
       subtitle={isOnline ? undefined : t`Offline · searching recent messages only`}
       onClose={onClose}
-      header={<SearchField label={t`Words or a file name`} value={text} onChangeText={setText} />}
+      header={<SearchBox label={t`Words or a file name`} value={text} onChangeText={setText} />}
     >
       {fault !== undefined && (
         <Text role="alert" color="red">

@@ -3,7 +3,7 @@ import { CANCEL_NOTICE_HOURS, type Session } from "@overseas/domain/visits/booki
 import { cancelBooking } from "@overseas/domain/visits/endpoints";
 import type { ReactElement } from "react";
 import { toast } from "sonner-native";
-import { CancelledTag } from "@/features/branches/cancelled-tag";
+import { CancelledTag } from "@/features/branch-events/cancelled-tag";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";

@@ -3,7 +3,7 @@ import { type Session, sessionsOf } from "@overseas/domain/visits/booking-rules"
 import { listVisits } from "@overseas/domain/visits/endpoints";
 import type { Visit } from "@overseas/domain/visits/visit";
 import { addMinutes } from "date-fns/addMinutes";
-import { type EventList, useEventList } from "@/features/branches/use-event-list";
+import { type EventList, useEventList } from "@/features/branch-events/use-event-list";
 import { useApi } from "@/session/use-api";
 import { useProfile } from "@/session/use-profile";
 import { useNow } from "@/ui/use-now";

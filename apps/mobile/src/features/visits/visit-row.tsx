@@ -1,6 +1,6 @@
 import type { Visit } from "@overseas/domain/visits/visit";
 import type { ReactElement, ReactNode } from "react";
-import { CancelledTag } from "@/features/branches/cancelled-tag";
+import { CancelledTag } from "@/features/branch-events/cancelled-tag";
 import { Flag } from "@/ui/flag";
 import { formatWeekday } from "@/ui/format-date";
 import { Row } from "@/ui/row";

@@ -7,7 +7,7 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
-import { EventListView } from "@/features/branches/event-list-view";
+import { EventListView } from "@/features/branch-events/event-list-view";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";

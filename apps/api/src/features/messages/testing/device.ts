@@ -14,7 +14,7 @@ import { Transport } from "@overseas/client/transport";
 import type { TransportOptions } from "@overseas/client/transport";
 import type { Role } from "@overseas/domain/accounts/profile";
 import type { Cast, Person } from "../../../testing/cast.ts";
-import { openSession } from "../../accounts/sessions.ts";
+import { openSession } from "../../sign-in/sessions.ts";
 
 type Adapter = NonNullable<TransportOptions["adapter"]>;
 type Request = Parameters<Adapter>[0];

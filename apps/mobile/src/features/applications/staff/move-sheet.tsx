@@ -15,7 +15,7 @@ import { submitForm } from "@/ui/submit-form";
 import { Text } from "@/ui/text";
 import { moveName, standingName } from "../status-words";
 import { useApplicationChange } from "../use-applications";
-import { useClientId } from "../use-client-id";
+import { useClientId } from "@/session/use-client-id";
 import type { ActionSheetProps } from "./action-sheet-props";
 
 const formSchema = moveApplication.body.pick({ to_status: true, note: true });

@@ -6,7 +6,7 @@ import { useForm } from "react-hook-form";
 import { FormDateField, FormSelectField, FormTextField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
 import { useApplicationChange } from "../use-applications";
-import { useClientId } from "../use-client-id";
+import { useClientId } from "@/session/use-client-id";
 import type { ActionSheetProps } from "./action-sheet-props";
 
 export function StepSheet({

@@ -9,7 +9,7 @@ import { FormSheet } from "@/ui/form-sheet";
 import { Text } from "@/ui/text";
 import { moveName, statusName } from "../status-words";
 import { useApplicationChange } from "../use-applications";
-import { useClientId } from "../use-client-id";
+import { useClientId } from "@/session/use-client-id";
 import type { ActionSheetProps } from "./action-sheet-props";
 
 export function TakeBackSheet({

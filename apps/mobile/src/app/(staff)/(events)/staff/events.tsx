@@ -1,1 +1,1 @@
-export { EventsScreen as default } from "@/features/staff-events/events-screen";
+export { EventsScreen as default } from "@/features/events/events-screen";

@@ -1,1 +1,1 @@
-export { ApplicationScreen as default } from "@/features/applications/application-screen";
+export { ApplicationScreen as default } from "@/features/season/application-screen";

@@ -1,1 +1,1 @@
-export { DestinationScreen as default } from "@/features/destinations/destination-screen";
+export { DestinationScreen as default } from "@/features/guides/destination-screen";

@@ -1,1 +1,1 @@
-export { CompareScreen as default } from "@/features/destinations/compare-screen";
+export { CompareScreen as default } from "@/features/guides/compare-screen";

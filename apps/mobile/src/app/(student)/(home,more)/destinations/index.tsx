@@ -1,1 +1,1 @@
-export { DestinationListScreen as default } from "@/features/destinations/destination-list-screen";
+export { DestinationListScreen as default } from "@/features/guides/destination-list-screen";

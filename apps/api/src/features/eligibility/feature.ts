@@ -1,0 +1,28 @@
+import * as endpoints from "@overseas/domain/eligibility/endpoints";
+import type { Feature } from "../../platform/feature.ts";
+import { conflict } from "../../platform/refusal.ts";
+import { route } from "../../platform/route.ts";
+import { studentMeant } from "../profiles/student-access.ts";
+import { assessEverywhere, currentEligibility, storeQualification } from "./service.ts";
+
+export const eligibilityFeature: Feature = {
+  routes: [
+    route(endpoints.saveQualification, (platform, { actor, body }) =>
+      storeQualification(platform, actor, body),
+    ),
+    route(endpoints.checkEligibility, async (platform, { actor }) => {
+      const eligibility = await currentEligibility(platform, actor, actor.id);
+      if (!eligibility.qualification) {
+        throw conflict("no_qualifications", "Add your qualifications first");
+      }
+      return eligibility;
+    }),
+    route(endpoints.getEligibility, (platform, { actor, query }) =>
+      currentEligibility(platform, actor, studentMeant(actor, query.student_id)),
+    ),
+    route(endpoints.tryEligibility, async ({ db }, { body }) => ({
+      items: await assessEverywhere(db, body),
+      next: null,
+    })),
+  ],
+};

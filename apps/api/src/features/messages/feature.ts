@@ -1,0 +1,52 @@
+import * as endpoints from "@overseas/domain/messages/endpoints";
+import type { Feature } from "../../platform/feature.ts";
+import { notFound } from "../../platform/refusal.ts";
+import { route } from "../../platform/route.ts";
+import { audienceOf, requireStudent } from "../profiles/student-access.ts";
+import { addMessageWithFile, sendAttachment } from "./attachments.ts";
+import { raiseMarksIn } from "./marks.ts";
+import { findMessages, readPage, undeliveredTo, unreadIn } from "./read-messages.ts";
+import { addMessage } from "./send-message.ts";
+import { messages } from "./tables.ts";
+
+const JSON_HEADERS = { "Content-Type": "application/json", "Cache-Control": "no-store" };
+
+export const messagesFeature: Feature = {
+  routes: [
+    route(endpoints.sendMessage, (platform, { actor, params, body, file }) =>
+      file
+        ? addMessageWithFile(platform, actor, params.id, body, file)
+        : addMessage(platform, actor, params.id, body),
+    ),
+    route(endpoints.listMessages, async (platform, request) =>
+      request.http.body(await readPage(platform, request.actor, request), 200, JSON_HEADERS),
+    ),
+    route(endpoints.searchMessages, (platform, request) =>
+      findMessages(platform, request.actor, request),
+    ),
+    route(endpoints.countUnread, (platform, { actor, params }) =>
+      unreadIn(platform, actor, params.id),
+    ),
+    route(endpoints.getAttachment, (platform, request) =>
+      sendAttachment(platform, request.actor, request),
+    ),
+    route(endpoints.raiseMarks, async (platform, { actor, params, body }) => {
+      const [thread] = await raiseMarksIn(platform, actor, [{ student_id: params.id, ...body }]);
+      if (!thread) throw notFound("student");
+      return thread.receipts;
+    }),
+    route(endpoints.sayTyping, async ({ db, bus }, { actor, params }) => {
+      const student = await requireStudent(db, actor, params.id);
+      const others = audienceOf(student).filter((id) => id !== actor.id);
+      bus.publish(others, { type: "typing", student_id: student.id });
+    }),
+    route(endpoints.listUndelivered, (platform, { actor, query }) =>
+      undeliveredTo(platform, actor, query.cursor),
+    ),
+    route(endpoints.acknowledgeDeliveries, async (platform, { actor, body }) => ({
+      items: await raiseMarksIn(platform, actor, body.threads),
+      next: null,
+    })),
+  ],
+  fileColumns: [messages.attachment_key],
+};

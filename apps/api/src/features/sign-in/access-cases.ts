@@ -1,0 +1,27 @@
+import {
+  changeEmail,
+  changePassword,
+  logIn,
+  logInByPhone,
+  logOut,
+  refreshSignIn,
+  requestPhoneCode,
+  resetPassword,
+  signUp,
+  verifyPhone,
+} from "@overseas/domain/accounts/endpoints";
+import type { AccessCase } from "../../testing/access-case.ts";
+
+/** Each of these is public or about the caller alone. */
+export const accessCases: AccessCase[] = [
+  changeEmail,
+  changePassword,
+  logIn,
+  logInByPhone,
+  logOut,
+  refreshSignIn,
+  requestPhoneCode,
+  resetPassword,
+  signUp,
+  verifyPhone,
+].map((endpoint) => ({ endpoint, guards: "nothing" }));

@@ -1,0 +1,27 @@
+import {
+  bookSlot,
+  cancelBooking,
+  cancelVisit,
+  createVisit,
+  editVisit,
+  listVisits,
+} from "@overseas/domain/visits/endpoints";
+import type { Feature } from "../../platform/feature.ts";
+import { route } from "../../platform/route.ts";
+import { freeSlots, leaveSlot, takeSlot } from "./bookings.ts";
+import { loadVisits } from "./load-visits.ts";
+import { callOffVisit, changeVisit, publishVisit } from "./publishing.ts";
+
+export const visitsFeature: Feature = {
+  routes: [
+    route(listVisits, (platform, { actor, query }) => loadVisits(platform, actor, query)),
+    route(createVisit, (platform, { actor, body }) => publishVisit(platform, actor, body)),
+    route(editVisit, (platform, { actor, params, body }) =>
+      changeVisit(platform, actor, params.id, body),
+    ),
+    route(cancelVisit, (platform, { actor, params }) => callOffVisit(platform, actor, params.id)),
+    route(bookSlot, (platform, { actor, params }) => takeSlot(platform, actor, params.id)),
+    route(cancelBooking, (platform, { actor, params }) => leaveSlot(platform, actor, params.id)),
+  ],
+  onClose: freeSlots,
+};

@@ -1,0 +1,23 @@
+import type { FileColumn } from "./files/loose-files.ts";
+import type { Job } from "./jobs.ts";
+import type { Platform } from "./platform.ts";
+import type { Route } from "./route.ts";
+import type { Transaction } from "./transaction.ts";
+
+/** One feature's share of ending a student's account. All the shares commit together. */
+export type AccountHook = (platform: Platform, tx: Transaction, studentId: string) => Promise<void>;
+
+/** What a feature brings to the server. `features.ts` holds the only list of them. */
+export interface Feature {
+  routes?: Route[];
+  jobs?: Job[];
+  /** The columns that name its stored files, which the sweep must spare. */
+  fileColumns?: FileColumn[];
+  /** Gives up at once what the student held, such as a seat. The student's row is locked. */
+  onClose?: AccountHook;
+  /**
+   * Saves what outlives the student. Their profile is deleted next, and every
+   * row that refers to it follows, so a feature that keeps nothing needs none.
+   */
+  onPurge?: AccountHook;
+}

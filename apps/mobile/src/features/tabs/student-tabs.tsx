@@ -1,0 +1,50 @@
+import { useLingui } from "@lingui/react/macro";
+import IconDots from "@tabler/icons-react-native/IconDots";
+import IconFiles from "@tabler/icons-react-native/IconFiles";
+import IconHome from "@tabler/icons-react-native/IconHome";
+import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
+import IconRoute from "@tabler/icons-react-native/IconRoute";
+import type { ReactElement } from "react";
+import { hasNews } from "@/features/applications/urgency";
+import { useApplications } from "@/features/applications/use-applications";
+import { useDocumentsToFix } from "@/features/documents/use-checklist";
+import { useUnreadMessages } from "@/features/messages/use-thread";
+import { useProfile } from "@/session/use-profile";
+import { RoleTabs } from "@/ui/role-tabs";
+
+export function StudentTabs(): ReactElement {
+  const { t } = useLingui();
+  const { id } = useProfile();
+  const news = useApplications(id).data?.filter(hasNews).length;
+  const toFix = useDocumentsToFix();
+  const unread = useUnreadMessages();
+  return (
+    <RoleTabs
+      tabs={[
+        { name: "(home)", label: t`Home`, icon: IconHome, symbol: "house" },
+        {
+          name: "(applications)",
+          label: t`Applications`,
+          icon: IconRoute,
+          symbol: "graduationcap",
+          count: news,
+        },
+        {
+          name: "(documents)",
+          label: t`Documents`,
+          icon: IconFiles,
+          symbol: "doc.on.doc",
+          count: toFix,
+        },
+        {
+          name: "(messages)",
+          label: t`Messages`,
+          icon: IconMessageCircle,
+          symbol: "message",
+          count: unread,
+        },
+        { name: "(more)", label: t`More`, icon: IconDots, symbol: "ellipsis" },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useLingui } from "@lingui/react/macro";
+import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
+import { type ReactElement, useState } from "react";
+import { EventListView } from "@/features/branch-events/event-list-view";
+import { useVisits } from "../use-visits";
+import { VisitRow } from "../visit-row";
+import { Button } from "@/ui/button";
+import { EmptyState } from "@/ui/empty-state";
+import { RowGroup } from "@/ui/row-group";
+import { Section } from "@/ui/section";
+import { Tag } from "@/ui/tag";
+import { VisitFormSheet } from "./visit-form-sheet";
+import { VisitSheet } from "./visit-sheet";
+
+export function BranchVisits({ branchId }: { branchId?: string }): ReactElement {
+  const { t } = useLingui();
+  const visits = useVisits({ branch_id: branchId });
+  const [adding, setAdding] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const opened = visits.data?.find(({ id }) => id === openId);
+
+  return (
+    <Section
+      title={t`Visits`}
+      action={
+        <Button
+          compact
+          variant="secondary"
+          icon={IconPlus}
+          label={t`New visit`}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <EventListView
+        list={visits}
+        empty={
+          <EmptyState
+            icon={IconCalendarEvent}
+            tone="violet"
+            title={t`No visits planned`}
+            message={t`Publish one, and students can book its slots.`}
+          />
+        }
+      >
+        {(items) => (
+          <RowGroup>
+            {items.map((visit) => {
+              const booked = visit.slots.filter(({ taken }) => taken).length;
+              const total = visit.slots.length;
+              return (
+                <VisitRow
+                  key={visit.id}
+                  visit={visit}
+                  tag={
+                    <Tag
+                      tone={booked > 0 ? "violet" : "neutral"}
+                      label={t`${booked} of ${total} booked`}
+                    />
+                  }
+                  onPress={visit.status === "scheduled" ? () => setOpenId(visit.id) : undefined}
+                />
+              );
+            })}
+          </RowGroup>
+        )}
+      </EventListView>
+      {adding && <VisitFormSheet onClose={() => setAdding(false)} />}
+      {opened && <VisitSheet visit={opened} onClose={() => setOpenId(undefined)} />}
+    </Section>
+  );
+}
