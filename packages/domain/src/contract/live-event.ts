@@ -10,6 +10,8 @@ export type Topic =
   | "profile"
   | "caseload"
   | "applications"
+  | "notes"
+  | "notices"
   | "messages"
   | "documents"
   | "destinations"
