@@ -1,10 +1,12 @@
-export const PUSH_KINDS = ["application", "message", "document", "visit", "batch"] as const;
+import { NOTICE_KINDS } from "../notices/notice.ts";
+
+export const PUSH_KINDS = ["message", ...NOTICE_KINDS] as const;
 export type PushKind = (typeof PUSH_KINDS)[number];
 
 /** Names a subject to open. It holds no text or decision, since a lock screen may show it. */
 export interface PushPayload {
   kind: PushKind;
-  /** The application, message, document, visit or batch. */
+  /** The message, or the subject of the notice that was stored with this push. */
   id: string;
   student_id: string;
 }

@@ -15,6 +15,7 @@ export function pushSubject(
       document: { title: t`A document has been reviewed`, href: "/documents" },
       visit: { title: t`A visit that you booked has changed`, href: "/visits" },
       batch: { title: t`A batch that you joined has changed`, href: "/test-prep" },
+      counsellor: { title: t`You have a new counsellor`, href: "/messages" },
     },
     counsellor: {
       application: {
@@ -25,6 +26,7 @@ export function pushSubject(
       document: { title: t`A document is waiting for review`, href: `${student}documents` },
       visit: { title: t`A visit has changed`, href: "/staff/events" },
       batch: { title: t`A batch has changed`, href: "/staff/events" },
+      counsellor: { title: t`You have a new student`, href: `${student}applications` },
     },
   };
   return subjects[role][kind];
