@@ -9,6 +9,7 @@ import { documentsFeature } from "./features/documents/feature.ts";
 import { eligibilityFeature } from "./features/eligibility/feature.ts";
 import { institutesFeature } from "./features/institutes/feature.ts";
 import { messagesFeature } from "./features/messages/feature.ts";
+import { noticesFeature } from "./features/notices/feature.ts";
 import { shortlistFeature } from "./features/shortlist/feature.ts";
 import { signInFeature } from "./features/sign-in/feature.ts";
 import { visitsFeature } from "./features/visits/feature.ts";
@@ -22,6 +23,7 @@ const FEATURES: Feature[] = [
   branchesFeature,
   destinationsFeature,
   institutesFeature,
+  noticesFeature,
   signInFeature,
   accountsFeature,
   eligibilityFeature,
