@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
+import { matchesSearch } from "@overseas/domain/search/search-words";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { hasEveryWord } from "./has-every-word";
 import { Icon } from "./icon";
 import type { Option } from "./option";
 import { Row } from "./row";
@@ -39,7 +39,7 @@ export function ChoiceSheet<Value extends string>({
   const [search, setSearch] = useState("");
   const long = options.length > SHORT_LIST;
   const shown = options.filter(({ label, subtitle = "" }) =>
-    hasEveryWord(`${label} ${subtitle}`, search),
+    matchesSearch(`${label} ${subtitle}`, search),
   );
   return (
     <Sheet

@@ -3,12 +3,13 @@ import { idField, optionalText } from "@overseas/domain/contract/fields";
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { addInstitute, listInstitutes } from "@overseas/domain/institutes/endpoints";
 import type { Institute } from "@overseas/domain/institutes/institute";
-import { and, eq, ilike, or, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import { pageOf, readCursor } from "../../platform/cursor.ts";
-import { containing, onlyRow } from "../../platform/database.ts";
+import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import { badFields } from "../../platform/refusal.ts";
+import { textMatches } from "../../platform/search.ts";
 import { institutes } from "./tables.ts";
 
 const PAGE_SIZE = 50;
@@ -19,10 +20,6 @@ export async function searchInstitutes(
   { q = "", destination, cursor }: ParsedRequestOf<typeof listInstitutes>["query"],
 ): Promise<List<Institute>> {
   const after = readCursor(cursor, cursorKey);
-  const words = q
-    .split(/[\s,]+/)
-    .filter(Boolean)
-    .map(containing);
   const rows = await db
     .select()
     .from(institutes)
@@ -30,7 +27,7 @@ export async function searchInstitutes(
       and(
         destination && eq(institutes.destination, destination),
         after && sql`(${institutes.name}, ${institutes.id}) > (${after[0]}, ${after[1]})`,
-        ...words.map((word) => or(ilike(institutes.name, word), ilike(institutes.city, word))),
+        textMatches([institutes.name, institutes.city], q),
       ),
     )
     .orderBy(institutes.name, institutes.id)

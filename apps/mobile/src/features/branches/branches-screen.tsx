@@ -1,6 +1,7 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { listBranches } from "@overseas/domain/branches/endpoints";
+import { matchesSearch } from "@overseas/domain/search/search-words";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import { type ReactElement, useState } from "react";
@@ -9,7 +10,6 @@ import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
-import { hasEveryWord } from "@/ui/has-every-word";
 import { dial } from "@/ui/open-link";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
@@ -60,7 +60,9 @@ export function BranchesScreen(): ReactElement {
       <QueryView query={query}>
         {({ items }) => {
           const found = items
-            .filter(({ name, address, city }) => hasEveryWord(`${name} ${address} ${city}`, search))
+            .filter(({ name, address, city }) =>
+              matchesSearch(`${name} ${address} ${city}`, search),
+            )
             .sort((a, b) => Number(b.id === branch_id) - Number(a.id === branch_id));
           return found.length > 0 ? (
             found.map((branch) => (
