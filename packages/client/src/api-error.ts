@@ -8,6 +8,7 @@ export class ApiError extends Error {
   readonly code: string;
   /** A message for each field at fault, by its dotted path. */
   readonly fields: Record<string, string>;
+  readonly detail: Record<string, unknown>;
   /** What a 429 asked for. */
   readonly retryAfterMs: number | undefined;
 
@@ -16,12 +17,18 @@ export class ApiError extends Error {
     this.status = status;
     this.code = error.code;
     this.fields = error.fields ?? {};
+    this.detail = error.detail ?? {};
     this.retryAfterMs = retryAfterMs;
   }
 
-  /** No connection, a captive portal or a timeout. The server may still have acted on the call. */
+  /** No connection, a captive portal or a timeout. */
   get isUnanswered(): boolean {
     return this.status === 0;
+  }
+
+  /** The call left the device, and whatever answered, if anything did, was not our server. */
+  get mayHaveArrived(): boolean {
+    return ["no_connection", "timeout", "unavailable"].includes(this.code);
   }
 
   /** The same call may succeed later, unchanged. */
@@ -34,6 +41,10 @@ export class ApiError extends Error {
 const LOCAL_FAILURES = {
   no_connection: [0, "This needs a connection. Check yours and try again."],
   timeout: [0, "The server took too long to answer. Try again."],
+  unconfirmed: [
+    0,
+    "No answer came, so this may have been saved. It needs a connection; trying again is safe.",
+  ],
   cancelled: [0, "The request was cancelled."],
   storage_locked: [0, "Unlock your phone and try again."],
   signed_out: [401, "You have been signed out. Sign in again."],

@@ -1,5 +1,8 @@
 import type { TextStyle } from "react-native";
 
+/** The value while a browser's input holds what is no date or time, such as 31 February. */
+export const UNREADABLE = "unreadable";
+
 export interface DateInputProps {
   mode: "date" | "time" | "year";
   /** `2027-09-30`, `14:30` or `2024`, and `""` while empty. Text has no time zone to shift it. */

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import type { DateInputProps } from "./date-input-props";
+import type { ReactElement, SyntheticEvent } from "react";
+import { type DateInputProps, UNREADABLE } from "./date-input-props";
 
 /** The browser's own date, time or number input. */
 export function DateInput({
@@ -12,16 +12,24 @@ export function DateInput({
   invalid,
   style,
 }: DateInputProps): ReactElement {
+  // The browser reports an impossible date as a blank, and from blank to blank is no change to it.
+  function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
+    const typed = input.validity.badInput ? UNREADABLE : input.value;
+    if (typed !== value) onChange(typed);
+  }
+
   return (
     <input
       type={mode === "year" ? "number" : mode}
       aria-label={label}
       aria-invalid={invalid}
-      value={value}
+      value={value === UNREADABLE ? "" : value}
       min={min}
       // Without a bound, browsers take years of six digits.
       max={max ?? (mode === "date" ? "2099-12-31" : undefined)}
-      onChange={(event) => onChange(event.target.value)}
+      onChange={report}
+      onKeyUp={report}
+      onBlur={report}
       style={{
         boxSizing: "border-box",
         width: "100%",

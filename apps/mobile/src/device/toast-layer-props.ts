@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 
+/** The room that a toast leaves at the left of a narrow screen, where Back is. */
+export const BACK_BUTTON_ROOM = 64;
+
 export interface ToastLayerProps {
   look: {
     color: string;

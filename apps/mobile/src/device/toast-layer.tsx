@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Toaster } from "sonner-native";
-import type { ToastLayerProps } from "./toast-layer-props";
+import { BACK_BUTTON_ROOM, type ToastLayerProps } from "./toast-layer-props";
 
 /** The app's outermost view, which takes gestures and draws toasts over its children. */
 export function ToastLayer({ look, actionLook, children }: ToastLayerProps): ReactElement {
@@ -14,7 +14,7 @@ export function ToastLayer({ look, actionLook, children }: ToastLayerProps): Rea
       <Toaster
         theme="system"
         toastOptions={{
-          style: { ...box, borderWidth: 1 },
+          style: { ...box, borderWidth: 1, marginLeft: BACK_BUTTON_ROOM },
           titleStyle: { color, fontFamily, fontSize, fontWeight: "normal" },
           descriptionStyle: { color, fontFamily },
           actionButtonStyle: { ...actionBox, justifyContent: "center" },

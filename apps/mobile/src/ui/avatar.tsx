@@ -3,7 +3,7 @@ import { Text } from "./text";
 import { Tile } from "./tile";
 import type { Tone } from "./tokens";
 
-const TONES = ["violet", "blue", "green"] as const;
+const TONES = ["violet", "blue", "green", "amber"] as const;
 
 /** A person's initials. Without a tone, the name picks one, so it is the same on every screen. */
 export function Avatar({ name, tone }: { name: string; tone?: Tone }): ReactElement {
@@ -12,7 +12,7 @@ export function Avatar({ name, tone }: { name: string; tone?: Tone }): ReactElem
   const color = tone ?? TONES[(name.codePointAt(0) ?? 0) % TONES.length] ?? "violet";
   return (
     <Tile tone={color}>
-      <Text variant="strong" color={color} maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
         {initials.join("").toUpperCase()}
       </Text>
     </Tile>

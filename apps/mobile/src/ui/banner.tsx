@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/device/use-announcement";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
 import { radius, space, type Tone } from "./tokens";
@@ -14,6 +15,7 @@ interface BannerProps {
 /** A red banner interrupts a screen reader; the others wait their turn. */
 export function Banner({ text, tone = "amber", icon }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(text);
   return (
     <View
       role={tone === "red" ? "alert" : "status"}

@@ -69,9 +69,9 @@ export function Button({
       {working ? (
         <ActivityIndicator aria-hidden size="small" color={colors[text]} />
       ) : (
-        icon && !cramped && <Icon icon={icon} size={18} color={text} />
+        icon && !cramped && <Icon icon={icon} size={compact ? 16 : 18} color={text} />
       )}
-      <Text variant="strong" color={text} style={styles.label}>
+      <Text variant={compact ? "captionStrong" : "strong"} color={text} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: size.control / 2,
     borderWidth: 1,
   },
-  compact: { minHeight: size.target, alignSelf: "flex-start" },
+  compact: { minHeight: size.target, paddingHorizontal: 14, alignSelf: "flex-start" },
   label: { textAlign: "center" },
 });

@@ -35,7 +35,9 @@ export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactElemen
       ]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text color={color}>{label}</Text>
+      <Text variant="captionStrong" color={color}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -47,7 +49,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: size.target,
     maxWidth: "100%",
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     paddingVertical: space.xs,
     borderRadius: size.control / 2,
     borderWidth: 1,

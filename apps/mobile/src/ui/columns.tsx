@@ -8,17 +8,13 @@ import { useIsWide } from "./use-is-wide";
 export function Columns({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
   const wide = useIsWide();
   return (
-    <Stack gap="lg" style={wide && styles.wide}>
-      <Stack gap="lg" fill={wide}>
-        {left}
-      </Stack>
-      <Stack gap="lg" fill={wide}>
-        {right}
-      </Stack>
+    <Stack style={wide && styles.wide}>
+      <Stack fill={wide}>{left}</Stack>
+      <Stack fill={wide}>{right}</Stack>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  wide: { flexDirection: "row", alignItems: "flex-start", gap: space.xl },
+  wide: { flexDirection: "row", alignItems: "flex-start", gap: space.lg },
 });

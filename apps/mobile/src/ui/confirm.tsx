@@ -2,7 +2,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactElement } from "react";
 import { create } from "zustand";
 import { Button } from "./button";
-import { createOverlayStack } from "./create-overlay-stack";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
 
@@ -20,7 +19,6 @@ interface Asking {
 }
 
 const useAsking = create<Asking>(() => ({}));
-const useIsCovered = createOverlayStack();
 
 /** Asks in a sheet, and resolves to whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {
@@ -34,15 +32,11 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/**
- * Shows the open question. iOS presents a modal only from the topmost one, so the
- * app and each sheet mount a host, and the newest host does the asking.
- */
+/** Shows the open question. */
 export function ConfirmHost(): ReactElement | null {
   const { t } = useLingui();
-  const covered = useIsCovered();
   const question = useAsking((state) => state.question);
-  if (covered || !question) return null;
+  if (!question) return null;
   const decline = (): void => question.answer(false);
   return (
     <SheetFrame

@@ -1,13 +1,18 @@
 import { useLingui } from "@lingui/react/macro";
+import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement } from "react";
 import { DateInput } from "@/device/date-input";
-import type { DateInputProps } from "@/device/date-input-props";
+import { type DateInputProps, UNREADABLE } from "@/device/date-input-props";
 import { Field, type FieldProps, useInputStyle } from "./field";
 import { formatDate } from "./format-date";
+import { IconButton } from "./icon-button";
+import { Stack } from "./stack";
 
 export interface DateFieldProps
   extends FieldProps, Pick<DateInputProps, "value" | "onChange" | "min" | "max"> {
   mode?: DateInputProps["mode"];
+  /** Adds a button that empties it, which a phone's picker cannot do. */
+  optional?: boolean;
 }
 
 /** A date (`2027-09-30`), a time (`14:30`) or a year (`2024`), held as text. Empty is `""`. */
@@ -16,21 +21,39 @@ export function DateField({
   hint,
   error,
   mode = "date",
+  optional,
   ...input
 }: DateFieldProps): ReactElement {
   const { t } = useLingui();
   const look = useInputStyle(error);
-  const words = mode === "date" && input.value ? formatDate(input.value) : input.value;
+  const isUnreadable = input.value === UNREADABLE;
+  const isDate = mode === "date" && input.value !== "" && !isUnreadable;
+  const whenUnreadable =
+    mode === "time"
+      ? t`Give both the hour and the minute`
+      : t`That date is incomplete or does not exist`;
   return (
-    <Field label={label} hint={hint} error={error}>
-      <DateInput
-        {...input}
-        mode={mode}
-        label={label}
-        text={words || t`Choose`}
-        invalid={Boolean(error)}
-        style={look}
-      />
+    <Field label={label} hint={hint} error={error && isUnreadable ? whenUnreadable : error}>
+      <Stack row gap="xs">
+        <Stack fill gap="xs">
+          <DateInput
+            {...input}
+            mode={mode}
+            label={label}
+            text={isDate ? formatDate(input.value) : input.value || t`Choose`}
+            invalid={Boolean(error)}
+            style={look}
+          />
+        </Stack>
+        {optional && input.value !== "" && !isUnreadable && (
+          <IconButton
+            variant="plain"
+            icon={IconX}
+            label={t`Clear`}
+            onPress={() => input.onChange("")}
+          />
+        )}
+      </Stack>
     </Field>
   );
 }

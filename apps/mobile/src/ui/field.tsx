@@ -1,6 +1,7 @@
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import type { ReactElement, ReactNode } from "react";
 import type { TextStyle } from "react-native";
+import { useAnnouncement } from "@/device/use-announcement";
 import { Icon } from "./icon";
 import { Stack } from "./stack";
 import { Text } from "./text";
@@ -21,6 +22,7 @@ interface FrameProps extends FieldProps {
 
 /** A label above an input, and its hint or its error below. The input carries the label itself too. */
 export function Field({ label, hint, error, noteId, children }: FrameProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Text aria-hidden variant="captionStrong">

@@ -1,16 +1,12 @@
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import { type ReactElement, useState } from "react";
-import {
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  useController,
-  useFormState,
-} from "react-hook-form";
+import { type Control, type FieldPath, type FieldValues, useFormState } from "react-hook-form";
+import { UNREADABLE } from "@/device/date-input-props";
 import { Banner } from "./banner";
 import { DateField, type DateFieldProps } from "./date-field";
 import { SelectField, type SelectFieldProps } from "./select-field";
 import { TextField, type TextFieldProps } from "./text-field";
+import { useFormField } from "./use-form-field";
 
 /** Ties a field to one value of a react-hook-form form, and shows that value's error beside it. */
 interface Binding<Values extends FieldValues, Output> {
@@ -28,7 +24,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useFormField({ control, name });
   return (
     <TextField
       {...rest}
@@ -50,7 +46,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useFormField({ control, name });
   const [typed, setTyped] = useState("");
   return (
     <TextField
@@ -80,7 +76,7 @@ export function FormSelectField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: Bound<SelectFieldProps<string>, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useFormField({ control, name });
   return (
     <SelectField
       {...rest}
@@ -97,11 +93,11 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: Bound<DateFieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useFormField({ control, name });
   return (
     <DateField
       {...rest}
-      value={String(field.value ?? "")}
+      value={Number.isNaN(field.value) ? UNREADABLE : String(field.value ?? "")}
       onChange={(text) => field.onChange(rest.mode === "year" ? readNumber(text) : text || null)}
       error={fieldState.error?.message}
     />

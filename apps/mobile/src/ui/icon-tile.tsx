@@ -6,7 +6,7 @@ import type { Tone } from "./tokens";
 export function IconTile({ icon, tone = "blue" }: { icon: IconSource; tone?: Tone }): ReactElement {
   return (
     <Tile tone={tone}>
-      <Icon icon={icon} size={22} color={tone} />
+      <Icon icon={icon} color={tone} />
     </Tile>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "./icon";
 import { IconTile } from "./icon-tile";
-import { Stack } from "./stack";
 import { Text } from "./text";
 import { radius, size, space, type Tone } from "./tokens";
 import { type Action, Touchable } from "./touchable";
@@ -50,7 +49,7 @@ export function Row({
   const content = (
     <>
       {!cramped && picture}
-      <Stack fill gap="xxs">
+      <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
@@ -58,11 +57,11 @@ export function Row({
           </Text>
         ) : null}
         {children ? <View style={styles.extra}>{children}</View> : null}
-      </Stack>
+      </View>
       {trailing === undefined ? chevron : trailing}
     </>
   );
-  const look = [styles.row, selected && { backgroundColor: colors.well }];
+  const look = [styles.row, selected && { backgroundColor: colors.blueTint }];
   return acts ? (
     <Touchable {...rest} aria-current={selected} href={href} onPress={onPress} style={look}>
       {content}
@@ -80,11 +79,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
     minHeight: size.control,
-    paddingVertical: space.md,
+    paddingVertical: 6,
     // The highlight and the focus ring reach a little past the content.
     paddingHorizontal: space.sm,
     marginHorizontal: -space.sm,
     borderRadius: radius.tile,
   },
-  extra: { gap: space.xxs, marginTop: space.xxs },
+  words: { flex: 1 },
+  extra: { gap: space.xxs, marginTop: space.xs },
 });

@@ -66,17 +66,12 @@ export function Screen({
   const backButton = back !== undefined && (
     <IconButton icon={IconChevronLeft} label={t`Back`} onPress={() => goBack(back)} />
   );
-  const floats = scroll && back !== undefined;
-  // A header that never scrolls away must leave large text some room.
+  // Back stays in reach, but a header that never scrolls away must leave large text some room.
+  const isPinned = scroll && back !== undefined && !cramped;
   const offlineWords = cramped && !scroll ? t`Offline` : offlineText;
   const top = (
     <>
-      <TitleBar
-        title={title}
-        subtitle={subtitle}
-        leading={floats ? <View style={styles.backSpace} /> : backButton || leading}
-        action={action}
-      />
+      <TitleBar title={title} subtitle={subtitle} leading={backButton || leading} action={action} />
       {!online && focused && offlineText !== null && (
         <Banner icon={IconWifiOff} text={offlineWords ?? t`Offline · showing a saved copy`} />
       )}
@@ -96,11 +91,7 @@ export function Screen({
       ]}
     >
       <PageTitle title={title} />
-      {floats && (
-        <View style={styles.floating}>
-          <View style={[column, styles.floatingColumn]}>{backButton}</View>
-        </View>
-      )}
+      {isPinned && <View style={[column, styles.content, styles.pinned]}>{top}</View>}
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={size.control}
@@ -115,15 +106,15 @@ export function Screen({
             ) : undefined
           }
         >
-          <View style={[column, styles.content]}>
-            {top}
+          <View style={[column, styles.content, isPinned && styles.underPinned]}>
+            {!isPinned && top}
             {children}
           </View>
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: footer ? 0 : bottom }]}>
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-            <View style={[column, styles.content, styles.fixed]}>
+            <View style={[column, styles.content, styles.fill]}>
               {top}
               {children}
             </View>
@@ -141,16 +132,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scroller: { flex: 1, outlineOffset: -2 },
   column: { width: "100%", alignSelf: "center", paddingHorizontal: space.lg },
-  content: { gap: space.lg, paddingTop: space.xl },
-  fixed: { flex: 1, gap: space.md },
-  backSpace: { width: size.target },
-  // With no height of its own, the bar lets the title scroll under the button.
-  floating: {
-    height: size.target + space.xl,
-    marginBottom: -size.target - space.xl,
-    zIndex: 1,
-    pointerEvents: "box-none",
-  },
-  floatingColumn: { paddingTop: space.xl, pointerEvents: "box-none" },
+  content: { gap: space.md, paddingTop: space.lg },
+  pinned: { paddingBottom: space.sm },
+  underPinned: { paddingTop: space.xs },
   footer: { gap: space.sm, paddingTop: space.sm },
 });

@@ -15,7 +15,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <Stack gap="sm" style={styles.section}>
       <Stack row spread>
-        <Heading variant="heading">{title}</Heading>
+        <Heading>{title}</Heading>
         {action}
       </Stack>
       <Stack>{children}</Stack>

@@ -37,7 +37,8 @@ export function SelectField<Value extends string>({
 
   const picker = (
     <Picker<string>
-      aria-label={field.label}
+      // The phones' pickers pass on only the older prop, which the web's does not know.
+      {...{ [Platform.OS === "web" ? "aria-label" : "accessibilityLabel"]: field.label }}
       testID="select"
       mode="dropdown"
       selectedValue={chosen?.value ?? ""}

@@ -1,14 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import IconX from "@tabler/icons-react-native/IconX";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Animated, Easing, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardAvoidingView } from "@/device/keyboard";
-import { useBrowserBack } from "@/device/use-browser-back";
 import { useReducedMotion } from "@/device/use-reduced-motion";
-import { createOverlayStack } from "./create-overlay-stack";
 import { Heading } from "./heading";
 import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
 import { Stack } from "./stack";
 import { Text } from "./text";
 import { space } from "./tokens";
@@ -28,9 +27,7 @@ export interface SheetFrameProps {
   children?: ReactNode;
 }
 
-const useIsCovered = createOverlayStack();
-
-/** The panel of a sheet. On the web, Modal closes it on Escape, and traps and returns the focus. */
+/** The panel of a sheet. */
 export function SheetFrame({
   title,
   subtitle,
@@ -43,11 +40,9 @@ export function SheetFrame({
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const covered = useIsCovered();
   const cramped = useIsCramped();
   const still = useReducedMotion();
   const [drop] = useState(() => new Animated.Value(still ? 0 : 120));
-  useBrowserBack(onClose);
 
   useEffect(() => {
     Animated.timing(drop, {
@@ -65,15 +60,7 @@ export function SheetFrame({
   ) : null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      aria-hidden={covered && Platform.OS === "web"}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.scrim }]}
@@ -86,7 +73,6 @@ export function SheetFrame({
             onResponderRelease={onClose}
           />
           <Animated.View
-            onAccessibilityEscape={onClose}
             style={[
               styles.panel,
               tall && styles.fill,
@@ -123,7 +109,7 @@ export function SheetFrame({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
-import { ConfirmHost } from "./confirm";
 import { confirmDiscard } from "./confirm-discard";
 import { SheetFrame, type SheetFrameProps } from "./sheet-frame";
 
@@ -19,7 +18,7 @@ export function Sheet({
   children,
   ...rest
 }: SheetProps): ReactElement | null {
-  // A modal would otherwise stay up over whichever screen came next.
+  // It would otherwise stay up over whichever screen came next.
   const focused = useIsFocused();
   if (!open || !focused) return null;
 
@@ -30,7 +29,6 @@ export function Sheet({
   return (
     <SheetFrame {...rest} footer={footer} onClose={dirty ? () => void askThenClose() : onClose}>
       {children}
-      <ConfirmHost />
     </SheetFrame>
   );
 }

@@ -15,8 +15,8 @@ export function Tile({ tone, children }: { tone: Tone; children: ReactNode }): R
 
 const styles = StyleSheet.create({
   tile: {
-    width: size.target,
-    height: size.target,
+    width: size.tile,
+    height: size.tile,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.tile,

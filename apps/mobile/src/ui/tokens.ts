@@ -60,6 +60,7 @@ export const size = {
   /** The least that a thumb can hit. */
   target: 44,
   control: 52,
+  tile: 36,
   column: 800,
   wideColumn: 1120,
   /** From this window width, screens may take two columns. */

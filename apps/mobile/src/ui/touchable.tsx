@@ -7,6 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { notePress } from "./use-steady";
 
 /** What a control does: open a route, as a real link on the web, or run a function. */
 export interface Action {
@@ -21,13 +22,18 @@ interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "chi
 
 /** The base of every control: it has a role and dims while pressed. */
 export function Touchable({ href, onPress, style, ...rest }: TouchableProps): ReactElement {
+  function press(): void {
+    notePress();
+    void onPress?.();
+  }
+
   if (href === undefined || rest.disabled) {
-    return <Dimming role="button" {...rest} look={style} onPress={() => void onPress?.()} />;
+    return <Dimming role="button" {...rest} look={style} onPress={press} />;
   }
   return (
     <Link href={href} asChild withAnchor>
       {/* Given to the Link, `onPress` would replace its own on the web and reload the page. */}
-      <Dimming {...rest} look={style} onPress={() => void onPress?.()} />
+      <Dimming {...rest} look={style} onPress={press} />
     </Link>
   );
 }

@@ -8,13 +8,15 @@ import { useFonts } from "expo-font";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { KeyboardProvider } from "@/device/keyboard";
 import { ToastLayer } from "@/device/toast-layer";
+import { TopLayerHost } from "@/device/top-layer";
 import { ConfirmHost } from "./confirm";
 import { fonts, palettes, radius, size } from "./tokens";
 import { useColors } from "./use-colors";
 
-/** Everything that the kit needs around it. The router already supplies the safe area. */
+/** Everything that the kit needs around it. On the web, the router's own safe area is always zero. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
   const colors = useColors();
   const [loaded, failure] = useFonts({
@@ -50,14 +52,18 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
     height: size.target,
   };
   return (
-    <ToastLayer look={toastLook} actionLook={actionLook}>
-      <I18nProvider i18n={i18n}>
-        <KeyboardProvider>
-          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-          <ConfirmHost />
-          <StatusBar style="auto" />
-        </KeyboardProvider>
-      </I18nProvider>
-    </ToastLayer>
+    <SafeAreaProvider>
+      <ToastLayer look={toastLook} actionLook={actionLook}>
+        <I18nProvider i18n={i18n}>
+          <KeyboardProvider>
+            <ThemeProvider value={navigationTheme}>
+              <TopLayerHost>{children}</TopLayerHost>
+            </ThemeProvider>
+            <ConfirmHost />
+            <StatusBar style="auto" />
+          </KeyboardProvider>
+        </I18nProvider>
+      </ToastLayer>
+    </SafeAreaProvider>
   );
 }

@@ -8,6 +8,8 @@ export const errorBodySchema = z.object({
     message: z.string(),
     /** A message for each field at fault, by its dotted path. */
     fields: z.record(z.string(), z.string()).optional(),
+    /** Values that a program needs to go on, which depend on the code. */
+    detail: z.record(z.string(), z.unknown()).optional(),
   }),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -5,7 +5,7 @@ import { createVisit, editVisit } from "@overseas/domain/visits/endpoints";
 import { planOf, planSlots, visitPlanSchema } from "@overseas/domain/visits/slot-plan";
 import type { Visit } from "@overseas/domain/visits/visit";
 import { type ReactElement, useState } from "react";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { toast } from "sonner-native";
 import type { z } from "zod";
 import { useClientId } from "@/session/use-client-id";
@@ -14,6 +14,7 @@ import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { ButtonField } from "@/ui/button-field";
 import { FormDateField, FormNumberField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
+import { useFormField } from "@/ui/use-form-field";
 import { Sheet } from "@/ui/sheet";
 
 type Plan = z.output<typeof visitPlanSchema>;
@@ -34,7 +35,7 @@ export function VisitFormSheet({
     defaultValues: visit ? { institute_id: visit.institute_id, ...planOf(visit) } : USUAL_PLAN,
   });
   const { control } = form;
-  const institute = useController({ control, name: "institute_id" });
+  const institute = useFormField({ control, name: "institute_id" });
   const [instituteName, setInstituteName] = useState(visit?.institute.name);
   const [picking, setPicking] = useState(false);
   const idFor = useClientId();
