@@ -8,6 +8,7 @@ export class Refusal extends Error {
   readonly status: RefusalStatus;
   readonly code: string;
   fields?: Record<string, string>;
+  detail?: Record<string, unknown>;
   retryAfterSeconds?: number;
 
   constructor(status: RefusalStatus, code: string, message: string) {
@@ -17,7 +18,8 @@ export class Refusal extends Error {
   }
 
   get body(): ErrorBody {
-    return { error: { code: this.code, message: this.message, fields: this.fields } };
+    const { code, message, fields, detail } = this;
+    return { error: { code, message, fields, detail } };
   }
 }
 
