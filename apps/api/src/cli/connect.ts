@@ -1,4 +1,5 @@
 import { mkdir } from "node:fs/promises";
+import type { PoolConfig } from "pg";
 import { lock } from "proper-lockfile";
 import type { Config } from "../platform/config.ts";
 import { openPool } from "../platform/database.ts";
@@ -9,9 +10,9 @@ import { openLog } from "../platform/log.ts";
 const LOCK_STALE_MS = 5000;
 
 /** Opens the configured database, or says in an operator's words why it cannot. */
-export async function connect(config: Config): Promise<Pool> {
+export async function connect(config: Config, deadlines?: PoolConfig): Promise<Pool> {
   const unlock = config.DATABASE_URL ? undefined : await lockEmbedded(config.DATA_DIR!);
-  const pool = await openPool(config, openLog(config.LOG_LEVEL));
+  const pool = await openPool(config, openLog(config.LOG_LEVEL), deadlines);
   try {
     await pool.query({ text: "select 1" });
   } catch (error) {

@@ -9,7 +9,7 @@ export const serveCommand: Command = new Command("serve")
   .summary("run a real consultancy")
   .description(
     "Migrate the database, then serve the API and the web app. " +
-      "Needs DATABASE_URL, TOKEN_SECRET and TOLL_FREE_NUMBER; docs/operating.md lists every setting.",
+      "Needs DATABASE_URL, TOKEN_SECRET and TOLL_FREE_NUMBER; docs/deploying.md lists every setting.",
   )
   .action(async () => {
     const config = readRealConfig({ ...process.env, DATA_DIR: dataFolder("real") });

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { readConfig, readRealConfig } from "../platform/config.ts";
 import type { Config } from "../platform/config.ts";
+import { UNHURRIED } from "../platform/database-deadlines.ts";
 import { readDemoMark } from "../platform/demo-mark.ts";
 import { openPlatform } from "../platform/platform.ts";
 import type { Platform } from "../platform/platform.ts";
@@ -23,7 +24,7 @@ function realConfig(): Config {
 export async function withPlatform(task: (platform: Platform) => Promise<void>): Promise<void> {
   const mayBeDemo = Boolean(process.env.DATABASE_URL) || existsSync(dataFolder("demo"));
   const assumed = mayBeDemo ? readConfig({ ...demoSettings(), ...QUIET }, null) : realConfig();
-  const pool = await connect(assumed);
+  const pool = await connect(assumed, UNHURRIED);
   const mark = await readDemoMark(pool);
   const config = mark ? { ...assumed, TOKEN_SECRET: mark.token_secret } : realConfig();
 

@@ -1,13 +1,22 @@
-/** The network's codes, then PostgreSQL's for a broken connection, no free slot, and a shutdown or start-up. */
-const OUTAGE_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|08...|53300|57P0[123])$/;
+const NETWORK_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+/**
+ * A broken connection; no disk, memory or free slot; a shutdown or start-up; a
+ * standby that cannot write; and a deadline for a lock, statement or transaction.
+ */
+const POSTGRES_CODE = /^(08...|53...|57P0[123]|25006|55P03|57014|25P03)$/;
 /** The driver's own errors have no code. */
-const OUTAGE_MESSAGE =
+const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-/** Whether a failure came from the database being away, so that the same request may work soon. */
+/** Whether a failure came from the database being away or held up, so that the same request may work soon. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = "code" in error ? String(error.code) : "";
-  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(error.message) || isOutage(error.cause);
+  return (
+    NETWORK_CODE.test(code) ||
+    POSTGRES_CODE.test(code) ||
+    DRIVER_MESSAGE.test(error.message) ||
+    isOutage(error.cause)
+  );
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Message } from "@overseas/domain/messages/message";
 import pg from "pg";
 import type { Logger } from "pino";
+import { SERVING } from "./database-deadlines.ts";
 import type { Audience, BusEvent, LiveBus } from "./live-bus.ts";
 import { pack, unpack } from "./relay-packets.ts";
 import type { Relayed } from "./relay-packets.ts";
@@ -10,7 +11,7 @@ const CHANNEL = "overseas_live";
 /** Events wait this long for company, so a busy process notifies once for many sends. */
 const GATHER_MS = 10;
 const RECONNECT_MS = 500;
-/** A listener whose network has gone hears nothing, so it has to ask. */
+/** A listener whose network has gone hears nothing, so it has to ask. That also keeps a quiet one open. */
 const PROBE_MS = 10_000;
 /** Past this many unsent events, one order to refetch takes the place of them all. */
 const MAX_BACKLOG = 10_000;
@@ -62,9 +63,9 @@ export class LiveRelay {
 
   async #connect(): Promise<void> {
     const client = new pg.Client({
+      ...SERVING,
       connectionString: this.#options.url,
       application_name: "overseas live relay",
-      connectionTimeoutMillis: PROBE_MS,
       query_timeout: PROBE_MS,
     });
     client.on("error", (error) => this.#lose(client, error));

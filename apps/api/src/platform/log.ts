@@ -1,9 +1,12 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { destination, pino, stdTimeFunctions } from "pino";
+import { pino, stdTimeFunctions } from "pino";
 import type { DestinationStream, Logger } from "pino";
+import sonicBoom from "sonic-boom";
 
 /** Libraries repeat the value that they choked on, in quotes after a colon or as an address. */
 const REPEATED_INPUT = /(?<=: |, )["'].*["']|\S+@\S+|\+?\d{8,}/gs;
+
+const MAX_UNWRITTEN_BYTES = 8 * 1024 * 1024;
 
 interface ErrorSummary {
   type: string;
@@ -30,11 +33,24 @@ function summarise(error: unknown): ErrorSummary {
   };
 }
 
+/**
+ * Drops the lines that a full disk or a stalled reader will not take, and goes on with the
+ * next. Pino's own destination throws there, and then retries for ever as the process exits.
+ */
+function standardOutput(): DestinationStream {
+  const open = (): DestinationStream =>
+    new sonicBoom.SonicBoom({ fd: process.stdout.fd, maxLength: MAX_UNWRITTEN_BYTES }).on(
+      "error",
+      () => {
+        output = open();
+      },
+    );
+  let output = open();
+  return { write: (line) => output.write(line) };
+}
+
 /** JSON lines. Log a failure as `{ err }`, and never a token, name, address or message text. */
-export function openLog(
-  level: string,
-  output: DestinationStream = destination({ sync: false }),
-): Logger {
+export function openLog(level: string, output: DestinationStream = standardOutput()): Logger {
   return pino(
     {
       level,

@@ -12,6 +12,8 @@ const NOBODY = 65_534;
 export interface ScratchPostgres {
   /** A superuser's connection string. */
   url: string;
+  /** What it has logged since it last started. */
+  log: () => string;
   /** Stops it with no checkpoint, as a crash would, and brings it back on the same port. */
   crashAndRestart: (whileDown?: () => Promise<void>) => Promise<void>;
   stop: () => Promise<void>;
@@ -57,6 +59,7 @@ export async function startScratchPostgres(
   let server = await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    log: () => server.output(),
     async crashAndRestart(whileDown) {
       await server.stop("SIGQUIT");
       try {
