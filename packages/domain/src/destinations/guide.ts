@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { calendarDateField, requiredText } from "../contract/fields.ts";
 import { targetLevelSchema } from "../eligibility/target-level.ts";
-import { thresholdsSchema } from "../eligibility/thresholds.ts";
+import { thresholdsSchema, typicalAsksSchema } from "../eligibility/thresholds.ts";
+import type { Range } from "../money/range.ts";
 import { destinationSchema } from "./destination.ts";
 
 // Objects are strict because people edit this content by hand: a misspelt key is an error.
@@ -37,21 +38,60 @@ function range(bound: z.ZodNumber): z.ZodType<Range, Range> {
     .strictObject({ low: bound, high: bound })
     .refine(({ low, high }) => low <= high, { path: ["high"], error: "Must not be below low" });
 }
-export interface Range {
-  low: number;
-  high: number;
+
+function allDiffer(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
 }
 
-const intakeSchema = z.strictObject({
-  /** 1 is January. */
-  month: z.int().min(1).max(12),
-  /** Most courses start then. */
-  main: z.boolean(),
-  /** How many months before the start to apply; null where institutes share no season. */
-  months_ahead: range(z.int().min(1).max(18)).nullable(),
-  note: proseField,
+const moneyField = z.number("Use a number, with no commas").min(0).max(10_000_000);
+
+const figureSchema = z.strictObject({
+  label: labelField,
+  /** For the first year, in the destination's currency. */
+  amount: z.union([moneyField, range(moneyField)], 'Use a number, or { "low": 1, "high": 2 }'),
+  /** Where the sum differs, by the names in an institute's city. Null if it is unknown there. */
+  except_in: z
+    .array(
+      z.strictObject({ places: z.array(labelField).min(1).max(30), amount: moneyField.nullable() }),
+    )
+    .max(20)
+    .optional(),
+  /** With room for a fact's value and detail together. */
+  detail: requiredText(1000, "Enter some text").optional(),
+  basis: basisSchema,
 });
+
+/** A part of the first year's cost: an `amount` or, where none is known, a `value` in words. */
+const sumSchema = z.union(
+  [figureSchema, factSchema],
+  "Give a label, a basis, and either an amount as a number or a value in words",
+);
+export type Sum = z.infer<typeof sumSchema>;
+
+const intakeSchema = z
+  .strictObject({
+    /** 1 is January. */
+    month: z.int().min(1).max(12),
+    /** Most courses start then. */
+    main: z.boolean(),
+    /** How many months before the start to apply; null where institutes share no season. */
+    months_ahead: range(z.int().min(1).max(18)).nullable(),
+    /** The last day to apply in one year's round. Other years go by the month. */
+    closes_on: calendarDateField.optional(),
+    note: proseField,
+  })
+  .refine(
+    ({ month, months_ahead, closes_on }) =>
+      !closes_on ||
+      (months_ahead && (Number(closes_on.slice(5, 7)) + months_ahead.low - month) % 12 === 0),
+    { path: ["closes_on"], error: "Must fall in the last month that months_ahead allows" },
+  );
 export type Intake = z.infer<typeof intakeSchema>;
+
+const calendarField = z
+  .array(intakeSchema)
+  .refine((starts) => starts.some(({ main }) => main), "Mark at least one intake as main")
+  .refine((starts) => allDiffer(starts.map(({ month }) => month)), "List each month once");
 
 const tuitionSchema = z.strictObject({
   /** In the destination's currency. */
@@ -71,10 +111,6 @@ const visaDocumentSchema = z.strictObject({
 });
 export type VisaDocument = z.infer<typeof visaDocumentSchema>;
 
-function allDiffer(values: unknown[]): boolean {
-  return new Set(values).size === values.length;
-}
-
 /** Everything that the app says about one destination, and the thresholds that it is judged by. */
 export const guideSchema = z.strictObject({
   destination: destinationSchema,
@@ -86,23 +122,29 @@ export const guideSchema = z.strictObject({
   changes: factsField,
   popular_courses: z.array(labelField).min(1).max(20),
   intakes: z.strictObject({
-    starts: z
-      .array(intakeSchema)
-      .refine((starts) => starts.some(({ main }) => main), "Mark at least one intake as main")
-      .refine((starts) => allDiffer(starts.map(({ month }) => month)), "List each month once"),
+    starts: calendarField,
+    /** In place of `starts`, for a level that keeps its own calendar. */
+    by_level: z.partialRecord(targetLevelSchema, calendarField),
     basis: basisSchema,
     facts: factsField,
   }),
-  entry: z.strictObject({ thresholds: thresholdsSchema, basis: basisSchema, facts: factsField }),
+  entry: z.strictObject({
+    thresholds: thresholdsSchema,
+    typical: typicalAsksSchema,
+    basis: basisSchema,
+    facts: factsField,
+  }),
   costs: z.strictObject({
     /** Null at a level for which no figure is known. */
     tuition: z.record(targetLevelSchema, tuitionSchema.nullable()),
-    living_funds: factSchema,
+    living_funds: sumSchema,
     facts: factsField,
   }),
   visa: z.strictObject({
     name: labelField,
-    fee: factSchema,
+    fee: sumSchema,
+    /** Null where the government charges none. */
+    health_fee: sumSchema.nullable(),
     facts: factsField,
     steps: z
       .array(z.strictObject({ title: labelField, detail: proseField }))

@@ -1,10 +1,12 @@
-import type { Intake } from "./guide.ts";
+import { lightFormat } from "date-fns/lightFormat";
+import type { TargetLevel } from "../eligibility/target-level.ts";
+import type { Guide, Intake } from "./guide.ts";
 
 /** One occurrence of an intake. Months are `YYYY-MM`. */
 export interface DatedIntake {
   intake: Intake;
   starts: string;
-  /** The usual months to apply in, and where this month lies against them. */
+  /** When to apply, and where today lies against that. `closes` is a whole date if one is known. */
   window: { opens: string; closes: string; state: "ahead" | "open" | "closed" } | null;
 }
 
@@ -15,33 +17,38 @@ function monthName(index: number): string {
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, "0")}`;
 }
 
-function dated(intake: Intake, start: number, now: number): DatedIntake {
+function dated(intake: Intake, start: number, today: string): DatedIntake {
   const starts = monthName(start);
   if (!intake.months_ahead) return { intake, starts, window: null };
-  const opens = start - intake.months_ahead.high;
-  const closes = start - intake.months_ahead.low;
-  const begun = now <= closes ? "open" : "closed";
-  const state = now < opens ? "ahead" : begun;
-  return { intake, starts, window: { opens: monthName(opens), closes: monthName(closes), state } };
+  const opens = monthName(start - intake.months_ahead.high);
+  const lastMonth = monthName(start - intake.months_ahead.low);
+  const closes = intake.closes_on?.startsWith(lastMonth) ? intake.closes_on : lastMonth;
+  const begun = today.slice(0, closes.length) <= closes ? "open" : "closed";
+  return { intake, starts, window: { opens, closes, state: today < opens ? "ahead" : begun } };
+}
+
+export function intakesAt({ intakes }: Pick<Guide, "intakes">, level: TargetLevel): Intake[] {
+  return intakes.by_level[level] ?? intakes.starts;
 }
 
 export interface IntakeOutlook {
   /** The first to start after this month. */
   next: DatedIntake | undefined;
-  /** The first whose usual months to apply have not passed. */
+  /** The first whose time to apply has not passed. */
   inTime: DatedIntake | undefined;
 }
 
-/** Where a student stands on `today`, by its local month. */
+/** Where a student stands on `today`, by its local date. */
 export function intakeOutlook(intakes: Intake[], today: Date): IntakeOutlook {
   const now = today.getFullYear() * 12 + today.getMonth();
+  const day = lightFormat(today, "yyyy-MM-dd");
   const upcoming = Array.from(
     { length: MONTHS_TO_LOOK_AHEAD },
     (_, ahead) => now + ahead + 1,
   ).flatMap((start) =>
     intakes
       .filter(({ month }) => month === (start % 12) + 1)
-      .map((intake) => dated(intake, start, now)),
+      .map((intake) => dated(intake, start, day)),
   );
   return {
     next: upcoming[0],

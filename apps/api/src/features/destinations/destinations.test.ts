@@ -17,7 +17,7 @@ function edited(destination, change) {
   change(guide);
   return guide;
 }
-const dearerUk = edited("uk", (guide) => (guide.visa.fee.value = "GBP 600"));
+const dearerUk = edited("uk", (guide) => (guide.visa.fee.amount = 600));
 
 afterEach(() => platform.db.delete(editedGuides));
 

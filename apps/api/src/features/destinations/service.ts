@@ -12,15 +12,16 @@ import { validate } from "../../platform/read-input.ts";
 import { badFields } from "../../platform/refusal.ts";
 import { BUILT_IN_GUIDES } from "./guides/built-in-guides.ts";
 import { editedGuides } from "./tables.ts";
+import { completeGuide, writtenGuideSchema } from "./written-guide.ts";
 
 // Nothing here is cached in the process, so an edit reaches every API process at once.
 
 export async function loadGuides(db: Db): Promise<Guide[]> {
   const edited = await db.select().from(editedGuides);
-  return DESTINATIONS.map(
-    (destination) =>
-      edited.find((row) => row.destination === destination)?.guide ?? BUILT_IN_GUIDES[destination],
-  );
+  return DESTINATIONS.map((destination) => {
+    const written = edited.find((row) => row.destination === destination)?.guide;
+    return written ? completeGuide(written) : BUILT_IN_GUIDES[destination];
+  });
 }
 
 export async function loadThresholds(db: Db): Promise<Record<Destination, Thresholds>> {
@@ -48,7 +49,9 @@ function readGuides(input: unknown): Guide[] {
   const repeated = names.find((name, index) => names.indexOf(name) < index);
   if (repeated) throw badFields({ [repeated]: "Give each destination once" });
   const byName = Object.fromEntries(listed.map((guide) => [guide.destination, guide]));
-  return Object.values(validate(z.record(z.string(), guideSchema), byName));
+  return Object.values(validate(z.record(z.string(), writtenGuideSchema), byName)).map(
+    completeGuide,
+  );
 }
 
 export interface GuideChanges {

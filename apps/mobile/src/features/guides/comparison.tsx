@@ -7,6 +7,7 @@ import { Fragment, type ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { OUTCOME_LOOKS } from "@/features/eligibility/outcome-looks";
 import { outcomeLabel } from "@/features/eligibility/wording";
+import { sumAsFact } from "@/features/destinations/cost-wording";
 import { Card } from "@/ui/card";
 import { Divider } from "@/ui/divider";
 import { Flag } from "@/ui/flag";
@@ -72,8 +73,11 @@ function topicsAt(level: TargetLevel, today: Date): Topic[] {
             basis: guide.costs.tuition[level]?.basis,
           }),
         },
-        { label: t`Living funds to show`, cellOf: ({ costs }) => costs.living_funds },
-        { label: t`Visa fee`, cellOf: ({ visa }) => visa.fee },
+        {
+          label: t`Living funds to show`,
+          cellOf: (guide) => sumAsFact(guide.costs.living_funds, guide.destination),
+        },
+        { label: t`Visa fee`, cellOf: (guide) => sumAsFact(guide.visa.fee, guide.destination) },
       ],
     },
     {

@@ -4,6 +4,7 @@ import { TARGET_LEVELS, type TargetLevel } from "@overseas/domain/eligibility/ta
 import IconCoins from "@tabler/icons-react-native/IconCoins";
 import type { ReactElement } from "react";
 import { shortLevelLabel } from "@/features/eligibility/wording";
+import { sumAsFact } from "@/features/destinations/cost-wording";
 import { Meter } from "@/ui/meter";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -56,7 +57,14 @@ export function CostsCard({ guide, wanted }: CostsCardProps): ReactElement {
         );
       })}
       {details.length > 0 && <Text variant="caption">{details.join(" ")}</Text>}
-      <FactList facts={[living_funds, ...facts]} />
+      <FactList
+        facts={[
+          ...[living_funds, guide.visa.fee, guide.visa.health_fee ?? []]
+            .flat()
+            .map((sum) => sumAsFact(sum, guide.destination)),
+          ...facts,
+        ]}
+      />
     </GuideCard>
   );
 }

@@ -4,6 +4,7 @@ import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { shortLevelLabel } from "@/features/eligibility/wording";
+import { sumAsFact } from "@/features/destinations/cost-wording";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { radius, space } from "@/ui/tokens";
@@ -40,7 +41,7 @@ export function KeyFigures({ guide, level }: KeyFiguresProps): ReactElement {
       value: tuitionRange(guide, level),
       basis: costs.tuition[level]?.basis,
     },
-    { ...costs.living_funds, tone: "amber", label: t`Living funds` },
+    { ...sumAsFact(costs.living_funds, guide.destination), tone: "amber", label: t`Living funds` },
   ] as const;
   return (
     <Stack row wrap gap="sm" role="group" aria-label={t`Key figures`} style={styles.tiles}>

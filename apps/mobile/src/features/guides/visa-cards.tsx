@@ -40,7 +40,7 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
           ))}
         </Stack>
         <BasisNote basis={visa.basis} />
-        <FactList facts={[visa.fee, ...visa.facts]} />
+        <FactList facts={visa.facts} />
       </GuideCard>
       <GuideCard
         title={t`Visa documents`}

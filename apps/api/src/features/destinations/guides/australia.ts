@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf, unsettledAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 const OLD_FEES = "Most courses cost this in January 2023. Fees have risen, so budget for more.";
 
@@ -46,6 +47,7 @@ export const australia: Guide = {
         note: "Only at some institutes.",
       },
     ],
+    by_level: {},
     basis: typicalAsOf("2026-11"),
     facts: [],
   },
@@ -55,6 +57,7 @@ export const australia: Guide = {
       PG: { min_grade_pct: 60, min_ielts: 6.5 },
       diploma: { min_grade_pct: 55, min_ielts: 6 },
     },
+    typical: { ...TYPICAL_ASKS, max_backlogs: 7 },
     basis: TYPICAL,
     facts: [
       {
@@ -91,8 +94,8 @@ export const australia: Guide = {
     },
     living_funds: {
       label: "Living funds to show",
-      value: "AUD 29,710 for 12 months",
-      detail: "Add your first year's fees and your travel.",
+      amount: 29_710,
+      detail: "For 12 months. Add your first year's fees and your travel.",
       basis: ruleAsOf("2026-11-17"),
     },
     facts: [
@@ -106,7 +109,8 @@ export const australia: Guide = {
   },
   visa: {
     name: "Student visa (subclass 500)",
-    fee: { label: "Visa fee", value: "AUD 2,500", basis: ruleFrom("2026-07-01") },
+    fee: { label: "Visa fee", amount: 2500, basis: ruleFrom("2026-07-01") },
+    health_fee: null,
     facts: [],
     steps: [
       {

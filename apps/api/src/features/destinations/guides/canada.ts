@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 export const canada: Guide = {
   destination: "canada",
@@ -14,7 +15,7 @@ export const canada: Guide = {
   changes: [
     {
       label: "Living funds",
-      value: "Raised from CAD 22,895 to 23,448",
+      value: "Raised from CAD 22,895 to CAD 23,448",
       basis: ruleFrom("2026-09-01"),
     },
     {
@@ -52,6 +53,7 @@ export const canada: Guide = {
         note: "Spring, also at many institutes.",
       },
     ],
+    by_level: {},
     basis: typicalAsOf("2026-11"),
     facts: [],
   },
@@ -61,6 +63,7 @@ export const canada: Guide = {
       PG: { min_grade_pct: 65, min_ielts: 6.5 },
       diploma: { min_grade_pct: 55, min_ielts: 6 },
     },
+    typical: { ...TYPICAL_ASKS, max_backlogs: 5 },
     basis: TYPICAL,
     facts: [
       {
@@ -84,7 +87,10 @@ export const canada: Guide = {
     },
     living_funds: {
       label: "Living funds to show",
-      value: "CAD 23,448",
+      amount: 23_448,
+      except_in: [
+        { places: ["Quebec", "QC", "Montreal", "Laval", "Gatineau", "Sherbrooke"], amount: null },
+      ],
       detail: "Add your first year's tuition and your travel. Quebec sets its own sum.",
       basis: ruleFrom("2026-09-01"),
     },
@@ -102,9 +108,11 @@ export const canada: Guide = {
     name: "Study permit",
     fee: {
       label: "Permit fee",
-      value: "CAD 150, plus 85 for biometrics",
+      amount: 235,
+      detail: "CAD 150 for the permit, and CAD 85 for biometrics.",
       basis: ruleAsOf("2026-11"),
     },
+    health_fee: null,
     facts: [],
     steps: [
       {

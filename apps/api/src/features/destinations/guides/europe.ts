@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf, unsettledAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 const FUNDS = "Living funds to show";
 const AFTER = "Work after you graduate";
@@ -50,6 +51,7 @@ export const europe: Guide = {
       },
       { month: 2, main: false, months_ahead: { low: 6, high: 10 }, note: "A smaller intake." },
     ],
+    by_level: {},
     basis: TYPICAL,
     facts: [
       {
@@ -77,6 +79,7 @@ export const europe: Guide = {
       PG: { min_grade_pct: 60, min_ielts: 6.5 },
       diploma: { min_grade_pct: 55, min_ielts: 5.5 },
     },
+    typical: TYPICAL_ASKS,
     basis: TYPICAL,
     facts: [],
   },
@@ -84,8 +87,9 @@ export const europe: Guide = {
     tuition: { UG: ANY_FEE, PG: ANY_FEE, diploma: ANY_FEE },
     living_funds: {
       label: FUNDS,
-      value: "EUR 600 to about 1,130 a month, by country",
-      detail: "Germany wants a whole year's worth in a blocked account.",
+      amount: { low: 7200, high: 13_569.24 },
+      detail:
+        "Twelve months, from EUR 600 a month in Spain to EUR 1,130.77 in the Netherlands. Germany wants a whole year's worth in a blocked account.",
       basis: ruleAsOf("2026"),
     },
     facts: [],
@@ -93,6 +97,7 @@ export const europe: Guide = {
   visa: {
     name: "A national student visa, from the country where you will study",
     fee: { label: "Visa fee", value: "Set by each country", basis: TYPICAL },
+    health_fee: null,
     facts: [],
     steps: [
       {
@@ -169,7 +174,7 @@ export const europe: Guide = {
           label: "Tuition",
           value: "None at most public universities",
           detail:
-            "Baden-Württemberg charges EUR 1,500 a semester. TU Munich charges 2,300 to 6,800 from winter 2027/28.",
+            "Baden-Württemberg charges EUR 1,500 a semester. TU Munich charges EUR 2,300 to EUR 6,800 from winter 2027/28.",
           basis: ruleAsOf("2026-11"),
         },
         {

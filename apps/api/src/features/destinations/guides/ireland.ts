@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, TYPICAL, typicalAsOf, unsettledAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 export const ireland: Guide = {
   destination: "ireland",
@@ -23,6 +24,7 @@ export const ireland: Guide = {
         note: "A few institutes, in January or February.",
       },
     ],
+    by_level: {},
     basis: typicalAsOf("2026"),
     facts: [],
   },
@@ -32,6 +34,7 @@ export const ireland: Guide = {
       PG: { min_grade_pct: 60, min_ielts: 6.5 },
       diploma: { min_grade_pct: 55, min_ielts: 6 },
     },
+    typical: { ...TYPICAL_ASKS, higher_scores: [{ ielts: 6.5, test: "PTE", score: 63 }] },
     basis: TYPICAL,
     facts: [
       {
@@ -61,7 +64,7 @@ export const ireland: Guide = {
     },
     living_funds: {
       label: "Living funds to show",
-      value: "EUR 10,000",
+      amount: 10_000,
       detail: "On top of your tuition.",
       basis: ruleAsOf("2026"),
     },
@@ -77,7 +80,13 @@ export const ireland: Guide = {
   },
   visa: {
     name: "Long-stay study visa, then Stamp 2",
-    fee: { label: "Visa fee", value: "EUR 60, or 100 for multiple entry", basis: ruleAsOf("2026") },
+    fee: {
+      label: "Visa fee",
+      amount: 60,
+      detail: "For a single entry. Multiple entry is EUR 100.",
+      basis: ruleAsOf("2026"),
+    },
+    health_fee: null,
     facts: [{ label: "Registering after you arrive", value: "EUR 300", basis: TYPICAL }],
     steps: [
       {

@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 export const newZealand: Guide = {
   destination: "new_zealand",
@@ -35,6 +36,7 @@ export const newZealand: Guide = {
         note: "The second semester.",
       },
     ],
+    by_level: {},
     basis: TYPICAL,
     facts: [],
   },
@@ -44,6 +46,7 @@ export const newZealand: Guide = {
       PG: { min_grade_pct: 60, min_ielts: 6.5 },
       diploma: { min_grade_pct: 50, min_ielts: 5.5 },
     },
+    typical: TYPICAL_ASKS,
     basis: TYPICAL,
     facts: [
       {
@@ -62,8 +65,9 @@ export const newZealand: Guide = {
     },
     living_funds: {
       label: "Living funds to show",
-      value: "NZD 20,000 a year",
-      detail: "For a shorter course, NZD 1,667 a month. Add your tuition and the fare to leave.",
+      amount: 20_000,
+      detail:
+        "For a year; a shorter course needs NZD 1,667 a month. Add your tuition and the fare to leave.",
       basis: ruleAsOf("2026-11"),
     },
     facts: [
@@ -78,7 +82,13 @@ export const newZealand: Guide = {
   },
   visa: {
     name: "Fee Paying Student Visa",
-    fee: { label: "Visa fee", value: "From NZD 850", basis: ruleAsOf("2026-11") },
+    fee: {
+      label: "Visa fee",
+      amount: 850,
+      detail: "The fee starts at this sum.",
+      basis: ruleAsOf("2026-11"),
+    },
+    health_fee: null,
     facts: [],
     steps: [
       { title: "Get your offer of place", detail: "It names the course, its dates and its fee." },

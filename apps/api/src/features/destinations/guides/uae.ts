@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, TYPICAL } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 export const uae: Guide = {
   destination: "uae",
@@ -23,6 +24,7 @@ export const uae: Guide = {
         note: "The second start, useful if you missed September.",
       },
     ],
+    by_level: {},
     basis: TYPICAL,
     facts: [],
   },
@@ -32,6 +34,7 @@ export const uae: Guide = {
       PG: { min_grade_pct: 50, min_ielts: 6.5 },
       diploma: { min_grade_pct: 50, min_ielts: 5.5 },
     },
+    typical: TYPICAL_ASKS,
     basis: TYPICAL,
     facts: [
       {
@@ -57,7 +60,7 @@ export const uae: Guide = {
     facts: [
       {
         label: "One university's tuition",
-        value: "AED 45,600 for a bachelor's, 72,000 for a master's",
+        value: "AED 45,600 for a bachelor's, AED 72,000 for a master's",
         detail: "A year's tuition at the American University in the Emirates.",
         basis: TYPICAL,
       },
@@ -71,6 +74,7 @@ export const uae: Guide = {
       detail: "Expect to pay a visa deposit as well.",
       basis: TYPICAL,
     },
+    health_fee: null,
     facts: [{ label: "How long it lasts", value: "One year, renewable", basis: TYPICAL }],
     steps: [
       {

@@ -1,6 +1,7 @@
 import type { Guide } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
 
 export const uk: Guide = {
   destination: "uk",
@@ -20,7 +21,7 @@ export const uk: Guide = {
     },
     {
       label: "Living funds",
-      value: "Raised to GBP 1,203 a month, or 1,570 in London",
+      value: "Raised to GBP 1,203 a month, or GBP 1,570 in London",
       detail: "Pages that quote GBP 1,529 and 1,171 a month are out of date.",
       basis: ruleFrom("2026-11-30"),
     },
@@ -32,7 +33,7 @@ export const uk: Guide = {
         month: 9,
         main: true,
         months_ahead: { low: 3, high: 11 },
-        note: "Nearly every course; some begin in October. A bachelor's has an earlier UCAS date, given below.",
+        note: "Nearly every course; some begin in October.",
       },
       {
         month: 1,
@@ -41,6 +42,17 @@ export const uk: Guide = {
         note: "Some master's courses, with rolling admission.",
       },
     ],
+    by_level: {
+      UG: [
+        {
+          month: 9,
+          main: true,
+          months_ahead: { low: 8, high: 11 },
+          closes_on: "2027-01-13",
+          note: "Nearly every course; some begin in October. You apply through UCAS.",
+        },
+      ],
+    },
     basis: typicalAsOf("2026-11"),
     facts: [
       {
@@ -58,6 +70,7 @@ export const uk: Guide = {
       PG: { min_grade_pct: 55, min_ielts: 6.5 },
       diploma: { min_grade_pct: 50, min_ielts: 5.5 },
     },
+    typical: TYPICAL_ASKS,
     basis: TYPICAL,
     facts: [
       {
@@ -89,9 +102,10 @@ export const uk: Guide = {
     },
     living_funds: {
       label: "Living funds to show",
-      value: "GBP 10,827, or 14,130 in London",
+      amount: 10_827,
+      except_in: [{ places: ["London"], amount: 14_130 }],
       detail:
-        "That is nine months at GBP 1,203, or 1,570 in London. Add any tuition that you have not paid.",
+        "That is nine months at GBP 1,203, or GBP 1,570 in London. Add any tuition that you have not paid.",
       basis: ruleFrom("2026-11-30"),
     },
     facts: [
@@ -106,8 +120,14 @@ export const uk: Guide = {
   },
   visa: {
     name: "Student visa",
-    fee: { label: "Visa fee", value: "GBP 558", basis: ruleFrom("2026-04-08") },
-    facts: [{ label: "Health surcharge", value: "GBP 776 a year", basis: ruleAsOf("2026-11") }],
+    fee: { label: "Visa fee", amount: 558, basis: ruleFrom("2026-04-08") },
+    health_fee: {
+      label: "Health surcharge",
+      amount: 776,
+      detail: "For each year of the visa.",
+      basis: ruleAsOf("2026-11"),
+    },
+    facts: [],
     steps: [
       {
         title: "Meet your offer's conditions",

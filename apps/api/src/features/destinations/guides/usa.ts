@@ -1,6 +1,23 @@
-import type { Guide } from "@overseas/domain/destinations/guide";
+import type { Guide, Intake } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, TYPICAL, typicalAsOf, unsettledAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
+import { TYPICAL_ASKS } from "./typical-asks.ts";
+
+const FALL: Intake = {
+  month: 8,
+  main: true,
+  months_ahead: { low: 6, high: 9 },
+  note: "Fall, the main intake. Some courses begin in September.",
+};
+const SMALLER_INTAKES: Intake[] = [
+  {
+    month: 1,
+    main: false,
+    months_ahead: null,
+    note: "Spring, with fewer courses. Each university sets its date.",
+  },
+  { month: 5, main: false, months_ahead: null, note: "Summer, a small intake." },
+];
 
 export const usa: Guide = {
   destination: "usa",
@@ -28,21 +45,14 @@ export const usa: Guide = {
   ],
   popular_courses: ["Computer science", "Data science", "Engineering", "Business analytics", "MBA"],
   intakes: {
-    starts: [
-      {
-        month: 8,
-        main: true,
-        months_ahead: { low: 6, high: 9 },
-        note: "Fall, the main intake. Some courses begin in September.",
-      },
-      {
-        month: 1,
-        main: false,
-        months_ahead: null,
-        note: "Spring, with fewer courses. Each university sets its date.",
-      },
-      { month: 5, main: false, months_ahead: null, note: "Summer, a small intake." },
-    ],
+    starts: [FALL, ...SMALLER_INTAKES],
+    by_level: {
+      UG: [
+        { ...FALL, months_ahead: { low: 7, high: 9 }, closes_on: "2027-01-15" },
+        ...SMALLER_INTAKES,
+      ],
+      PG: [{ ...FALL, months_ahead: { low: 6, high: 8 } }, ...SMALLER_INTAKES],
+    },
     basis: typicalAsOf("2026-11"),
     facts: [
       {
@@ -63,6 +73,7 @@ export const usa: Guide = {
       PG: { min_grade_pct: 60, min_ielts: 6.5 },
       diploma: { min_grade_pct: 55, min_ielts: 5.5 },
     },
+    typical: TYPICAL_ASKS,
     basis: TYPICAL,
     facts: [
       {
@@ -84,7 +95,7 @@ export const usa: Guide = {
       UG: {
         per_year: { low: 10_900, high: 55_900 },
         detail:
-          "In 2022-23 the middle fee was USD 20,200 at public universities (out of state) and 33,100 at private ones.",
+          "In 2022-23 the middle fee was USD 20,200 at public universities (out of state) and USD 33,100 at private ones.",
         basis: typicalAsOf("2023"),
       },
       PG: { per_year: { low: 20_000, high: 60_000 }, basis: TYPICAL },
@@ -104,7 +115,13 @@ export const usa: Guide = {
   },
   visa: {
     name: "F-1 student visa",
-    fee: { label: "Visa fee", value: "USD 185, plus 350 for SEVIS", basis: ruleAsOf("2026-11") },
+    fee: {
+      label: "Visa fee",
+      amount: 535,
+      detail: "USD 185 for the application, and USD 350 for SEVIS.",
+      basis: ruleAsOf("2026-11"),
+    },
+    health_fee: null,
     facts: [{ label: "Social media", value: "Your accounts may be screened", basis: TYPICAL }],
     steps: [
       {
