@@ -1,10 +1,13 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { SFSymbol } from "expo-symbols";
 import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SystemTabs } from "@/device/system-tabs";
+import { badgeText } from "./badge-text";
 import type { IconSource } from "./icon";
 import { TabBar } from "./tab-bar";
 import { useColors } from "./use-colors";
+import { useIsWide } from "./use-is-wide";
 
 export interface Tab {
   /** The route group that holds the tab's stack, such as `(home)`. */
@@ -16,15 +19,25 @@ export interface Tab {
   count?: number;
 }
 
-/** The system bar on iOS and a flat one elsewhere, from one table of tabs. */
+/** The system bar on iOS, and elsewhere a flat bar or a wide window's rail, from one table of tabs. */
 export function RoleTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   const colors = useColors();
-  if (SystemTabs) return <SystemTabs tabs={tabs} tint={colors.blue} />;
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  if (SystemTabs) {
+    const badged = tabs.map((tab) => ({ ...tab, badge: badgeText(tab.count ?? 0) }));
+    return <SystemTabs tabs={badged} tint={colors.blue} />;
+  }
   return (
     <Tabs
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? "left" : "bottom",
+        // Screens leave the home bar to the tab bar, which a rail does not cover.
+        sceneStyle: isWide && { paddingBottom: insets.bottom, backgroundColor: colors.page },
+      }}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} rail={isWide} />}
     >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

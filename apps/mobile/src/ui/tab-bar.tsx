@@ -2,8 +2,9 @@ import { useLingui } from "@lingui/react/macro";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Tab } from "./role-tabs";
+import { badgeText } from "./badge-text";
 import { Icon } from "./icon";
+import type { Tab } from "./role-tabs";
 import { Text } from "./text";
 import { radius, size, space } from "./tokens";
 import { Touchable } from "./touchable";
@@ -11,32 +12,37 @@ import { useColors } from "./use-colors";
 
 /** The width of one letter of a label. The face is monospaced, so no label need ever be cut. */
 const LETTER_WIDTH = 6;
-const MOST_COUNTED = 99;
+const RAIL_WIDTH = 76;
+
+interface TabBarProps extends BottomTabBarProps {
+  tabs: readonly Tab[];
+  /** Down the side of a wide window, instead of along the bottom. */
+  rail: boolean;
+}
 
 /** The flat bar of Android and the web. */
 export function TabBar({
   tabs,
+  rail,
   state,
   emitter,
   navigateToTab,
   insets,
-}: BottomTabBarProps & { tabs: readonly Tab[] }): ReactElement {
+}: TabBarProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   return (
     <View
       style={[
-        styles.bar,
-        {
-          backgroundColor: colors.card,
-          borderColor: colors.hairline,
-          paddingBottom: insets.bottom,
-        },
+        { backgroundColor: colors.card, borderColor: colors.hairline },
+        rail
+          ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
+          : [styles.bar, { paddingBottom: insets.bottom }],
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon, count: waiting = 0 }) => {
-          const count = Math.min(waiting, MOST_COUNTED);
+      <View role="tablist" style={rail ? styles.railTabs : styles.tabs}>
+        {tabs.map(({ name, label, icon, count = 0 }) => {
+          const badge = badgeText(count);
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const current = route === state.routes[state.index];
@@ -46,9 +52,10 @@ export function TabBar({
               key={name}
               role="tab"
               aria-selected={current}
-              aria-label={count > 0 ? t`${label}, ${count} new` : label}
+              aria-label={badge ? t`${label}, ${badge} new` : label}
               style={[
                 styles.tab,
+                !rail && styles.share,
                 { minWidth: Math.max(size.target, (label.length + 1) * LETTER_WIDTH) },
               ]}
               onPress={() => {
@@ -66,10 +73,10 @@ export function TabBar({
               >
                 {label}
               </Text>
-              {count > 0 && (
+              {badge !== undefined && (
                 <View style={[styles.badge, { backgroundColor: colors.blue }]}>
                   <Text variant="captionStrong" color="card" allowFontScaling={false}>
-                    {count}
+                    {badge}
                   </Text>
                 </View>
               )}
@@ -84,8 +91,10 @@ export function TabBar({
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { flexDirection: "row", width: "100%", maxWidth: size.column, alignSelf: "center" },
+  rail: { borderEndWidth: 1 },
+  railTabs: { minWidth: RAIL_WIDTH, gap: space.sm, paddingTop: space.lg },
+  share: { flex: 1 },
   tab: {
-    flex: 1,
     alignItems: "center",
     gap: space.xxs,
     paddingTop: 10,

@@ -1,24 +1,20 @@
 import { useLingui } from "@lingui/react/macro";
+import IconCalendarDue from "@tabler/icons-react-native/IconCalendarDue";
 import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import IconDots from "@tabler/icons-react-native/IconDots";
+import IconInbox from "@tabler/icons-react-native/IconInbox";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import type { ReactElement } from "react";
 import { RoleTabs } from "@/ui/role-tabs";
-import { useStudents } from "@/features/caseload/use-students";
 
 export function StaffTabs(): ReactElement {
   const { t } = useLingui();
-  const waiting = useStudents("all").data?.pages[0]?.counts.waiting;
   return (
     <RoleTabs
       tabs={[
-        {
-          name: "(students)",
-          label: t`Students`,
-          icon: IconUsers,
-          symbol: "person.2",
-          count: waiting,
-        },
+        { name: "(caseload)", label: t`Students`, icon: IconUsers, symbol: "person.2" },
+        { name: "(due)", label: t`Due`, icon: IconCalendarDue, symbol: "checklist" },
+        { name: "(inbox)", label: t`Inbox`, icon: IconInbox, symbol: "tray" },
         { name: "(events)", label: t`Events`, icon: IconCalendarEvent, symbol: "calendar" },
         { name: "(more)", label: t`More`, icon: IconDots, symbol: "ellipsis" },
       ]}
