@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { pino, stdTimeFunctions } from "pino";
 import type { DestinationStream, Logger } from "pino";
-import sonicBoom from "sonic-boom";
+import { SonicBoom } from "sonic-boom";
 
 /** Libraries repeat the value that they choked on, in quotes after a colon or as an address. */
 const REPEATED_INPUT = /(?<=: |, )["'].*["']|\S+@\S+|\+?\d{8,}/gs;
@@ -39,12 +39,9 @@ function summarise(error: unknown): ErrorSummary {
  */
 function standardOutput(): DestinationStream {
   const open = (): DestinationStream =>
-    new sonicBoom.SonicBoom({ fd: process.stdout.fd, maxLength: MAX_UNWRITTEN_BYTES }).on(
-      "error",
-      () => {
-        output = open();
-      },
-    );
+    new SonicBoom({ fd: process.stdout.fd, maxLength: MAX_UNWRITTEN_BYTES }).on("error", () => {
+      output = open();
+    });
   let output = open();
   return { write: (line) => output.write(line) };
 }
