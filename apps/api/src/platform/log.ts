@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { pino, stdTimeFunctions } from "pino";
 import type { DestinationStream, Logger } from "pino";
-import { SonicBoom } from "sonic-boom";
+import SonicBoom from "sonic-boom";
 
 /** Libraries repeat the value that they choked on, in quotes after a colon or as an address. */
 const REPEATED_INPUT = /(?<=: |, )["'].*["']|\S+@\S+|\+?\d{8,}/gs;
