@@ -44,7 +44,8 @@ export const BLANK_THREAD: ThreadState = {
 /** What a device stores of one thread. */
 export const savedThreadSchema = z.object({
   student_id: z.string(),
-  messages: z.array(messageSchema),
+  /** The first release stored no quotes. */
+  messages: z.array(messageSchema.extend({ reply_to: messageSchema.shape.reply_to.default(null) })),
   receipts: receiptsSchema,
   /** How far this device has read, which the server may not have heard yet. */
   read_seq: z.int(),

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { endpoint, listOf } from "../contract/endpoint.ts";
-import { cursorField, idField, idParams, requiredText } from "../contract/fields.ts";
+import { cursorField, idField, idParams, instantField, requiredText } from "../contract/fields.ts";
 import { destinationSchema } from "../destinations/destination.ts";
 import { fileQuery } from "../files/file-info.ts";
 import { bodyField, messageSchema } from "./message.ts";
 import { receiptsSchema } from "./receipts.ts";
+import { THREAD_FILTERS, threadCountsSchema, threadSummarySchema } from "./thread-summary.ts";
 
 export const PAGE_SIZE = 50;
 export const LARGEST_PAGE = 200;
@@ -28,8 +29,12 @@ export const sendMessage = endpoint({
     .object({
       id: idField,
       body: bodyField.default(""),
+      /** If it has been discarded meanwhile, the message goes without it. */
       application_id: idField.nullish(),
       destination: destinationSchema.nullish(),
+      reply_to_id: idField.nullish(),
+      /** False leaves the student's questions waiting, as a notice sent to several students should. */
+      is_answer: z.union([z.boolean(), z.stringbool()], "Give true or false").optional(),
     })
     .refine(({ application_id, destination }) => !(application_id && destination), {
       path: ["destination"],
@@ -102,6 +107,30 @@ export const raiseMarks = endpoint({
   params: idParams,
   body: z.object({ delivered_seq: seqField.default(0), read_seq: seqField.default(0) }),
   response: receiptsSchema,
+});
+
+export const markAnswered = endpoint({
+  method: "put",
+  path: "/students/:id/answered",
+  summary: "Say that the messages up to a seq need no reply. The student is not told",
+  access: "counsellor",
+  params: idParams,
+  body: z.object({ seq: seqField }),
+  response: z.object({ unanswered_since: instantField.nullable() }),
+});
+
+export const listThreads = endpoint({
+  method: "get",
+  path: "/threads",
+  summary: "The caller's threads, latest first. Unanswered ones come longest wait first",
+  access: "counsellor",
+  query: z.object({
+    filter: z.enum(THREAD_FILTERS, "Choose unanswered, unread or all").default("all"),
+    /** Only this student's thread. */
+    student_id: idField.optional(),
+    cursor: cursorField,
+  }),
+  response: listOf(threadSummarySchema).extend({ counts: threadCountsSchema }),
 });
 
 export const sayTyping = endpoint({

@@ -6,12 +6,31 @@ import { fileInfoSchema } from "../files/file-info.ts";
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
-/** What a message is about. An application's name is kept as it was, since a draft can be discarded. */
+/** What a message is about. An application's names are kept as they were, since a draft can be discarded. */
 export const subjectSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("application"), id: idField, name: z.string() }),
+  z.object({
+    kind: z.literal("application"),
+    id: idField,
+    /** The institute's. */
+    name: z.string(),
+    /** The first release did not keep it. */
+    course: z.string().optional(),
+  }),
   z.object({ kind: z.literal("destination"), id: destinationSchema }),
 ]);
 export type Subject = z.infer<typeof subjectSchema>;
+
+export const QUOTE_LENGTH = 160;
+
+/** The start of an earlier message of the same thread, as a reply shows it. */
+export const quoteSchema = z.object({
+  id: idField,
+  seq: z.int(),
+  sender_id: idField,
+  body: z.string(),
+  file_name: z.string().nullable(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
 
 export const messageSchema = z.object({
   id: idField,
@@ -25,6 +44,7 @@ export const messageSchema = z.object({
   attachment_key: z.string().nullable(),
   attachment: fileInfoSchema.nullable(),
   about: subjectSchema.nullable(),
+  reply_to: quoteSchema.nullable(),
   sent_at: instantField,
   delivered_at: instantField.nullable(),
   read_at: instantField.nullable(),

@@ -10,6 +10,12 @@ export const accessCases: AccessCase[] = [
   aboutTheStudent(endpoints.searchMessages, { query: { q: "visa" } }),
   aboutTheStudent(endpoints.countUnread),
   aboutTheStudent(endpoints.sayTyping),
+  aboutTheStudent(endpoints.markAnswered, { body: { seq: 1 } }),
+  {
+    endpoint: endpoints.listThreads,
+    guards: "student",
+    arrange: ({ student }) => ({ query: { student_id: student.id } }),
+  },
   {
     endpoint: endpoints.raiseMarks,
     guards: "student",

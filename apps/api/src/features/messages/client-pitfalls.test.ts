@@ -6,7 +6,8 @@ import { pdfFile } from "../../testing/sample-files.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { profiles } from "../profiles/tables.ts";
 import { sessions } from "../sign-in/tables.ts";
-import { messages, threads } from "./tables.ts";
+import { threads } from "./tables.ts";
+import { longThreads } from "./testing/long-threads.ts";
 import { conversation, heard, range, seqsOf } from "./testing/conversation.ts";
 import { CLEAR, signInDevice } from "./testing/device.ts";
 
@@ -35,14 +36,10 @@ async function onThePhone(options) {
   return { ...chat, id, phone, state, queued: () => phone.app.outbox.items };
 }
 
-/** Writes a long history straight into the tables. */
-async function backfill(student, sender, count, body = "Hello") {
-  const { db } = server.platform;
-  await db.insert(threads).values({ student_id: student.id, last_seq: count });
-  const common = { student_id: student.id, sender_id: sender.id, body };
-  await db
-    .insert(messages)
-    .values(range(1, count).map((seq) => ({ ...common, seq, id: crypto.randomUUID() })));
+function backfill(student, sender, length, body) {
+  const studentEvery = sender === student ? 1 : 0;
+  const threads = { studentIds: [student.id], counsellorId: sender.id, length, studentEvery, body };
+  return server.platform.pool.query(longThreads(threads));
 }
 
 const stored = (device, id) => JSON.parse(device.disk.values.get(`threads.${id}`) ?? "{}").threads;

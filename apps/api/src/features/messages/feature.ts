@@ -4,6 +4,7 @@ import { notFound } from "../../platform/refusal.ts";
 import { route } from "../../platform/route.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { addMessageWithFile, sendAttachment } from "./attachments.ts";
+import { answerUpTo, readInbox } from "./inbox.ts";
 import { raiseMarksIn } from "./marks.ts";
 import { findMessages, readPage, undeliveredTo, unreadIn } from "./read-messages.ts";
 import { addMessage } from "./send-message.ts";
@@ -35,6 +36,10 @@ export const messagesFeature: Feature = {
       if (!thread) throw notFound("student");
       return thread.receipts;
     }),
+    route(endpoints.listThreads, (platform, { actor, query }) => readInbox(platform, actor, query)),
+    route(endpoints.markAnswered, (platform, { actor, params, body }) =>
+      answerUpTo(platform, actor, params.id, body.seq),
+    ),
     route(endpoints.sayTyping, async ({ db, bus }, { actor, params }) => {
       const student = await requireStudent(db, actor, params.id);
       const others = audienceOf(student).filter((id) => id !== actor.id);

@@ -3,14 +3,23 @@ import { idField } from "@overseas/domain/contract/fields";
 import { LARGEST_PAGE } from "@overseas/domain/messages/endpoints";
 import type { listMessages, searchMessages } from "@overseas/domain/messages/endpoints";
 import type { Message } from "@overseas/domain/messages/message";
+import { and, eq, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import { pageOf, readCursor } from "../../platform/cursor.ts";
-import { containing, onlyRow } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { textMatches } from "../../platform/search.ts";
 import { requireStudent } from "../profiles/student-access.ts";
-import { FROM_OTHER_SIDE, MESSAGE, ownMark, REACHABLE, receiptsOf } from "./thread-sql.ts";
+import { messages } from "./tables.ts";
+import {
+  FROM_OTHER_SIDE,
+  MESSAGE,
+  ownMark,
+  REACHABLE,
+  receiptsOf,
+  unreadCount,
+} from "./thread-sql.ts";
 
 const SEARCH_PAGE_SIZE = 30;
 /** A cursor carries its direction, since a caller may pass it without the `after` that began the walk. */
@@ -61,39 +70,37 @@ export async function readPage(
 }
 
 export async function findMessages(
-  { pool, db }: Platform,
+  { db }: Platform,
   actor: Actor,
   { params, query }: ParsedRequestOf<typeof searchMessages>,
 ): Promise<List<Message>> {
   await requireStudent(db, actor, params.id);
-  const { rows } = await pool.query<Message>({
-    text: `select ${MESSAGE} from messages
-           where student_id = $1 and ($2::int is null or seq < $2)
-             and concat_ws(' ', body, attachment->>'name') ilike all($3::text[])
-           order by seq desc limit ${SEARCH_PAGE_SIZE + 1}`,
-    values: [
-      params.id,
-      readCursor(query.cursor, z.int32()) ?? null,
-      query.q.split(/\s+/).map(containing),
-    ],
-  });
+  const before = readCursor(query.cursor, z.int32());
+  const isFound = and(
+    eq(messages.student_id, params.id),
+    before === undefined ? undefined : lt(messages.seq, before),
+    textMatches([messages.body, sql`${messages.attachment}->>'name'`], query.q),
+  );
+  const { rows } = await db.execute<Message>(sql`
+    select ${sql.raw(MESSAGE)} from messages where ${isFound}
+    order by seq desc limit ${SEARCH_PAGE_SIZE + 1}`);
   return pageOf(rows, SEARCH_PAGE_SIZE, ({ seq }) => seq);
 }
 
 export async function unreadIn(
-  { pool, db }: Platform,
+  { pool }: Platform,
   actor: Actor,
   studentId: string,
 ): Promise<{ unread: number }> {
-  await requireStudent(db, actor, studentId);
   const { rows } = await pool.query<{ unread: number }>({
-    name: "unread-messages",
-    text: `select count(*)::int as unread from messages m
-           where m.student_id = $2 and ${FROM_OTHER_SIDE}
-             and m.seq > (select ${ownMark("read_seq")} from threads t where t.student_id = $2)`,
+    name: `unread-by-${actor.role}`,
+    text: `select ${unreadCount(actor.role, "t")} as unread
+           from profiles left join threads t on t.student_id = profiles.id
+           where profiles.id = $2 and ${REACHABLE}`,
     values: [actor.id, studentId],
   });
-  return onlyRow(rows);
+  if (!rows[0]) throw notFound("student");
+  return rows[0];
 }
 
 /** The caller's own messages come too, so that what a device holds of a thread has no holes. */

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { startApplication } from "@overseas/domain/applications/endpoints";
+import { discardApplication, startApplication } from "@overseas/domain/applications/endpoints";
 import { getAttachment, sayTyping, sendMessage } from "@overseas/domain/messages/endpoints";
 import { eq } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
@@ -138,10 +138,34 @@ test("a message can be about a destination or one of the student's own applicati
   await say(student, "Why?", { application_id: id });
   await say(student, "When?", { destination: "uk" });
   expect((await read()).items.map(({ about }) => about)).toEqual([
-    { kind: "application", id, name },
+    { kind: "application", id, name, course: "MSc" },
     { kind: "destination", id: "uk" },
   ]);
   await expect(classmate.say(counsellor, "Hi", { application_id: id })).rejects.toThrow("404");
+  expect((await classmate.read()).last_seq).toBe(0);
+
+  await student.call(discardApplication, { params: { id } });
+  const late = await say(student, "Queued before the discard", { application_id: id });
+  expect(late).toMatchObject({ seq: 3, about: null });
+});
+
+test("a reply quotes the start of a message, which must be in the same thread", async () => {
+  const { student, counsellor, say, read } = await conversation(server);
+  const classmate = await conversation(server, counsellor);
+  const file = pdfFile();
+  const { id } = await say(student, "🎓".repeat(300), { file });
+  const reply = await say(counsellor, "Well done", { reply_to_id: id });
+  expect(reply.reply_to).toEqual({
+    id,
+    seq: 1,
+    sender_id: student.id,
+    body: "🎓".repeat(160),
+    file_name: file.name,
+  });
+  expect((await read()).items[1]).toEqual(reply);
+
+  for (const reply_to_id of [id, randomUUID()])
+    await expect(classmate.say(counsellor, "Hi", { reply_to_id })).rejects.toThrow("404");
   expect((await classmate.read()).last_seq).toBe(0);
 });
 

@@ -3,7 +3,7 @@ import type { PushKind } from "@overseas/domain/contract/push-payload";
 import type { FileInfo } from "@overseas/domain/files/file-info";
 import type { sendMessage } from "@overseas/domain/messages/endpoints";
 import { isBlank } from "@overseas/domain/messages/message";
-import type { Message, Subject } from "@overseas/domain/messages/message";
+import type { Message } from "@overseas/domain/messages/message";
 import { UNIQUE_VIOLATION } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
@@ -11,6 +11,7 @@ import type { Actor } from "../../platform/route.ts";
 import { sendPush } from "../notices/send-push.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { loadMessages } from "./read-messages.ts";
+import { quoteOf, subjectOf } from "./references.ts";
 import { REACHABLE } from "./thread-sql.ts";
 
 export type NewMessage = BodyOf<typeof sendMessage>;
@@ -33,12 +34,15 @@ const SEND = `
     for share
   ),
   counter as (
-    insert into threads as t (student_id, last_seq, unanswered_since)
-    select id, 1, case when id = $1 then $5::timestamptz end from student
+    insert into threads as t (student_id, last_seq, student_tally, unanswered_seq)
+    select id, 1, (id = $1)::int, case when id = $1 then 1 end from student
     on conflict (student_id) do update set
       last_seq = t.last_seq + 1,
-      unanswered_since = case when t.student_id = $1 then coalesce(t.unanswered_since, $5) end
-    returning last_seq
+      student_tally = t.student_tally + excluded.student_tally,
+      unanswered_seq = case
+        when t.student_id = $1 then coalesce(t.unanswered_seq, t.last_seq + 1)
+        when not $10 then t.unanswered_seq end
+    returning last_seq, student_tally
   ),
   sent as (
     select last_seq as seq, s.counsellor_id,
@@ -47,9 +51,9 @@ const SEND = `
     from counter, student s left join profiles c on c.id = s.counsellor_id
   ),
   added as (
-    insert into messages
-      (id, student_id, seq, sender_id, sender_name, body, sent_at, about, attachment_key, attachment)
-    select $3, $2, seq, $1, sender_name, $4, $5, $6, $7, $8 from sent
+    insert into messages (id, student_id, seq, student_tally, sender_id, sender_name,
+      body, sent_at, about, attachment_key, attachment, reply_to_seq)
+    select $3, $2, seq, student_tally, $1, sender_name, $4, $5, $6, $7, $8, $9 from sent, counter
   )
   select * from sent`;
 
@@ -57,9 +61,20 @@ const SEND = `
 async function insert(
   { pool }: Platform,
   message: Omit<Message, keyof Added>,
+  isAnswer: boolean,
 ): Promise<Added | undefined> {
-  const { sender_id, student_id, id, body, sent_at, about, attachment_key, attachment } = message;
-  const values = [sender_id, student_id, id, body, sent_at, about, attachment_key, attachment];
+  const values = [
+    message.sender_id,
+    message.student_id,
+    message.id,
+    message.body,
+    message.sent_at,
+    message.about,
+    message.attachment_key,
+    message.attachment,
+    message.reply_to?.seq ?? null,
+    isAnswer,
+  ];
   try {
     return (await pool.query<Added>({ name: "send-message", text: SEND, values })).rows[0];
   } catch (error) {
@@ -69,32 +84,17 @@ async function insert(
   }
 }
 
-/** Undefined for an application that is not this student's. */
-async function subjectOf(
-  { pool }: Platform,
-  studentId: string,
-  { application_id, destination }: NewMessage,
-): Promise<Subject | null | undefined> {
-  if (!application_id) return destination ? { kind: "destination", id: destination } : null;
-  const { rows } = await pool.query<Subject>({
-    text: `select 'application' as kind, a.id, i.name
-           from applications a join institutes i on i.id = a.institute_id
-           where a.id = $1 and a.student_id = $2`,
-    values: [application_id, studentId],
-  });
-  return rows[0];
-}
-
 /** The stored message if this was a repeat, and otherwise the reason that nothing was added. */
 async function repeatOrRefuse(
   platform: Platform,
   actor: Actor,
   studentId: string,
   id: string,
+  missing: string,
 ): Promise<Message> {
   await requireStudent(platform.db, actor, studentId);
   const [earlier] = await loadMessages(platform, [id]);
-  if (!earlier) throw notFound("application");
+  if (!earlier) throw notFound(missing);
   if (earlier.sender_id === actor.id && earlier.student_id === studentId) return earlier;
   throw conflict("id_taken", "Another message already has that id");
 }
@@ -106,10 +106,12 @@ export async function addMessage(
   input: NewMessage,
   file?: FileInfo & { key: string },
 ): Promise<Message> {
-  const { id, body } = input;
+  const { id, body, is_answer = true } = input;
   if (!file && isBlank(body)) throw badFields({ body: "Write a message or attach a file" });
   const about = await subjectOf(platform, studentId, input);
-  if (about === undefined) return repeatOrRefuse(platform, actor, studentId, id);
+  if (about === undefined) return repeatOrRefuse(platform, actor, studentId, id, "application");
+  const reply_to = await quoteOf(platform, studentId, input);
+  if (reply_to === undefined) return repeatOrRefuse(platform, actor, studentId, id, "message");
 
   const { key = null, ...info } = file ?? {};
   const written = {
@@ -120,12 +122,13 @@ export async function addMessage(
     attachment_key: key,
     attachment: file ? (info as FileInfo) : null,
     about,
+    reply_to,
     sent_at: platform.now().toISOString(),
     delivered_at: null,
     read_at: null,
   };
-  const added = await insert(platform, written);
-  if (!added) return repeatOrRefuse(platform, actor, studentId, id);
+  const added = await insert(platform, written, is_answer);
+  if (!added) return repeatOrRefuse(platform, actor, studentId, id, "student");
 
   const { counsellor_id, muted_pushes, seq, sender_name } = added;
   const message = { ...written, seq, sender_name };
