@@ -18,3 +18,7 @@ export interface PushGateway {
   onReceive: (handler: (payload: PushPayload) => void) => () => void;
   send: (userId: string, payload: PushPayload) => Promise<void>;
 }
+
+/** What a person can turn off: each kind of push, and their phone's own reminders. */
+export const NOTIFICATION_KINDS = [...PUSH_KINDS, "reminder"] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
