@@ -21,13 +21,22 @@ export class Cable {
     return cable;
   }
 
+  /** The target's address, with this cable's port in place of its own. */
   get url(): string {
-    return `http://127.0.0.1:${(this.#entry.address() as AddressInfo).port}`;
+    const url = new URL(this.#target);
+    url.port = String((this.#entry.address() as AddressInfo).port);
+    url.hostname = "127.0.0.1";
+    return url.href.replace(/\/$/, "");
   }
 
   unplug(): void {
     this.#isPlugged = false;
     for (const socket of this.#sockets) socket.destroy();
+  }
+
+  /** The open connections carry nothing more and never close, as after a failover. New ones work. */
+  silence(): void {
+    for (const socket of this.#sockets) socket.unpipe().pause();
   }
 
   plugIn(): void {

@@ -6,6 +6,7 @@ import type { Platform } from "./platform.ts";
 import { readJson, validate, withoutBlanks, withoutIdleNulls } from "./read-input.ts";
 import { badFields, forbidden, notSignedIn } from "./refusal.ts";
 import type { Actor, Http, Route } from "./route.ts";
+import { takeWriteTurn } from "./write-turns.ts";
 
 export type Authenticate = (platform: Platform, accessToken: string) => Promise<Actor | null>;
 
@@ -59,7 +60,9 @@ export async function serveRoute(
     if (endpoint.file === "required" && !upload?.file) throw badFields({ file: "Choose a file" });
     const body = await readBody(endpoint, incoming, upload);
     const request = { actor, params, query, body, file: upload?.file, http };
-    const answer = await handle(platform, request as never);
+    const run = (): unknown => handle(platform, request as never);
+    const isWrite = actor && endpoint.method !== "get";
+    const answer = await (isWrite ? takeWriteTurn(platform, actor.id, run) : run());
     if (answer instanceof Response) return answer;
     http.header("Cache-Control", "no-store");
     return endpoint.response ? http.json(answer as object) : http.body(null, 204);
