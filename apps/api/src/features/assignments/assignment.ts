@@ -3,6 +3,11 @@ import type { SQL, SQLWrapper } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
+import { transact } from "../../platform/transaction.ts";
+import type { Transaction } from "../../platform/transaction.ts";
+import { notify } from "../notices/notify.ts";
+import type { Subject } from "../notices/notice-subject.ts";
+import { forgetSubject } from "../notices/settle-notices.ts";
 import { profiles } from "../profiles/tables.ts";
 import { branches } from "../branches/tables.ts";
 
@@ -15,8 +20,7 @@ export interface Assignment {
 const isActiveCounsellor = and(eq(profiles.role, "counsellor"), isNull(profiles.disabled_at));
 export const isActiveStudent = and(eq(profiles.role, "student"), isNull(profiles.disabled_at));
 
-/** Tells everyone concerned. Call it after the commit. */
-export function announceAssignments({ bus }: Platform, assignments: readonly Assignment[]): void {
+function refreshOpenApps({ bus }: Platform, assignments: readonly Assignment[]): void {
   if (assignments.length === 0) return;
   for (const { student_id, from } of assignments) {
     if (from) bus.publish([from], { type: "student_removed", student_id });
@@ -25,6 +29,25 @@ export function announceAssignments({ bus }: Platform, assignments: readonly Ass
   const counsellors = [...new Set(assignments.map(({ to }) => to))];
   bus.publish(students, { type: "changed", topics: ["profile", "messages"] });
   bus.publish(counsellors, { type: "changed", topics: ["caseload", "messages"] });
+}
+
+function counsellorOf({ student_id }: Assignment): Subject {
+  return { kind: "counsellor", id: student_id, student_id };
+}
+
+/** Tells everyone concerned, but leaves no notice for `authorId`, a student whose own choice of branch this was. */
+export async function announceAssignments(
+  platform: Platform,
+  tx: Transaction,
+  assignments: readonly Assignment[],
+  authorId?: string,
+): Promise<void> {
+  tx.afterCommit(() => refreshOpenApps(platform, assignments));
+  const placed = assignments.filter(({ student_id, to }) => to && student_id !== authorId);
+  await notify(platform, tx, null, placed.map(counsellorOf));
+  for (const waiting of assignments.filter(({ to }) => !to)) {
+    await forgetSubject(platform, tx, counsellorOf(waiting));
+  }
 }
 
 /** Deals students out, each to whoever has fewest by then. */
@@ -82,13 +105,16 @@ export async function lockBranches(tx: Db, ids: string[] | SQLWrapper): Promise<
     .for("no key update");
 }
 
-export async function assignWaitingStudents(
+export function assignWaitingStudents(
   platform: Platform,
   branchId: string,
+  authorId?: string,
 ): Promise<Assignment[]> {
-  const assignments = await platform.db.transaction((tx) => dealWaitingStudents(tx, branchId));
-  announceAssignments(platform, assignments);
-  return assignments;
+  return transact(platform, async (tx) => {
+    const assignments = await dealWaitingStudents(tx, branchId);
+    await announceAssignments(platform, tx, assignments, authorId);
+    return assignments;
+  });
 }
 
 /** Moves the students who meet a condition to a counsellor or, with null, back to waiting. */
@@ -129,7 +155,7 @@ export async function moveStudents(
 }
 
 /** Moves the students named, or one counsellor's whole caseload. The former counsellor loses them at once. */
-export async function reassignStudents(
+export function reassignStudents(
   platform: Platform,
   students: readonly string[] | { caseloadOf: string },
   to: string | null,
@@ -138,9 +164,9 @@ export async function reassignStudents(
     "caseloadOf" in students
       ? eq(profiles.counsellor_id, students.caseloadOf)
       : inArray(profiles.id, [...students]);
-  const assignments = await platform.db.transaction((tx) =>
-    moveStudents(tx, which, to, platform.now()),
-  );
-  announceAssignments(platform, assignments);
-  return assignments;
+  return transact(platform, async (tx) => {
+    const assignments = await moveStudents(tx, which, to, platform.now());
+    await announceAssignments(platform, tx, assignments);
+    return assignments;
+  });
 }
