@@ -26,7 +26,7 @@ export const FEATURE_LAYERS = {
       "batches",
       "notes",
     ],
-    acrossFeatures: ["caseload", "account-closing", "imports", "administration"],
+    acrossFeatures: ["caseload", "changes", "account-closing", "imports", "administration"],
   },
   mobile: {
     sharedGround: [

@@ -4,6 +4,7 @@ import { applicationsFeature } from "./features/applications/feature.ts";
 import { batchesFeature } from "./features/batches/feature.ts";
 import { branchesFeature } from "./features/branches/feature.ts";
 import { caseloadFeature } from "./features/caseload/feature.ts";
+import { changesFeature } from "./features/changes/feature.ts";
 import { destinationsFeature } from "./features/destinations/feature.ts";
 import { documentsFeature } from "./features/documents/feature.ts";
 import { eligibilityFeature } from "./features/eligibility/feature.ts";
@@ -36,7 +37,7 @@ const FEATURES: Feature[] = [
   caseloadFeature,
 ];
 
-const assembled = [...FEATURES, accountClosingFeature(FEATURES)];
+const assembled = [...FEATURES, changesFeature(FEATURES), accountClosingFeature(FEATURES)];
 
 export const fileSweep: Job = looseFileSweep(assembled.flatMap((each) => each.fileColumns ?? []));
 export const jobs: Job[] = [fileSweep, ...assembled.flatMap((each) => each.jobs ?? [])];

@@ -1,9 +1,13 @@
+import type { Editions } from "@overseas/domain/changes/endpoints";
 import {
   CLOSE_UNAUTHORISED,
   HEARTBEAT_INTERVAL_MS,
   type LiveEvent,
+  type Topic,
 } from "@overseas/domain/contract/live-event";
+import { createApiClient } from "./api-client.ts";
 import { backoffMs } from "./backoff.ts";
+import { ChangeFinder } from "./change-finder.ts";
 import type { Clock } from "./clock.ts";
 import type { TokenKeeper } from "./token-keeper.ts";
 import { TIMEOUT_MS, type Transport } from "./transport.ts";
@@ -16,25 +20,28 @@ const ROUTINE_MS = { withSocket: 60_000, withoutSocket: 10_000 };
 /** The part of a WebSocket that is used here. */
 export type LiveSocket = Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
 
-/** "gap": events may have been missed. "routine": the timer that heals a lost event. */
-export type CatchUpReason = "gap" | "routine";
+/** Told which topics to fetch again, perhaps none, and the editions that they will then be at. */
+type CatchUpListener = (topics: Topic[], editions: Editions) => void;
 
 export interface LiveConnectionOptions {
-  transport: Pick<Transport, "apiUrl" | "clock">;
-  tokens: Pick<TokenKeeper, "current" | "discard">;
+  transport: Transport;
+  tokens: TokenKeeper;
   openSocket?: (url: string) => LiveSocket;
 }
 
 /**
  * One account's socket. The database is the truth and this only makes it quick:
  * whoever shows data refetches it in `onCatchUp`, which fires after each
- * subscription is in place, so that start-up and recovery are one path.
+ * subscription is in place, so that start-up and recovery are one path, after an
+ * event that names topics, and on a timer that heals a lost event.
  */
 export class LiveConnection {
   private readonly options: LiveConnectionOptions;
   private readonly clock: Clock;
   private readonly eventListeners = new Set<(event: LiveEvent) => void>();
-  private readonly catchUpListeners = new Set<(reason: CatchUpReason) => void>();
+  private readonly catchUpListeners = new Set<CatchUpListener>();
+  private readonly holders = new Set<() => string[]>();
+  private readonly changes: ChangeFinder;
   private state: "stopped" | "connecting" | "ready" = "stopped";
   private socket: LiveSocket | undefined;
   /** Rises whenever an attempt is abandoned, so that its late token opens nothing. */
@@ -47,6 +54,13 @@ export class LiveConnection {
   constructor(options: LiveConnectionOptions) {
     this.options = options;
     this.clock = options.transport.clock;
+    this.changes = new ChangeFinder({
+      api: createApiClient(options.transport, options.tokens),
+      clock: this.clock,
+      heldStudents: () => [...this.holders].flatMap((held) => held()),
+      onStale: (...news) => this.catchUpListeners.forEach((listener) => listener(...news)),
+      onFormerStudent: (student_id) => this.tell({ type: "student_removed", student_id }),
+    });
   }
 
   get isReady(): boolean {
@@ -60,30 +74,47 @@ export class LiveConnection {
   }
 
   /** Returns the function that stops listening. */
-  onCatchUp(listener: (reason: CatchUpReason) => void): () => void {
+  onCatchUp(listener: CatchUpListener): () => void {
     this.catchUpListeners.add(listener);
     return () => void this.catchUpListeners.delete(listener);
   }
 
-  start(): void {
+  /**
+   * Names the students of whom the caller holds anything. One who has left without an event, as
+   * while the app was closed, is told of by a `student_removed` too. Returns the function that ends it.
+   */
+  holdStudents(held: () => string[]): () => void {
+    this.holders.add(held);
+    return () => void this.holders.delete(held);
+  }
+
+  /** Says that these topics have changed. Several calls in a burst lead to one or two catch-ups. */
+  recheck(topics: readonly Topic[]): void {
+    this.changes.find(topics);
+  }
+
+  /** `editions` are those of the data that the device opened with. */
+  start(editions: Editions = {}): void {
+    this.changes.editions = editions;
     void this.connect();
-    this.scheduleRoutine();
+    this.catchUp();
   }
 
   stop(): void {
     this.drop();
     this.state = "stopped";
     this.cancelRoutine?.();
+    this.changes.stop();
   }
 
   /** Replaces the socket now, as after a change of network, when it may be dead without knowing. */
   reconnect(): void {
     if (this.state === "stopped") return;
-    // Where sockets are blocked, no "ready" will come to prompt the refetch.
-    const wasFailing = this.failures > 0;
     this.failures = 0;
     void this.connect();
-    if (wasFailing) this.catchUp("gap");
+    this.changes.abandon();
+    // Where sockets are blocked, no "ready" will come to prompt it.
+    this.catchUp();
   }
 
   /** Nothing is refetched by the timer in the background. */
@@ -124,8 +155,15 @@ export class LiveConnection {
       this.failures = 0;
     }
     this.setDeadline(SILENCE_LIMIT_MS, () => void this.connect());
+    this.tell(event);
+    if (event.type === "ready" || event.type === "resync") this.catchUp();
+    if (event.type === "changed") this.recheck(event.topics);
+    if (event.type === "application") this.recheck(["applications", "caseload"]);
+    if (event.type === "student_removed") this.recheck(["caseload"]);
+  }
+
+  private tell(event: LiveEvent): void {
     for (const listener of this.eventListeners) listener(event);
-    if (event.type === "ready" || event.type === "resync") this.catchUp("gap");
   }
 
   private retryLater(): void {
@@ -151,17 +189,17 @@ export class LiveConnection {
     this.cancelDeadline = this.clock.after(ms, task);
   }
 
-  private catchUp(reason: CatchUpReason): void {
-    if (this.state === "stopped") return;
+  private catchUp(): void {
     this.scheduleRoutine();
-    if (reason === "routine" && !this.isForeground) return;
-    for (const listener of this.catchUpListeners) listener(reason);
+    this.changes.find("all");
   }
 
   private scheduleRoutine(): void {
     this.cancelRoutine?.();
     const ms = this.isReady ? ROUTINE_MS.withSocket : ROUTINE_MS.withoutSocket;
-    this.cancelRoutine = this.clock.after(ms, () => this.catchUp("routine"));
+    this.cancelRoutine = this.clock.after(ms, () =>
+      this.isForeground ? this.catchUp() : this.scheduleRoutine(),
+    );
   }
 }
 

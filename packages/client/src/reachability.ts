@@ -3,10 +3,12 @@ import type { Clock } from "./clock.ts";
 import type { Contact } from "./transport.ts";
 
 const LONGEST_WAIT_MS = 10_000;
+/** The health route's answer is one packet, so a connection that takes this long is of no use. */
+const PROBE_MS = 6000;
 
 export interface ReachabilityOptions {
   /** Calls the health route, and rejects unless our server answers. */
-  probe: () => Promise<unknown>;
+  probe: (signal: AbortSignal) => Promise<unknown>;
   clock: Clock;
   onChange: (isOnline: boolean) => void;
 }
@@ -28,19 +30,22 @@ export class Reachability {
     this.options = options;
   }
 
-  /** One slow call proves little, so it is followed by a probe. */
+  /** One failed call proves little, since a proxy may fail one route alone. Only a probe says offline. */
   record(contact: Contact): void {
-    if (contact !== "slow") this.settle(contact === "answered");
+    if (contact === "answered") this.settle(true);
     else if (this.probesInFlight === 0) void this.check();
   }
 
   async check(): Promise<void> {
     const evidence = this.evidence;
     this.probesInFlight += 1;
-    const isOnline = await this.options.probe().then(
+    const deadline = new AbortController();
+    const cancelDeadline = this.options.clock.after(PROBE_MS, () => deadline.abort());
+    const isOnline = await this.options.probe(deadline.signal).then(
       () => true,
       () => false,
     );
+    cancelDeadline();
     this.probesInFlight -= 1;
     if (isOnline || evidence === this.evidence) this.settle(isOnline);
   }

@@ -8,7 +8,7 @@ import { type HttpRequest, pathOf, payloadOf } from "./http-request.ts";
 export const TIMEOUT_MS = 15_000;
 
 /** What one request showed of the way to our server. */
-export type Contact = "answered" | "unreachable" | "slow";
+export type Contact = "answered" | "unanswered";
 
 export interface TransportOptions {
   /** Without `/api`, such as `https://apply.example.com`. */
@@ -81,7 +81,7 @@ export class Transport {
     }
     if (reply.status === 413) return localFailure("too_large");
     // A portal's or proxy's page. Its 401 or 404 says nothing of the account or its data.
-    this.onContact?.("unreachable");
+    this.onContact?.("unanswered");
     return localFailure(reply.status >= 500 ? "unavailable" : "no_connection");
   }
 
@@ -123,7 +123,7 @@ export class Transport {
     } catch {
       if (isCancelled()) throw localFailure("cancelled");
       const timedOut = controller.signal.aborted;
-      this.onContact?.(timedOut ? "slow" : "unreachable");
+      this.onContact?.("unanswered");
       throw localFailure(timedOut ? "timeout" : "no_connection");
     } finally {
       isSettled = true;

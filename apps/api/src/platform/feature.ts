@@ -3,6 +3,7 @@ import type { Job } from "./jobs.ts";
 import type { Platform } from "./platform.ts";
 import type { Route } from "./route.ts";
 import type { Transaction } from "./transaction.ts";
+import type { Watch } from "./watch.ts";
 
 /** One feature's share of ending a student's account. All the shares commit together. */
 export type AccountHook = (platform: Platform, tx: Transaction, studentId: string) => Promise<void>;
@@ -11,6 +12,7 @@ export type AccountHook = (platform: Platform, tx: Transaction, studentId: strin
 export interface Feature {
   routes?: Route[];
   jobs?: Job[];
+  watches?: Watch[];
   /** The columns that name its stored files, which the sweep must spare. */
   fileColumns?: FileColumn[];
   /** Gives up at once what the student held, such as a seat. The student's row is locked. */

@@ -6,6 +6,7 @@ import type { Platform } from "./platform.ts";
 import { readJson, validate, withoutBlanks, withoutIdleNulls } from "./read-input.ts";
 import { badFields, forbidden, notSignedIn } from "./refusal.ts";
 import type { Actor, Http, Route } from "./route.ts";
+import { sendJson } from "./send-json.ts";
 import { takeWriteTurn } from "./write-turns.ts";
 
 export type Authenticate = (platform: Platform, accessToken: string) => Promise<Actor | null>;
@@ -64,8 +65,7 @@ export async function serveRoute(
     const isWrite = actor && endpoint.method !== "get";
     const answer = await (isWrite ? takeWriteTurn(platform, actor.id, run) : run());
     if (answer instanceof Response) return answer;
-    http.header("Cache-Control", "no-store");
-    return endpoint.response ? http.json(answer as object) : http.body(null, 204);
+    return endpoint.response ? await sendJson(http, JSON.stringify(answer)) : http.body(null, 204);
   } finally {
     await upload?.dispose();
   }

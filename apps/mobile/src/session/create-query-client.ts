@@ -19,6 +19,8 @@ export function createQueryClient(): QueryClient {
         // The live connection refetches on return to the foreground, after it has subscribed.
         refetchOnWindowFocus: false,
         retry: false,
+        // What is stored stays fresh until the live connection finds that its topic has changed.
+        staleTime: ({ meta }) => (meta?.persist === false ? 0 : Infinity),
         // What is dropped from memory is dropped from the stored cache too.
         gcTime: Infinity,
       },

@@ -1,10 +1,11 @@
-import { hasStatus } from "@overseas/client/api-error";
+import { ApiError, hasStatus } from "@overseas/client/api-error";
+import type { Editions } from "@overseas/domain/changes/endpoints";
 import { idField } from "@overseas/domain/contract/fields";
-import type { LiveEvent } from "@overseas/domain/contract/live-event";
-import { acknowledgeDeliveries, LARGEST_PAGE } from "@overseas/domain/messages/endpoints";
-import { onlineManager, type Query, type QueryClient } from "@tanstack/react-query";
+import type { Query, QueryClient } from "@tanstack/react-query";
 import type { Account } from "./account";
 import { refetchTopics } from "./refetch-topics";
+
+const EDITIONS_KEY = ["editions"] as const;
 
 function isAbout(studentId: unknown): (query: Query) => boolean {
   return ({ queryKey }) => queryKey[1] === studentId;
@@ -16,38 +17,20 @@ function dropHidden(queryClient: QueryClient, studentId: unknown): void {
   queryClient.removeQueries({ type: "inactive", queryKey: ["caseload"] });
 }
 
-/**
- * A hand-over that came while the app was closed sent it no event, and a student who has left
- * the list is never opened to give a 404. A mark of zero only asks whether a student is still ours.
- */
-async function forgetFormerStudents({ id, api, queryClient }: Account): Promise<void> {
-  const subjects = queryClient
+function studentsInCache(queryClient: QueryClient): string[] {
+  return queryClient
     .getQueryCache()
     .getAll()
     .flatMap(({ queryKey }) => idField.safeParse(queryKey[1]).data ?? []);
-  const unchecked = [...new Set(subjects)].filter((subject) => subject !== id);
-  while (unchecked.length > 0) {
-    const asked = unchecked.splice(0, LARGEST_PAGE);
-    const threads = asked.map((student_id) => ({ student_id, delivered_seq: 0 }));
-    const { items } = await api.call(acknowledgeDeliveries, { body: { threads } });
-    const ours = new Set(items.map(({ student_id }) => student_id));
-    for (const studentId of asked) if (!ours.has(studentId)) dropHidden(queryClient, studentId);
-  }
 }
 
-/** The guides are large and seldom change, so the timer fetches them only until they have loaded. */
-function isRoutine({ queryKey, state }: Query): boolean {
-  return queryKey[0] !== "destinations" || state.status === "error";
+function forgetStudent(queryClient: QueryClient, studentId: string): void {
+  dropHidden(queryClient, studentId);
+  void queryClient.resetQueries({ predicate: isAbout(studentId) });
 }
 
-function applyEvent(queryClient: QueryClient, event: LiveEvent): void {
-  if (event.type === "application") void refetchTopics(queryClient, ["applications", "caseload"]);
-  if (event.type === "changed") void refetchTopics(queryClient, event.topics);
-  if (event.type === "student_removed") {
-    dropHidden(queryClient, event.student_id);
-    void queryClient.resetQueries({ predicate: isAbout(event.student_id) });
-    void refetchTopics(queryClient, ["caseload"]);
-  }
+function mayWorkNow({ state: { error } }: Query): boolean {
+  return error instanceof ApiError && error.isTransient;
 }
 
 /**
@@ -67,20 +50,28 @@ function forgetMissing({ id, queryClient }: Account, query: Query): void {
   );
 }
 
+/** The editions that a restored cache is at. The profile is stored apart, so it is always asked for. */
+export function restoredEditions(queryClient: QueryClient): Editions {
+  return { ...queryClient.getQueryData<Editions>(EDITIONS_KEY), profile: undefined };
+}
+
 /** Turns what the server says into refetches. Returns the function that stops it. */
 export function keepCacheLive(account: Account): () => void {
   const { live, queryClient } = account;
   const stops = [
-    live.onEvent((event) => applyEvent(queryClient, event)),
-    live.onCatchUp((reason) => {
-      if (reason === "gap") {
-        void refetchTopics(queryClient);
-        // The next connection asks again.
-        forgetFormerStudents(account).catch(() => {});
-      } else if (onlineManager.isOnline()) {
-        // The timer leaves a slow call to finish or time out.
-        void queryClient.invalidateQueries({ predicate: isRoutine }, { cancelRefetch: false });
-      }
+    live.holdStudents(() => studentsInCache(queryClient)),
+    live.onEvent((event) => {
+      if (event.type === "student_removed") forgetStudent(queryClient, event.student_id);
+    }),
+    live.onCatchUp((topics, editions) => {
+      void queryClient.refetchQueries(
+        { type: "active", predicate: mayWorkNow },
+        { cancelRefetch: false },
+      );
+      // Stored with the cache, and only once what they outdate is marked so in it.
+      void refetchTopics(queryClient, topics, () =>
+        queryClient.setQueryData(EDITIONS_KEY, editions),
+      );
     }),
     queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== "updated" || event.action.type !== "error") return;

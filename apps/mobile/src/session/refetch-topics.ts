@@ -1,14 +1,25 @@
 import type { Topic } from "@overseas/domain/contract/live-event";
 import type { Query, QueryClient } from "@tanstack/react-query";
 
-/** Marks the topics (or everything) stale, and refetches what is on screen. */
-export async function refetchTopics(queryClient: QueryClient, topics?: Topic[]): Promise<void> {
-  const predicate = ({ queryKey }: Query): boolean =>
-    !topics || topics.some((topic) => topic === queryKey[0]);
-  // A first load is not restarted by invalidation, and its answer may be from before the change.
+/** Marks the topics stale, and refetches what is on screen. `onMarked` runs between the two. */
+export async function refetchTopics(
+  queryClient: QueryClient,
+  topics: readonly Topic[],
+  onMarked?: () => void,
+): Promise<void> {
+  const predicate = ({ queryKey }: Query): boolean => topics.includes(queryKey[0] as Topic);
+  // An answer that is on its way may be from before the change, and would count as fresh.
+  for (const query of queryClient.getQueryCache().findAll({ type: "inactive", predicate })) {
+    if (query.state.fetchStatus === "fetching") {
+      void Promise.allSettled([query.promise]).then(() => query.invalidate());
+    }
+  }
+  // Invalidation restarts a refetch, but not a first load.
   await queryClient.cancelQueries({
     type: "active",
     predicate: (query) => predicate(query) && query.state.data === undefined && !query.isStatic(),
   });
-  await queryClient.invalidateQueries({ predicate });
+  const refetched = queryClient.invalidateQueries({ predicate });
+  onMarked?.();
+  await refetched;
 }

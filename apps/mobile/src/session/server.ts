@@ -11,7 +11,7 @@ const probeApi = createApiClient(new Transport({ serverUrl }));
 
 /** Decides what `onlineManager` says, and so the Offline banner. */
 export const reachability = new Reachability({
-  probe: () => probeApi.call(getHealth),
+  probe: (signal) => probeApi.call(getHealth, { signal }),
   clock: systemClock,
   onChange: (isOnline) => onlineManager.setOnline(isOnline),
 });

@@ -6,27 +6,30 @@ export const HEARTBEAT_INTERVAL_MS = 15_000;
 export const CLOSE_UNAUTHORISED = 4401;
 
 /** A kind of data that the app can refetch. It is the first element of that data's query keys. */
-export type Topic =
-  | "profile"
-  | "caseload"
-  | "applications"
-  | "notes"
-  | "notices"
-  | "messages"
-  | "documents"
-  | "destinations"
-  | "eligibility"
-  | "shortlist"
-  | "institutes"
-  | "branches"
-  | "visits"
-  | "batches";
+export const TOPICS = [
+  "profile",
+  "caseload",
+  "applications",
+  "notes",
+  "notices",
+  "messages",
+  "documents",
+  "destinations",
+  "eligibility",
+  "shortlist",
+  "institutes",
+  "branches",
+  "visits",
+  "sessions",
+  "batches",
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 /** What the server says on the socket. Messages and receipts travel whole; the rest name what to refetch. */
 export type LiveEvent =
   | { type: "ready" }
   | { type: "heartbeat" }
-  /** Events may have been missed, so refetch everything. */
+  /** Events may have been missed, so ask what has changed. */
   | { type: "resync" }
   | { type: "application"; id: string; student_id: string }
   | { type: "changed"; topics: Topic[]; student_id?: string }

@@ -7,11 +7,13 @@ import {
   listBatches,
   withdraw,
 } from "@overseas/domain/batches/endpoints";
+import { sql } from "drizzle-orm";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
 import { loadBatches } from "./load-batches.ts";
 import { callOffBatch, changeBatch, loadAttendees, publishBatch } from "./publishing.ts";
 import { freeSeats, leaveSeat, takeSeat } from "./seats.ts";
+import { batches } from "./tables.ts";
 
 export const batchesFeature: Feature = {
   routes: [
@@ -29,4 +31,7 @@ export const batchesFeature: Feature = {
     route(withdraw, (platform, { actor, params }) => leaveSeat(platform, actor, params.id)),
   ],
   onClose: freeSeats,
+  watches: [
+    { topics: ["batches"], rows: batches, where: sql`${batches.start_date} >= current_date - 100` },
+  ],
 };

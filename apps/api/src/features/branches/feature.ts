@@ -10,4 +10,5 @@ export const branchesFeature: Feature = {
       next: null,
     })),
   ],
+  watches: [{ topics: ["branches", "profile"], rows: branches }],
 };

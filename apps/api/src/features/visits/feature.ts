@@ -6,11 +6,15 @@ import {
   editVisit,
   listVisits,
 } from "@overseas/domain/visits/endpoints";
+import { sql } from "drizzle-orm";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
 import { freeSlots, leaveSlot, takeSlot } from "./bookings.ts";
 import { loadVisits } from "./load-visits.ts";
 import { callOffVisit, changeVisit, publishVisit } from "./publishing.ts";
+import { visits, visitSlots } from "./tables.ts";
+
+const isRecent = sql`${visits.date} >= current_date - 2`;
 
 export const visitsFeature: Feature = {
   routes: [
@@ -24,4 +28,13 @@ export const visitsFeature: Feature = {
     route(cancelBooking, (platform, { actor, params }) => leaveSlot(platform, actor, params.id)),
   ],
   onClose: freeSlots,
+  watches: [
+    { topics: ["sessions"], rows: visitSlots.student_id },
+    { topics: ["visits"], rows: visits, where: isRecent },
+    {
+      topics: ["visits"],
+      rows: visitSlots,
+      where: sql`${visitSlots.student_id} is not null and ${visitSlots.visit_id} in (select ${visits.id} from ${visits} where ${isRecent})`,
+    },
+  ],
 };

@@ -38,6 +38,8 @@ export async function renderSignedIn(
         return () => void listeners.delete(listener);
       },
       onCatchUp: (_listener) => () => {},
+      holdStudents: (_held) => () => {},
+      recheck: (_topics) => {},
     } as LiveConnection,
     queryClient: createQueryClient(),
     profile: () => profile,
