@@ -3,6 +3,7 @@ import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
 import { expireNoticesJob } from "./expire-notices.ts";
 import { loadNotices, markSeen } from "./own-notices.ts";
+import { notices } from "./tables.ts";
 
 export const noticesFeature: Feature = {
   routes: [
@@ -13,4 +14,5 @@ export const noticesFeature: Feature = {
     }),
   ],
   jobs: [expireNoticesJob],
+  watches: [{ topics: ["notices", "applications"], rows: notices.student_id }],
 };
