@@ -9,7 +9,7 @@ import { type Account, PROFILE_KEY } from "./account";
 import type { AccountEngine } from "./account-engine";
 import { cacheKey, profileKey, proofStoreOf, rememberProfile } from "./account-storage";
 import { createQueryClient } from "./create-query-client";
-import { keepCacheLive } from "./keep-cache-live";
+import { keepCacheLive, restoredEditions } from "./keep-cache-live";
 import { transport } from "./server";
 import { keepCacheStored } from "./stored-cache";
 
@@ -69,7 +69,7 @@ export async function openAccount(options: OpenAccountOptions): Promise<OpenAcco
     appWindow.onKeyRemoved(profileKey(id), onEnded),
     ...engines.map((engine) => engine.start(account)),
   ];
-  live.start();
+  live.start(restoredEditions(queryClient));
 
   return {
     account,
