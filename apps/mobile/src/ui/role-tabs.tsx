@@ -3,7 +3,7 @@ import type { SFSymbol } from "expo-symbols";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SystemTabs } from "@/device/system-tabs";
-import { badgeText } from "./badge-text";
+import { formatCount } from "./format-count";
 import type { IconSource } from "./icon";
 import { TabBar } from "./tab-bar";
 import { useColors } from "./use-colors";
@@ -24,10 +24,11 @@ export function RoleTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  if (SystemTabs) {
-    const badged = tabs.map((tab) => ({ ...tab, badge: badgeText(tab.count ?? 0) }));
-    return <SystemTabs tabs={badged} tint={colors.blue} />;
-  }
+  const badged = tabs.map(({ count, ...tab }) => ({
+    ...tab,
+    badge: count ? formatCount(count) : undefined,
+  }));
+  if (SystemTabs) return <SystemTabs tabs={badged} tint={colors.blue} />;
   return (
     <Tabs
       backBehavior="history"
@@ -37,7 +38,7 @@ export function RoleTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
         // Screens leave the home bar to the tab bar, which a rail does not cover.
         sceneStyle: isWide && { paddingBottom: insets.bottom, backgroundColor: colors.page },
       }}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} rail={isWide} />}
+      tabBar={(bar) => <TabBar {...bar} tabs={badged} rail={isWide} />}
     >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

@@ -2,7 +2,6 @@ import { useLingui } from "@lingui/react/macro";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { badgeText } from "./badge-text";
 import { Icon } from "./icon";
 import type { Tab } from "./role-tabs";
 import { Text } from "./text";
@@ -15,7 +14,7 @@ const LETTER_WIDTH = 6;
 const RAIL_WIDTH = 76;
 
 interface TabBarProps extends BottomTabBarProps {
-  tabs: readonly Tab[];
+  tabs: readonly (Tab & { badge?: string })[];
   /** Down the side of a wide window, instead of along the bottom. */
   rail: boolean;
 }
@@ -41,8 +40,7 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={rail ? styles.railTabs : styles.tabs}>
-        {tabs.map(({ name, label, icon, count = 0 }) => {
-          const badge = badgeText(count);
+        {tabs.map(({ name, label, icon, badge }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const current = route === state.routes[state.index];
