@@ -9,6 +9,7 @@ import { pageOf, readCursor } from "../../platform/cursor.ts";
 import { containing, onlyRow } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
+import { unansweredSince, unreadCount } from "../messages/thread-sql.ts";
 
 const PAGE_SIZE = 30;
 const cursorKey = z.tuple([z.int32(), z.number(), optionalText(400), idField]);
@@ -43,7 +44,7 @@ const SUMMARIES = `
     ) a
     cross join lateral (
       select least(
-        t.unanswered_since, p.handed_over_at, a.owed_since::timestamptz,
+        ${unansweredSince("t")}, p.handed_over_at, a.owed_since::timestamptz,
         case when a.is_due then a.due_on::timestamp at time zone $3 end,
         (select min(uploaded_at) from documents where student_id = p.id and status = 'pending')
       ) as since offset 0
@@ -77,12 +78,9 @@ const SUMMARIES = `
       'branch_name', (select name from branches where id = p.branch_id),
       'waiting_since', c.since,
       'handed_over', p.handed_over_at is not null,
-      'awaiting_reply', t.unanswered_since is not null,
+      'awaiting_reply', ${unansweredSince("t")} is not null,
       'pending_documents', (select count(*) from documents where student_id = p.id and status = 'pending'),
-      'unread_messages', (
-        select count(*) from messages m
-        where m.student_id = p.id and m.seq > t.counsellor_read_seq and m.sender_id = p.id
-      ),
+      'unread_messages', ${unreadCount("counsellor", "t")},
       'applications', (
         select coalesce(json_agg(json_build_object(
           'id', a.id, 'status', a.status, 'course', a.course, 'next_step', a.next_step,
