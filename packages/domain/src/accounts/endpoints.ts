@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { endpoint } from "../contract/endpoint.ts";
 import { idField, optionalText, requiredId, requiredText } from "../contract/fields.ts";
-import { PUSH_KINDS } from "../contract/push-payload.ts";
+import { NOTIFICATION_KINDS } from "../contract/push-payload.ts";
 import {
   codeField,
   emailField,
@@ -132,7 +132,7 @@ export const updateProfile = endpoint({
       phone: phoneField,
       branch_id: requiredId("Choose your home branch"),
       push_token: optionalText(500).nullable(),
-      muted_pushes: z.array(z.enum(PUSH_KINDS)).max(PUSH_KINDS.length),
+      muted_pushes: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length),
     })
     .partial(),
   response: profileSchema,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idField, instantField } from "../contract/fields.ts";
-import { PUSH_KINDS } from "../contract/push-payload.ts";
+import { NOTIFICATION_KINDS } from "../contract/push-payload.ts";
 
 export const ROLES = ["student", "counsellor"] as const;
 const roleSchema = z.enum(ROLES);
@@ -20,7 +20,7 @@ export const profileSchema = z.object({
   counsellor_id: idField.nullable(),
   push_token: z.string().nullable(),
   created_at: instantField,
-  muted_pushes: z.array(z.enum(PUSH_KINDS)),
+  muted_pushes: z.array(z.enum(NOTIFICATION_KINDS)),
   branch_name: z.string().nullable(),
   /** Students call their counsellor at the branch, never on a private number. */
   counsellor: z

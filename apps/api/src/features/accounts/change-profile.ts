@@ -60,7 +60,7 @@ export async function changeProfile(
     platform.bus.publish(audience, { type: "changed", topics: ["profile"] });
   }
   if (changed.role === "student" && changed.branch_id && !changed.counsellor_id) {
-    await assignWaitingStudents(platform, changed.branch_id);
+    await assignWaitingStudents(platform, changed.branch_id, actor.id);
   }
   return announceProfile(platform, actor.id);
 }

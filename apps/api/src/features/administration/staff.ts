@@ -1,6 +1,7 @@
 import { eq, or } from "drizzle-orm";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict } from "../../platform/refusal.ts";
+import { transact } from "../../platform/transaction.ts";
 import { announceEnded, deleteSessions } from "../sign-in/sessions.ts";
 import { profiles } from "../profiles/tables.ts";
 import {
@@ -72,7 +73,7 @@ export async function disableCounsellor(
   if (successorId === id) throw conflict("same_counsellor", "Name another counsellor for --to");
   const now = platform.now();
   const theirs = eq(profiles.counsellor_id, id);
-  const { ended, moves } = await platform.db.transaction(async (tx) => {
+  const { ended, moves } = await transact(platform, async (tx) => {
     const homes = tx
       .selectDistinct({ branch_id: profiles.branch_id })
       .from(profiles)
@@ -88,9 +89,9 @@ export async function disableCounsellor(
         dealt.set(move.student_id, { ...move, from: dealt.get(move.student_id)?.from ?? null });
       }
     }
+    await announceAssignments(platform, tx, [...dealt.values()]);
     return { ended: await deleteSessions(tx, id), moves: [...dealt.values()] };
   });
-  announceAssignments(platform, moves);
   announceEnded(platform, ended);
   return moves.filter(({ from }) => from === id);
 }

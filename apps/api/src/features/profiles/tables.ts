@@ -1,5 +1,5 @@
 import { ROLES } from "@overseas/domain/accounts/profile";
-import { PUSH_KINDS } from "@overseas/domain/contract/push-payload";
+import { NOTIFICATION_KINDS } from "@overseas/domain/contract/push-payload";
 import { sql } from "drizzle-orm";
 import { boolean, check, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
@@ -23,7 +23,7 @@ export const profiles = pgTable(
       .notNull()
       .default(sql`now()`),
     password_hash: text(),
-    muted_pushes: text({ enum: PUSH_KINDS }).array().notNull().default([]),
+    muted_pushes: text({ enum: NOTIFICATION_KINDS }).array().notNull().default([]),
     /** Set when a student changes counsellor, until the new one acknowledges it. */
     handed_over_at: instant(),
     /** A disabled account cannot sign in, and a disabled counsellor is given no students. */
