@@ -8,11 +8,16 @@ import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, fieldConflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../notices/send-push.ts";
+import { transact } from "../../platform/transaction.ts";
+import type { Transaction } from "../../platform/transaction.ts";
+import { notify } from "../notices/notify.ts";
 import { profiles } from "../profiles/tables.ts";
 import { announceEvent, ownBranch } from "../branch-events/branch-events.ts";
 import { loadBatch } from "./load-batches.ts";
 import { batches, enrolments } from "./tables.ts";
+
+/** What a registered student plans around, and so must hear of. */
+const SCHEDULE = ["start_date", "timing", "mode"] as const;
 
 /** The batch, or a 404 if it is another branch's. In a transaction, no seat changes until the end. */
 async function requireBatch(
@@ -28,6 +33,21 @@ async function requireBatch(
 function refusePastStart(platform: Platform, startDate: string): void {
   if (startDate < currentMoment(platform).today)
     throw badFields({ start_date: "Choose today or a later date" });
+}
+
+async function notifyRegistered(
+  platform: Platform,
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+): Promise<void> {
+  const registered = await tx.select().from(enrolments).where(eq(enrolments.batch_id, id));
+  await notify(
+    platform,
+    tx,
+    actor,
+    registered.map(({ student_id }) => ({ kind: "batch", id, student_id })),
+  );
 }
 
 export async function publishBatch(
@@ -53,7 +73,7 @@ export async function changeBatch(
   id: string,
   changes: BodyOf<typeof editBatch>,
 ): Promise<Batch> {
-  await platform.db.transaction(async (tx) => {
+  await transact(platform, async (tx) => {
     const batch = await requireBatch(tx, actor, id);
     if (batch.status === "cancelled") throw conflict("batch_cancelled", "This batch was cancelled");
     const { capacity = batch.capacity, start_date = batch.start_date, exam = batch.exam } = changes;
@@ -70,26 +90,24 @@ export async function changeBatch(
       .update(batches)
       .set({ ...changes, capacity })
       .where(eq(batches.id, id));
+    tx.afterCommit(() => announceEvent(platform, "batches"));
+    const isRescheduled = SCHEDULE.some(
+      (field) => (changes[field] ?? batch[field]) !== batch[field],
+    );
+    if (isRescheduled) await notifyRegistered(platform, tx, actor, id);
   });
-  announceEvent(platform, "batches");
   return loadBatch(platform.db, actor, id);
 }
 
 /** Enrolments stay, so that students see it cancelled under My batches and staff can ring them. */
 export async function callOffBatch(platform: Platform, actor: Actor, id: string): Promise<Batch> {
-  const { db } = platform;
-  const registered = await db.transaction(async (tx) => {
-    if ((await requireBatch(tx, actor, id)).status === "cancelled") return [];
+  await transact(platform, async (tx) => {
+    if ((await requireBatch(tx, actor, id)).status === "cancelled") return;
     await tx.update(batches).set({ status: "cancelled" }).where(eq(batches.id, id));
-    return tx.select().from(enrolments).where(eq(enrolments.batch_id, id));
+    tx.afterCommit(() => announceEvent(platform, "batches"));
+    await notifyRegistered(platform, tx, actor, id);
   });
-  announceEvent(platform, "batches");
-  await Promise.all(
-    registered.map(({ student_id }) =>
-      sendPush(platform, student_id, { kind: "batch", id, student_id }),
-    ),
-  );
-  return loadBatch(db, actor, id);
+  return loadBatch(platform.db, actor, id);
 }
 
 export async function loadAttendees(db: Db, actor: Actor, id: string): Promise<Attendee[]> {

@@ -7,7 +7,8 @@ import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { sendPush } from "../notices/send-push.ts";
+import { transact } from "../../platform/transaction.ts";
+import { notify } from "../notices/notify.ts";
 import { announceEvent, ownBranch } from "../branch-events/branch-events.ts";
 import { requireInstitute } from "../institutes/service.ts";
 import { loadVisit } from "./load-visits.ts";
@@ -114,19 +115,22 @@ export async function changeVisit(
 
 export async function callOffVisit(platform: Platform, actor: Actor, id: string): Promise<Visit> {
   const branch = await ownBranch(platform.db, actor);
-  const freed = await platform.db.transaction(async (tx) => {
+  await transact(platform, async (tx) => {
     await lockVisit(tx, branch.id, id);
     await tx.update(visits).set({ status: "cancelled" }).where(eq(visits.id, id));
-    return tx
+    const freed = await tx
       .update(visitSlots)
       .set({ cancelled_for: visitSlots.student_id, student_id: null })
       .where(and(eq(visitSlots.visit_id, id), isNotNull(visitSlots.student_id)))
       .returning({ student_id: visitSlots.cancelled_for });
+    tx.afterCommit(() => announceEvent(platform, "visits"));
+    const students = freed.flatMap(({ student_id }) => student_id ?? []);
+    await notify(
+      platform,
+      tx,
+      actor,
+      students.map((student_id) => ({ kind: "visit", id, student_id })),
+    );
   });
-  announceEvent(platform, "visits");
-  const students = freed.flatMap(({ student_id }) => student_id ?? []);
-  await Promise.all(
-    students.map((student_id) => sendPush(platform, student_id, { kind: "visit", id, student_id })),
-  );
   return loadVisit(platform, actor, id);
 }

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
 import { EventListView } from "@/features/branch-events/event-list-view";
+import { useSeen } from "@/features/notices/use-seen";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
@@ -27,6 +28,7 @@ export function TestPrepScreen(): ReactElement {
   const [mode, setMode] = useState<BatchMode>();
   const mine = useBatches({ mine: "true" });
   const batches = useBatches({ branch_id, exam, mode });
+  useSeen({ kind: "batch" }, mine.isSuccess);
 
   const empty = (
     <EmptyState

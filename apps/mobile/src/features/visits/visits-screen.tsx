@@ -8,6 +8,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
 import { EventListView } from "@/features/branch-events/event-list-view";
+import { useSeen } from "@/features/notices/use-seen";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -47,6 +48,7 @@ export function VisitsScreen(): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const sessions = useMySessions();
   const visits = useVisits({ branch_id });
+  useSeen({ kind: "visit" }, visits.isSuccess);
   const opened = visits.data?.find(({ id }) => id === openId);
 
   return (
