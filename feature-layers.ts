@@ -56,6 +56,7 @@ export const FEATURE_LAYERS = {
       "inbox",
       "events",
       "reminders",
+      "news",
       "home",
       "more",
       "tabs",

@@ -20,3 +20,5 @@ jest.mock(
 );
 jest.mock("expo-font", () => ({ useFonts: (): [boolean, null] => [true, null] }));
 jest.mock("expo-notifications", () => ({}));
+jest.mock("expo-background-task", () => ({}));
+jest.mock("expo-task-manager", () => ({}));
