@@ -20,7 +20,7 @@ import { healthRoute } from "./platform/health-route.ts";
 import type { Job } from "./platform/jobs.ts";
 import type { Route } from "./platform/route.ts";
 
-const FEATURES: Feature[] = [
+export const FEATURES: Feature[] = [
   branchesFeature,
   destinationsFeature,
   institutesFeature,

@@ -1,3 +1,4 @@
+import type { PgTable } from "drizzle-orm/pg-core";
 import type { FileColumn } from "./files/loose-files.ts";
 import type { Job } from "./jobs.ts";
 import type { Platform } from "./platform.ts";
@@ -15,6 +16,8 @@ export interface Feature {
   watches?: Watch[];
   /** The columns that name its stored files, which the sweep must spare. */
   fileColumns?: FileColumn[];
+  /** Tables whose rows nobody would miss. A row in any other means that its student's account is not empty. */
+  incidentalTables?: PgTable[];
   /** Gives up at once what the student held, such as a seat. The student's row is locked. */
   onClose?: AccountHook;
   /**
