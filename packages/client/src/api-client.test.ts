@@ -92,9 +92,9 @@ describe("refresh", () => {
 
 describe("answers", () => {
   test.each([
-    [200, { code: "no_connection", status: 0 }, ["unreachable"]],
-    [404, { code: "no_connection", status: 0 }, ["unreachable"]],
-    [502, { code: "unavailable", isTransient: true }, ["unreachable"]],
+    [200, { code: "no_connection", status: 0 }, ["unanswered"]],
+    [404, { code: "no_connection", status: 0 }, ["unanswered"]],
+    [502, { code: "unavailable", isTransient: true }, ["unanswered"]],
     [413, { status: 413, isTransient: false }, []],
   ])("somebody else's %i page is never taken for ours", async (status, error, contacts) => {
     const { api, seen } = fakeNetwork(() => page(status));
@@ -138,7 +138,7 @@ describe("answers", () => {
     expect(failed).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(1);
     expect(failed.mock.calls[0][0]).toMatchObject({ code: "timeout" });
-    expect(seen.contacts).toEqual(["slow"]);
+    expect(seen.contacts).toEqual(["unanswered"]);
   });
 
   test("closing cancels what is in flight and what follows, and says nothing of the network", async () => {

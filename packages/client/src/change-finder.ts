@@ -4,12 +4,19 @@ import type { ApiClient } from "./api-client.ts";
 import { BackgroundTask } from "./background-task.ts";
 import type { Clock } from "./clock.ts";
 
+/** What a device last learnt. It is stored with the data that it describes. */
+export interface Checkpoint {
+  /** The device's data is at least as new as these. */
+  editions: Editions;
+  student_ids: string[];
+}
+
 interface ChangeFinderOptions {
   api: ApiClient;
   clock: Clock;
   /** The students of whom this device holds anything. */
   heldStudents: () => string[];
-  onStale: (topics: Topic[], editions: Editions) => void;
+  onStale: (topics: Topic[], checkpoint: Checkpoint) => void;
   onFormerStudent: (studentId: string) => void;
 }
 
@@ -18,8 +25,7 @@ interface ChangeFinderOptions {
  * always read before its data is fetched, so a change in between shows in the next.
  */
 export class ChangeFinder {
-  /** The editions that the device's data is at least as new as. */
-  editions: Editions = {};
+  checkpoint: Checkpoint = { editions: {}, student_ids: [] };
   private readonly options: ChangeFinderOptions;
   private readonly asking: BackgroundTask;
   /** Each reason to ask: the topics that an event named, or "all" where any may have changed. */
@@ -51,21 +57,23 @@ export class ChangeFinder {
     // Whatever comes after this moment may be newer than the answer.
     const reasonCount = this.reasons.length;
     const held = new Set(heldStudents());
+    const known = this.checkpoint;
     this.question = new AbortController();
-    const { editions, student_ids } = await api.call(getChanges, {
-      query: { roster: this.editions.roster },
+    const answer = await api.call(getChanges, {
+      query: { roster: known.editions.roster },
       signal: this.question.signal,
     });
 
-    if (student_ids) {
-      for (const id of student_ids) held.delete(id);
-      for (const id of held) onFormerStudent(id);
-    }
-    const changed = TOPICS.filter((topic) => editions[topic] !== this.editions[topic]);
+    const student_ids = answer.student_ids ?? known.student_ids;
+    for (const id of student_ids) held.delete(id);
+    for (const id of held) onFormerStudent(id);
+
+    const changed = TOPICS.filter((topic) => answer.editions[topic] !== known.editions[topic]);
     const reasons = this.reasons.splice(0, reasonCount);
     const stale = [...new Set(reasons.flatMap((reason) => (reason === "all" ? changed : reason)))];
-    const reached = [...stale, "roster" as const].map((name) => [name, editions[name]]);
-    this.editions = { ...this.editions, ...(Object.fromEntries(reached) as Editions) };
-    onStale(stale, this.editions);
+    const editions = { ...known.editions, roster: answer.editions.roster };
+    for (const topic of stale) editions[topic] = answer.editions[topic];
+    this.checkpoint = { editions, student_ids };
+    onStale(stale, this.checkpoint);
   }
 }

@@ -1,4 +1,3 @@
-import type { Editions } from "@overseas/domain/changes/endpoints";
 import {
   CLOSE_UNAUTHORISED,
   HEARTBEAT_INTERVAL_MS,
@@ -7,7 +6,7 @@ import {
 } from "@overseas/domain/contract/live-event";
 import { createApiClient } from "./api-client.ts";
 import { backoffMs } from "./backoff.ts";
-import { ChangeFinder } from "./change-finder.ts";
+import { ChangeFinder, type Checkpoint } from "./change-finder.ts";
 import type { Clock } from "./clock.ts";
 import type { TokenKeeper } from "./token-keeper.ts";
 import { TIMEOUT_MS, type Transport } from "./transport.ts";
@@ -20,8 +19,8 @@ const ROUTINE_MS = { withSocket: 60_000, withoutSocket: 10_000 };
 /** The part of a WebSocket that is used here. */
 export type LiveSocket = Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
 
-/** Told which topics to fetch again, perhaps none, and the editions that they will then be at. */
-type CatchUpListener = (topics: Topic[], editions: Editions) => void;
+/** Told which topics to fetch again, perhaps none, and the checkpoint that the device is then at. */
+type CatchUpListener = (topics: Topic[], checkpoint: Checkpoint) => void;
 
 export interface LiveConnectionOptions {
   transport: Transport;
@@ -93,9 +92,9 @@ export class LiveConnection {
     this.changes.find(topics);
   }
 
-  /** `editions` are those of the data that the device opened with. */
-  start(editions: Editions = {}): void {
-    this.changes.editions = editions;
+  /** `checkpoint` is that of the data that the device opened with. */
+  start(checkpoint?: Checkpoint): void {
+    if (checkpoint) this.changes.checkpoint = checkpoint;
     void this.connect();
     this.catchUp();
   }

@@ -25,7 +25,7 @@ test("a hint from the system changes nothing unless the probe agrees", async () 
 test("offline, it keeps probing until the server is back, and then stops", async () => {
   const probe = vi.fn().mockRejectedValue(new Error("down"));
   const { reachability, changes } = watch(probe);
-  reachability.record("unreachable");
+  reachability.record("unanswered");
   await vi.advanceTimersByTimeAsync(600_000);
   probe.mockResolvedValue({});
   await vi.advanceTimersByTimeAsync(10_000);
@@ -37,11 +37,26 @@ test("slow calls prompt one probe, whose late failure does not overrule a newer 
   const held = Promise.withResolvers();
   const probe = vi.fn(() => held.promise);
   const { reachability, changes } = watch(probe);
-  reachability.record("slow");
-  reachability.record("slow");
+  reachability.record("unanswered");
+  reachability.record("unanswered");
   reachability.record("answered");
   held.reject(new Error("timeout"));
   await vi.advanceTimersByTimeAsync(0);
   expect(probe).toHaveBeenCalledOnce();
   expect(changes).toEqual([]);
+});
+
+test("one route that a proxy answers with its own page never counts as offline", async () => {
+  const { reachability, changes } = watch(async () => {});
+  reachability.record("unanswered");
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(changes).toEqual([]);
+});
+
+test("a network that hangs counts as offline within 8 s", async () => {
+  const hang = (signal) => new Promise((_, reject) => signal.addEventListener("abort", reject));
+  const { reachability, changes } = watch(hang);
+  void reachability.check();
+  await vi.advanceTimersByTimeAsync(7000);
+  expect(changes).toEqual([false]);
 });

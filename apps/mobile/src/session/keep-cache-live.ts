@@ -1,11 +1,11 @@
 import { ApiError, hasStatus } from "@overseas/client/api-error";
-import type { Editions } from "@overseas/domain/changes/endpoints";
+import type { Checkpoint } from "@overseas/client/change-finder";
 import { idField } from "@overseas/domain/contract/fields";
 import type { Query, QueryClient } from "@tanstack/react-query";
 import type { Account } from "./account";
 import { refetchTopics } from "./refetch-topics";
 
-const EDITIONS_KEY = ["editions"] as const;
+const CHECKPOINT_KEY = ["checkpoint"] as const;
 
 function isAbout(studentId: unknown): (query: Query) => boolean {
   return ({ queryKey }) => queryKey[1] === studentId;
@@ -50,9 +50,10 @@ function forgetMissing({ id, queryClient }: Account, query: Query): void {
   );
 }
 
-/** The editions that a restored cache is at. The profile is stored apart, so it is always asked for. */
-export function restoredEditions(queryClient: QueryClient): Editions {
-  return { ...queryClient.getQueryData<Editions>(EDITIONS_KEY), profile: undefined };
+/** Where a restored cache stands. The profile is stored apart from it, so it is always asked for. */
+export function restoredEditions(queryClient: QueryClient): Checkpoint | undefined {
+  const stored = queryClient.getQueryData<Checkpoint>(CHECKPOINT_KEY);
+  return stored && { ...stored, editions: { ...stored.editions, profile: undefined } };
 }
 
 /** Turns what the server says into refetches. Returns the function that stops it. */
@@ -63,14 +64,14 @@ export function keepCacheLive(account: Account): () => void {
     live.onEvent((event) => {
       if (event.type === "student_removed") forgetStudent(queryClient, event.student_id);
     }),
-    live.onCatchUp((topics, editions) => {
+    live.onCatchUp((topics, checkpoint) => {
       void queryClient.refetchQueries(
         { type: "active", predicate: mayWorkNow },
         { cancelRefetch: false },
       );
       // Stored with the cache, and only once what they outdate is marked so in it.
       void refetchTopics(queryClient, topics, () =>
-        queryClient.setQueryData(EDITIONS_KEY, editions),
+        queryClient.setQueryData(CHECKPOINT_KEY, checkpoint),
       );
     }),
     queryClient.getQueryCache().subscribe((event) => {
