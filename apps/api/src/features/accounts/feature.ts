@@ -4,6 +4,7 @@ import { route } from "../../platform/route.ts";
 import { loadProfile } from "../profiles/load-profile.ts";
 import { smsGatewayOf } from "../sign-in/sms-gateway.ts";
 import { changeProfile } from "./change-profile.ts";
+import { profiles } from "../profiles/tables.ts";
 
 export const accountsFeature: Feature = {
   routes: [
@@ -17,4 +18,5 @@ export const accountsFeature: Feature = {
       demo: config.demo,
     })),
   ],
+  watches: [{ topics: ["profile", "caseload"], rows: profiles.id }],
 };
