@@ -11,6 +11,7 @@ import { eligibilityFeature } from "./features/eligibility/feature.ts";
 import { institutesFeature } from "./features/institutes/feature.ts";
 import { messagesFeature } from "./features/messages/feature.ts";
 import { noticesFeature } from "./features/notices/feature.ts";
+import { notesFeature } from "./features/notes/feature.ts";
 import { shortlistFeature } from "./features/shortlist/feature.ts";
 import { signInFeature } from "./features/sign-in/feature.ts";
 import { visitsFeature } from "./features/visits/feature.ts";
@@ -34,6 +35,7 @@ export const FEATURES: Feature[] = [
   shortlistFeature,
   visitsFeature,
   batchesFeature,
+  notesFeature,
   caseloadFeature,
 ];
 
