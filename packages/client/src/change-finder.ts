@@ -16,7 +16,8 @@ interface ChangeFinderOptions {
   clock: Clock;
   /** The students of whom this device holds anything. */
   heldStudents: () => string[];
-  onStale: (topics: Topic[], checkpoint: Checkpoint) => void;
+  /** Returns the fetches that it started. */
+  onStale: (topics: Topic[], checkpoint: Checkpoint) => unknown[];
   onFormerStudent: (studentId: string) => void;
 }
 
@@ -34,12 +35,18 @@ export class ChangeFinder {
 
   constructor(options: ChangeFinderOptions) {
     this.options = options;
-    this.asking = new BackgroundTask(options.clock, () => this.ask());
+    this.asking = new BackgroundTask(options.clock, async () => void (await this.ask()));
   }
 
   find(reason: readonly Topic[] | "all"): void {
     this.reasons.push(reason);
     this.asking.request();
+  }
+
+  /** Asks once, and waits until what was stale has been fetched. */
+  async findAndWait(): Promise<void> {
+    this.reasons.push("all");
+    await Promise.all(await this.ask());
   }
 
   /** Gives up a question that may hang on a network that has gone. */
@@ -52,7 +59,7 @@ export class ChangeFinder {
     this.abandon();
   }
 
-  private async ask(): Promise<void> {
+  private async ask(): Promise<unknown[]> {
     const { api, heldStudents, onStale, onFormerStudent } = this.options;
     // Whatever comes after this moment may be newer than the answer.
     const reasonCount = this.reasons.length;
@@ -74,6 +81,6 @@ export class ChangeFinder {
     const editions = { ...known.editions, roster: answer.editions.roster };
     for (const topic of stale) editions[topic] = answer.editions[topic];
     this.checkpoint = { editions, student_ids };
-    onStale(stale, this.checkpoint);
+    return onStale(stale, this.checkpoint);
   }
 }

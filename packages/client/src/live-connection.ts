@@ -20,7 +20,7 @@ const ROUTINE_MS = { withSocket: 60_000, withoutSocket: 10_000 };
 export type LiveSocket = Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
 
 /** Told which topics to fetch again, perhaps none, and the checkpoint that the device is then at. */
-type CatchUpListener = (topics: Topic[], checkpoint: Checkpoint) => void;
+type CatchUpListener = (topics: Topic[], checkpoint: Checkpoint) => unknown;
 
 export interface LiveConnectionOptions {
   transport: Transport;
@@ -57,7 +57,7 @@ export class LiveConnection {
       api: createApiClient(options.transport, options.tokens),
       clock: this.clock,
       heldStudents: () => [...this.holders].flatMap((held) => held()),
-      onStale: (...news) => this.catchUpListeners.forEach((listener) => listener(...news)),
+      onStale: (...news) => [...this.catchUpListeners].map((listener) => listener(...news)),
       onFormerStudent: (student_id) => this.tell({ type: "student_removed", student_id }),
     });
   }
@@ -92,9 +92,17 @@ export class LiveConnection {
     this.changes.find(topics);
   }
 
-  /** `checkpoint` is that of the data that the device opened with. */
-  start(checkpoint?: Checkpoint): void {
-    if (checkpoint) this.changes.checkpoint = checkpoint;
+  /** Says where the data stands that the device opened with. */
+  resumeFrom(checkpoint: Checkpoint): void {
+    this.changes.checkpoint = checkpoint;
+  }
+
+  /** One catch-up with no socket, as for a closed app. It waits for what the listeners return. */
+  catchUpOnce(): Promise<void> {
+    return this.changes.findAndWait();
+  }
+
+  start(): void {
     void this.connect();
     this.catchUp();
   }

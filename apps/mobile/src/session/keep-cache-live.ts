@@ -50,15 +50,12 @@ function forgetMissing({ id, queryClient }: Account, query: Query): void {
   );
 }
 
-/** Where a restored cache stands. The profile is stored apart from it, so it is always asked for. */
-export function restoredEditions(queryClient: QueryClient): Checkpoint | undefined {
-  const stored = queryClient.getQueryData<Checkpoint>(CHECKPOINT_KEY);
-  return stored && { ...stored, editions: { ...stored.editions, profile: undefined } };
-}
-
 /** Turns what the server says into refetches. Returns the function that stops it. */
 export function keepCacheLive(account: Account): () => void {
   const { live, queryClient } = account;
+  const stored = queryClient.getQueryData<Checkpoint>(CHECKPOINT_KEY);
+  // The profile is stored apart from the cache, so it is always asked for.
+  if (stored) live.resumeFrom({ ...stored, editions: { ...stored.editions, profile: undefined } });
   const stops = [
     live.holdStudents(() => studentsInCache(queryClient)),
     live.onEvent((event) => {
@@ -70,7 +67,7 @@ export function keepCacheLive(account: Account): () => void {
         { cancelRefetch: false },
       );
       // Stored with the cache, and only once what they outdate is marked so in it.
-      void refetchTopics(queryClient, topics, () =>
+      return refetchTopics(queryClient, topics, () =>
         queryClient.setQueryData(CHECKPOINT_KEY, checkpoint),
       );
     }),

@@ -6,6 +6,7 @@ import type { Profile } from "@overseas/domain/accounts/profile";
 import type { Endpoint } from "@overseas/domain/contract/endpoint";
 import type { LiveEvent } from "@overseas/domain/contract/live-event";
 import type { ReactElement } from "react";
+import { z } from "zod";
 import { renderScreen } from "@/testing/render-screen";
 import type { Account } from "../account";
 import { createQueryClient } from "../create-query-client";
@@ -16,18 +17,35 @@ import { SETTINGS, STUDENT } from "./samples";
 
 interface Options {
   profile?: Partial<Profile>;
-  /** Answers each of the account's calls. Throw an `ApiError` to refuse one. */
+  /**
+   * Answers each of the account's calls, in the shape that its endpoint declares. Throw an `ApiError`
+   * to refuse one. Given no answer, a list is empty and anything else stays loading.
+   */
   answer?: (endpoint: Endpoint, request: HttpRequest) => unknown;
 }
+
+const EMPTY_LIST = { items: [], next: null };
+
+// A screen would only show such an answer as a failed load, which the test might not notice.
+const misfits: string[] = [];
+afterEach(() => expect(misfits.splice(0)).toEqual([]));
 
 /** Draws an element for a signed-in account that has no server. `emit` plays a live event. */
 export async function renderSignedIn(
   element: ReactElement,
-  { profile: changes, answer = () => ({ items: [], next: null }) }: Options = {},
+  { profile: changes, answer = () => undefined }: Options = {},
 ): Promise<{ account: Account; emit: (event: LiveEvent) => void }> {
   const profile = { ...STUDENT, ...changes };
   const listeners = new Set<(event: LiveEvent) => void>();
-  const call = async (endpoint: Endpoint, request: HttpRequest = {}) => answer(endpoint, request);
+  async function call(endpoint: Endpoint, request: HttpRequest = {}) {
+    const given = await answer(endpoint, request);
+    if (!endpoint.response) return given;
+    const parsed = endpoint.response.safeParse(given ?? EMPTY_LIST);
+    if (parsed.success) return parsed.data;
+    if (given === undefined) return new Promise(() => {});
+    misfits.push(`${endpoint.method} ${endpoint.path}\n${z.prettifyError(parsed.error)}`);
+    throw parsed.error;
+  }
   const account: Account = {
     id: profile.id,
     api: { call, download: call } as ApiClient,
