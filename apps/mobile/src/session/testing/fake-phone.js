@@ -37,6 +37,7 @@ export function fakePhone() {
     keychain: new Map(),
     network: "up",
     routes: {},
+    changes: { editions: { profile: "first" } },
     requests: [],
     sockets: [],
     launch,
@@ -59,13 +60,14 @@ export function fakePhone() {
     phone.requests.push(request);
     const routes = {
       "/health": () => reply(200, {}),
+      "/changes": () => reply(200, { student_ids: [request.token], ...phone.changes }),
       "/settings": () => reply(200, SETTINGS),
       "/profile": () => reply(200, profiles.get(request.token)),
       "/auth/refresh": () => reply(200, pairOf(request.body.refresh_token.slice(8))),
       "/auth/logout": () => reply(204),
       ...phone.routes,
     };
-    return routes[url](request);
+    return routes[url.split("?")[0]](request);
   }
 
   class FakeSocket {
