@@ -35,4 +35,5 @@ export const documentsFeature: Feature = {
     ),
   ],
   fileColumns: [documents.file_key],
+  watches: [{ topics: ["documents", "caseload"], rows: documents.student_id }],
 };
