@@ -90,15 +90,13 @@ test("notes are erased with a deleted account", async () => {
 test("pages give every note once, newest first, and the limit is told beside the field", async () => {
   const { student, counsellor, params, note } = await noted();
   const old = { student_id: student.id, by_id: counsellor.id, at: "2026-01-01T00:00:00Z" };
-  await server.platform.db
-    .insert(privateNotes)
-    .values(
-      Array.from({ length: MAX_PRIVATE_NOTES - 1 }, () => ({
-        ...old,
-        id: randomUUID(),
-        text: "A",
-      })),
-    );
+  await server.platform.db.insert(privateNotes).values(
+    Array.from({ length: MAX_PRIVATE_NOTES - 1 }, () => ({
+      ...old,
+      id: randomUUID(),
+      text: "A",
+    })),
+  );
   const ids = [];
   let cursor;
   do {
