@@ -8,9 +8,8 @@ import { answerUpTo, readInbox } from "./inbox.ts";
 import { raiseMarksIn } from "./marks.ts";
 import { findMessages, readPage, undeliveredTo, unreadIn } from "./read-messages.ts";
 import { addMessage } from "./send-message.ts";
-import { messages } from "./tables.ts";
-
-const JSON_HEADERS = { "Content-Type": "application/json", "Cache-Control": "no-store" };
+import { messages, threads } from "./tables.ts";
+import { sendJson } from "../../platform/send-json.ts";
 
 export const messagesFeature: Feature = {
   routes: [
@@ -20,7 +19,7 @@ export const messagesFeature: Feature = {
         : addMessage(platform, actor, params.id, body),
     ),
     route(endpoints.listMessages, async (platform, request) =>
-      request.http.body(await readPage(platform, request.actor, request), 200, JSON_HEADERS),
+      sendJson(request.http, await readPage(platform, request.actor, request)),
     ),
     route(endpoints.searchMessages, (platform, request) =>
       findMessages(platform, request.actor, request),
@@ -54,4 +53,5 @@ export const messagesFeature: Feature = {
     })),
   ],
   fileColumns: [messages.attachment_key],
+  watches: [{ topics: ["messages", "caseload"], rows: threads.student_id }],
 };
