@@ -3,7 +3,14 @@ import { runFaults } from "./run-faults.ts";
 
 const started = Date.now();
 const { messages, moves, uploads, straysSwept } = await runFaults(
-  { pairs: 8, apiKills: 20, databaseCrashes: 3, storeFailures: 2 },
+  {
+    pairs: 8,
+    apiKills: 20,
+    databaseCrashes: 3,
+    databaseSilences: 2,
+    lockedRows: 2,
+    storeFailures: 2,
+  },
   console.log,
 );
 

@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { freePort } from "@overseas/api/testing/free-port";
 import { startScratchPostgres } from "@overseas/api/testing/scratch-postgres";
+import { Cable } from "../harness/cable.ts";
 import { Installation } from "../harness/installation.ts";
 import { type Audit, audit } from "./audit.ts";
 import { BusyPair } from "./traffic.ts";
@@ -16,6 +17,8 @@ export interface FaultPlan {
   pairs: number;
   apiKills: number;
   databaseCrashes: number;
+  databaseSilences: number;
+  lockedRows: number;
   storeFailures: number;
 }
 
@@ -50,7 +53,10 @@ export async function runFaults(plan: FaultPlan, report: (line: string) => void)
     mkdirSync(disk);
     point(store, disk);
 
+    const cable = await Cable.to(installation.database.url);
+    cleanup.defer(() => cable.close());
     const settings = {
+      DATABASE_URL: cable.url,
       PORT: String(await freePort()),
       // Short, so that the faults also fall on token refreshes.
       ACCESS_TOKEN_SECONDS: "45",
@@ -66,6 +72,17 @@ export async function runFaults(plan: FaultPlan, report: (line: string) => void)
       for (const app of apps) app.stop();
     });
 
+    /** Waits for the server's next log line with these words, so that no fault passes unmet. */
+    const untilLogged = (words: string): Promise<void> => {
+      const since = new Date().toISOString();
+      return until(`the server logs "${words}"`, () => {
+        const line = server
+          .output()
+          .split("\n")
+          .findLast((each) => each.includes(words));
+        return (/"time":"(.+?)"/.exec(line ?? "")?.[1] ?? "") >= since;
+      });
+    };
     const faults = {
       async "API killed"(): Promise<void> {
         assert.equal(
@@ -76,11 +93,17 @@ export async function runFaults(plan: FaultPlan, report: (line: string) => void)
         server = await installation.start("serve", settings);
       },
       "PostgreSQL crashed": (): Promise<void> => postgres.crashAndRestart(() => sleep(1000)),
+      async "PostgreSQL went silent"(): Promise<void> {
+        cable.silence();
+        await untilLogged("The database went silent");
+      },
+      "a student's row stayed locked": (): Promise<void> =>
+        installation.withProfileLocked(pairs[randomInt(pairs.length)]!.student.id, () =>
+          untilLogged("lock timeout"),
+        ),
       async "file store failed"(): Promise<void> {
-        const failures = (): number => server.output().split("file store failed").length;
-        const before = failures();
         point(store, "unmounted");
-        await until("an upload meets the failed store", () => failures() > before);
+        await untilLogged("file store failed");
         await sleep(1000);
         point(store, disk);
       },
@@ -88,6 +111,8 @@ export async function runFaults(plan: FaultPlan, report: (line: string) => void)
     const schedule = [
       ...Array<keyof typeof faults>(plan.apiKills).fill("API killed"),
       ...Array<keyof typeof faults>(plan.databaseCrashes).fill("PostgreSQL crashed"),
+      ...Array<keyof typeof faults>(plan.databaseSilences).fill("PostgreSQL went silent"),
+      ...Array<keyof typeof faults>(plan.lockedRows).fill("a student's row stayed locked"),
       ...Array<keyof typeof faults>(plan.storeFailures).fill("file store failed"),
     ];
 

@@ -1,6 +1,8 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { connect } from "@overseas/api/cli/connect";
+import { UNHURRIED } from "@overseas/api/platform/database-deadlines";
 import { openPlatform, type Platform } from "@overseas/api/platform/platform";
 import { Cast } from "@overseas/api/testing/cast";
 import {
@@ -53,7 +55,8 @@ export class Installation {
   /** A way into the database and the files that goes around every server. */
   async platform(): Promise<Platform> {
     if (!this.#platform) {
-      this.#platform = await openPlatform(testConfig({ ...this.settings, LOG_LEVEL: "silent" }));
+      const config = testConfig({ ...this.settings, LOG_LEVEL: "silent" });
+      this.#platform = await openPlatform(config, { pool: await connect(config, UNHURRIED) });
       this.#cleanup.defer(this.#platform.close);
     }
     return this.#platform;
@@ -66,6 +69,16 @@ export class Installation {
 
   async rows<Row extends object>(text: string, values?: unknown[]): Promise<Row[]> {
     return (await (await this.platform()).pool.query<Row>({ text, values })).rows;
+  }
+
+  /** Holds a person's row meanwhile, as a transaction left open in psql would. */
+  async withProfileLocked(id: string, meanwhile: () => Promise<void>): Promise<void> {
+    await (
+      await this.platform()
+    ).db.transaction(async (tx) => {
+      await tx.execute(`select from profiles where id = '${id}' for update`);
+      await meanwhile();
+    });
   }
 
   close(): Promise<void> {
