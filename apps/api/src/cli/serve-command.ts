@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { awaitsReview } from "../features/administration/restore.ts";
 import { readRealConfig } from "../platform/config.ts";
 import { readDemoMark } from "../platform/demo-mark.ts";
 import { openPlatform } from "../platform/platform.ts";
@@ -20,6 +21,11 @@ export const serveCommand: Command = new Command("serve")
       );
     }
     const platform = await openPlatform(config, { pool });
+    if (await awaitsReview(platform.db)) {
+      throw new Error(
+        'This database was restored from a backup. Check "overseas staff list", disable whoever has left since, then run "overseas restore confirm".',
+      );
+    }
     // Loaded only now, so that the administration commands start without the whole server.
     const { serveUntilStopped } = await import("./serve-until-stopped.ts");
     await serveUntilStopped(platform, (url) => {

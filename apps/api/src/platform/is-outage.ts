@@ -2,9 +2,9 @@ const NETWORK_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /**
  * A broken connection; no disk, memory or free slot; a shutdown or start-up; a
- * standby that cannot write; and a deadline for a lock, statement or transaction.
+ * standby that cannot write; a deadlock; and a deadline for a lock, statement or transaction.
  */
-const POSTGRES_CODE = /^(08...|53...|57P0[123]|25006|55P03|57014|25P03)$/;
+const POSTGRES_CODE = /^(08...|53...|57P0[123]|25006|40P01|55P03|57014|25P03)$/;
 /** The driver's own errors have no code. */
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

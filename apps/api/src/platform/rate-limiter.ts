@@ -10,15 +10,21 @@ export interface RateLimit {
   name: string;
   tries: number;
   seconds: number;
+  /** What the refusal says, where "Too many tries" would blame the wrong person. */
+  message?: string;
 }
+
+/** A limit, and whom or what a try is counted against. */
+export type Try = [limit: RateLimit, subject: string];
 
 /** Far above what a person or a reconnecting outbox does; it stops a runaway program. */
 const WRITES_A_MINUTE = 3000;
 
-function refuseOverLimit(error: unknown): never {
+function refuseOverLimit(error: unknown, ownMessage?: string): never {
   if (!(error instanceof RateLimiterRes)) throw error;
   const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-  const message = `Too many tries. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`;
+  const message =
+    ownMessage ?? `Too many tries. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`;
   throw Object.assign(new Refusal(429, "rate_limited", message), { retryAfterSeconds });
 }
 
@@ -38,7 +44,9 @@ export class RateLimiter {
 
   /** Uses up one try, or refuses with a 429. Never call it inside a transaction. */
   async spend(limit: RateLimit, subject: string): Promise<void> {
-    await this.#counter(limit).consume(this.#key(subject)).catch(refuseOverLimit);
+    await this.#counter(limit)
+      .consume(this.#key(subject))
+      .catch((error: unknown) => refuseOverLimit(error, limit.message));
   }
 
   /** Counted in this process alone, since a query for each message would slow every send. */
@@ -46,9 +54,25 @@ export class RateLimiter {
     await this.#writes.consume(accountId).catch(refuseOverLimit);
   }
 
-  /** Gives back a try that turned out honest. */
-  async refund(limit: RateLimit, subject: string): Promise<void> {
-    await this.#counter(limit).reward(this.#key(subject));
+  /** Uses up all the tries or none. Returns the function that gives them back, should they turn out honest. */
+  async spendAll(tries: readonly Try[]): Promise<() => Promise<void>> {
+    const counted: Try[] = [];
+    const refund = async (): Promise<void> => {
+      await Promise.all(
+        counted.map(([limit, subject]) => this.#counter(limit).reward(this.#key(subject))),
+      );
+    };
+    try {
+      for (const each of tries) {
+        // A try that is refused has been counted too.
+        counted.push(each);
+        await this.spend(...each);
+      }
+    } catch (error) {
+      if (error instanceof Refusal) await refund();
+      throw error;
+    }
+    return refund;
   }
 
   /** Subjects are addresses, e-mails and phones, which the table must not hold. */

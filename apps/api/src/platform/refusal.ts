@@ -1,5 +1,4 @@
 import type { ErrorBody } from "@overseas/domain/contract/error-body";
-import { UNIQUE_VIOLATION } from "./database.ts";
 
 type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 429 | 503;
 
@@ -48,12 +47,4 @@ export function conflict(code: string, message: string): Refusal {
 /** A 409 whose message belongs beside one field. */
 export function fieldConflict(code: string, field: string, message: string): Refusal {
   return Object.assign(conflict(code, message), { fields: { [field]: message } });
-}
-
-/** For `.catch`: the unique index decides who has a value, and the loser gets `refusal`. */
-export function whenTaken(refusal: Refusal): (error: unknown) => never {
-  return (error) => {
-    const { cause } = error as { cause?: { code?: string } };
-    throw cause?.code === UNIQUE_VIOLATION ? refusal : error;
-  };
 }

@@ -32,3 +32,6 @@ export const codeField = z
   .max(40, "That is too long for a code")
   .overwrite((typed) => typed.replaceAll(/[\s-]/g, "").toUpperCase())
   .min(1, "Enter the code");
+
+/** The code of the 401 for a deleted account's refresh token. A device erases what it holds on this alone. */
+export const ACCOUNT_DELETED = "account_deleted";

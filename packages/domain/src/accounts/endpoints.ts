@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { wasField } from "../contract/edit.ts";
 import { endpoint } from "../contract/endpoint.ts";
 import { idField, optionalText, requiredId, requiredText } from "../contract/fields.ts";
 import { NOTIFICATION_KINDS } from "../contract/push-payload.ts";
@@ -84,7 +85,7 @@ export const resetPassword = endpoint({
   method: "post",
   path: "/auth/password/reset",
   summary:
-    "Set a password with a phone's code, or with an e-mail and an administrator's code; ends other sign-ins",
+    "Set a password with a phone's code, or with an e-mail and an administrator's code, which also clears the phone's proof; ends other sign-ins",
   access: "public",
   body: z.object({
     phone: phoneField.optional(),
@@ -99,7 +100,8 @@ export const resetPassword = endpoint({
 export const refreshSignIn = endpoint({
   method: "post",
   path: "/auth/refresh",
-  summary: "Trade a refresh token for a new pair",
+  summary:
+    "Trade a refresh token for a new pair; 401 account_deleted if its account has been deleted",
   access: "public",
   body: refreshProofSchema,
   response: signInSchema,
@@ -134,14 +136,16 @@ export const updateProfile = endpoint({
       push_token: optionalText(500).nullable(),
       muted_pushes: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length),
     })
-    .partial(),
+    .partial()
+    .extend({ was: wasField }),
   response: profileSchema,
 });
 
 export const verifyPhone = endpoint({
   method: "post",
   path: "/profile/phone",
-  summary: "Prove a number by its code, and make it the caller's",
+  summary:
+    "Prove a number by its code, and make it the caller's; 409 phone_taken if it is the only way into an account with records",
   access: "signed_in",
   body: z.object({ phone: phoneField, code: codeField }),
   response: profileSchema,

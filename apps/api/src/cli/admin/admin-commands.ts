@@ -1,6 +1,8 @@
 import type { Command } from "commander";
+import { addAccountCommands } from "./account-commands.ts";
 import { addDestinationCommands } from "./destination-commands.ts";
 import { addImportCommands } from "./import-commands.ts";
+import { addRestoreCommands } from "./restore-commands.ts";
 import { addStaffCommands } from "./staff-commands.ts";
 import { addStudentCommands } from "./student-commands.ts";
 import type { WithPlatform } from "./admin-task.ts";
@@ -10,5 +12,7 @@ export function addAdminCommands(program: Command, withPlatform: WithPlatform): 
   addImportCommands(program, withPlatform);
   addStaffCommands(program, withPlatform);
   addStudentCommands(program, withPlatform);
+  addAccountCommands(program, withPlatform);
   addDestinationCommands(program, withPlatform);
+  addRestoreCommands(program, withPlatform);
 }

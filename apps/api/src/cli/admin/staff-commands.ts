@@ -1,7 +1,6 @@
 import { emailField } from "@overseas/domain/accounts/credentials";
 import { requiredText } from "@overseas/domain/contract/fields";
 import type { Command } from "commander";
-import { issueResetCode, RESET_CODE_HOURS } from "../../features/sign-in/password-reset.ts";
 import {
   findActiveCounsellor,
   findBranch,
@@ -14,20 +13,12 @@ import {
   updateCounsellor,
 } from "../../features/administration/staff.ts";
 import type { Assignment } from "../../features/assignments/assignment.ts";
-import type { Platform } from "../../platform/platform.ts";
 import { validate } from "../../platform/read-input.ts";
+import { printPasswordCode } from "./account-commands.ts";
 import type { WithPlatform } from "./admin-task.ts";
 import { counted, printListing } from "./print.ts";
 
 const BRANCH = "the branch's code or name";
-
-async function printPasswordCode(platform: Platform, email: string): Promise<void> {
-  const code = await issueResetCode(platform, email);
-  console.log(`One-time code for ${email}: ${code}`);
-  console.log(
-    `They enter it within ${RESET_CODE_HOURS} hours, under "Forgot password?" on Sign in, and choose a password.`,
-  );
-}
 
 function printTaken(done: string, taken: Assignment[]): void {
   const pickedUp = taken.length > 0 ? ` Assigned ${counted(taken.length, "waiting student")}.` : "";
@@ -114,14 +105,4 @@ export function addStaffCommands(program: Command, withPlatform: WithPlatform): 
         printTaken(`Moved ${counsellor.email} to ${branch.name}`, taken);
       }),
     );
-
-  program
-    .command("password-code")
-    .summary("issue a one-time code that sets or resets a password")
-    .description(
-      "Issue a one-time code with which a counsellor or student sets a new password. " +
-        "It opens the account, so be sure who is asking. A new code cancels the last.",
-    )
-    .argument("<email>")
-    .action((email: string) => withPlatform((platform) => printPasswordCode(platform, email)));
 }

@@ -1,4 +1,7 @@
-import { deleteAccount } from "@overseas/domain/accounts/endpoints";
+import { deleteAccount, verifyPhone } from "@overseas/domain/accounts/endpoints";
 import type { AccessCase } from "../../testing/access-case.ts";
 
-export const accessCases: AccessCase[] = [{ endpoint: deleteAccount, guards: "nothing" }];
+export const accessCases: AccessCase[] = [deleteAccount, verifyPhone].map((endpoint) => ({
+  endpoint,
+  guards: "nothing",
+}));

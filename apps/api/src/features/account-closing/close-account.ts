@@ -5,7 +5,8 @@ import type { Platform } from "../../platform/platform.ts";
 import type { Transaction } from "../../platform/transaction.ts";
 import { requireStudent } from "../profiles/student-access.ts";
 import { profiles } from "../profiles/tables.ts";
-import { deleteSessions } from "../sign-in/sessions.ts";
+import { rememberTokensOfDeleted } from "../sign-in/deleted-account-tokens.ts";
+import { endSessions } from "../sign-in/sessions.ts";
 import { purgeAccountsJob } from "./purge-accounts.ts";
 
 /** Nobody can reach the student from here on, and their e-mail and number are free again. */
@@ -35,9 +36,9 @@ export async function closeAccount(
       push_token: null,
     })
     .where(eq(profiles.id, id));
-  await deleteSessions(tx, id);
+  await rememberTokensOfDeleted(tx, id);
+  await endSessions(platform, tx, id);
   tx.afterCommit(async () => {
-    bus.publish([id], { type: "signed_out" });
     bus.publish([counsellor_id], { type: "student_removed", student_id: id });
     await wakeJob(platform, purgeAccountsJob(features));
   });

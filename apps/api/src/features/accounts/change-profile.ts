@@ -5,6 +5,7 @@ import { eq } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, fieldConflict, forbidden, notSignedIn } from "../../platform/refusal.ts";
+import { refuseClash } from "../../platform/refuse-clash.ts";
 import type { Actor } from "../../platform/route.ts";
 import { assignWaitingStudents } from "../assignments/assignment.ts";
 import { branches } from "../branches/tables.ts";
@@ -16,7 +17,7 @@ import { profiles } from "../profiles/tables.ts";
 export async function changeProfile(
   platform: Platform,
   actor: Actor,
-  changes: BodyOf<typeof updateProfile>,
+  { was, ...changes }: BodyOf<typeof updateProfile>,
 ): Promise<Profile> {
   const { db, config } = platform;
   if (changes.branch_id && changes.branch_id !== actor.branch_id) {
@@ -33,6 +34,8 @@ export async function changeProfile(
       .where(eq(profiles.id, actor.id))
       .for("no key update");
     if (!before || before.disabled_at) throw notSignedIn();
+    const { full_name, branch_id, push_token, muted_pushes } = before;
+    refuseClash({ full_name, phone: before.phone, branch_id, push_token, muted_pushes }, was);
     const isNewNumber = phone !== undefined && phone !== before.phone;
     // Clearing the proof would leave this account with no way in.
     if (isNewNumber && !before.email) {

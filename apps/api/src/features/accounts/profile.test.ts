@@ -39,6 +39,8 @@ describe("details", () => {
 
   test.each([
     [{ phone: "12345" }, "phone"],
+    [{ phone: "1111111111" }, "phone"],
+    [{ phone: "+91 55555 55555" }, "phone"],
     [{ phone: " " }, "phone"],
     [{ full_name: "   " }, "full_name"],
     [{ full_name: "A\0" }, "full_name"],
@@ -59,6 +61,19 @@ describe("details", () => {
       phone_verified: true,
     };
     expect(await student.call(updateProfile, { body })).toEqual(before);
+  });
+
+  test("an edit made on a value that has changed since is refused whole", async () => {
+    const student = await server.student();
+    const was = { full_name: "Asha Patil" };
+    const renamed = await student.call(updateProfile, { body: { full_name: "Asha R Patil", was } });
+    const late = await student.attempt(updateProfile, {
+      body: { full_name: "A Patil", phone: "9822140417", was },
+    });
+    expect([late.status, late.error.detail]).toEqual([409, { full_name: "Asha R Patil" }]);
+    expect(await student.call(updateProfile, { body: { was: { password_hash: "?" } } })).toEqual(
+      renamed,
+    );
   });
 
   test("a new home branch keeps the counsellor, and gives one to a student who was waiting", async () => {

@@ -1,17 +1,18 @@
 import { idField } from "@overseas/domain/contract/fields";
 import { and, eq, isNull, or, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, Refusal } from "../../platform/refusal.ts";
 import { readPhoneNumber } from "../profiles/phone-number.ts";
 import { profiles } from "../profiles/tables.ts";
+import type { Account } from "../profiles/tables.ts";
 import { branches } from "../branches/tables.ts";
 import { isActiveStudent } from "../assignments/assignment.ts";
 
 // Finds people and branches by what an administrator knows of them, which is rarely an id.
 
-export type Account = typeof profiles.$inferSelect;
 type Branch = typeof branches.$inferSelect;
 
 function noSuch(message: string): Refusal {
@@ -53,7 +54,12 @@ export async function findActiveCounsellor(db: Db, email: string): Promise<Accou
 }
 
 /** By e-mail, id or phone. Siblings may share a phone, so that can be ambiguous. */
-export async function findStudent({ db, config }: Platform, typed: string): Promise<Account> {
+async function findAmong(
+  { db, config }: Platform,
+  among: SQL | undefined,
+  noun: string,
+  typed: string,
+): Promise<Account> {
   const wanted = typed.trim().toLowerCase();
   const isId = idField.safeParse(wanted).success;
   const isPhone = !isId && /^[\d\s()+.-]+$/.test(wanted);
@@ -62,7 +68,7 @@ export async function findStudent({ db, config }: Platform, typed: string): Prom
     .from(profiles)
     .where(
       and(
-        isActiveStudent,
+        among,
         or(
           eq(profiles.email, wanted),
           isId ? eq(profiles.id, wanted) : undefined,
@@ -72,10 +78,18 @@ export async function findStudent({ db, config }: Platform, typed: string): Prom
     );
   if (found.length > 1) {
     const keys = found.map(({ email, id, full_name }) => `${email ?? id} (${full_name})`);
-    throw conflict("ambiguous", `Several students have ${typed}. Give one of: ${keys.join(", ")}`);
+    throw conflict("ambiguous", `Several ${noun}s have ${typed}. Give one of: ${keys.join(", ")}`);
   }
-  if (!found[0]) throw noSuch(`No student has the e-mail, phone or id ${typed}`);
+  if (!found[0]) throw noSuch(`No ${noun} has the e-mail, phone or id ${typed}`);
   return found[0];
+}
+
+export function findStudent(platform: Platform, typed: string): Promise<Account> {
+  return findAmong(platform, isActiveStudent, "student", typed);
+}
+
+export function findAccount(platform: Platform, typed: string): Promise<Account> {
+  return findAmong(platform, isNull(profiles.deleted_at), "account", typed);
 }
 
 export type Listing = Record<string, string | number | null>[];

@@ -2,7 +2,8 @@ import { eq, or } from "drizzle-orm";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict } from "../../platform/refusal.ts";
 import { transact } from "../../platform/transaction.ts";
-import { announceEnded, deleteSessions } from "../sign-in/sessions.ts";
+import { lockEmail } from "../sign-in/holders.ts";
+import { endSessions } from "../sign-in/sessions.ts";
 import { profiles } from "../profiles/tables.ts";
 import {
   announceAssignments,
@@ -12,7 +13,8 @@ import {
   moveStudents,
 } from "../assignments/assignment.ts";
 import type { Assignment } from "../assignments/assignment.ts";
-import type { Account } from "./directory.ts";
+import type { Account } from "../profiles/tables.ts";
+import { emailTaken } from "./accounts.ts";
 
 interface NewCounsellor {
   email: string;
@@ -25,20 +27,12 @@ export async function addCounsellor(
   platform: Platform,
   counsellor: NewCounsellor,
 ): Promise<Assignment[]> {
-  const { db } = platform;
-  const added = await db
-    .insert(profiles)
-    .values({ ...counsellor, role: "counsellor" })
-    .onConflictDoNothing()
-    .returning({ id: profiles.id });
-  if (added.length > 0) return assignWaitingStudents(platform, counsellor.branch_id);
-
-  const [holder] = await db.select().from(profiles).where(eq(profiles.email, counsellor.email));
-  const staff = holder?.disabled_at
-    ? `a disabled counsellor. Use "overseas staff enable"`
-    : "a counsellor already";
-  const whose = holder?.role === "counsellor" ? staff : "a student. Use another address";
-  throw conflict("email_taken", `${counsellor.email} is ${whose}`);
+  await transact(platform, async (tx) => {
+    const holder = await lockEmail(tx, counsellor.email);
+    if (holder) throw emailTaken(holder);
+    await tx.insert(profiles).values({ ...counsellor, role: "counsellor" });
+  });
+  return assignWaitingStudents(platform, counsellor.branch_id);
 }
 
 /** Lets a counsellor back in, or moves them to another branch. Either way they take its waiting students. */
@@ -73,7 +67,7 @@ export async function disableCounsellor(
   if (successorId === id) throw conflict("same_counsellor", "Name another counsellor for --to");
   const now = platform.now();
   const theirs = eq(profiles.counsellor_id, id);
-  const { ended, moves } = await transact(platform, async (tx) => {
+  return transact(platform, async (tx) => {
     const homes = tx
       .selectDistinct({ branch_id: profiles.branch_id })
       .from(profiles)
@@ -89,9 +83,9 @@ export async function disableCounsellor(
         dealt.set(move.student_id, { ...move, from: dealt.get(move.student_id)?.from ?? null });
       }
     }
-    await announceAssignments(platform, tx, [...dealt.values()]);
-    return { ended: await deleteSessions(tx, id), moves: [...dealt.values()] };
+    const moves = [...dealt.values()];
+    await announceAssignments(platform, tx, moves);
+    await endSessions(platform, tx, id);
+    return moves.filter(({ from }) => from === id);
   });
-  announceEnded(platform, ended);
-  return moves.filter(({ from }) => from === id);
 }

@@ -43,10 +43,18 @@ export async function loadProfile(db: Db, id: string): Promise<Profile> {
   };
 }
 
-/** Tells the person's other devices and their counsellor, and returns the profile as it now is. */
-export async function announceProfile({ db, bus }: Platform, id: string): Promise<Profile> {
-  const profile = await loadProfile(db, id);
+/** Tells the person's devices and their counsellor. Call it after the commit. */
+export function publishProfileChange(
+  { bus }: Platform,
+  { id, counsellor_id }: Pick<Profile, "id" | "counsellor_id">,
+): void {
   bus.publish([id], { type: "changed", topics: ["profile"] });
-  bus.publish([profile.counsellor_id], { type: "changed", topics: ["caseload"] });
+  bus.publish([counsellor_id], { type: "changed", topics: ["caseload"] });
+}
+
+/** Publishes a change that the person made, and returns their profile as it now is. */
+export async function announceProfile(platform: Platform, id: string): Promise<Profile> {
+  const profile = await loadProfile(platform.db, id);
+  publishProfileChange(platform, profile);
   return profile;
 }

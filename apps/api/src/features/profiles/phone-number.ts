@@ -1,6 +1,7 @@
 import { withLatinDigits } from "@overseas/domain/eligibility/typed-number";
-import { getCountryCallingCode, parsePhoneNumberFromString } from "libphonenumber-js";
-import type { CountryCode } from "libphonenumber-js";
+// Only the full metadata knows which ranges are in use; the default checks little but length.
+import { getCountryCallingCode, parsePhoneNumberFromString } from "libphonenumber-js/max";
+import type { CountryCode } from "libphonenumber-js/max";
 import { badFields } from "../../platform/refusal.ts";
 
 /** A number as people type it, in E.164. */
@@ -13,4 +14,9 @@ export function readPhoneNumber(typed: string, region: string): string {
   throw badFields({
     phone: "Check the number. If it is from abroad, start with + and its country code",
   });
+}
+
+/** By country and not by calling code, which Jamaica shares with the USA. */
+export function isFromAbroad(phone: string, region: string): boolean {
+  return parsePhoneNumberFromString(phone)?.country !== region;
 }

@@ -49,3 +49,5 @@ export const profiles = pgTable(
       .where(sql`${table.role} = 'counsellor'`),
   ],
 );
+
+export type Account = typeof profiles.$inferSelect;

@@ -8,7 +8,6 @@ import {
   requestPhoneCode,
   resetPassword,
   signUp,
-  verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
 import type { AccessCase } from "../../testing/access-case.ts";
 
@@ -23,5 +22,4 @@ export const accessCases: AccessCase[] = [
   requestPhoneCode,
   resetPassword,
   signUp,
-  verifyPhone,
 ].map((endpoint) => ({ endpoint, guards: "nothing" }));

@@ -6,11 +6,13 @@ import { z } from "zod";
 import type { Platform } from "../../platform/platform.ts";
 import type { RateLimit } from "../../platform/rate-limiter.ts";
 import { validate } from "../../platform/read-input.ts";
-import { badFields, fieldConflict, notSignedIn, whenTaken } from "../../platform/refusal.ts";
+import { badFields, fieldConflict, notSignedIn } from "../../platform/refusal.ts";
 import type { Refusal } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { transact } from "../../platform/transaction.ts";
+import { lockEmail } from "./holders.ts";
 import { hashPassword, passwordMatches, stillHasPassword } from "./passwords.ts";
-import { announceEnded, deleteSessions } from "./sessions.ts";
+import { endSessions } from "./sessions.ts";
 import { profiles } from "../profiles/tables.ts";
 
 /** A phone left unlocked must not be a place to guess its owner's password. */
@@ -43,16 +45,15 @@ export async function replacePassword(
   if (!(await passwordMatches(own.password_hash, body.current_password)))
     throw wrongPassword("current_password");
   const password_hash = await hashPassword(body.new_password);
-  const ended = await platform.db.transaction(async (tx) => {
+  await transact(platform, async (tx) => {
     const changed = await tx
       .update(profiles)
       .set({ password_hash })
       .where(stillHasPassword(actor.id, own.password_hash))
       .returning({ id: profiles.id });
     if (changed.length === 0) throw wrongPassword("current_password");
-    return deleteSessions(tx, actor.id, actor.session_id);
+    await endSessions(platform, tx, actor.id, actor.session_id);
   });
-  announceEnded(platform, ended);
 }
 
 export async function replaceEmail(
@@ -64,11 +65,17 @@ export async function replaceEmail(
   const isFirst = !own.email;
   if (isFirst) validate(z.object({ password: newPasswordField }), { password });
   else if (!(await passwordMatches(own.password_hash, password))) throw wrongPassword("password");
-  const changed = await platform.db
-    .update(profiles)
-    .set({ email, ...(isFirst && { password_hash: await hashPassword(password) }) })
-    .where(stillHasPassword(actor.id, own.password_hash))
-    .returning({ id: profiles.id })
-    .catch(whenTaken(fieldConflict("email_taken", "email", "That e-mail already has an account")));
-  if (changed.length === 0) throw wrongPassword("password");
+  const password_hash = isFirst ? await hashPassword(password) : own.password_hash;
+  await transact(platform, async (tx) => {
+    const holder = await lockEmail(tx, email);
+    if (holder && holder.id !== actor.id) {
+      throw fieldConflict("email_taken", "email", "That e-mail already has an account");
+    }
+    const changed = await tx
+      .update(profiles)
+      .set({ email, password_hash })
+      .where(stillHasPassword(actor.id, own.password_hash))
+      .returning({ id: profiles.id });
+    if (changed.length === 0) throw wrongPassword("password");
+  });
 }

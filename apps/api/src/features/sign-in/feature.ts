@@ -8,25 +8,27 @@ import {
   requestPhoneCode,
   resetPassword,
   signUp,
-  verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
 import type { SignIn } from "@overseas/domain/accounts/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { clientAddress } from "../../platform/client-address.ts";
 import type { Platform } from "../../platform/platform.ts";
-import { notSignedIn } from "../../platform/refusal.ts";
+import { notSignedIn, Refusal } from "../../platform/refusal.ts";
 import { route } from "../../platform/route.ts";
 import type { Http } from "../../platform/route.ts";
 import { sessionIdOf } from "./access-token.ts";
 import { replaceEmail, replacePassword } from "./change-credentials.ts";
+import { refuseIfDeleted } from "./deleted-account-tokens.ts";
 import { resetPasswordByCode } from "./password-reset.ts";
 import { logInWithPassword, signUpStudent } from "./password-sign-in.ts";
-import { logInWithPhoneCode, provePhone, textPhoneCode } from "./phone-sign-in.ts";
+import { logInWithPhoneCode } from "./phone-sign-in.ts";
 import { announceProfile, loadProfile } from "../profiles/load-profile.ts";
 import { clearRefreshCookie, readRefreshCookie, writeRefreshCookie } from "./refresh-cookie.ts";
 import { endSession, endSessionOfToken, rotateTokens } from "./sessions.ts";
 import type { Tokens } from "./sessions.ts";
 import { sweepExpiredJob } from "./sweep-expired.ts";
+import { sessions } from "./tables.ts";
+import { textPhoneCode } from "./text-phone-code.ts";
 
 async function answerSignIn(
   { db }: Platform,
@@ -72,23 +74,28 @@ export const signInFeature: Feature = {
     route(logInByPhone, async (platform, { body, http }) =>
       answerSignIn(platform, http, await logInWithPhoneCode(platform, body), body.refresh_cookie),
     ),
-    route(resetPassword, async (platform, { body, http }) =>
-      answerSignIn(platform, http, await resetPasswordByCode(platform, body), body.refresh_cookie),
-    ),
+    route(resetPassword, async (platform, { body, http }) => {
+      const address = clientAddress(http.env.incoming, platform.config);
+      const tokens = await resetPasswordByCode(platform, { ...body, address });
+      return answerSignIn(platform, http, tokens, body.refresh_cookie);
+    }),
     route(refreshSignIn, async (platform, { body, http }) => {
       const token = presentedToken(http, body);
       if (!token) throw notSignedIn();
-      return answerSignIn(platform, http, await rotateTokens(platform, token), !body.refresh_token);
+      try {
+        const tokens = await rotateTokens(platform, token);
+        return await answerSignIn(platform, http, tokens, !body.refresh_token);
+      } catch (error) {
+        // Asked last, since the deletion may commit at any moment of the refresh.
+        if (error instanceof Refusal) await refuseIfDeleted(platform, token);
+        throw error;
+      }
     }),
     route(logOut, async (platform, { body, http }) => {
       const token = presentedToken(http, body);
       if (token) await endSessionOfToken(platform, token);
       else await endBearerSession(platform, http);
       if (body.account_id) clearRefreshCookie(http, body.account_id);
-    }),
-    route(verifyPhone, async (platform, { actor, body }) => {
-      await provePhone(platform, actor, body);
-      return announceProfile(platform, actor.id);
     }),
     route(changeEmail, async (platform, { actor, body }) => {
       await replaceEmail(platform, actor, body);
@@ -97,4 +104,5 @@ export const signInFeature: Feature = {
     route(changePassword, (platform, { actor, body }) => replacePassword(platform, actor, body)),
   ],
   jobs: [sweepExpiredJob],
+  incidentalTables: [sessions],
 };

@@ -1,9 +1,12 @@
 import { createHmac, randomInt } from "node:crypto";
 import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields } from "../../platform/refusal.ts";
+import { transact } from "../../platform/transaction.ts";
+import type { Transaction } from "../../platform/transaction.ts";
 import { oneTimeCodes } from "./tables.ts";
 
 const WRONG_TRIES = 5;
@@ -39,42 +42,51 @@ export async function storeCode(
     .onConflictDoUpdate({ target: oneTimeCodes.subject, set: fresh });
 }
 
-/** Checks a code without using it up. The try is counted in the same statement, so parallel guesses gain nothing. */
-async function checkCode(platform: Platform, subject: string, code: string): Promise<void> {
-  const hash = digest(platform, subject, code);
-  const [stored] = await platform.db
-    .update(oneTimeCodes)
-    .set({ tries_left: sql`${oneTimeCodes.tries_left} - (${oneTimeCodes.hash} <> ${hash})::int` })
-    .where(
-      and(
-        eq(oneTimeCodes.subject, digest(platform, subject)),
-        gt(oneTimeCodes.tries_left, 0),
-        gt(oneTimeCodes.expires_at, platform.now().toISOString()),
-      ),
-    )
-    .returning({ hash: oneTimeCodes.hash });
-  if (stored?.hash !== hash) throw badFields(WRONG_CODE);
+function isWaitingFor(platform: Platform, subject: string): SQL | undefined {
+  return and(
+    eq(oneTimeCodes.subject, digest(platform, subject)),
+    gt(oneTimeCodes.expires_at, platform.now().toISOString()),
+  );
+}
+
+export async function cancelCode(platform: Platform, tx: Db, subject: string): Promise<void> {
+  await tx.delete(oneTimeCodes).where(isWaitingFor(platform, subject));
 }
 
 /** Uses the code up together with `work`. If `work` refuses, the code stays good for another use. */
-export async function spendCode<Result>(
+export function spendCode<Result>(
   platform: Platform,
   subject: string,
   code: string,
-  work: (tx: Db) => Promise<Result>,
+  work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  await checkCode(platform, subject, code);
-  return platform.db.transaction(async (tx) => {
+  const hash = digest(platform, subject, code);
+  return transact(platform, async (tx) => {
     const spent = await tx
       .delete(oneTimeCodes)
-      .where(
-        and(
-          eq(oneTimeCodes.subject, digest(platform, subject)),
-          eq(oneTimeCodes.hash, digest(platform, subject, code)),
-        ),
-      )
+      .where(and(isWaitingFor(platform, subject), eq(oneTimeCodes.hash, hash)))
       .returning();
     if (spent.length === 0) throw badFields(WRONG_CODE);
     return work(tx);
   });
+}
+
+/**
+ * A texted code is short enough to guess, so a few wrong tries void it. Each is
+ * counted in the statement that checks it, so parallel guesses gain nothing.
+ */
+export async function spendTextedCode<Result>(
+  platform: Platform,
+  phone: string,
+  code: string,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const hash = digest(platform, phone, code);
+  const [stored] = await platform.db
+    .update(oneTimeCodes)
+    .set({ tries_left: sql`${oneTimeCodes.tries_left} - (${oneTimeCodes.hash} <> ${hash})::int` })
+    .where(and(isWaitingFor(platform, phone), gt(oneTimeCodes.tries_left, 0)))
+    .returning({ hash: oneTimeCodes.hash });
+  if (stored?.hash !== hash) throw badFields(WRONG_CODE);
+  return spendCode(platform, phone, code, work);
 }

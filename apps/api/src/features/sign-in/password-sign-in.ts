@@ -1,12 +1,16 @@
 import { and, eq, isNull } from "drizzle-orm";
+import { onlyRow } from "../../platform/database.ts";
 import { perPlatform } from "../../platform/per-platform.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { RateLimit } from "../../platform/rate-limiter.ts";
 import { fieldConflict, Refusal } from "../../platform/refusal.ts";
+import { transact } from "../../platform/transaction.ts";
+import { lockEmail } from "./holders.ts";
 import { hashPassword, passwordMatches, stillHasPassword } from "./passwords.ts";
-import { openSession, openSessionIn } from "./sessions.ts";
+import { openSessionIn } from "./sessions.ts";
 import type { Tokens } from "./sessions.ts";
 import { profiles } from "../profiles/tables.ts";
+import type { Account } from "../profiles/tables.ts";
 
 interface Attempt {
   email: string;
@@ -22,32 +26,33 @@ const SIGN_UPS: RateLimit = { name: "sign-up", tries: 1000, seconds: 3600 };
 
 export async function signUpStudent(platform: Platform, attempt: Attempt): Promise<Tokens> {
   await platform.limiter.spend(SIGN_UPS, attempt.address);
-  const [created] = await platform.db
-    .insert(profiles)
-    .values({
-      role: "student",
-      email: attempt.email,
-      password_hash: await hashPassword(attempt.password),
-    })
-    .onConflictDoNothing()
-    .returning({ id: profiles.id });
-  if (created) return openSession(platform, created.id);
-  throw fieldConflict(
-    "email_taken",
-    "email",
-    "That e-mail already has an account. Sign in instead",
-  );
+  const { email } = attempt;
+  const password_hash = await hashPassword(attempt.password);
+  return transact(platform, async (tx) => {
+    if (await lockEmail(tx, email)) {
+      throw fieldConflict(
+        "email_taken",
+        "email",
+        "That e-mail already has an account. Sign in instead",
+      );
+    }
+    const created = await tx
+      .insert(profiles)
+      .values({ role: "student", email, password_hash })
+      .returning({ id: profiles.id });
+    return openSessionIn(platform, tx, onlyRow(created).id);
+  });
 }
 
 /** Null unless the password is the account's own. */
-async function openWithPassword(platform: Platform, attempt: Attempt): Promise<Tokens | null> {
-  const [account] = await platform.db
-    .select({ id: profiles.id, password_hash: profiles.password_hash })
-    .from(profiles)
-    .where(and(eq(profiles.email, attempt.email), isNull(profiles.disabled_at)));
-  const matches = await passwordMatches(account?.password_hash ?? null, attempt.password);
+async function openWithPassword(
+  platform: Platform,
+  account: Pick<Account, "id" | "password_hash"> | undefined,
+  password: string,
+): Promise<Tokens | null> {
+  const matches = await passwordMatches(account?.password_hash ?? null, password);
   if (!account || !matches) return null;
-  return platform.db.transaction(async (tx) => {
+  return transact(platform, async (tx) => {
     const [unchanged] = await tx
       .select({ id: profiles.id })
       .from(profiles)
@@ -58,27 +63,27 @@ async function openWithPassword(platform: Platform, attempt: Attempt): Promise<T
 }
 
 /** Tries are spent before the check, so that parallel guesses cannot overshoot. All but a wrong guess get them back. */
-async function guess(platform: Platform, attempt: Attempt, pair: string): Promise<Tokens> {
-  const { limiter } = platform;
-  const limits: [RateLimit, string][] = [
-    [GUESSES_AT_ONE_ACCOUNT, pair],
-    [GUESSES_FROM_ANYWHERE, attempt.email],
-    [GUESSES_AT_ANY_ACCOUNT, attempt.address],
-  ];
-  const refundable: typeof limits = [];
-  try {
-    for (const counted of limits) {
-      // A try that is refused has been counted too.
-      refundable.push(counted);
-      await limiter.spend(...counted);
-    }
-    const tokens = await openWithPassword(platform, attempt);
-    if (tokens) return tokens;
-    refundable.length = 0;
-    throw new Refusal(401, "wrong_credentials", "That e-mail and password do not match");
-  } finally {
-    await Promise.all(refundable.map((counted) => limiter.refund(...counted)));
-  }
+async function guess(platform: Platform, { email, password, address }: Attempt): Promise<Tokens> {
+  const [account] = await platform.db
+    .select({ id: profiles.id, password_hash: profiles.password_hash })
+    .from(profiles)
+    .where(and(eq(profiles.email, email), isNull(profiles.disabled_at)));
+  // Guesses count against the password that they missed, so a new one starts with none, from any address.
+  const target = `${email} ${account?.password_hash}`;
+  const refund = await platform.limiter.spendAll([
+    [GUESSES_AT_ONE_ACCOUNT, `${address} ${target}`],
+    [GUESSES_FROM_ANYWHERE, target],
+    [GUESSES_AT_ANY_ACCOUNT, address],
+  ]);
+  const tokens = await openWithPassword(platform, account, password).catch(
+    async (error: unknown) => {
+      await refund();
+      throw error;
+    },
+  );
+  if (!tokens) throw new Refusal(401, "wrong_credentials", "That e-mail and password do not match");
+  await refund();
+  return tokens;
 }
 
 const latestAttempts = perPlatform(() => new Map<string, Promise<Tokens>>());
@@ -87,7 +92,7 @@ const latestAttempts = perPlatform(() => new Map<string, Promise<Tokens>>());
 export function logInWithPassword(platform: Platform, attempt: Attempt): Promise<Tokens> {
   const pair = `${attempt.address} ${attempt.email}`;
   const latest = latestAttempts(platform);
-  const turn = Promise.allSettled([latest.get(pair)]).then(() => guess(platform, attempt, pair));
+  const turn = Promise.allSettled([latest.get(pair)]).then(() => guess(platform, attempt));
   latest.set(pair, turn);
   return turn.finally(() => latest.get(pair) === turn && latest.delete(pair));
 }

@@ -5,6 +5,7 @@ import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notSignedIn } from "../../platform/refusal.ts";
+import type { Transaction } from "../../platform/transaction.ts";
 import { signAccessToken } from "./access-token.ts";
 import { refreshTokens, sessions } from "./tables.ts";
 
@@ -16,6 +17,10 @@ export interface Tokens {
   refresh_token: string;
 }
 
+export function hashToken(token: string): string {
+  return hash("sha256", token);
+}
+
 async function issueTokens(
   platform: Platform,
   tx: Db,
@@ -23,7 +28,7 @@ async function issueTokens(
 ): Promise<Tokens> {
   const refresh_token = randomBytes(32).toString("base64url");
   await tx.insert(refreshTokens).values({
-    hash: hash("sha256", refresh_token),
+    hash: hashToken(refresh_token),
     session_id: session.id,
     generation: session.used_generation + 1,
     expires_at: addDays(platform.now(), REFRESH_TOKEN_DAYS).toISOString(),
@@ -54,7 +59,7 @@ async function findRefreshToken(
     .from(refreshTokens)
     .where(
       and(
-        eq(refreshTokens.hash, hash("sha256", token)),
+        eq(refreshTokens.hash, hashToken(token)),
         gt(refreshTokens.expires_at, now().toISOString()),
       ),
     );
@@ -88,29 +93,22 @@ export async function endSession({ db, bus }: Platform, sessionId: string): Prom
   if (ended) bus.publish([ended.profile_id], { type: "signed_out", session_id: sessionId });
 }
 
-interface EndedSessions {
-  profile_id: string;
-  session_ids: string[];
-}
-
-/** Ends an account's sign-ins inside a transaction. Follow the commit with `announceEnded`. */
-export async function deleteSessions(
-  tx: Db,
+/** Ends an account's sign-ins, and closes their sockets after the commit. */
+export async function endSessions(
+  { bus }: Platform,
+  tx: Transaction,
   profileId: string,
   exceptId?: string,
-): Promise<EndedSessions> {
+): Promise<void> {
   const ended = await tx
     .delete(sessions)
     .where(
       and(eq(sessions.profile_id, profileId), exceptId ? ne(sessions.id, exceptId) : undefined),
     )
     .returning({ id: sessions.id });
-  return { profile_id: profileId, session_ids: ended.map(({ id }) => id) };
-}
-
-export function announceEnded({ bus }: Platform, { profile_id, session_ids }: EndedSessions): void {
-  for (const session_id of session_ids)
-    bus.publish([profile_id], { type: "signed_out", session_id });
+  tx.afterCommit(() => {
+    for (const { id } of ended) bus.publish([profileId], { type: "signed_out", session_id: id });
+  });
 }
 
 export async function endSessionOfToken(platform: Platform, token: string): Promise<void> {

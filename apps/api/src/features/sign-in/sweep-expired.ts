@@ -1,14 +1,14 @@
 import { eq, lt, notExists } from "drizzle-orm";
 import type { Job } from "../../platform/jobs.ts";
-import { oneTimeCodes, refreshTokens, sessions } from "./tables.ts";
+import { deletedAccountTokens, oneTimeCodes, refreshTokens, sessions } from "./tables.ts";
 
 export const sweepExpiredJob: Job = {
   name: "sweep-expired-sign-ins",
   cron: "40 * * * *",
   async run({ db, now }) {
-    const instant = now().toISOString();
-    await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expires_at, instant));
-    await db.delete(refreshTokens).where(lt(refreshTokens.expires_at, instant));
+    for (const table of [oneTimeCodes, refreshTokens, deletedAccountTokens]) {
+      await db.delete(table).where(lt(table.expires_at, now().toISOString()));
+    }
     const ownTokens = db
       .select()
       .from(refreshTokens)

@@ -29,10 +29,17 @@ export const refreshTokens = pgTable(
   (table) => [index("refresh_tokens_by_session").on(table.session_id)],
 );
 
+/** All that is kept of a deleted account's sign-ins, so that its other devices can learn of it. */
+export const deletedAccountTokens = pgTable("deleted_account_tokens", {
+  hash: text().primaryKey(),
+  expires_at: instant().notNull(),
+});
+
 /** A texted or an administrator's code. Subject and code are both keyed hashes. */
 export const oneTimeCodes = pgTable("one_time_codes", {
   subject: text().primaryKey(),
   hash: text().notNull(),
+  /** Counted down for a texted code alone. */
   tries_left: integer().notNull(),
   expires_at: instant().notNull(),
 });
