@@ -17,6 +17,13 @@ export interface Tab {
   symbol: SFSymbol;
   /** How many things wait there. */
   count?: number;
+  /** What has gone wrong there, in words for a screen reader. A red "!" takes the count's place. */
+  alert?: string;
+}
+
+function badgeOf({ count, alert }: Tab): string | undefined {
+  if (alert) return "!";
+  return count ? formatCount(count) : undefined;
 }
 
 /** The system bar on iOS, and elsewhere a flat bar or a wide window's rail, from one table of tabs. */
@@ -24,10 +31,7 @@ export function RoleTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const badged = tabs.map(({ count, ...tab }) => ({
-    ...tab,
-    badge: count ? formatCount(count) : undefined,
-  }));
+  const badged = tabs.map((tab) => ({ ...tab, badge: badgeOf(tab) }));
   if (SystemTabs) return <SystemTabs tabs={badged} tint={colors.blue} />;
   return (
     <Tabs

@@ -40,17 +40,18 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={rail ? styles.railTabs : styles.tabs}>
-        {tabs.map(({ name, label, icon, badge }) => {
+        {tabs.map(({ name, label, icon, badge, alert }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const current = route === state.routes[state.index];
+          const news = alert ?? (badge && t`${badge} new`);
           const color = current ? "blue" : "muted";
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={current}
-              aria-label={badge ? t`${label}, ${badge} new` : label}
+              aria-label={news ? `${label}, ${news}` : label}
               style={[
                 styles.tab,
                 !rail && styles.share,
@@ -72,7 +73,7 @@ export function TabBar({
                 {label}
               </Text>
               {badge !== undefined && (
-                <View style={[styles.badge, { backgroundColor: colors.blue }]}>
+                <View style={[styles.badge, { backgroundColor: alert ? colors.red : colors.blue }]}>
                   <Text variant="captionStrong" color="card" allowFontScaling={false}>
                     {badge}
                   </Text>
