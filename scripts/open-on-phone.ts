@@ -3,7 +3,21 @@ import { once } from "node:events";
 import { isIPv4 } from "node:net";
 import { networkInterfaces } from "node:os";
 import { createInterface } from "node:readline";
+import app from "../apps/mobile/package.json" with { type: "json" };
 import { type Command, ROOT, run } from "./command.ts";
+
+const SDK = Number.parseInt(app.dependencies.expo);
+
+function howToOpen(origin: string): string {
+  return `
+On any phone on this network, open ${origin} in its browser.
+
+The QR code below opens the native app, and needs Expo Go for SDK ${SDK}:
+  Android  Install that version from https://expo.dev/go
+  iPhone   The App Store's stops at SDK 54, so it takes your own TestFlight
+           build of Expo Go, and an Expo sign-in. See docs/phones.md.
+`;
+}
 
 /**
  * Serves the demo on one address of this machine, and beside it Expo's
@@ -37,6 +51,7 @@ export async function openOnPhone(
   });
   const origin = await Promise.race([announced, stopped]);
   if (typeof origin !== "string") return 1;
+  console.log(howToOpen(origin));
 
   const reach = address.startsWith("127.") ? "--localhost" : "--lan";
   const code = await run(

@@ -1,6 +1,7 @@
 import { refreshSignIn, type SignIn } from "@overseas/domain/accounts/endpoints";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import { hasStatus, localFailure } from "./api-error.ts";
+import { reportFailure } from "./report-failure.ts";
 import type { Transport } from "./transport.ts";
 
 /** The refresh token, or in a browser the account whose cookie holds it. */
@@ -12,13 +13,16 @@ export interface ProofStore {
   write: (refreshToken: string) => Promise<void>;
 }
 
+/** Only the server's own word counts as `deleted`, since it costs the device its outbox. */
+export type SignInRefusal = "expired" | "deleted";
+
 export interface TokenKeeperOptions {
   transport: Transport;
   store: ProofStore;
   /** From a sign-in just made. Without one, the first call refreshes. */
   accessToken?: string;
   /** The server has ended this sign-in. Nothing else counts: no outage signs anyone out. */
-  onRefused?: () => void;
+  onRefused?: (refusal: SignInRefusal) => void;
 }
 
 /** Holds one sign-in's access token, in memory only, and renews it once however many ask. */
@@ -63,23 +67,23 @@ export class TokenKeeper {
     const body = await store.read().catch(() => {
       throw localFailure("storage_locked");
     });
-    if (!body) return this.refuse();
+    if (!body) return this.refuse("expired");
 
     const pair = (await transport
       .send(refreshSignIn, { body }, { lifetime: this.lifetime })
       .catch((error: unknown) => {
-        if (hasStatus(error, 401)) this.refuse();
-        throw error;
+        if (!hasStatus(error, 401)) throw error;
+        this.refuse(error.code === "account_deleted" ? "deleted" : "expired");
       })) as SignIn;
     // A failed write loses nothing: the stored token works until its successor is used.
-    if (pair.refresh_token) await store.write(pair.refresh_token).catch(() => {});
+    if (pair.refresh_token) await store.write(pair.refresh_token).catch(reportFailure);
     this.accessToken = pair.access_token;
     return pair.access_token;
   }
 
-  private refuse(): never {
+  private refuse(refusal: SignInRefusal): never {
     this.isRefused = true;
-    if (!this.lifetime.aborted) this.options.onRefused?.();
+    if (!this.lifetime.aborted) this.options.onRefused?.(refusal);
     throw localFailure("signed_out");
   }
 }

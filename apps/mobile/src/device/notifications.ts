@@ -1,80 +1,52 @@
-import type * as ExpoNotifications from "expo-notifications";
+import { openSettings } from "expo-linking";
+import * as System from "expo-notifications";
+import type { NotificationAccess, Notifications } from "./notifications-types";
 
-type NotificationAccess = "allowed" | "refused" | "unavailable";
-
-interface Notice {
-  /** A notice replaces an earlier one with the same key. */
-  key: string;
-  title: string;
-  /** Handed back when the notice is opened. */
-  data: Record<string, unknown>;
+function accessOf({
+  status,
+  canAskAgain,
+}: System.NotificationPermissionsStatus): NotificationAccess {
+  if (status === System.PermissionStatus.GRANTED) return "allowed";
+  // Android 13 and later say "denied" before anyone has been asked.
+  return canAskAgain ? "askable" : "refused";
 }
 
-/**
- * Importing the module throws in Expo Go on Android, so it is loaded on use. Only local
- * notifications are used: asking for an Expo push token would call a hosted service.
- */
-async function attempt<Result>(
-  task: (module: typeof ExpoNotifications) => Result | Promise<Result>,
-): Promise<Result | undefined> {
-  try {
-    return await task(require("expo-notifications") as typeof ExpoNotifications);
-  } catch {
-    return undefined;
-  }
-}
+/** Local notifications only: asking for an Expo push token would call a hosted service. */
+export const notifications: Notifications = {
+  access: async () => accessOf(await System.getPermissionsAsync()),
+  askForAccess: async () => accessOf(await System.requestPermissionsAsync()),
+  openSettings,
 
-let hasAsked = false;
-
-export const notifications = {
-  /** Asks the person at most once a launch, and only for as long as the system lets it. */
-  async requestAccess(): Promise<NotificationAccess> {
-    const permission = await attempt(async (module) => {
-      const current = await module.getPermissionsAsync();
-      // Android 13 and later report "denied" before anyone has been asked, so the status is no guide.
-      if (current.granted || !current.canAskAgain || hasAsked) return current;
-      hasAsked = true;
-      return module.requestPermissionsAsync();
+  async show({ title, link }) {
+    if ((await notifications.access()) !== "allowed") return false;
+    await System.scheduleNotificationAsync({
+      identifier: link.href,
+      content: { title, data: link },
+      trigger: null,
     });
-    if (!permission) return "unavailable";
-    return permission.granted ? "allowed" : "refused";
+    return true;
   },
 
-  /** Resolves to whether it was shown. */
-  async show({ key, title, data }: Notice): Promise<boolean> {
-    const shown = await attempt(async (module) => {
-      if (!(await module.getPermissionsAsync()).granted) return false;
-      module.setNotificationHandler({
-        handleNotification: async () => ({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: true,
-          shouldSetBadge: false,
-        }),
-      });
-      await module.scheduleNotificationAsync({
-        identifier: key,
-        content: { title, data },
-        trigger: null,
-      });
-      return true;
-    });
-    return shown ?? false;
-  },
+  dismiss: ({ href }) => System.dismissNotificationAsync(href),
+  dismissAll: () => System.dismissAllNotificationsAsync(),
 
-  /** Includes the notice that launched the app. Returns the function that stops listening. */
-  onOpen(listener: (data: Notice["data"]) => void): () => void {
-    const subscription = attempt((module) => {
-      function open(response: ExpoNotifications.NotificationResponse | null): void {
-        if (!response) return;
-        module.clearLastNotificationResponse();
-        listener(response.notification.request.content.data ?? {});
-      }
-      open(module.getLastNotificationResponse());
-      return module.addNotificationResponseReceivedListener(open);
+  onOpen(listener) {
+    // Without a handler, whatever comes while the app is open is dropped, reminders included.
+    System.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
     });
-    return () => void subscription.then((active) => active?.remove());
+    function open(response: System.NotificationResponse | null): void {
+      if (!response) return;
+      System.clearLastNotificationResponse();
+      listener(response.notification.request.content.data ?? {});
+    }
+    open(System.getLastNotificationResponse());
+    const subscription = System.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
   },
-
-  clear: (): Promise<void> => attempt((module) => module.dismissAllNotificationsAsync()),
 };

@@ -2,3 +2,5 @@
 export function PageTitle(_props: { title: string }): null {
   return null;
 }
+
+export function setTitleCount(_count: number): void {}

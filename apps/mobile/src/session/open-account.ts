@@ -1,15 +1,17 @@
 import { createApiClient } from "@overseas/client/api-client";
 import { LiveConnection } from "@overseas/client/live-connection";
-import { TokenKeeper } from "@overseas/client/token-keeper";
+import { reportFailure } from "@overseas/client/report-failure";
+import { type SignInRefusal, TokenKeeper } from "@overseas/client/token-keeper";
 import { getProfile } from "@overseas/domain/accounts/endpoints";
 import type { Profile } from "@overseas/domain/accounts/profile";
 import { focusManager, onlineManager, QueryObserver } from "@tanstack/react-query";
 import { appWindow } from "../device/app-window";
+import { backgroundChecks } from "../device/background-checks";
 import { type Account, PROFILE_KEY } from "./account";
 import type { AccountEngine } from "./account-engine";
 import { cacheKey, profileKey, proofStoreOf, rememberProfile } from "./account-storage";
 import { createQueryClient } from "./create-query-client";
-import { keepCacheLive, restoredEditions } from "./keep-cache-live";
+import { keepCacheLive } from "./keep-cache-live";
 import { transport } from "./server";
 import { keepCacheStored } from "./stored-cache";
 
@@ -19,13 +21,24 @@ interface OpenAccountOptions {
   engines: AccountEngine[];
   onProfile: (profile: Profile) => void;
   /** The server refused the sign-in, or another window signed it out. */
-  onEnded: () => void;
+  onEnded: (refusal: SignInRefusal) => void;
 }
 
 export interface OpenAccount {
   account: Account;
   /** Stops everything at once. Replies still on their way reach nothing. */
   close: () => void;
+}
+
+/** An app that the system woke for a few seconds needs no socket until someone opens it. */
+function keepConnected(live: LiveConnection): () => void {
+  let hasStarted = !backgroundChecks.isHeadless();
+  if (hasStarted) live.start();
+  return focusManager.subscribe((isFocused) => {
+    if (hasStarted) live.setForeground(isFocused);
+    else if (isFocused) live.start();
+    hasStarted ||= isFocused;
+  });
 }
 
 /** Opens from what the device has stored, and waits for no request. */
@@ -62,14 +75,13 @@ export async function openAccount(options: OpenAccountOptions): Promise<OpenAcco
       if (!data || data === profile) return;
       profile = data;
       onProfile(data);
-      rememberProfile(data).catch(() => {});
+      rememberProfile(data).catch(reportFailure);
     }),
     onlineManager.subscribe((isOnline) => isOnline && live.reconnect()),
-    focusManager.subscribe((isFocused) => live.setForeground(isFocused)),
-    appWindow.onKeyRemoved(profileKey(id), onEnded),
+    appWindow.onKeyRemoved(profileKey(id), () => onEnded("expired")),
     ...engines.map((engine) => engine.start(account)),
+    keepConnected(live),
   ];
-  live.start(restoredEditions(queryClient));
 
   return {
     account,

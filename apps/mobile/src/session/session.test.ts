@@ -100,6 +100,20 @@ describe("accounts", () => {
     expect(onDevice()).not.toContain(STUDENT.id);
   });
 
+  test.each([
+    [401, "account_deleted", 1],
+    [401, "not_signed_in", 0],
+    [403, "account_deleted", 0],
+  ])("a refresh answered %i %s erases the queue %i times", async (status, code, times) => {
+    await signedIn();
+    const engine = { start: () => () => {}, erase: jest.fn() };
+    phone.routes["/auth/refresh"] = () => refusal(status, code);
+    await phone.launch([engine]);
+    await settle();
+    expect(engine.erase).toHaveBeenCalledTimes(times);
+    expect(phone.requests.map(({ url }) => url)).not.toContain("/auth/logout");
+  });
+
   test("a deletion whose socket closes before its answer still erases everything", async () => {
     const engine = { start: () => () => {}, erase: jest.fn() };
     const app = await signedIn(STUDENT, [engine]);

@@ -1,7 +1,10 @@
+import { reportFailure } from "@overseas/client/report-failure";
+import type { SignInRefusal } from "@overseas/client/token-keeper";
 import type { SignIn } from "@overseas/domain/accounts/endpoints";
 import type { Profile } from "@overseas/domain/accounts/profile";
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { appWindow } from "../device/app-window";
+import { backgroundChecks } from "../device/background-checks";
 import { usesRefreshCookie } from "../device/secure-store";
 import type { AccountEngine } from "./account-engine";
 import {
@@ -19,28 +22,51 @@ import { keepCacheStored } from "./stored-cache";
 import { watchLinks } from "./wanted-link";
 import { watchDevice } from "./watch-device";
 
+type Ending = SignInRefusal | "signed_out";
+
 let engines: AccountEngine[] = [];
 let open: OpenAccount | undefined;
 /** The last account's erasure, which the next sign-in must not overtake. */
 let erasing: Promise<unknown> = Promise.resolve();
 let pendingDeletion: Promise<unknown> = Promise.resolve();
+let leaving: Promise<void> = Promise.resolve();
 
 /** Runs once, at launch, and opens the remembered account if there is one. */
 export async function startSession(accountEngines: AccountEngine[]): Promise<void> {
   engines = accountEngines;
+  if (backgroundChecks.isHeadless()) focusManager.setFocused(false);
   watchDevice();
   onlineManager.subscribe((isOnline) => isOnline && void finishSignOuts());
   void finishSignOuts();
 
+  const links = watchLinks().catch(reportFailure);
   const [profiles] = await Promise.all([
     rememberedProfiles().catch(() => []),
     keepCacheStored(publicQueries, "public-cache"),
-    watchLinks(),
+    // Android does not say which link opened the app until it has a screen.
+    backgroundChecks.isHeadless() || links,
   ]);
   const id = await appWindow.chooseAccount(profiles.map((profile) => profile.id));
   const profile = profiles.find((remembered) => remembered.id === id);
   if (profile) await enter(profile);
   else useSession.setState({ status: "signed_out", hasExpired: false }, true);
+}
+
+/**
+ * Brings the open account up to date, once and with no socket. It goes through the account's own
+ * client, so there is never a second keeper to race the first for the refresh token.
+ */
+export async function syncAccount(): Promise<void> {
+  const account = open?.account;
+  if (!account) return;
+  try {
+    // No network, a locked secure store or an ended sign-in shows here, and ends the run.
+    await account.live.catchUpOnce();
+    await Promise.all(engines.map(async (engine) => engine.sync?.(account).catch(reportFailure)));
+  } finally {
+    // The system may end the app as soon as this returns.
+    await leaving;
+  }
 }
 
 /** The accounts that this browser's other tabs are signed in to. */
@@ -56,7 +82,9 @@ export async function enter(profile: Profile, accessToken?: string): Promise<voi
     accessToken,
     engines,
     onProfile: (latest) => useSession.setState({ profile: latest }),
-    onEnded: () => void expire(),
+    onEnded(refusal) {
+      leaving = leaveRefused(refusal);
+    },
   });
   open?.close();
   open = opened;
@@ -96,7 +124,7 @@ export function countUnsent(): number {
 
 /** Takes effect on the device at once, and on the server as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-  await leave({ hasExpired: false });
+  await leave("signed_out");
   void finishSignOuts();
 }
 
@@ -106,28 +134,29 @@ export async function signOutAfter(deletion: Promise<unknown>): Promise<void> {
   await pendingDeletion;
 }
 
-async function expire(): Promise<void> {
-  await pendingDeletion.catch(() => {});
-  await leave({ hasExpired: true });
+async function leaveRefused(refusal: SignInRefusal): Promise<void> {
+  await Promise.allSettled([pendingDeletion]);
+  await leave(refusal);
 }
 
-async function leave({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+async function leave(ending: Ending): Promise<void> {
   if (!open) return;
   const { account, close } = open;
   open = undefined;
   close();
   appWindow.setAccount(null);
-  // An expired sign-in keeps its queue, which is sent when the same person returns.
-  erasing = Promise.allSettled([hasExpired ? forgetAccount(account.id) : erase(account.id)]);
-  useSession.setState({ status: "signed_out", hasExpired }, true);
+  erasing = erase(account.id, ending).catch(reportFailure);
+  useSession.setState({ status: "signed_out", hasExpired: ending !== "signed_out" }, true);
   await erasing;
 }
 
-async function erase(id: string): Promise<void> {
+async function erase(id: string, ending: Ending): Promise<void> {
   try {
-    const proof = await proofStoreOf(id).read();
+    const proof = ending === "signed_out" && (await proofStoreOf(id).read());
     if (proof) await queueSignOut(proof);
   } finally {
-    await Promise.all([forgetAccount(id), ...engines.map(async (engine) => engine.erase?.(id))]);
+    // An expired sign-in keeps its queue, which is sent when the same person returns.
+    const erased = ending === "expired" ? [] : engines;
+    await Promise.all([forgetAccount(id), ...erased.map(async (engine) => engine.erase?.(id))]);
   }
 }

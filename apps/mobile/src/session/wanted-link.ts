@@ -1,4 +1,5 @@
 import { type Href, router } from "expo-router";
+import { useEffect } from "react";
 import { Linking } from "react-native";
 import { type Area, areaOf, useSession } from "./session-store";
 
@@ -11,6 +12,7 @@ const STARTS: Record<Area, string> = {
 const BEFORE_SIGN_IN = /^\/($|\?|sign-|phone-sign-in|forgot-password|finish-sign-up)/;
 
 let wanted: string | undefined;
+let hasNavigator = false;
 
 /** The route of a web address, of Expo Go's `exp://host/--/…`, or of the app's own scheme. */
 function routeOf(url: string): string {
@@ -26,10 +28,11 @@ function remember(url: string | null | undefined): void {
   if (!BEFORE_SIGN_IN.test(routeOf(url))) wanted = routeOf(url);
 }
 
-/** Keeps a link that arrives before sign-in. Await it before the session starts. */
+/** Keeps a link that arrives before sign-in. */
 export async function watchLinks(): Promise<void> {
   Linking.addEventListener("url", ({ url }) => remember(url));
   const url = await Linking.getInitialURL();
+  if (useSession.getState().status !== "starting") return remember(url);
   // The router itself opens the link of someone who turns out to be signed in.
   const unsubscribe = useSession.subscribe(() => {
     unsubscribe();
@@ -45,8 +48,18 @@ export function takeLanding(area: Area): string {
   return link && link.startsWith("/staff/") === (area === "staff") ? link : STARTS[area];
 }
 
+/** For the root navigator. An account can be open without one, in an app that the system woke. */
+export function useNavigatorPresence(): void {
+  useEffect(() => {
+    hasNavigator = true;
+    return () => {
+      hasNavigator = false;
+    };
+  }, []);
+}
+
 /** Opens a route now or, if the app is still starting, as soon as it lands. */
 export function openRoute(route: string): void {
-  if (isInside(areaOf(useSession.getState()))) router.navigate(route as Href);
+  if (hasNavigator && isInside(areaOf(useSession.getState()))) router.navigate(route as Href);
   else wanted = route;
 }

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { reportFailure } from "@overseas/client/report-failure";
 import type { PushPayload } from "@overseas/domain/contract/push-payload";
 import { focusManager } from "@tanstack/react-query";
 import { Platform } from "react-native";
@@ -8,8 +9,8 @@ import type { Account } from "@/session/account";
 import type { AccountEngine } from "@/session/account-engine";
 import { isThreadOpen } from "@/session/open-subject";
 import { openRoute } from "@/session/wanted-link";
+import { notificationOf } from "./notification-of";
 import { localPushGateway } from "./push-gateway";
-import { pushSubject } from "./push-subject";
 
 const TOAST_MS = 6000;
 
@@ -20,18 +21,18 @@ async function present(
 ): Promise<void> {
   const { kind, student_id } = payload;
   if (kind === "message" && isThreadOpen(student_id) && focusManager.isFocused()) return;
-  const { title, href } = pushSubject(payload, account.profile().role);
-  // A burst of messages is one notice.
-  const key = href;
-  if (await notifications.show({ key, title, data: { account_id: account.id, href } })) return;
-  toastKeys.add(key);
-  toast(title, {
-    id: key,
+  const notification = notificationOf(account, payload);
+  if (await notifications.show(notification).catch(reportFailure)) return;
+  // A burst of messages is one toast.
+  const { href } = notification.link;
+  toastKeys.add(href);
+  toast(notification.title, {
+    id: href,
     duration: TOAST_MS,
     action: {
       label: t`Open`,
       onClick() {
-        toast.dismiss(key);
+        toast.dismiss(href);
         openRoute(href);
       },
     },
@@ -46,19 +47,18 @@ export const pushEngine: AccountEngine = {
     const stops = [
       gateway.onReceive((payload) => void present(account, payload, toastKeys)),
       notifications.onOpen(({ account_id, href }) => {
-        if (account_id === account.id && typeof href === "string") openRoute(href);
+        if (account_id === account.id && href) openRoute(href);
       }),
       account.live.onEvent(({ type }) => {
-        if (type !== "ready") return;
-        void notifications.requestAccess();
+        if (type !== "ready" || account.profile().push_token) return;
         // The socket finds the device by its sign-in, so the local token need only name the route.
-        if (!account.profile().push_token) gateway.register(`local:${Platform.OS}`).catch(() => {});
+        gateway.register(`local:${Platform.OS}`).catch(reportFailure);
       }),
     ];
     return () => {
       for (const stop of stops) stop();
       for (const key of toastKeys) toast.dismiss(key);
-      void notifications.clear();
+      notifications.dismissAll().catch(reportFailure);
     };
   },
 };

@@ -1,3 +1,4 @@
+import { fakeSystem } from "./fake-system";
 import { SETTINGS } from "./samples";
 
 const MB = 1024 * 1024;
@@ -24,8 +25,8 @@ function androidStorage(values) {
 }
 
 export const reply = (status, body) => ({ status, data: JSON.stringify(body), headers: {} });
-export const refusal = (status) =>
-  reply(status, { error: { code: "refused", message: "Refused" } });
+export const refusal = (status, code = "refused") =>
+  reply(status, { error: { code, message: "Refused" } });
 
 /**
  * A phone whose storage outlives `launch`, with a server that knows the sign-in routes.
@@ -35,12 +36,16 @@ export function fakePhone() {
   const phone = {
     storage: new Map(),
     keychain: new Map(),
+    isKeychainLocked: false,
+    system: fakeSystem(),
     network: "up",
     routes: {},
     changes: { editions: { profile: "first" } },
     requests: [],
     sockets: [],
     launch,
+    launchApp,
+    wake,
   };
   const profiles = new Map();
   const pairOf = (id) => ({
@@ -81,15 +86,23 @@ export function fakePhone() {
     }
   }
 
-  /** Kills the app, if it is running, and starts it again. */
-  async function launch(engines = []) {
+  /** Kills the app, if it is running, and gives the next one fresh modules. */
+  function reset(appState) {
     jest.clearAllTimers();
     jest.resetModules();
     globalThis.WebSocket = FakeSocket;
-    jest.doMock("expo-router", () => ({}));
+    phone.system.install(appState);
+    jest.doMock("expo-router/entry", () => ({}));
+    jest.doMock("expo-router", () => ({ router: { navigate: jest.fn() } }));
+    jest.doMock("sonner-native", () => ({
+      toast: Object.assign(jest.fn(), { dismiss: jest.fn() }),
+    }));
     jest.doMock("@react-native-async-storage/async-storage", () => androidStorage(phone.storage));
     jest.doMock("expo-secure-store", () => ({
-      getItemAsync: async (key) => phone.keychain.get(key) ?? null,
+      async getItemAsync(key) {
+        if (phone.isKeychainLocked) throw new Error("User interaction is not allowed.");
+        return phone.keychain.get(key) ?? null;
+      },
       setItemAsync: async (key, value) => void phone.keychain.set(key, value),
       deleteItemAsync: async (key) => void phone.keychain.delete(key),
     }));
@@ -102,11 +115,36 @@ export function fakePhone() {
       }
       return { ...real, Transport };
     });
+  }
 
+  /** Starts a session with these engines alone. */
+  async function launch(engines = []) {
+    reset("active");
+    await require("../session").startSession(engines);
+    return controls();
+  }
+
+  /** Loads the bundle's real entry, and draws nothing. */
+  async function launchApp(appState = "active") {
+    reset(appState);
+    require("../../launch");
+    await jest.advanceTimersByTimeAsync(0);
+    return controls();
+  }
+
+  /** The system starts the closed app for its background task. Resolves to the task's results. */
+  async function wake() {
+    reset("background");
+    require("../../launch");
+    const results = phone.system.runTasks();
+    await jest.advanceTimersByTimeAsync(2000);
+    return Promise.race([results, "unfinished"]);
+  }
+
+  function controls() {
     const session = require("../session");
     const { currentAccount, useSession } = require("../session-store");
     const { onlineManager, QueryObserver } = require("@tanstack/react-query");
-    await session.startSession(engines);
     return {
       ...session,
       currentAccount,

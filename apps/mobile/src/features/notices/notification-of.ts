@@ -1,18 +1,19 @@
 import { t } from "@lingui/core/macro";
-import type { Role } from "@overseas/domain/accounts/profile";
 import type { PushPayload } from "@overseas/domain/contract/push-payload";
+import type { SystemNotification } from "@/device/notifications-types";
+import type { Account } from "@/session/account";
 
 /** What a push says and where it leads. The words give nothing away, since a lock screen may show them. */
-export function pushSubject(
+export function notificationOf(
+  account: Account,
   { kind, id, student_id }: PushPayload,
-  role: Role,
-): { title: string; href: string } {
+): SystemNotification {
   const student = `/staff/students/${student_id}?section=`;
   const subjects = {
     student: {
       application: { title: t`Your application has an update`, href: `/applications/${id}` },
       message: { title: t`New message from your counsellor`, href: "/messages" },
-      document: { title: t`A document has been reviewed`, href: "/documents" },
+      document: { title: t`A document has been reviewed or added`, href: "/documents" },
       visit: { title: t`A visit that you booked has changed`, href: "/visits" },
       batch: { title: t`A batch that you joined has changed`, href: "/test-prep" },
       counsellor: { title: t`You have a new counsellor`, href: "/messages" },
@@ -29,5 +30,6 @@ export function pushSubject(
       counsellor: { title: t`You have a new student`, href: `${student}applications` },
     },
   };
-  return subjects[role][kind];
+  const { title, href } = subjects[account.profile().role][kind];
+  return { title, link: { account_id: account.id, href } };
 }

@@ -1,0 +1,2 @@
+// On phones, expo-crypto makes its ids natively.
+export {};

@@ -1,0 +1,104 @@
+import { plural, t } from "@lingui/core/macro";
+import type { Profile } from "@overseas/domain/accounts/profile";
+import type { Application } from "@overseas/domain/applications/application";
+import { isNewToStudent, standingMoves } from "@overseas/domain/applications/history";
+import type { Status } from "@overseas/domain/applications/status";
+import type { Batch } from "@overseas/domain/batches/batch";
+import type { Document } from "@overseas/domain/documents/document";
+import type { Visit } from "@overseas/domain/visits/visit";
+import IconBook from "@tabler/icons-react-native/IconBook";
+import IconCalendarX from "@tabler/icons-react-native/IconCalendarX";
+import IconFileAlert from "@tabler/icons-react-native/IconFileAlert";
+import IconFileCheck from "@tabler/icons-react-native/IconFileCheck";
+import IconMailOpened from "@tabler/icons-react-native/IconMailOpened";
+import IconRoute from "@tabler/icons-react-native/IconRoute";
+import IconUser from "@tabler/icons-react-native/IconUser";
+import { standingName } from "@/features/applications/status-words";
+import { timelineEntries } from "@/features/applications/timeline-entries";
+import { batchStart, modeName } from "@/features/batches/batch-words";
+import { formatDate, formatMoment } from "@/ui/format-date";
+import type { IconSource } from "@/ui/icon";
+import type { Tone } from "@/ui/tokens";
+
+// Each is worded from its subject as it stands now, so an offer that was taken back is never announced.
+
+export interface NewsWords {
+  title: string;
+  /** In place of the time of the change. */
+  subtitle?: string;
+  icon: IconSource;
+  tone: Tone;
+}
+
+function moveWords(application: Application): NewsWords {
+  const institute = application.institute.name;
+  const refusal = standingName(application);
+  const words: Record<Status, [title: string, tone: Tone, icon?: IconSource]> = {
+    draft: [t`A draft for ${institute}`, "blue"],
+    submitted: [t`Submitted to ${institute}`, "blue"],
+    offer_received: [t`An offer from ${institute}`, "green", IconMailOpened],
+    offer_accepted: [t`Offer accepted at ${institute}`, "green"],
+    visa_filed: [t`Visa filed for ${institute}`, "blue"],
+    visa_granted: [t`Visa granted for ${institute}`, "green"],
+    refused: [t`${refusal}: ${institute}`, "red"],
+    withdrawn: [t`Withdrawn from ${institute}`, "neutral"],
+  };
+  const [title, tone, icon = IconRoute] = words[application.status];
+  return { title, tone, icon };
+}
+
+/** A new status speaks for all the changes. Without one, the latest does. */
+export function applicationWords(
+  application: Application,
+  student: Profile,
+  now: Date,
+): NewsWords | undefined {
+  const { events, institute } = application;
+  const unseen = events.filter((event) => isNewToStudent(application, event));
+  const latest = unseen.at(-1);
+  const entry = timelineEntries(application, student, now).findLast(({ isNew }) => isNew);
+  if (!latest || !entry) return undefined;
+
+  const details = [formatMoment(latest.at, now)];
+  if (unseen.length > 1)
+    details.push(plural(unseen.length, { one: "#\u00A0change", other: "#\u00A0changes" }));
+  const arrival = standingMoves(events).at(-1) ?? events[0];
+  if (arrival && unseen.includes(arrival)) {
+    return { ...moveWords(application), subtitle: details.join(" · ") };
+  }
+  const subtitle = [institute.name, ...details].join(" · ");
+  return { title: entry.title, subtitle, icon: IconRoute, tone: "blue" };
+}
+
+export function documentWords({ status }: Document, name: string): NewsWords {
+  return status === "rejected"
+    ? { title: t`Rejected: ${name}`, icon: IconFileAlert, tone: "red" }
+    : { title: t`Verified: ${name}`, icon: IconFileCheck, tone: "green" };
+}
+
+/** A visit's one notice is of its cancellation. Once its day is over, the visit is no longer listed. */
+export function visitWords(visit: Visit | undefined, now: Date): NewsWords {
+  return {
+    title: t`Your session was cancelled`,
+    subtitle: visit && `${visit.institute.name} · ${formatDate(visit.date, now)}`,
+    icon: IconCalendarX,
+    tone: "red",
+  };
+}
+
+export function batchWords(batch: Batch, now: Date): NewsWords {
+  const { exam, status, timing, mode } = batch;
+  if (status === "cancelled") {
+    return { title: t`Your ${exam} batch was cancelled`, icon: IconBook, tone: "red" };
+  }
+  return {
+    title: t`Your ${exam} batch has changed`,
+    subtitle: [batchStart(batch, now), timing, modeName(mode)].join(" · "),
+    icon: IconBook,
+    tone: "amber",
+  };
+}
+
+export function counsellorWords(name: string): NewsWords {
+  return { title: t`Your counsellor is now ${name}`, icon: IconUser, tone: "violet" };
+}
