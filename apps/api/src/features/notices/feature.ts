@@ -14,5 +14,6 @@ export const noticesFeature: Feature = {
     }),
   ],
   jobs: [expireNoticesJob],
+  incidentalTables: [notices],
   watches: [{ topics: ["notices", "applications"], rows: notices.student_id }],
 };
