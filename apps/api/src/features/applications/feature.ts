@@ -19,6 +19,7 @@ import { discardDraft, editDetails, startDraft } from "./drafts.ts";
 import { loadApplications } from "./load-applications.ts";
 import { addNote, finishStep, markSeen, moveStatus, setStep, takeBack } from "./progress.ts";
 import { keepAnonymousHistory } from "./keep-anonymous-history.ts";
+import { applications } from "./tables.ts";
 
 export const applicationsFeature: Feature = {
   routes: [
@@ -57,4 +58,5 @@ export const applicationsFeature: Feature = {
     ),
   ],
   onPurge: keepAnonymousHistory,
+  watches: [{ topics: ["applications", "caseload"], rows: applications.student_id }],
 };
