@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idField, instantField } from "../contract/fields.ts";
 import { destinationSchema } from "../destinations/destination.ts";
+import { cautionSchema, reasonSchema } from "./reason.ts";
 import { takenEnglishTestSchema } from "./score-scale.ts";
 import { targetLevelSchema } from "./target-level.ts";
 
@@ -33,9 +34,12 @@ export const assessmentSchema = z.object({
   outcome: outcomeSchema,
   /** The three criteria's reasons, then the notes. */
   reasons: z.array(z.string()),
+  /** The same reasons, as codes with their values. */
+  reason_codes: z.array(reasonSchema),
   criteria: z.object({ grade: criterionSchema, english: criterionSchema, gap: criterionSchema }),
   /** About countries within the destination that ask for more. */
   notes: z.array(z.string()),
+  cautions: z.array(cautionSchema.and(z.object({ text: z.string() }))),
   /** The smallest change at the target level, then any other level that is nearer. */
   remedies: z.array(remedySchema),
   /** The remedies in words, or why there are none. Null when eligible. */

@@ -40,14 +40,14 @@ export const VALID_SCORES: Record<ScoredTest, string> = {
   SAT: "SAT totals run from 400 to 1600 in tens",
 };
 
+export function isOnScale({ min, max, step }: ScoreScale, score: number): boolean {
+  return score >= min && score <= max && Number.isInteger((score - min) / step);
+}
+
 /** The scale that a score was reported on; undefined if the test cannot give that score. */
 export function scaleOf(test: ScoredTest, score: number): ScoreScale | undefined {
   return Object.values<ScoreScale>(SCORE_SCALES).find(
-    (scale) =>
-      scale.test === test &&
-      score >= scale.min &&
-      score <= scale.max &&
-      Number.isInteger((score - scale.min) / scale.step),
+    (scale) => scale.test === test && isOnScale(scale, score),
   );
 }
 

@@ -1,3 +1,5 @@
+import type { Range } from "../money/range.ts";
+
 export { formatMoney as formatFee } from "../money/format-money.ts";
 export { currenciesMeant, readAmount } from "../money/typed-amount.ts";
 export type { TypedAmount } from "../money/typed-amount.ts";
@@ -13,8 +15,13 @@ const PLAUSIBLE_FEES: Record<string, [low: number, high: number] | undefined> = 
   USD: [1000, 110_000],
 };
 
+export function plausibleFees(currency: string): Range {
+  const [low, high] = PLAUSIBLE_FEES[currency] ?? [0, Infinity];
+  return { low, high };
+}
+
 /** Whether a yearly fee is more likely a slip than a price. */
 export function isImplausibleFee(amount: number, currency: string): boolean {
-  const [low, high] = PLAUSIBLE_FEES[currency] ?? [0, Infinity];
+  const { low, high } = plausibleFees(currency);
   return amount < low || amount > high;
 }

@@ -32,7 +32,10 @@ const shortlistSchema = listOf(shortlistItemSchema).extend({
       destination: destinationSchema,
       target_level: targetLevelSchema,
       field: z.string(),
+      /** In the destination's currency. */
       budget: z.number(),
+      /** The budget as it was typed, if it came as text. */
+      budget_typed: z.string().nullable(),
       searched_at: instantField,
     })
     .nullable(),
@@ -44,24 +47,27 @@ export type Shortlist = z.infer<typeof shortlistSchema>;
 export const searchShortlist = endpoint({
   method: "post",
   path: "/shortlist",
-  summary: "Rank institutes for the caller: the top 20 that score 40; 409 without qualifications",
-  access: "student",
-  body: searchInputSchema,
+  summary:
+    "Rank the top 20 institutes that score 40; 409 without qualifications. A counsellor's search is not stored",
+  access: "signed_in",
+  body: searchInputSchema.extend({ student_id: idField.optional() }),
   response: shortlistSchema,
 });
 
 export const getShortlist = endpoint({
   method: "get",
   path: "/shortlist",
-  summary: "The caller's latest search, its results, and the institutes they have saved",
-  access: "student",
+  summary:
+    "A student's latest search, its results, and what they have saved; staff name the student",
+  access: "signed_in",
+  query: z.object({ student_id: idField.optional() }),
   response: shortlistSchema,
 });
 
 export const saveShortlistItem = endpoint({
   method: "patch",
   path: "/shortlist/:id",
-  summary: "Save an institute so that it outlives new searches, or stop saving it",
+  summary: "Save a match so that it outlives new searches, or stop saving it",
   access: "student",
   params: idParams,
   body: z.object({ saved: z.boolean("Say whether to save it") }),

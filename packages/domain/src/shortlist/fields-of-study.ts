@@ -4,13 +4,13 @@
  */
 const AREAS = [
   [
-    "computing, computer, cs, cse, it, ict, information technology, informatics, software, software engineering, computer engineering, bca, mca, programming, information systems",
-    "data, data science, analytics, business analytics",
+    "computing, computer, cs, cse, it, ict, information technology, informatics, software, software engineering, computer engineering, computer science engineering, computer science and engineering, computer applications, bca, mca, programming, information systems",
+    "data, big data, data science, analytics, business analytics",
     "ai, artificial intelligence, machine learning, ml, aiml",
     "cyber, cybersecurity, information security",
   ],
   [
-    "business, management, commerce, mba, bba, bcom, mim, entrepreneurship",
+    "business, business administration, business management, international business, management, commerce, mba, bba, bcom, mim, entrepreneurship",
     "finance, accounting, accountancy, banking, fintech",
     "marketing",
     "hr, hrm, human resource, human resource management",
@@ -20,7 +20,7 @@ const AREAS = [
     "engineering, btech, mtech, beng, meng",
     "mechanical, mechanical engineering, automotive engineering, mechatronics, robotics",
     "civil, civil engineering, structural engineering",
-    "electrical, electronics, ece, eee, electrical engineering, electronics engineering",
+    "electrical, electronics, ece, eee, electrical engineering, electronics engineering, electronics and communication, electronics and communication engineering",
     "chemical engineering",
     "aerospace, aerospace engineering, aeronautical engineering",
   ],
@@ -50,7 +50,7 @@ const AREAS = [
     "history, literature, philosophy",
   ],
   [
-    "arts, creative arts, fine arts",
+    "arts, creative arts, fine arts, performing arts, visual arts",
     "design, fashion, animation, ux",
     "media, film, journalism, mass communication",
     "music, theatre, drama",
@@ -74,7 +74,8 @@ interface Subject {
 function spaced(text: string): string {
   const words = text
     .toLowerCase()
-    .replaceAll(".", "")
+    .replaceAll(/[.'’]/g, "")
+    .replaceAll(/[&/,+]/g, " and ")
     .match(/[\p{L}\p{M}\p{N}]+/gu);
   return ` ${(words ?? []).map((word) => word.replace(/(.{3})s$/, "$1")).join(" ")} `;
 }
@@ -87,31 +88,74 @@ const NAMES = AREAS.flatMap((area) =>
   }),
 ).sort((a, b) => b.name.length - a.name.length);
 
-function subjectsIn(words: string): Subject[] {
-  let rest = words;
-  return NAMES.flatMap(({ name, subject }) => {
-    if (!rest.includes(name)) return [];
-    rest = rest.replace(name, " | ");
-    return [subject];
+/** Words that name a degree or join others, and say nothing of the subject. */
+const FILLERS = new Set(
+  spaced(
+    "a an and or the in of with for studies degree course program programme general applied advanced honours hons bachelors masters diploma postgraduate undergraduate ug pg ba ma bs ms be me bsc msc",
+  ).split(" "),
+);
+
+/** One of the things that a text names, as each half of "Data Science and AI" does. */
+interface Topic {
+  /** Several where it blends them, as "Engineering Management" does. */
+  subjects: Subject[];
+  hasUnknownWord: boolean;
+  /** An unknown word leads, as in "Sports Management", so it may be another thing altogether. */
+  isQualified: boolean;
+}
+
+function topicsIn(words: string): Topic[] {
+  let marked = words;
+  for (const [index, { name }] of NAMES.entries()) marked = marked.replaceAll(name, ` #${index} `);
+  return marked.split(/ (?:and|or) /).map((part) => {
+    const found = part
+      .split(" ")
+      .filter((word) => !FILLERS.has(word) && word !== "science")
+      .map((word) => (word.startsWith("#") ? NAMES[Number(word.slice(1))]?.subject : undefined));
+    return {
+      subjects: found.filter((subject) => subject !== undefined),
+      hasUnknownWord: found.includes(undefined),
+      isQualified: found[0] === undefined,
+    };
   });
+}
+
+function isTaught(wanted: Subject, { subjects, isQualified }: Topic): boolean {
+  return subjects.some(
+    (taught) =>
+      !(isQualified && taught.isWholeArea) &&
+      (wanted === taught || (wanted.isWholeArea && wanted.area === taught.area)),
+  );
+}
+
+function areasOf(topics: Topic[]): string[][] {
+  return topics.flatMap(({ subjects }) => subjects.map(({ area }) => area));
 }
 
 export type Closeness = "same" | "related" | "other";
 
-/** Tells how close each of an institute's fields is to the one that a student typed. */
+/**
+ * Tells how close each of an institute's fields is to the one that a student typed.
+ * A field with a word that we do not know is the same only as one with all its words.
+ */
 export function closenessTo(wanted: string): (offered: string) => Closeness {
   const wantedWords = spaced(wanted);
-  const sought = subjectsIn(wantedWords);
+  const sought = topicsIn(wantedWords);
+  const understood = sought.some(({ hasUnknownWord }) => hasUnknownWord)
+    ? []
+    : sought.filter(({ subjects }) => subjects.length > 0);
+  const keyWords = wantedWords.split(" ").filter((word) => !FILLERS.has(word));
+  const areas = areasOf(sought);
   return (offered) => {
     const words = spaced(offered);
-    const taught = subjectsIn(words);
+    const taught = topicsIn(words);
     const isSame =
-      sought.length > 0
-        ? taught.some((subject) =>
-            sought.some((one) => one === subject || (one.isWholeArea && one.area === subject.area)),
+      understood.length > 0
+        ? understood.some(({ subjects }) =>
+            subjects.every((subject) => taught.some((topic) => isTaught(subject, topic))),
           )
-        : words.includes(wantedWords);
+        : keyWords.length > 0 && keyWords.every((word) => words.includes(` ${word} `));
     if (isSame) return "same";
-    return taught.some(({ area }) => sought.some((one) => one.area === area)) ? "related" : "other";
+    return areasOf(taught).some((area) => areas.includes(area)) ? "related" : "other";
   };
 }

@@ -3,8 +3,12 @@ import type { EnglishScore } from "../eligibility/concordance.ts";
 import { GRADE_MARGIN, judgeEnglish, judgeGrade } from "../eligibility/criteria.ts";
 import { formatScore } from "../eligibility/score-scale.ts";
 import { hundredths } from "../eligibility/typed-number.ts";
-import { formatFee, isImplausibleFee } from "../institutes/fee.ts";
+import { wordReason } from "../eligibility/word-reason.ts";
+import { isImplausibleFee } from "../institutes/fee.ts";
 import type { Institute } from "../institutes/institute.ts";
+import { formatMoney } from "../money/format-money.ts";
+import { convert } from "../money/rates.ts";
+import type { Rates } from "../money/rates.ts";
 import type { Closeness } from "./fields-of-study.ts";
 
 export const PARTS = ["grade", "english", "budget", "field"] as const;
@@ -34,7 +38,8 @@ export function gradeFit(grade: number, own: number | null, usual: number): Fit 
   return {
     points: fading(WEIGHTS.grade, shortfall, hundredths(2 * GRADE_MARGIN)),
     isAssumed: own === null,
-    reason: () => judgeGrade(grade, minimum).reason + (own === null ? USUAL_MINIMUM : ""),
+    reason: () =>
+      wordReason(judgeGrade(grade, minimum).reason) + (own === null ? USUAL_MINIMUM : ""),
   };
 }
 
@@ -85,32 +90,37 @@ export function englishFit(
   return {
     points: ENGLISH_POINTS[outcome],
     isAssumed: !stated,
-    reason: () => reason + (stated?.from ?? USUAL_MINIMUM),
+    reason: () => wordReason(reason) + (stated?.from ?? USUAL_MINIMUM),
   };
 }
 
 /** The share of the budget by which a fee must exceed it to earn nothing. */
 const BUDGET_REACH = 0.5;
 
+/** With how far the fee is from the budget, which is without end if that is unknown. */
 export function budgetFit(
   budget: number,
   budgetCurrency: string,
   { tuition_per_year: fee, currency }: Pick<Institute, "tuition_per_year" | "currency">,
-): Fit {
-  if (fee === null || currency !== budgetCurrency) {
+  rates: Rates,
+): Fit & { distance: number } {
+  const worth = fee === null ? null : convert(fee, currency, budgetCurrency, rates);
+  if (fee === null || worth === null) {
     const reason = (): string =>
       fee === null
         ? "The fee is unknown: ask your counsellor"
-        : `${formatFee(fee, currency)} a year cannot be compared with a budget in ${budgetCurrency}`;
-    return { points: WEIGHTS.budget / 2, isAssumed: true, reason };
+        : `${formatMoney(fee, currency)} a year cannot be compared with a budget in ${budgetCurrency}`;
+    return { points: WEIGHTS.budget / 2, isAssumed: true, distance: Infinity, reason };
   }
+  const excess = worth - budget;
   return {
-    points: fading(WEIGHTS.budget, fee - budget, budget * BUDGET_REACH),
+    points: fading(WEIGHTS.budget, excess, budget * BUDGET_REACH),
     isAssumed: false,
+    distance: Math.abs(excess),
     reason() {
-      const standing = fee <= budget ? "within" : `${formatFee(fee - budget, currency)} over`;
+      const standing = excess <= 0 ? "within" : `${formatMoney(excess, budgetCurrency)} over`;
       const doubt = isImplausibleFee(fee, currency) ? ". That fee is unusual, so check it" : "";
-      return `${formatFee(fee, currency)} a year is ${standing} your budget${doubt}`;
+      return `${formatMoney(fee, currency)} a year is ${standing} your budget${doubt}`;
     },
   };
 }

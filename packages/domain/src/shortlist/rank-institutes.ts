@@ -3,6 +3,7 @@ import { englishScoreOf } from "../eligibility/qualification.ts";
 import type { QualificationFacts } from "../eligibility/qualification.ts";
 import type { Threshold } from "../eligibility/thresholds.ts";
 import type { Institute } from "../institutes/institute.ts";
+import type { Rates } from "../money/rates.ts";
 import { closenessTo } from "./fields-of-study.ts";
 import { budgetFit, englishFit, fieldFit, gradeFit, PARTS } from "./fit.ts";
 import type { Fit, Part } from "./fit.ts";
@@ -44,6 +45,7 @@ function scorer(
   applicant: Applicant,
   { destination, field, budget }: Search,
   usual: Threshold,
+  rates: Rates,
 ): (institute: Institute) => Candidate {
   const currency = DESTINATION_CURRENCIES[destination];
   const english = englishScoreOf(applicant);
@@ -53,7 +55,7 @@ function scorer(
   const byField = remembered<string, ReturnType<typeof closeness>>();
 
   return (institute) => {
-    const { min_english: own, tuition_per_year: fee } = institute;
+    const { min_english: own } = institute;
     const fits = {
       grade: byGrade(institute.min_grade_pct, (minimum) =>
         gradeFit(applicant.grade_pct, minimum, usual.min_grade_pct),
@@ -61,7 +63,7 @@ function scorer(
       english: byEnglish(`${own.IELTS} ${own.TOEFL} ${own.PTE}`, () =>
         englishFit(english, own, usual.min_ielts),
       ),
-      budget: budgetFit(budget, currency, institute),
+      budget: budgetFit(budget, currency, institute, rates),
       field: fieldFit(field, institute.fields, (offered) => byField(offered, closeness)),
     };
     let score = 0;
@@ -70,8 +72,7 @@ function scorer(
       score += points;
       unknowns += Number(isAssumed);
     }
-    const distance = fee === null || fits.budget.isAssumed ? Infinity : Math.abs(budget - fee);
-    return { institute, fits, score, unknowns, distance };
+    return { institute, fits, score, unknowns, distance: fits.budget.distance };
   };
 }
 
@@ -104,8 +105,9 @@ export function rankInstitutes(
   applicant: Applicant,
   search: Search,
   usual: Threshold,
+  rates: Rates,
 ): Match[] {
-  const judge = scorer(applicant, search, usual);
+  const judge = scorer(applicant, search, usual, rates);
   const best: Candidate[] = [];
   for (const institute of institutes) {
     if (!teaches(institute, search)) continue;

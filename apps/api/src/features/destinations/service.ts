@@ -3,8 +3,7 @@ import { DESTINATIONS } from "@overseas/domain/destinations/destination";
 import type { Destination } from "@overseas/domain/destinations/destination";
 import { guideSchema } from "@overseas/domain/destinations/guide";
 import type { Guide } from "@overseas/domain/destinations/guide";
-import type { Thresholds } from "@overseas/domain/eligibility/thresholds";
-import { inArray, sql } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
@@ -16,25 +15,22 @@ import { completeGuide, writtenGuideSchema } from "./written-guide.ts";
 
 // Nothing here is cached in the process, so an edit reaches every API process at once.
 
-export async function loadGuides(db: Db): Promise<Guide[]> {
-  const edited = await db.select().from(editedGuides);
-  return DESTINATIONS.map((destination) => {
-    const written = edited.find((row) => row.destination === destination)?.guide;
-    return written ? completeGuide(written) : BUILT_IN_GUIDES[destination];
-  });
+function inForce(destination: Destination, edited: (typeof editedGuides.$inferSelect)[]): Guide {
+  const written = edited.find((row) => row.destination === destination)?.guide;
+  return written ? completeGuide(written) : BUILT_IN_GUIDES[destination];
 }
 
-export async function loadThresholds(db: Db): Promise<Record<Destination, Thresholds>> {
+export async function loadGuides(db: Db): Promise<Guide[]> {
+  const edited = await db.select().from(editedGuides);
+  return DESTINATIONS.map((destination) => inForce(destination, edited));
+}
+
+export async function loadGuide(db: Db, destination: Destination): Promise<Guide> {
   const edited = await db
-    .select({
-      destination: editedGuides.destination,
-      thresholds: sql<Thresholds>`${editedGuides.guide} #> '{entry,thresholds}'`,
-    })
-    .from(editedGuides);
-  return Object.fromEntries([
-    ...DESTINATIONS.map((id) => [id, BUILT_IN_GUIDES[id].entry.thresholds]),
-    ...edited.map(({ destination, thresholds }) => [destination, thresholds]),
-  ]) as Record<Destination, Thresholds>;
+    .select()
+    .from(editedGuides)
+    .where(eq(editedGuides.destination, destination));
+  return inForce(destination, edited);
 }
 
 const guideListSchema = z.array(

@@ -3,6 +3,7 @@ import type { Feature } from "../../platform/feature.ts";
 import { conflict } from "../../platform/refusal.ts";
 import { route } from "../../platform/route.ts";
 import { studentMeant } from "../profiles/student-access.ts";
+import { storeFamilyBudget } from "./family-budget.ts";
 import { assessEverywhere, currentEligibility, storeQualification } from "./service.ts";
 
 export const eligibilityFeature: Feature = {
@@ -20,9 +21,12 @@ export const eligibilityFeature: Feature = {
     route(endpoints.getEligibility, (platform, { actor, query }) =>
       currentEligibility(platform, actor, studentMeant(actor, query.student_id)),
     ),
-    route(endpoints.tryEligibility, async ({ db }, { body }) => ({
-      items: await assessEverywhere(db, body),
+    route(endpoints.tryEligibility, async (platform, { body }) => ({
+      items: await assessEverywhere(platform, body),
       next: null,
+    })),
+    route(endpoints.setFamilyBudget, async (platform, { actor, body }) => ({
+      budget: await storeFamilyBudget(platform, actor, body.budget),
     })),
   ],
 };

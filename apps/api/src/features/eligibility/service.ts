@@ -1,17 +1,22 @@
 import { isDeepStrictEqual } from "node:util";
-import { DESTINATIONS } from "@overseas/domain/destinations/destination";
 import { assess } from "@overseas/domain/eligibility/assess";
 import type { Assessment, EligibilityResult } from "@overseas/domain/eligibility/assessment";
 import type { Eligibility } from "@overseas/domain/eligibility/endpoints";
 import type { Qualification, QualificationFacts } from "@overseas/domain/eligibility/qualification";
+import { parseISO } from "date-fns/parseISO";
 import { eq } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
+import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Actor } from "../../platform/route.ts";
+import { transact } from "../../platform/transaction.ts";
+import { loadGuides } from "../destinations/service.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
-import { loadThresholds } from "../destinations/service.ts";
+import { findFamilyBudget } from "./family-budget.ts";
 import { eligibilityResults, qualifications } from "./tables.ts";
+
+type StoredResult = typeof eligibilityResults.$inferSelect;
 
 export async function findQualification(
   db: Db,
@@ -24,95 +29,123 @@ export async function findQualification(
   return row;
 }
 
-/** The assessment for each destination, against the thresholds in force. */
-export async function assessEverywhere(db: Db, facts: QualificationFacts): Promise<Assessment[]> {
-  const thresholds = await loadThresholds(db);
-  return DESTINATIONS.map((destination) => assess(facts, destination, thresholds[destination]));
+/** The assessment for each destination, by the guides in force and today's date. */
+export async function assessEverywhere(
+  platform: Platform,
+  facts: QualificationFacts,
+  db: Db = platform.db,
+): Promise<Assessment[]> {
+  const today = parseISO(currentMoment(platform).today);
+  return (await loadGuides(db)).map((guide) => assess(facts, guide, today));
 }
 
-/** The stored results, if each still says what the rule says now. */
+/** Each assessment with the stored row that still says the same. One that has none is left out. */
+function recorded(assessments: Assessment[], rows: StoredResult[]): EligibilityResult[] {
+  return assessments.flatMap((assessment) => {
+    const { destination, outcome, reasons } = assessment;
+    const row = rows.find((each) =>
+      isDeepStrictEqual(each, { ...each, destination, outcome, reasons }),
+    );
+    return row ? { ...row, ...assessment } : [];
+  });
+}
+
 async function resultsIfCurrent(
   db: Db,
-  qualification: Qualification,
+  studentId: string,
+  assessments: Assessment[],
 ): Promise<EligibilityResult[] | undefined> {
   const stored = await db
     .select()
     .from(eligibilityResults)
-    .where(eq(eligibilityResults.student_id, qualification.student_id));
-  const assessments = await assessEverywhere(db, qualification);
-  const current = assessments.flatMap((assessment) =>
-    stored.filter(
-      (row) =>
-        row.destination === assessment.destination &&
-        isDeepStrictEqual(row, { ...row, ...assessment }),
-    ),
-  );
+    .where(eq(eligibilityResults.student_id, studentId));
+  const current = recorded(assessments, stored);
   return current.length === assessments.length ? current : undefined;
 }
 
 /** The caller holds the student's lock. */
 async function renewResults(
   tx: Db,
-  qualification: Qualification,
-  computed_at: string,
+  stamp: Pick<StoredResult, "student_id" | "computed_at">,
+  assessments: Assessment[],
 ): Promise<EligibilityResult[]> {
-  const { student_id } = qualification;
-  const assessments = await assessEverywhere(tx, qualification);
-  await tx.delete(eligibilityResults).where(eq(eligibilityResults.student_id, student_id));
-  return tx
+  await tx.delete(eligibilityResults).where(eq(eligibilityResults.student_id, stamp.student_id));
+  const rows = await tx
     .insert(eligibilityResults)
-    .values(assessments.map((assessment) => ({ ...assessment, student_id, computed_at })))
+    .values(
+      assessments.map(({ destination, outcome, reasons }) => ({
+        ...stamp,
+        destination,
+        outcome,
+        reasons,
+      })),
+    )
     .returning();
+  return recorded(assessments, rows);
 }
 
 /**
- * A student's qualifications and results. Working the results out is cheaper than reading
+ * A student's qualifications, budget and results. Working the results out is cheaper than reading
  * them, so every read does both and compares. That catches an edited threshold and a new
  * release alike, in any process, with nothing to invalidate.
  */
 export async function currentEligibility(
-  { db, now }: Platform,
+  platform: Platform,
   actor: Actor,
   studentId: string,
 ): Promise<Eligibility> {
+  const { db, now } = platform;
   await requireStudent(db, actor, studentId);
-  const qualification = await findQualification(db, studentId);
-  if (!qualification) return { qualification: null, items: [], next: null };
-  const items = await resultsIfCurrent(db, qualification);
-  if (items) return { qualification, items, next: null };
+  const [qualification, budget] = await Promise.all([
+    findQualification(db, studentId),
+    findFamilyBudget(db, studentId),
+  ]);
+  if (!qualification) return { qualification: null, budget, items: [], next: null };
+  const items = await resultsIfCurrent(
+    db,
+    studentId,
+    await assessEverywhere(platform, qualification),
+  );
+  if (items) return { qualification, budget, items, next: null };
 
-  return db.transaction(async (tx) => {
+  return transact(platform, async (tx) => {
     await requireStudent(tx, actor, studentId, { lock: true });
     // A save, or another reader, may have got the lock first.
     const latest = (await findQualification(tx, studentId)) ?? qualification;
+    const assessments = await assessEverywhere(platform, latest, tx);
+    const stamp = { student_id: studentId, computed_at: now().toISOString() };
     const renewed =
-      (await resultsIfCurrent(tx, latest)) ?? (await renewResults(tx, latest, now().toISOString()));
-    return { qualification: latest, items: renewed, next: null };
+      (await resultsIfCurrent(tx, studentId, assessments)) ??
+      (await renewResults(tx, stamp, assessments));
+    return { qualification: latest, budget, items: renewed, next: null };
   });
 }
 
-export async function storeQualification(
-  { db, bus, now }: Platform,
+export function storeQualification(
+  platform: Platform,
   actor: Actor,
   facts: QualificationFacts,
 ): Promise<Qualification> {
-  const { student, saved } = await db.transaction(async (tx) => {
-    const locked = await requireStudent(tx, actor, actor.id, { lock: true });
-    const values = { ...facts, updated_at: now().toISOString() };
-    const row = onlyRow(
+  const student_id = actor.id;
+  return transact(platform, async (tx) => {
+    const student = await requireStudent(tx, actor, student_id, { lock: true });
+    const values = { ...facts, updated_at: platform.now().toISOString() };
+    const saved = onlyRow(
       await tx
         .insert(qualifications)
-        .values({ ...values, student_id: actor.id })
+        .values({ ...values, student_id })
         .onConflictDoUpdate({ target: qualifications.student_id, set: values })
         .returning(),
     );
-    await renewResults(tx, row, row.updated_at);
-    return { student: locked, saved: row };
+    const assessments = await assessEverywhere(platform, saved, tx);
+    await renewResults(tx, { student_id, computed_at: saved.updated_at }, assessments);
+    tx.afterCommit(() =>
+      platform.bus.publish(audienceOf(student), {
+        type: "changed",
+        topics: ["eligibility", "shortlist"],
+        student_id,
+      }),
+    );
+    return saved;
   });
-  bus.publish(audienceOf(student), {
-    type: "changed",
-    topics: ["eligibility", "shortlist"],
-    student_id: student.id,
-  });
-  return saved;
 }

@@ -6,27 +6,37 @@ import {
 } from "@overseas/domain/shortlist/endpoints";
 import type { AccessCase } from "../../testing/access-case.ts";
 
+const QUALIFICATION = {
+  education_level: "bachelors",
+  grade_pct: 72,
+  passing_year: 2025,
+  english_test: "none",
+  gap_years: 0,
+  target_level: "PG",
+} as const;
+const SEARCH = { destination: "uk", target_level: "PG", budget: 20_000 } as const;
+
 export const accessCases: AccessCase[] = [
-  { endpoint: searchShortlist, guards: "nothing" },
-  { endpoint: getShortlist, guards: "nothing" },
+  {
+    endpoint: searchShortlist,
+    guards: "student",
+    async arrange({ student }) {
+      await student.call(saveQualification, { body: QUALIFICATION });
+      return { body: { ...SEARCH, student_id: student.id } };
+    },
+  },
+  {
+    endpoint: getShortlist,
+    guards: "student",
+    arrange: ({ student }) => ({ query: { student_id: student.id } }),
+  },
   {
     endpoint: saveShortlistItem,
     guards: "student",
     async arrange({ cast, student }) {
       await cast.institute();
-      await student.call(saveQualification, {
-        body: {
-          education_level: "bachelors",
-          grade_pct: 72,
-          passing_year: 2025,
-          english_test: "none",
-          gap_years: 0,
-          target_level: "PG",
-        },
-      });
-      const { items } = await student.call(searchShortlist, {
-        body: { destination: "uk", target_level: "PG", budget: 20_000 },
-      });
+      await student.call(saveQualification, { body: QUALIFICATION });
+      const { items } = await student.call(searchShortlist, { body: SEARCH });
       return { params: { id: items[0]?.id }, body: { saved: true } };
     },
   },

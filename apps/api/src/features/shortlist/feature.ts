@@ -5,12 +5,17 @@ import {
 } from "@overseas/domain/shortlist/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
-import { loadShortlist, runSearch, setSaved } from "./service.ts";
+import { studentMeant } from "../profiles/student-access.ts";
+import { readShortlist, runSearch, setSaved } from "./service.ts";
 
 export const shortlistFeature: Feature = {
   routes: [
-    route(searchShortlist, (platform, { actor, body }) => runSearch(platform, actor, body)),
-    route(getShortlist, ({ db }, { actor }) => loadShortlist(db, actor.id)),
+    route(searchShortlist, (platform, { actor, body: { student_id, ...search } }) =>
+      runSearch(platform, actor, studentMeant(actor, student_id), search),
+    ),
+    route(getShortlist, ({ db }, { actor, query }) =>
+      readShortlist(db, actor, studentMeant(actor, query.student_id)),
+    ),
     route(saveShortlistItem, (platform, { actor, params, body }) =>
       setSaved(platform, actor, params.id, body.saved),
     ),

@@ -1,130 +1,121 @@
-import type { Shortlist, ShortlistItem } from "@overseas/domain/shortlist/endpoints";
+import { randomUUID } from "node:crypto";
+import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
+import type { Shortlist } from "@overseas/domain/shortlist/endpoints";
 import { rankInstitutes } from "@overseas/domain/shortlist/rank-institutes";
 import type { Match } from "@overseas/domain/shortlist/rank-institutes";
-import type { Search } from "@overseas/domain/shortlist/search";
-import { and, desc, eq, notInArray, sql } from "drizzle-orm";
+import type { TypedSearch } from "@overseas/domain/shortlist/search";
+import { and, eq } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
-import { requireStudent } from "../profiles/student-access.ts";
-import { loadThresholds } from "../destinations/service.ts";
+import { transact } from "../../platform/transaction.ts";
+import { budgetWorth } from "../destinations/budget-worth.ts";
+import { loadRates } from "../destinations/rates.ts";
+import { loadGuide } from "../destinations/service.ts";
 import { findQualification } from "../eligibility/service.ts";
-import { institutes } from "../institutes/tables.ts";
+import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { institutesOf } from "./catalogue.ts";
-import { shortlistItems, shortlistSearches } from "./tables.ts";
+import { loadShortlist, replaceResults } from "./stored-shortlist.ts";
+import { shortlistItems } from "./tables.ts";
 
 const MAX_SAVED = 100;
 
-export async function loadShortlist(db: Db, studentId: string): Promise<Shortlist> {
-  const {
-    student_id: owner,
-    destination,
-    target_level,
-    field,
-    budget,
-    searched_at,
-  } = shortlistSearches;
-  const rows = await db
-    .select({
-      search: { destination, target_level, field, budget, searched_at },
-      item: shortlistItems,
-      institute: institutes,
-    })
-    .from(shortlistSearches)
-    .leftJoin(shortlistItems, eq(shortlistItems.student_id, owner))
-    .leftJoin(institutes, eq(institutes.id, shortlistItems.institute_id))
-    .where(eq(owner, studentId))
-    .orderBy(desc(shortlistItems.score), shortlistItems.rank, institutes.name, institutes.id);
-
-  const items: ShortlistItem[] = [];
-  const saved: ShortlistItem[] = [];
-  for (const row of rows) {
-    if (!row.item || !row.institute) continue;
-    const { rank, ...item } = { ...row.item, institute: row.institute };
-    if (rank !== null) items.push(item);
-    if (item.saved) saved.push(item);
-  }
-  return { items, next: null, search: rows[0]?.search ?? null, saved };
+export async function readShortlist(db: Db, actor: Actor, studentId: string): Promise<Shortlist> {
+  await requireStudent(db, actor, studentId);
+  return loadShortlist(db, studentId);
 }
 
-/** An institute that is found again keeps its item, and with it its id and whether it is saved. */
-async function replaceResults(
-  tx: Db,
-  search: typeof shortlistSearches.$inferInsert,
-  matches: Match[],
-): Promise<void> {
-  const { student_id, target_level, field, searched_at } = search;
-  await tx
-    .insert(shortlistSearches)
-    .values(search)
-    .onConflictDoUpdate({ target: shortlistSearches.student_id, set: search });
-
-  const found = matches.map(({ institute }) => institute.id);
-  const leftOut = and(
-    eq(shortlistItems.student_id, student_id),
-    notInArray(shortlistItems.institute_id, found),
-  );
-  await tx.delete(shortlistItems).where(and(leftOut, eq(shortlistItems.saved, false)));
-  await tx.update(shortlistItems).set({ rank: null }).where(leftOut);
-  if (matches.length === 0) return;
-
-  const shared = { student_id, target_level, field, created_at: searched_at };
-  await tx
-    .insert(shortlistItems)
-    .values(
-      matches.map(({ institute, ...match }, rank) => ({
-        ...shared,
-        ...match,
-        rank,
-        institute_id: institute.id,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [shortlistItems.student_id, shortlistItems.institute_id],
-      set: {
-        ...shared,
-        rank: sql`excluded.rank`,
-        score: sql`excluded.score`,
-        points: sql`excluded.points`,
-        reasons: sql`excluded.reasons`,
-      },
-    });
-}
-
-/** Runs one change under the student's lock, tells their other devices, and answers with the result. */
-async function changeShortlist(
-  { db, bus }: Platform,
+/** Runs one change under the student's lock, tells them and their counsellor, and answers with the result. */
+function changeShortlist(
+  platform: Platform,
   actor: Actor,
   change: (tx: Db) => Promise<void>,
 ): Promise<Shortlist> {
-  const shortlist = await db.transaction(async (tx) => {
-    await requireStudent(tx, actor, actor.id, { lock: true });
+  return transact(platform, async (tx) => {
+    const student = await requireStudent(tx, actor, actor.id, { lock: true });
     await change(tx);
-    return loadShortlist(tx, actor.id);
+    tx.afterCommit(() =>
+      platform.bus.publish(audienceOf(student), {
+        type: "changed",
+        topics: ["shortlist"],
+        student_id: student.id,
+      }),
+    );
+    return loadShortlist(tx, student.id);
   });
-  bus.publish([actor.id], { type: "changed", topics: ["shortlist"], student_id: actor.id });
-  return shortlist;
 }
 
+interface Found {
+  search: NonNullable<Shortlist["search"]>;
+  matches: Match[];
+}
+
+async function findMatches(
+  platform: Platform,
+  studentId: string,
+  typed: TypedSearch,
+): Promise<Found> {
+  const { db, now } = platform;
+  const { destination, target_level, budget } = typed;
+  const [qualification, guide, rates, candidates] = await Promise.all([
+    findQualification(db, studentId),
+    loadGuide(db, destination),
+    loadRates(db),
+    institutesOf(platform, destination),
+  ]);
+  const search = {
+    ...typed,
+    budget: budgetWorth(budget, DESTINATION_CURRENCIES[destination], rates),
+    budget_typed: typeof budget === "string" ? budget : null,
+    searched_at: now().toISOString(),
+  };
+  if (!qualification) {
+    throw conflict("no_qualifications", "Qualifications are needed first, to match institutes to");
+  }
+  const usual = guide.entry.thresholds[target_level];
+  return { search, matches: rankInstitutes(candidates, qualification, search, usual, rates) };
+}
+
+/** A counsellor's results, beside what the student has saved. */
+function unstored(student_id: string, { search, matches }: Found, { saved }: Shortlist): Shortlist {
+  const { target_level, field, searched_at: created_at } = search;
+  const savedHere = saved.filter(
+    (item) => item.target_level === target_level && item.field === field,
+  );
+  const items = matches.map((match) => {
+    const institute_id = match.institute.id;
+    const kept = savedHere.find((item) => item.institute_id === institute_id);
+    const id = kept?.id ?? randomUUID();
+    return {
+      ...match,
+      id,
+      student_id,
+      institute_id,
+      saved: Boolean(kept),
+      target_level,
+      field,
+      created_at,
+    };
+  });
+  return { items, next: null, search, saved };
+}
+
+/** A student's search replaces their last. A counsellor's leaves it as it is. */
 export async function runSearch(
   platform: Platform,
   actor: Actor,
-  search: Search,
+  studentId: string,
+  typed: TypedSearch,
 ): Promise<Shortlist> {
-  const { db, now } = platform;
-  const [qualification, thresholds, candidates] = await Promise.all([
-    findQualification(db, actor.id),
-    loadThresholds(db),
-    institutesOf(platform, search.destination),
-  ]);
-  if (!qualification) {
-    throw conflict("no_qualifications", "Add your qualifications first, so that we can match you");
+  await requireStudent(platform.db, actor, studentId);
+  const found = await findMatches(platform, studentId, typed);
+  if (actor.id !== studentId) {
+    return unstored(studentId, found, await loadShortlist(platform.db, studentId));
   }
-  const usual = thresholds[search.destination][search.target_level];
-  const matches = rankInstitutes(candidates, qualification, search, usual);
-  const stored = { ...search, student_id: actor.id, searched_at: now().toISOString() };
-  return changeShortlist(platform, actor, (tx) => replaceResults(tx, stored, matches));
+  return changeShortlist(platform, actor, (tx) =>
+    replaceResults(tx, { ...found.search, student_id: studentId }, found.matches),
+  );
 }
 
 export function setSaved(

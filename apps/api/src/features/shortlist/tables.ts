@@ -26,10 +26,11 @@ export const shortlistSearches = pgTable("shortlist_searches", {
   target_level: text({ enum: TARGET_LEVELS }).notNull(),
   field: text().notNull(),
   budget: numeric({ mode: "number" }).notNull(),
+  budget_typed: text(),
   searched_at: instant().notNull(),
 });
 
-/** The results of that search, and what was saved from earlier ones. */
+/** The results of that search, and what was saved from earlier ones. A match is an institute for one level and field. */
 export const shortlistItems = pgTable(
   "shortlist_items",
   {
@@ -51,7 +52,12 @@ export const shortlistItems = pgTable(
     created_at: instant().notNull(),
   },
   (table) => [
-    unique("shortlist_items_one_each").on(table.student_id, table.institute_id),
+    unique("shortlist_items_one_each").on(
+      table.student_id,
+      table.institute_id,
+      table.target_level,
+      table.field,
+    ),
     check("shortlist_items_score", sql`${table.score} between 0 and 100`),
     check("shortlist_items_have_reasons", sql`cardinality(${table.reasons}) > 0`),
   ],

@@ -1,0 +1,64 @@
+import { budgetStanding, firstYearCost } from "../destinations/first-year-cost.ts";
+import type { BudgetStanding, FirstYearCost } from "../destinations/first-year-cost.ts";
+import type { Guide } from "../destinations/guide.ts";
+import { intakeOutlook, intakesAt } from "../destinations/intake-calendar.ts";
+import type { DatedIntake } from "../destinations/intake-calendar.ts";
+import type { Rates } from "../money/rates.ts";
+import { OUTCOMES } from "./assessment.ts";
+import type { Assessment } from "./assessment.ts";
+import type { TargetLevel } from "./target-level.ts";
+
+/** Who is asking, and when. */
+export interface Outlook {
+  level: TargetLevel;
+  /** Empty for a reader with no qualifications at this level. */
+  assessments: Assessment[];
+  /** The family's, in rupees, for the whole first year. */
+  budget: number | null;
+  rates: Rates;
+  today: Date;
+}
+
+/** One destination's three answers: can I get in, can we pay, and can I start in time? */
+export interface Prospect {
+  guide: Guide;
+  assessment: Assessment | undefined;
+  cost: FirstYearCost;
+  /** Undefined without a budget. */
+  standing: BudgetStanding | undefined;
+  /** The next that can still be reached. */
+  intake: DatedIntake | undefined;
+}
+
+export function prospectOf(guide: Guide, outlook: Outlook): Prospect {
+  const { level, assessments, budget, rates, today } = outlook;
+  const cost = firstYearCost(guide, rates, { level });
+  return {
+    guide,
+    assessment: assessments.find(({ destination }) => destination === guide.destination),
+    cost,
+    standing: budget === null ? undefined : budgetStanding(cost, budget),
+    intake: intakeOutlook(intakesAt(guide, level), today).inTime,
+  };
+}
+
+/** Without tuition or living costs, a bar would make a dear place look cheap. A missing fee only shortens it. */
+export function isDrawable({ unknown }: FirstYearCost): boolean {
+  return !unknown.includes("tuition") && !unknown.includes("living");
+}
+
+function badness({ assessment }: Prospect): number {
+  return assessment ? OUTCOMES.indexOf(assessment.outcome) : 0;
+}
+
+/** Best outcome first, then cheapest. Those that cannot be priced come after all that can. */
+export function rankProspects(guides: Guide[], outlook: Outlook): Prospect[] {
+  return guides
+    .map((guide) => prospectOf(guide, outlook))
+    .sort(
+      (a, b) =>
+        Number(isDrawable(b.cost)) - Number(isDrawable(a.cost)) ||
+        badness(a) - badness(b) ||
+        a.cost.known.low - b.cost.known.low,
+    );
+}
