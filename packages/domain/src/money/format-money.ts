@@ -44,3 +44,9 @@ export function formatRupees(rupees: number | Range): string {
   if (low.unit !== high.unit) return `₹${low.figure}${low.unit}–${high.figure}${high.unit}`;
   return `₹${[...new Set([low.figure, high.figure])].join("–")}${high.unit}`;
 }
+
+/** Rupees to the last one, as a field shows them: "40 lakh", or "12,34,567". */
+export function exactRupees(rupees: number): string {
+  const isRound = rupees >= LAKH && rupees % 1000 === 0;
+  return isRound ? `${rupees / LAKH} lakh` : rupees.toLocaleString("en-IN");
+}

@@ -1,8 +1,10 @@
 import { listDestinations } from "@overseas/domain/destinations/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
-import { loadRates } from "./rates.ts";
+import { BUILT_IN_GUIDES } from "./guides/built-in-guides.ts";
+import { BUILT_IN_QUOTES, loadRates } from "./rates.ts";
 import { loadGuides } from "./service.ts";
+import { editedGuides, exchangeRates } from "./tables.ts";
 
 export const destinationsFeature: Feature = {
   routes: [
@@ -10,5 +12,9 @@ export const destinationsFeature: Feature = {
       const [items, rates] = await Promise.all([loadGuides(db), loadRates(db)]);
       return { items, next: null, rates };
     }),
+  ],
+  watches: [
+    { topics: ["destinations", "eligibility"], rows: editedGuides, builtIn: BUILT_IN_GUIDES },
+    { topics: ["destinations"], rows: exchangeRates, builtIn: BUILT_IN_QUOTES },
   ],
 };

@@ -9,7 +9,7 @@ import { exchangeRates } from "./tables.ts";
 export type Quote = typeof exchangeRates.$inferSelect;
 
 /** Market rates, from the npm package @fawazahmed0/currency-api of that day. */
-const BUILT_IN_QUOTES: Quote[] = Object.entries({
+export const BUILT_IN_QUOTES: Quote[] = Object.entries({
   AED: 26.16,
   AUD: 67.44,
   CAD: 67.72,

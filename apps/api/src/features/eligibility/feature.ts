@@ -5,6 +5,7 @@ import { route } from "../../platform/route.ts";
 import { studentMeant } from "../profiles/student-access.ts";
 import { storeFamilyBudget } from "./family-budget.ts";
 import { assessEverywhere, currentEligibility, storeQualification } from "./service.ts";
+import { familyBudgets, qualifications } from "./tables.ts";
 
 export const eligibilityFeature: Feature = {
   routes: [
@@ -28,5 +29,9 @@ export const eligibilityFeature: Feature = {
     route(endpoints.setFamilyBudget, async (platform, { actor, body }) => ({
       budget: await storeFamilyBudget(platform, actor, body.budget),
     })),
+  ],
+  watches: [
+    { topics: ["eligibility"], rows: qualifications.student_id },
+    { topics: ["eligibility"], rows: familyBudgets.student_id },
   ],
 };

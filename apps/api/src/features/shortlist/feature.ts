@@ -3,10 +3,12 @@ import {
   saveShortlistItem,
   searchShortlist,
 } from "@overseas/domain/shortlist/endpoints";
+import { eq } from "drizzle-orm";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
 import { studentMeant } from "../profiles/student-access.ts";
 import { readShortlist, runSearch, setSaved } from "./service.ts";
+import { shortlistItems, shortlistSearches } from "./tables.ts";
 
 export const shortlistFeature: Feature = {
   routes: [
@@ -19,5 +21,14 @@ export const shortlistFeature: Feature = {
     route(saveShortlistItem, (platform, { actor, params, body }) =>
       setSaved(platform, actor, params.id, body.saved),
     ),
+  ],
+  watches: [
+    { topics: ["shortlist"], rows: shortlistSearches.student_id },
+    // The others change only with their search.
+    {
+      topics: ["shortlist"],
+      rows: shortlistItems.student_id,
+      where: eq(shortlistItems.saved, true),
+    },
   ],
 };

@@ -1,15 +1,6 @@
 import { t } from "@lingui/core/macro";
-import {
-  type Destination,
-  DESTINATION_CURRENCIES,
-} from "@overseas/domain/destinations/destination";
-import {
-  amountOf,
-  type CostKind,
-  type FirstYearCost,
-} from "@overseas/domain/destinations/first-year-cost";
-import type { Fact, Sum } from "@overseas/domain/destinations/guide";
-import { formatMoney, formatRupees } from "@overseas/domain/money/format-money";
+import { type CostKind, type FirstYearCost } from "@overseas/domain/destinations/first-year-cost";
+import { formatRupees } from "@overseas/domain/money/format-money";
 import { areRatesOld, type Rates } from "@overseas/domain/money/rates";
 import { formatPeriod } from "./wording";
 
@@ -44,10 +35,4 @@ export function describeRates(rates: Rates, today: Date): string {
 /** The small print under a first year's cost. */
 export function describeExtras(): string {
   return t`Private insurance and flights are extra.`;
-}
-
-export function sumAsFact(sum: Sum, destination: Destination): Fact {
-  if ("value" in sum) return sum;
-  const amount = amountOf(sum) ?? sum.amount;
-  return { ...sum, value: formatMoney(amount, DESTINATION_CURRENCIES[destination]) };
 }

@@ -1,14 +1,9 @@
-import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
-import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { Basis, Guide } from "@overseas/domain/destinations/guide";
-import { intakeOutlook } from "@overseas/domain/destinations/intake-calendar";
+import { type DatedIntake, intakesAt } from "@overseas/domain/destinations/intake-calendar";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-
-/** The level shown to a student who has not chosen one. */
-export const USUAL_LEVEL: TargetLevel = "PG";
 
 /** A year, a month or a day, each as exactly as it is known: "2026", "Nov 2026", "30 Nov 2026". */
 export function formatPeriod(date: string): string {
@@ -33,26 +28,29 @@ export function describeBasis({ standing, applies, date }: Basis): string {
 }
 
 /** The two chief intakes, as in "Sep · Jan". */
-export function intakeMonths({ intakes }: Guide): string {
-  const { starts } = intakes;
+export function intakeMonths(guide: Guide, level?: TargetLevel): string {
+  const starts = level ? intakesAt(guide, level) : guide.intakes.starts;
   return [...starts.filter(({ main }) => main), ...starts.filter(({ main }) => !main)]
     .slice(0, 2)
     .map(({ month }) => monthName(month))
     .join(" · ");
 }
 
-/** The first intake that is not too late to apply for. */
-export function intakeInTime({ intakes }: Guide, today: Date): string {
-  const { inTime } = intakeOutlook(intakes.starts, today);
-  return inTime ? formatPeriod(inTime.starts) : t`Ask your counsellor`;
+/** "Apply by Mar for Sep 2027". The date to apply by takes its year only when that is not this one. */
+export function describeIntake(dated: DatedIntake | undefined, today: Date): string {
+  if (!dated?.window) return t`Each institute sets its own dates`;
+  const closes = formatPeriod(dated.window.closes).replace(` ${today.getFullYear()}`, "");
+  const starts = formatPeriod(dated.starts);
+  return t`Apply by ${closes} for ${starts}`;
 }
 
-/** "GBP 13,000 to 40,000" */
-export function tuitionRange({ destination, costs }: Guide, level: TargetLevel): string {
-  const range = costs.tuition[level]?.per_year;
-  if (!range) return t`Ask your counsellor`;
-  const currency = DESTINATION_CURRENCIES[destination];
-  const low = range.low.toLocaleString(i18n.locale);
-  const high = range.high.toLocaleString(i18n.locale);
-  return t`${currency} ${low} to ${high}`;
+export function whenToApply(dated: DatedIntake | undefined): string {
+  if (!dated?.window) return t`Each institute sets its own date, so ask now.`;
+  const opens = formatPeriod(dated.window.opens);
+  const closes = formatPeriod(dated.window.closes);
+  return {
+    ahead: t`Apply between ${opens} and ${closes}.`,
+    open: t`Apply now, and by ${closes} for most courses.`,
+    closed: t`Most applications were in by ${closes}.`,
+  }[dated.window.state];
 }

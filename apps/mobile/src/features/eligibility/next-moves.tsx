@@ -9,23 +9,30 @@ import { Button } from "@/ui/button";
 interface AskCounsellorProps {
   /** What the message will be about. */
   destination?: Destination;
-  variant?: "primary" | "secondary";
+  variant?: "primary" | "secondary" | "plain";
+  compact?: boolean;
 }
 
-export function AskCounsellorButton({ destination, variant }: AskCounsellorProps): ReactElement {
+export function AskCounsellorButton({ destination, ...look }: AskCounsellorProps): ReactElement {
   const { t } = useLingui();
   return (
     <Button
       label={t`Ask my counsellor`}
       icon={IconMessageCircle}
-      variant={variant}
+      {...look}
       href={destination ? { pathname: "/messages", params: { destination } } : "/messages"}
     />
   );
 }
 
 /** Offered only where a better English score is part of the way to being eligible. */
-export function TestPrepButton({ assessment }: { assessment: Assessment }): ReactElement | null {
+export function TestPrepButton({
+  assessment,
+  compact,
+}: {
+  assessment: Assessment;
+  compact?: boolean;
+}): ReactElement | null {
   const { t } = useLingui();
   const exam = assessment.remedies[0]?.english?.test;
   if (!exam) return null;
@@ -34,6 +41,7 @@ export function TestPrepButton({ assessment }: { assessment: Assessment }): Reac
       label={t`Prepare for ${exam}`}
       icon={IconSchool}
       variant="secondary"
+      compact={compact}
       href={{ pathname: "/test-prep", params: { exam } }}
     />
   );

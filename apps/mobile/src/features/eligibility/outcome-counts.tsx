@@ -1,29 +1,25 @@
 import { useLingui } from "@lingui/react/macro";
-import { type Assessment, type Outcome, OUTCOMES } from "@overseas/domain/eligibility/assessment";
+import { type Assessment, OUTCOMES } from "@overseas/domain/eligibility/assessment";
 import type { ReactElement } from "react";
-import { Stack } from "@/ui/stack";
-import { Tag } from "@/ui/tag";
-import { OUTCOME_LOOKS } from "./outcome-looks";
+import { useAnnouncement } from "@/device/use-announcement";
+import { Text } from "@/ui/text";
 
 /** It is a live region, so that trying a score is answered aloud too. */
 export function OutcomeCounts({ assessments }: { assessments: Assessment[] }): ReactElement {
   const { t } = useLingui();
-  const labelOf = (outcome: Outcome, count: number): string =>
-    ({
+  const counts = OUTCOMES.flatMap((outcome) => {
+    const count = assessments.filter((each) => each.outcome === outcome).length;
+    const wordings = {
       eligible: t`${count} eligible`,
       borderline: t`${count} borderline`,
       not_eligible: t`${count} not eligible`,
-    })[outcome];
+    };
+    return count > 0 ? wordings[outcome] : [];
+  }).join(" · ");
+  useAnnouncement(counts);
   return (
-    <Stack row wrap gap="sm" role="status" aria-live="polite">
-      {OUTCOMES.map((outcome) => {
-        const count = assessments.filter((each) => each.outcome === outcome).length;
-        return (
-          count > 0 && (
-            <Tag key={outcome} label={labelOf(outcome, count)} {...OUTCOME_LOOKS[outcome]} />
-          )
-        );
-      })}
-    </Stack>
+    <Text role="status" aria-live="polite" variant="caption" color="muted">
+      {counts}
+    </Text>
   );
 }

@@ -1,15 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import { EDUCATION_LEVELS } from "@overseas/domain/eligibility/education-level";
-import {
-  looksLikeCgpa,
-  passingYears,
-  type QualificationFacts,
-} from "@overseas/domain/eligibility/qualification";
-import { APTITUDE_TESTS, ENGLISH_TESTS } from "@overseas/domain/eligibility/score-scale";
+import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
+import { passingYears } from "@overseas/domain/eligibility/qualification-input";
 import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
-import { router } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { type ReactElement, useEffect } from "react";
+import { useFormState } from "react-hook-form";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Columns } from "@/ui/columns";
@@ -18,38 +13,53 @@ import { Heading } from "@/ui/heading";
 import { submitForm } from "@/ui/submit-form";
 import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/use-unsaved-guard";
-import { CgpaQuestion } from "./cgpa-question";
+import { CgpaQuestion, GapQuestion } from "./doubt-questions";
+import { EnglishDetails } from "./english-details";
+import { FamilyBudgetField } from "./family-budget-field";
 import { ScoreField } from "./score-field";
-import { useSaveQualification } from "./use-eligibility";
-import { asTyped, useQualificationForm } from "./use-qualification-form";
-import { educationLabel, levelLabel, testOptions } from "./wording";
+import { TestField } from "./test-field";
+import { useCgpaDoubt, useGapDoubt } from "./use-doubts";
+import { useSaveQualification, useSetFamilyBudget } from "./use-eligibility";
+import { type Answers, asTyped, useQualificationForm } from "./use-qualification-form";
+import { educationLabel, levelLabel } from "./wording";
 
-export function QualificationsForm({ saved }: { saved: QualificationFacts | null }): ReactElement {
+interface QualificationsFormProps {
+  saved: QualificationFacts | null;
+  budget: number | null;
+  onSaved: () => void;
+}
+
+export function QualificationsForm({
+  saved,
+  budget,
+  onSaved,
+}: QualificationsFormProps): ReactElement {
   const { t } = useLingui();
-  const form = useQualificationForm(saved);
+  const form = useQualificationForm(asTyped(saved, budget));
   const { control, reset } = form;
-  const { errors, isSubmitted, touchedFields } = useFormState({ control });
-  const save = useSaveQualification();
+  const { errors, isSubmitted, touchedFields, dirtyFields } = useFormState({ control });
+  const saveQualification = useSaveQualification();
+  const setBudget = useSetFamilyBudget();
   const allowLeaving = useUnsavedGuard(form);
+  const cgpaDoubt = useCgpaDoubt(form);
+  const gapDoubt = useGapDoubt(form);
   const { earliest, latest } = passingYears();
-
-  const grade = useWatch({ control, name: "grade_pct" });
-  const [confirmedGrade, setConfirmedGrade] = useState<number | string>();
-  const mayBeCgpa = looksLikeCgpa(grade) && grade !== confirmedGrade;
 
   // The form may have opened on a stored copy that another device has since changed.
   useEffect(() => {
-    if (saved) reset(asTyped(saved), { keepDirtyValues: true });
-  }, [saved, reset]);
+    if (saved) reset(asTyped(saved, budget), { keepDirtyValues: true });
+  }, [saved, budget, reset]);
 
-  async function saveAndShow(facts: QualificationFacts): Promise<void> {
-    if (mayBeCgpa) {
-      form.setFocus("grade_pct");
+  async function save({ budget: typed, ...facts }: Answers): Promise<void> {
+    if (cgpaDoubt ?? gapDoubt) {
+      form.setFocus(cgpaDoubt ? "grade_pct" : "gap_years");
       return;
     }
-    await save(facts);
+    // First, because only the server can question it.
+    if (dirtyFields.budget) await setBudget.mutateAsync({ body: { budget: typed } });
+    await saveQualification(facts);
     allowLeaving();
-    router.dismissTo("/eligibility");
+    onSaved();
   }
 
   const education = (
@@ -69,9 +79,7 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
         hint={t`As on your marksheet, or your average so far`}
         inputMode="decimal"
       />
-      {mayBeCgpa && (touchedFields.grade_pct || isSubmitted) && (
-        <CgpaQuestion onDeny={() => setConfirmedGrade(grade)} />
-      )}
+      {cgpaDoubt && (touchedFields.grade_pct || isSubmitted) && <CgpaQuestion {...cgpaDoubt} />}
       <FormDateField
         control={control}
         name="passing_year"
@@ -85,7 +93,15 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
         control={control}
         name="gap_years"
         label={t`Study gap in years`}
-        hint={t`Whole years out of study, working or not`}
+        hint={t`Whole years out of study, working or not. 0 for none.`}
+        inputMode="numeric"
+      />
+      {gapDoubt && (touchedFields.gap_years || isSubmitted) && <GapQuestion {...gapDoubt} />}
+      <FormTextField
+        control={control}
+        name="backlogs"
+        label={t`Backlogs`}
+        hint={t`Optional. Papers that you failed, even if you have cleared them since.`}
         inputMode="numeric"
       />
     </Card>
@@ -94,19 +110,14 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
     <>
       <Card>
         <Heading>{t`Your tests`}</Heading>
-        <FormSelectField
-          control={control}
-          name="english_test"
-          label={t`English test`}
-          options={testOptions(ENGLISH_TESTS)}
-        />
+        <TestField form={form} kind="english" label={t`English test`} />
         <ScoreField control={control} kind="english" />
-        <FormSelectField
-          control={control}
-          name="aptitude_test"
+        <EnglishDetails control={control} />
+        <TestField
+          form={form}
+          kind="aptitude"
           label={t`Aptitude test`}
           hint={t`Optional. Your counsellor sees it; the check does not use it.`}
-          options={testOptions(APTITUDE_TESTS)}
         />
         <ScoreField control={control} kind="aptitude" />
       </Card>
@@ -118,21 +129,22 @@ export function QualificationsForm({ saved }: { saved: QualificationFacts | null
           label={t`Target level`}
           options={TARGET_LEVELS.map((value) => ({ value, label: levelLabel(value) }))}
         />
+        <FamilyBudgetField control={control} name="budget" />
       </Card>
     </>
   );
-  const needsAttention = mayBeCgpa || Object.keys(errors).some((name) => name !== "root");
+  const hasFieldError = Object.keys(errors).some((name) => name !== "root");
   return (
     <>
       <Columns left={education} right={plans} />
       <FormError control={control} />
-      {isSubmitted && needsAttention && (
+      {isSubmitted && (hasFieldError || cgpaDoubt || gapDoubt) && (
         <Text
           variant="caption"
           color="red"
         >{t`Not saved yet. Check the answers marked above.`}</Text>
       )}
-      <Button label={t`Save and check eligibility`} onPress={() => submitForm(form, saveAndShow)} />
+      <Button label={t`Save and check eligibility`} onPress={() => submitForm(form, save)} />
     </>
   );
 }

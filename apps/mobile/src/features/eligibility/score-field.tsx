@@ -1,11 +1,11 @@
 import { t } from "@lingui/core/macro";
 import { toeflOutOf120 } from "@overseas/domain/eligibility/concordance";
-import { readScore } from "@overseas/domain/eligibility/qualification";
+import { readScore } from "@overseas/domain/eligibility/qualification-input";
 import { SCORE_SCALES, scaleOf, type ScoredTest } from "@overseas/domain/eligibility/score-scale";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { FormTextField } from "@/ui/form-fields";
-import type { QualificationControl } from "./use-qualification-form";
+import type { QualificationForm } from "./use-qualification-form";
 
 /** Where a test has two scales, says which one the score was read on. */
 function readingOf(test: ScoredTest, score: number): string | undefined {
@@ -30,8 +30,7 @@ function rangeOf(test: ScoredTest): string {
   }[test];
 }
 
-interface ScoreFieldProps {
-  control: QualificationControl;
+interface ScoreFieldProps extends Pick<QualificationForm, "control"> {
   kind: "english" | "aptitude";
 }
 

@@ -1,65 +1,58 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  type QualificationFacts,
-  type QualificationInput,
-  qualificationInputSchema,
-} from "@overseas/domain/eligibility/qualification";
+import { setFamilyBudget } from "@overseas/domain/eligibility/endpoints";
+import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
+import { qualificationInputSchema } from "@overseas/domain/eligibility/qualification-input";
 import { formatScore } from "@overseas/domain/eligibility/score-scale";
+import { exactRupees } from "@overseas/domain/money/format-money";
 import { useEffect } from "react";
-import { type Control, type DefaultValues, useForm, type UseFormReturn } from "react-hook-form";
+import { type DefaultValues, useForm, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
 
-export type QualificationForm = UseFormReturn<QualificationInput, unknown, QualificationFacts>;
-export type QualificationControl = Control<QualificationInput, unknown, QualificationFacts>;
-
-const BLANK: DefaultValues<QualificationInput> = {
-  grade_pct: "",
-  passing_year: "",
-  english_score: "",
-  aptitude_test: "none",
-  aptitude_score: "",
-  gap_years: "0",
-};
+/** One form asks for all that the three answers need, though two routes store it. */
+const answersSchema = qualificationInputSchema.and(setFamilyBudget.body);
+type TypedAnswers = z.input<typeof answersSchema>;
+export type Answers = z.output<typeof answersSchema>;
+export type QualificationForm = UseFormReturn<TypedAnswers, unknown, Answers>;
 
 /** The form holds numbers as text, just as they were typed. The schema reads them. */
-export function asTyped(facts: QualificationFacts): QualificationInput {
-  const {
-    education_level,
-    passing_year,
-    english_test,
-    english_score,
-    aptitude_test,
-    target_level,
-  } = facts;
+export function asTyped(
+  facts: QualificationFacts | null,
+  budget: number | null,
+): DefaultValues<TypedAnswers> {
+  const { english_test, english_score = null } = facts ?? {};
   return {
-    education_level,
-    grade_pct: String(facts.grade_pct),
-    passing_year,
+    education_level: facts?.education_level,
+    grade_pct: String(facts?.grade_pct ?? ""),
+    passing_year: facts?.passing_year ?? "",
+    gap_years: String(facts?.gap_years ?? ""),
+    backlogs: String(facts?.backlogs ?? ""),
     english_test,
     english_score:
-      english_test === "none" || english_score === null
+      !english_test || english_test === "none" || english_score === null
         ? ""
         : formatScore(english_test, english_score),
-    aptitude_test,
-    aptitude_score: String(facts.aptitude_score ?? ""),
-    gap_years: String(facts.gap_years),
-    target_level,
+    english_lowest_section: String(facts?.english_lowest_section ?? ""),
+    english_taken_on: facts?.english_taken_on ?? null,
+    aptitude_test: facts?.aptitude_test ?? "none",
+    aptitude_score: String(facts?.aptitude_score ?? ""),
+    target_level: facts?.target_level,
+    budget: budget === null ? "" : exactRupees(budget),
   };
 }
 
-/** A choice, and the field whose error depends on it. */
+/** An answer, and the field whose error depends on it. */
 const DEPENDANTS = {
   education_level: "target_level",
   target_level: "target_level",
-  english_test: "english_score",
-  aptitude_test: "aptitude_score",
+  english_score: "english_lowest_section",
 } as const;
 
-/** A form re-checks only the field that changed, which would leave "IELTS bands run…" beside a PTE score. */
+/** A form re-checks only the field that changed, which would leave "needs a bachelor's" beside a graduate. */
 function useLinkedErrors({ subscribe, trigger, clearErrors }: QualificationForm): void {
   useEffect(() => {
-    const stops = Object.entries(DEPENDANTS).map(([choice, dependant]) =>
+    const stops = Object.entries(DEPENDANTS).map(([answer, dependant]) =>
       subscribe({
-        name: choice as keyof typeof DEPENDANTS,
+        name: answer as keyof typeof DEPENDANTS,
         exact: true,
         formState: { values: true },
         callback({ values }) {
@@ -73,12 +66,12 @@ function useLinkedErrors({ subscribe, trigger, clearErrors }: QualificationForm)
 }
 
 export function useQualificationForm(
-  saved: QualificationFacts | null,
+  defaultValues: DefaultValues<TypedAnswers>,
   mode: "onTouched" | "onChange" = "onTouched",
 ): QualificationForm {
-  const form = useForm<QualificationInput, unknown, QualificationFacts>({
-    resolver: zodResolver(qualificationInputSchema),
-    defaultValues: saved ? asTyped(saved) : BLANK,
+  const form = useForm<TypedAnswers, unknown, Answers>({
+    resolver: zodResolver(answersSchema),
+    defaultValues,
     mode,
   });
   useLinkedErrors(form);

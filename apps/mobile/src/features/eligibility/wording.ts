@@ -1,6 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
-import type { Assessment, Outcome } from "@overseas/domain/eligibility/assessment";
-import { isToeflBand } from "@overseas/domain/eligibility/concordance";
+import type { Outcome } from "@overseas/domain/eligibility/assessment";
 import type { EducationLevel } from "@overseas/domain/eligibility/education-level";
 import {
   englishScoreOf,
@@ -46,30 +45,9 @@ export function gapLabel(years: number): string {
   return plural(years, { 0: "No gap", one: "# year gap", other: "# year gap" });
 }
 
-/** "PG · 62% · IELTS 6.5 · 1 year gap", which wraps only between figures. */
+/** "PG · 62% · IELTS 6.5", which wraps only between figures. */
 export function summariseFacts(facts: QualificationFacts): string {
-  const { target_level, grade_pct, gap_years } = facts;
-  return [shortLevelLabel(target_level), `${grade_pct}%`, englishLabel(facts), gapLabel(gap_years)]
+  return [shortLevelLabel(facts.target_level), `${facts.grade_pct}%`, englishLabel(facts)]
     .map((figure) => figure.replaceAll(" ", "\u00A0"))
     .join(" · ");
-}
-
-/** The reasons of an eligible result, cut to a line or two. */
-export function summariseEligible({ criteria }: Assessment, facts: QualificationFacts): string {
-  const grade = facts.grade_pct;
-  const minimumGrade = criteria.grade.limit;
-  const taken = englishScoreOf(facts);
-  const score = englishLabel(facts);
-  const band = criteria.english.limit.toFixed(1);
-  const estimated = taken !== null && isToeflBand(taken);
-  const converted = estimated
-    ? t`${score} meets IELTS ${band}, by estimate`
-    : t`${score} meets IELTS ${band}`;
-  const english = taken?.test === "IELTS" ? t`${score} meets ${band}` : converted;
-  return t`${grade}% meets ${minimumGrade}% · ${english}`;
-}
-
-/** Tests go by their own names. */
-export function testOptions<Test extends string>(tests: readonly Test[]): Option<Test>[] {
-  return tests.map((value) => ({ value, label: value === "none" ? t`None` : value }));
 }

@@ -5,31 +5,25 @@ import {
   DESTINATIONS,
   destinationSchema,
 } from "@overseas/domain/destinations/destination";
-import { TARGET_LEVELS, type TargetLevel } from "@overseas/domain/eligibility/target-level";
 import IconArrowsLeftRight from "@tabler/icons-react-native/IconArrowsLeftRight";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactElement, useState } from "react";
-import { useEligibility } from "@/features/eligibility/use-eligibility";
-import { shortLevelLabel } from "@/features/eligibility/wording";
+import type { ReactElement } from "react";
+import { useGuideLinks } from "@/features/destinations/use-guide-links";
+import { useGuidesAndRates } from "@/features/destinations/use-guides";
+import { levelLabel } from "@/features/eligibility/wording";
 import { Chip } from "@/ui/chip";
-import { ChipGroup } from "@/ui/chip-group";
 import { EmptyState } from "@/ui/empty-state";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
-import { Text } from "@/ui/text";
 import { Comparison } from "./comparison";
-import { useGuides } from "@/features/destinations/use-guides";
-import { USUAL_LEVEL } from "@/features/destinations/wording";
-
-const MOST_COMPARED = 3;
+import { LevelChip } from "./level-chip";
+import { useReader } from "./use-reader";
 
 /** The choice lives in the address, as `?ids=uk,canada`, so that it can be linked to. */
 function useChosen(): [Destination[], (destination: Destination) => void] {
   const named = new Set(String(useLocalSearchParams().ids).split(","));
-  const chosen = [...named]
-    .flatMap((id) => destinationSchema.safeParse(id).data ?? [])
-    .slice(0, MOST_COMPARED);
+  const chosen = [...named].flatMap((id) => destinationSchema.safeParse(id).data ?? []);
   function toggle(destination: Destination): void {
     const others = chosen.filter((each) => each !== destination);
     const next = others.length < chosen.length ? others : [...chosen, destination];
@@ -40,17 +34,17 @@ function useChosen(): [Destination[], (destination: Destination) => void] {
 
 export function CompareScreen(): ReactElement {
   const { t } = useLingui();
-  const query = useGuides();
-  const eligibility = useEligibility().data;
+  const query = useGuidesAndRates();
+  const reader = useReader();
+  const links = useGuideLinks(reader.studentId);
   const [chosen, toggle] = useChosen();
-  const [pickedLevel, setPickedLevel] = useState<TargetLevel>();
-  const ownLevel = eligibility?.qualification?.target_level;
-  const level = pickedLevel ?? ownLevel ?? USUAL_LEVEL;
   return (
     <Screen
-      title={t`Compare`}
-      subtitle={t`Two or three destinations, side by side`}
-      back="/destinations"
+      wide
+      title={t`Side by side`}
+      subtitle={levelLabel(reader.situation.level)}
+      back={links.all}
+      action={<LevelChip reader={reader} />}
     >
       <Stack row wrap gap="sm" role="group" aria-label={t`Destinations to compare`}>
         {DESTINATIONS.map((destination) => (
@@ -58,7 +52,6 @@ export function CompareScreen(): ReactElement {
             key={destination}
             label={DESTINATION_NAMES[destination]}
             selected={chosen.includes(destination)}
-            disabled={chosen.length === MOST_COMPARED && !chosen.includes(destination)}
             onPress={() => toggle(destination)}
           />
         ))}
@@ -70,33 +63,14 @@ export function CompareScreen(): ReactElement {
           message={t`See their entry marks, costs and work rights together.`}
         />
       ) : (
-        <>
-          <Stack gap="xs">
-            <Text aria-hidden variant="captionStrong">{t`Level of study`}</Text>
-            <ChipGroup
-              wrap
-              label={t`Level of study`}
-              options={TARGET_LEVELS.map((value) => ({ value, label: shortLevelLabel(value) }))}
-              value={level}
-              onChange={setPickedLevel}
+        <QueryView query={query}>
+          {({ guides, rates }) => (
+            <Comparison
+              guides={chosen.map((id) => guides[id])}
+              outlook={{ ...reader.situation, rates }}
             />
-          </Stack>
-          <QueryView query={query}>
-            {(guides) => (
-              <Comparison
-                guides={chosen.flatMap((id) =>
-                  guides.filter(({ destination }) => destination === id),
-                )}
-                level={level}
-                results={eligibility && level === ownLevel ? eligibility.items : []}
-              />
-            )}
-          </QueryView>
-          <Text
-            variant="caption"
-            color="muted"
-          >{t`Each sum is in its destination's own currency.`}</Text>
-        </>
+          )}
+        </QueryView>
       )}
     </Screen>
   );

@@ -1,70 +1,85 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Guide } from "@overseas/domain/destinations/guide";
-import { TARGET_LEVELS, type TargetLevel } from "@overseas/domain/eligibility/target-level";
+import { firstYearCost } from "@overseas/domain/destinations/first-year-cost";
+import type { Outlook, Prospect } from "@overseas/domain/eligibility/prospects";
+import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
 import IconCoins from "@tabler/icons-react-native/IconCoins";
+import IconSchool from "@tabler/icons-react-native/IconSchool";
 import type { ReactElement } from "react";
-import { shortLevelLabel } from "@/features/eligibility/wording";
-import { sumAsFact } from "@/features/destinations/cost-wording";
+import { describeCost, describeExtras, describeRates } from "@/features/destinations/cost-wording";
+import { levelLabel } from "@/features/eligibility/wording";
+import { Divider } from "@/ui/divider";
 import { Meter } from "@/ui/meter";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { BasisNote } from "./basis-note";
+import { CostParts } from "./cost-parts";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
-import { tuitionRange } from "@/features/destinations/wording";
+import { costLine } from "./prospect-wording";
+import { Scale, scaleEnd } from "./scale";
 
-interface CostsCardProps {
-  guide: Guide;
-  /** The student's level, which is drawn in colour. */
-  wanted: TargetLevel | undefined;
+interface CostsProps {
+  prospect: Prospect;
+  outlook: Outlook;
 }
 
-export function CostsCard({ guide, wanted }: CostsCardProps): ReactElement {
+export function CostsCard({ prospect, outlook }: CostsProps): ReactElement {
   const { t } = useLingui();
-  const { tuition, living_funds, facts } = guide.costs;
-  const known = TARGET_LEVELS.flatMap((level) => tuition[level] ?? []);
-  const dearest = Math.max(...known.map(({ per_year }) => per_year.high));
-  const details = [...new Set(known.flatMap(({ detail }) => detail ?? []))];
+  return (
+    <GuideCard title={t`Costs`} subtitle={levelLabel(outlook.level)} icon={IconCoins} tone="amber">
+      <CostParts inFull prospect={prospect} outlook={outlook} />
+      <Divider />
+      <Stack gap="xxs">
+        <Stack row wrap spread gap="xxs">
+          <Text variant="strong">{t`First year, about`}</Text>
+          <Text variant="subheading">{describeCost(prospect.cost)}</Text>
+        </Stack>
+        <Text variant="caption" color="muted">
+          {`${describeExtras()} ${describeRates(outlook.rates, outlook.today)}`}
+        </Text>
+      </Stack>
+      <FactList facts={prospect.guide.costs.facts} />
+    </GuideCard>
+  );
+}
+
+export function TuitionCard({ prospect: { guide }, outlook }: CostsProps): ReactElement {
+  const { t } = useLingui();
+  const fees = TARGET_LEVELS.flatMap((level) =>
+    firstYearCost(guide, outlook.rates, { level })
+      .parts.filter(({ kind }) => kind === "tuition")
+      .map((part) => ({ level, range: part.rupees, ...costLine(guide, level, part) })),
+  );
+  const highs = fees.flatMap(({ range }) => range?.high ?? []);
+  const max = scaleEnd(highs);
   return (
     <GuideCard
-      title={t`Costs`}
-      subtitle={t`A year's tuition, and living funds`}
-      icon={IconCoins}
+      title={t`Tuition by level`}
+      subtitle={t`For one year`}
+      icon={IconSchool}
       tone="amber"
     >
-      {TARGET_LEVELS.map((level) => {
-        const fees = tuition[level];
-        return (
-          <Stack key={level} gap="xxs">
-            <Stack row wrap spread gap="xs">
-              <Text>{shortLevelLabel(level)}</Text>
-              <Text variant={fees ? "strong" : "body"} color={fees ? "ink" : "muted"}>
-                {tuitionRange(guide, level)}
-              </Text>
-            </Stack>
-            {fees && (
-              <>
-                <Meter
-                  max={dearest}
-                  from={fees.per_year.low}
-                  to={fees.per_year.high}
-                  tone={(wanted ?? level) === level ? "blue" : "neutral"}
-                />
-                <BasisNote basis={fees.basis} />
-              </>
-            )}
+      {highs.length > 0 && <Scale max={max} />}
+      {fees.map(({ level, range, rupees, local, basis }) => (
+        <Stack key={level} gap="xxs">
+          <Stack row wrap spread gap="xxs">
+            <Text variant="strong">{levelLabel(level)}</Text>
+            <Text variant="strong">{rupees ?? t`Unknown`}</Text>
           </Stack>
-        );
-      })}
-      {details.length > 0 && <Text variant="caption">{details.join(" ")}</Text>}
-      <FactList
-        facts={[
-          ...[living_funds, guide.visa.fee, guide.visa.health_fee ?? []]
-            .flat()
-            .map((sum) => sumAsFact(sum, guide.destination)),
-          ...facts,
-        ]}
-      />
+          {range && (
+            <Meter
+              max={max}
+              from={range.low}
+              to={range.high}
+              tone={level === outlook.level ? "blue" : "neutral"}
+            />
+          )}
+          <Stack row wrap spread gap="xxs">
+            <Text variant="caption">{local}</Text>
+            {basis && <BasisNote basis={basis} />}
+          </Stack>
+        </Stack>
+      ))}
     </GuideCard>
   );
 }

@@ -7,6 +7,8 @@ import {
 import IconArrowRight from "@tabler/icons-react-native/IconArrowRight";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useGuides } from "@/features/destinations/use-guides";
+import { intakeMonths } from "@/features/destinations/wording";
 import { OutcomeTag } from "@/features/eligibility/outcome-tag";
 import { resultFor, useEligibility } from "@/features/eligibility/use-eligibility";
 import { Card } from "@/ui/card";
@@ -17,8 +19,6 @@ import { Section } from "@/ui/section";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { space } from "@/ui/tokens";
-import { useGuides } from "@/features/destinations/use-guides";
-import { intakeMonths } from "@/features/destinations/wording";
 
 /** Home's section. Names and flags need no server, so it draws at once and fills in. */
 export function DestinationCarousel(): ReactElement {
@@ -35,7 +35,7 @@ export function DestinationCarousel(): ReactElement {
         <Stack fill gap="xxs">
           <Text variant="subheading">{DESTINATION_NAMES[destination]}</Text>
           <Text variant="caption" color="muted">
-            {guide ? intakeMonths(guide) : " "}
+            {guide ? intakeMonths(guide, eligibility?.qualification?.target_level) : " "}
           </Text>
         </Stack>
         {result && <OutcomeTag outcome={result.outcome} />}

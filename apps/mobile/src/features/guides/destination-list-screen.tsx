@@ -1,13 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Guide } from "@overseas/domain/destinations/guide";
-import type { Outcome } from "@overseas/domain/eligibility/assessment";
-import IconArrowsLeftRight from "@tabler/icons-react-native/IconArrowsLeftRight";
-import IconChecklist from "@tabler/icons-react-native/IconChecklist";
+import { type Outlook, type Prospect, prospectOf } from "@overseas/domain/eligibility/prospects";
+import type { Href } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useGuideLinks } from "@/features/destinations/use-guide-links";
+import { useGuidesAndRates } from "@/features/destinations/use-guides";
+import { intakeMonths } from "@/features/destinations/wording";
+import { CheckEligibilityRow } from "@/features/eligibility/eligibility-prompt";
 import { OutcomeTag } from "@/features/eligibility/outcome-tag";
-import { resultFor, useEligibility } from "@/features/eligibility/use-eligibility";
-import { Button } from "@/ui/button";
+import { Chip } from "@/ui/chip";
 import { Flag } from "@/ui/flag";
 import { QueryView } from "@/ui/query-view";
 import { Row } from "@/ui/row";
@@ -15,49 +15,35 @@ import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
-import { space } from "@/ui/tokens";
-import { CheckEligibilityRow } from "./standing-card";
-import { useGuides } from "@/features/destinations/use-guides";
-import { intakeMonths } from "@/features/destinations/wording";
+import { useReader } from "./use-reader";
 
 export function DestinationListScreen(): ReactElement {
   const { t } = useLingui();
-  const query = useGuides();
-  const eligibility = useEligibility().data;
+  const query = useGuidesAndRates();
+  const { isStaff, studentId, eligibility, situation } = useReader();
+  const links = useGuideLinks(studentId);
+  const own = isStaff ? undefined : eligibility?.qualification;
   return (
     <Screen
       title={t`Destinations`}
-      subtitle={t`Costs, visas and where you stand`}
-      back="/home"
+      subtitle={t`Entry, costs, intakes and visas`}
+      back={isStaff ? "/staff/more" : "/home"}
       onRefresh={query.refetch}
     >
-      {eligibility?.qualification === null && <CheckEligibilityRow />}
+      {own === null && <CheckEligibilityRow />}
       <Stack row wrap gap="sm">
-        <Button
-          compact
-          variant="secondary"
-          icon={IconArrowsLeftRight}
-          label={t`Compare`}
-          href="/destinations/compare"
-        />
-        {eligibility?.qualification && (
-          <Button
-            compact
-            variant="secondary"
-            icon={IconChecklist}
-            label={t`My eligibility`}
-            href="/eligibility"
-          />
-        )}
+        {own && <Chip label={t`Where can I go?`} href="/eligibility" />}
+        <Chip label={t`Side by side`} href={links.compare([])} />
       </Stack>
       <QueryView query={query}>
-        {(guides) => (
+        {({ guides, rates }) => (
           <RowGroup>
-            {guides.map((guide) => (
+            {Object.values(guides).map((guide) => (
               <DestinationRow
                 key={guide.destination}
-                guide={guide}
-                outcome={resultFor(eligibility, guide.destination)?.outcome}
+                prospect={prospectOf(guide, { ...situation, rates })}
+                level={situation.level}
+                href={links.guide(guide.destination)}
               />
             ))}
           </RowGroup>
@@ -67,21 +53,27 @@ export function DestinationListScreen(): ReactElement {
   );
 }
 
-function DestinationRow({ guide, outcome }: { guide: Guide; outcome?: Outcome }): ReactElement {
-  const { destination, name, tagline } = guide;
+interface DestinationRowProps extends Pick<Outlook, "level"> {
+  prospect: Prospect;
+  href: Href;
+}
+
+function DestinationRow({
+  prospect: { guide, assessment },
+  level,
+  href,
+}: DestinationRowProps): ReactElement {
   return (
     <Row
-      leading={<Flag destination={destination} width={44} />}
-      title={name}
-      subtitle={tagline}
-      href={`/destinations/${destination}`}
+      leading={<Flag destination={guide.destination} width={44} />}
+      title={guide.name}
+      subtitle={guide.tagline}
+      href={href}
     >
-      <Stack row wrap gap="xs" style={styles.tags}>
-        {outcome && <OutcomeTag outcome={outcome} />}
-        <Tag label={intakeMonths(guide)} />
+      <Stack row wrap gap="xs">
+        {assessment && <OutcomeTag outcome={assessment.outcome} />}
+        <Tag label={intakeMonths(guide, level)} />
       </Stack>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ tags: { marginTop: space.xs } });

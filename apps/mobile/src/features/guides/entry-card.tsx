@@ -1,10 +1,11 @@
-import { useLingui } from "@lingui/react/macro";
-import type { Guide } from "@overseas/domain/destinations/guide";
+import { t } from "@lingui/core/macro";
+import type { Fact, Guide } from "@overseas/domain/destinations/guide";
 import type { QualificationFacts } from "@overseas/domain/eligibility/qualification";
-import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
+import { TARGET_LEVELS, type TargetLevel } from "@overseas/domain/eligibility/target-level";
 import IconCertificate from "@tabler/icons-react-native/IconCertificate";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { describeBasis } from "@/features/destinations/wording";
 import { englishLabel, shortLevelLabel } from "@/features/eligibility/wording";
 import { Stack } from "@/ui/stack";
 import { Text, type TextProps } from "@/ui/text";
@@ -13,15 +14,31 @@ import { useColors } from "@/ui/use-colors";
 import { useIsCramped } from "@/ui/use-is-cramped";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
-import { describeBasis } from "@/features/destinations/wording";
 
 interface EntryCardProps extends Pick<Guide, "entry"> {
+  level: TargetLevel;
   own: QualificationFacts | undefined;
 }
 
+/** The rules of thumb behind the cautions. */
+function typicalAsks({ thresholds, typical, basis }: Guide["entry"], level: TargetLevel): Fact[] {
+  const { min_ielts } = thresholds[level];
+  const overall = min_ielts.toFixed(1);
+  const section = (min_ielts - typical.section_margin).toFixed(1);
+  const backlogs = typical.max_backlogs;
+  const higher = typical.higher_scores.filter(({ ielts }) => ielts === min_ielts);
+  return [
+    { label: t`Each section`, value: t`IELTS ${section}, with ${overall} overall` },
+    { label: t`Backlogs`, value: t`Up to ${backlogs}, all cleared before the course` },
+    ...higher.map(({ test, score }) => ({
+      label: t`In place of IELTS ${overall}`,
+      value: `${test} ${score}`,
+    })),
+  ].map((ask) => ({ ...ask, basis: { ...basis, standing: "typical" } }));
+}
+
 /** The minimums by level, with the student's own figures straight under the level that they want. */
-export function EntryCard({ entry, own }: EntryCardProps): ReactElement {
-  const { t } = useLingui();
+export function EntryCard({ entry, level: shown, own }: EntryCardProps): ReactElement {
   const colors = useColors();
   const stricterCountries = TARGET_LEVELS.flatMap((level) =>
     (entry.thresholds[level].stricter ?? []).map(({ country, min_grade_pct, also }) => {
@@ -70,7 +87,7 @@ export function EntryCard({ entry, own }: EntryCardProps): ReactElement {
           );
         })}
       </View>
-      <FactList facts={[...stricterCountries, ...entry.facts]} />
+      <FactList facts={[...stricterCountries, ...typicalAsks(entry, shown), ...entry.facts]} />
     </GuideCard>
   );
 }

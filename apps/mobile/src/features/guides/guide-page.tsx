@@ -1,135 +1,114 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Guide } from "@overseas/domain/destinations/guide";
 import IconArrowsLeftRight from "@tabler/icons-react-native/IconArrowsLeftRight";
-import IconBriefcase from "@tabler/icons-react-native/IconBriefcase";
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import IconExternalLink from "@tabler/icons-react-native/IconExternalLink";
 import IconListSearch from "@tabler/icons-react-native/IconListSearch";
-import IconSpeakerphone from "@tabler/icons-react-native/IconSpeakerphone";
-import type { ReactElement } from "react";
-import { useEligibility } from "@/features/eligibility/use-eligibility";
-import { Card } from "@/ui/card";
+import { type ReactElement, useState } from "react";
+import { useGuideLinks } from "@/features/destinations/use-guide-links";
+import { formatPeriod } from "@/features/destinations/wording";
+import { CheckEligibilityRow } from "@/features/eligibility/eligibility-prompt";
+import { Button } from "@/ui/button";
+import { ChipGroup } from "@/ui/chip-group";
 import { Columns } from "@/ui/columns";
-import { Heading } from "@/ui/heading";
 import { Icon } from "@/ui/icon";
 import { openLink } from "@/ui/open-link";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
-import { Section } from "@/ui/section";
 import { Stack } from "@/ui/stack";
-import { Tag } from "@/ui/tag";
 import { Text } from "@/ui/text";
-import { CostsCard } from "./costs-card";
-import { EntryCard } from "./entry-card";
-import { FactList } from "./fact-list";
-import { GuideCard } from "./guide-card";
-import { IntakesCard } from "./intakes-card";
-import { KeyFigures } from "./key-figures";
-import { StandingCard } from "./standing-card";
-import { VisaCards } from "./visa-cards";
-import { formatPeriod, USUAL_LEVEL } from "@/features/destinations/wording";
+import { useIsWide } from "@/ui/use-is-wide";
+import { AnswerCard } from "./answer-card";
+import { GuideSection, type GuideView, type SectionName, sectionsOf } from "./guide-section";
+import { costSmallPrint } from "./prospect-wording";
 
-/** A guide in the order of a student's questions: can I go, when, at what cost, and then what? */
-export function GuidePage({ guide }: { guide: Guide }): ReactElement {
+/** The reader's answer, and one section at a time. A wide window keeps the answer beside every section. */
+export function GuidePage(view: GuideView): ReactElement {
   const { t } = useLingui();
-  const eligibility = useEligibility().data;
-  const own = eligibility?.qualification ?? undefined;
-  const { destination, changes, work, countries } = guide;
-  const gettingIn = (
+  const wide = useIsWide();
+  const [shown, setShown] = useState<SectionName>("overview");
+  const chips = (
+    <ChipGroup
+      wrap
+      label={t`Sections`}
+      options={sectionsOf(view.prospect.guide)}
+      value={shown}
+      onChange={setShown}
+    />
+  );
+  const answer = (
     <>
-      {eligibility && <StandingCard destination={destination} eligibility={eligibility} />}
-      <KeyFigures guide={guide} level={own?.target_level ?? USUAL_LEVEL} />
-      <Overview guide={guide} />
-      {changes.length > 0 && (
-        <GuideCard
-          title={t`What has changed`}
-          subtitle={t`Older advice may be wrong`}
-          icon={IconSpeakerphone}
-          tone="amber"
-        >
-          <FactList facts={changes} />
-        </GuideCard>
+      <AnswerCard {...view} onOpen={setShown} />
+      <Onward {...view} />
+    </>
+  );
+  const section = <GuideSection {...view} name={shown} />;
+  const sources = <Sources {...view} />;
+  if (wide) {
+    return (
+      <Columns
+        left={
+          <>
+            {answer}
+            {sources}
+          </>
+        }
+        right={
+          <>
+            {chips}
+            {section}
+          </>
+        }
+      />
+    );
+  }
+  return (
+    <>
+      {chips}
+      {shown === "overview" && answer}
+      {section}
+      {sources}
+    </>
+  );
+}
+
+function Onward({ prospect, reader }: GuideView): ReactElement {
+  const { t } = useLingui();
+  const links = useGuideLinks(reader.studentId);
+  const { destination } = prospect.guide;
+  const isStudent = !reader.isStaff;
+  return (
+    <>
+      {isStudent && reader.eligibility?.qualification === null && (
+        <CheckEligibilityRow destination={destination} />
       )}
-      <IntakesCard intakes={guide.intakes} />
-      <EntryCard entry={guide.entry} own={own} />
-    </>
-  );
-  const gettingThere = (
-    <>
-      <CostsCard guide={guide} wanted={own?.target_level} />
-      <VisaCards visa={guide.visa} />
-      <GuideCard
-        title={t`Work`}
-        subtitle={t`During and after your course`}
-        icon={IconBriefcase}
-        tone="green"
-      >
-        <FactList facts={[work.during, work.after, ...work.facts]} />
-      </GuideCard>
-    </>
-  );
-  return (
-    <>
-      <Columns left={gettingIn} right={gettingThere} />
-      {countries.length > 0 && <Countries countries={countries} />}
-      <Onward guide={guide} />
-    </>
-  );
-}
-
-function Overview({ guide }: { guide: Guide }): ReactElement {
-  const { t } = useLingui();
-  return (
-    <Card>
-      <Heading>{t`Overview`}</Heading>
-      {guide.overview.map((paragraph) => (
-        <Text key={paragraph}>{paragraph}</Text>
-      ))}
-      <Heading>{t`Popular courses`}</Heading>
       <Stack row wrap gap="sm">
-        {guide.popular_courses.map((course) => (
-          <Tag key={course} label={course} />
-        ))}
+        {isStudent && (
+          <Button
+            compact
+            variant="secondary"
+            icon={IconListSearch}
+            label={t`Find institutes`}
+            href={{ pathname: "/shortlist", params: { destination } }}
+          />
+        )}
+        <Button
+          compact
+          variant="secondary"
+          icon={IconArrowsLeftRight}
+          label={t`Side by side`}
+          href={links.compare([destination])}
+        />
       </Stack>
-    </Card>
+    </>
   );
 }
 
-function Countries({ countries }: Pick<Guide, "countries">): ReactElement {
+function Sources({ prospect: { guide }, outlook }: GuideView): ReactElement {
   const { t } = useLingui();
-  const cards = countries.map(({ name, summary, facts }) => (
-    <Card key={name} aria-label={name}>
-      <Heading level={3}>{name}</Heading>
-      <Text>{summary}</Text>
-      <FactList facts={facts} />
-    </Card>
-  ));
-  const half = Math.floor(cards.length / 2);
-  return (
-    <Section title={t`How the countries differ`}>
-      <Columns left={cards.slice(0, half)} right={cards.slice(half)} />
-    </Section>
-  );
-}
-
-function Onward({ guide }: { guide: Guide }): ReactElement {
-  const { t } = useLingui();
-  const { destination } = guide;
   const reviewed = formatPeriod(guide.reviewed_on);
   return (
-    <Section title={t`Go further`}>
+    <>
       <RowGroup>
-        <Row
-          icon={IconListSearch}
-          title={t`Find institutes`}
-          subtitle={t`Matched to your marks and budget`}
-          href={{ pathname: "/shortlist", params: { destination } }}
-        />
-        <Row
-          icon={IconArrowsLeftRight}
-          title={t`Compare with another destination`}
-          href={{ pathname: "/destinations/compare", params: { ids: destination } }}
-        />
         {guide.official_links.map(({ label, url }) => (
           <Row
             key={url}
@@ -143,8 +122,11 @@ function Onward({ guide }: { guide: Guide }): ReactElement {
         ))}
       </RowGroup>
       <Text variant="caption" color="muted">
+        {costSmallPrint(outlook)}
+      </Text>
+      <Text variant="caption" color="muted">
         {t`Reviewed on ${reviewed}. "Typical" marks a rule of thumb. Rules change, so confirm a figure on the official site before you pay or apply.`}
       </Text>
-    </Section>
+    </>
   );
 }

@@ -1,31 +1,33 @@
 import { t } from "@lingui/core/macro";
 import type { Guide } from "@overseas/domain/destinations/guide";
-import { type DatedIntake, intakeOutlook } from "@overseas/domain/destinations/intake-calendar";
+import { intakeOutlook, intakesAt } from "@overseas/domain/destinations/intake-calendar";
+import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import type { ReactElement } from "react";
+import {
+  describeBasis,
+  formatPeriod,
+  monthName,
+  whenToApply,
+} from "@/features/destinations/wording";
+import { levelLabel } from "@/features/eligibility/wording";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { useNow } from "@/ui/use-now";
 import { Well } from "@/ui/well";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
 import { MonthStrip } from "./month-strip";
-import { describeBasis, formatPeriod, monthName } from "@/features/destinations/wording";
 
-function whenToApply({ window }: DatedIntake): string {
-  if (!window) return t`Each institute sets its own date, so ask now.`;
-  const opens = formatPeriod(window.opens);
-  const closes = formatPeriod(window.closes);
-  return {
-    ahead: t`Apply between ${opens} and ${closes}.`,
-    open: t`Apply now. Most applications are in by ${closes}.`,
-    closed: t`Most applications were in by ${closes}.`,
-  }[window.state];
+interface IntakesCardProps {
+  guide: Guide;
+  level: TargetLevel;
+  today: Date;
 }
 
-export function IntakesCard({ intakes }: Pick<Guide, "intakes">): ReactElement {
-  const today = useNow();
-  const { next, inTime } = intakeOutlook(intakes.starts, today);
+export function IntakesCard({ guide, level, today }: IntakesCardProps): ReactElement {
+  const { intakes } = guide;
+  const starts = intakesAt(guide, level);
+  const { next, inTime } = intakeOutlook(starts, today);
   const upcoming = [
     { label: t`Next intake`, dated: next },
     { label: t`In good time for`, dated: inTime === next ? undefined : inTime },
@@ -33,11 +35,11 @@ export function IntakesCard({ intakes }: Pick<Guide, "intakes">): ReactElement {
   return (
     <GuideCard
       title={t`Intakes`}
-      subtitle={describeBasis(intakes.basis)}
+      subtitle={`${levelLabel(level)} · ${describeBasis(intakes.basis)}`}
       icon={IconCalendarEvent}
       tone="blue"
     >
-      <MonthStrip starts={intakes.starts} today={today} />
+      <MonthStrip starts={starts} today={today} />
       {upcoming.map(
         ({ label, dated }) =>
           dated && (
@@ -48,7 +50,7 @@ export function IntakesCard({ intakes }: Pick<Guide, "intakes">): ReactElement {
           ),
       )}
       <Stack gap="xs">
-        {intakes.starts.map(({ month, note }) => (
+        {starts.map(({ month, note }) => (
           <Text key={month} variant="caption" color="muted">
             <Text variant="captionStrong">{monthName(month, "MMMM")}.</Text> {note}
           </Text>

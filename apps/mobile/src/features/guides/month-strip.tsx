@@ -2,11 +2,11 @@ import { useLingui } from "@lingui/react/macro";
 import type { Intake } from "@overseas/domain/destinations/guide";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { monthName } from "@/features/destinations/wording";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { radius } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
-import { monthName } from "@/features/destinations/wording";
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 

@@ -1,11 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
+import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { Guide } from "@overseas/domain/destinations/guide";
+import { formatMoney } from "@overseas/domain/money/format-money";
 import IconEPassport from "@tabler/icons-react-native/IconEPassport";
 import IconFiles from "@tabler/icons-react-native/IconFiles";
 import IconFileText from "@tabler/icons-react-native/IconFileText";
 import IconFileUnknown from "@tabler/icons-react-native/IconFileUnknown";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { describeBasis } from "@/features/destinations/wording";
 import { Icon } from "@/ui/icon";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -14,11 +17,17 @@ import { useColors } from "@/ui/use-colors";
 import { BasisNote } from "./basis-note";
 import { FactList } from "./fact-list";
 import { GuideCard } from "./guide-card";
-import { describeBasis } from "@/features/destinations/wording";
 
-export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
+export function VisaCards({ guide: { destination, visa } }: { guide: Guide }): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
+  const fees = [visa.fee, visa.health_fee ?? []]
+    .flat()
+    .map((sum) =>
+      "value" in sum
+        ? sum
+        : { ...sum, value: formatMoney(sum.amount, DESTINATION_CURRENCIES[destination]) },
+    );
   return (
     <>
       <GuideCard title={t`Visa`} subtitle={visa.name} icon={IconEPassport} tone="violet">
@@ -40,7 +49,7 @@ export function VisaCards({ visa }: Pick<Guide, "visa">): ReactElement {
           ))}
         </Stack>
         <BasisNote basis={visa.basis} />
-        <FactList facts={visa.facts} />
+        <FactList facts={[...fees, ...visa.facts]} />
       </GuideCard>
       <GuideCard
         title={t`Visa documents`}

@@ -7,6 +7,7 @@ import IconPhone from "@tabler/icons-react-native/IconPhone";
 import IconSchool from "@tabler/icons-react-native/IconSchool";
 import IconWorld from "@tabler/icons-react-native/IconWorld";
 import type { ReactElement } from "react";
+import { useGuideLinks } from "@/features/destinations/use-guide-links";
 import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
 import { Avatar } from "@/ui/avatar";
@@ -22,6 +23,14 @@ export function MoreScreen(): ReactElement {
   const settings = useSettings();
   const isStudent = role === "student";
   const name = full_name ?? "";
+  const guides = (
+    <Row
+      icon={IconWorld}
+      title={t`Destinations`}
+      subtitle={t`Intakes, costs, visas`}
+      href={useGuideLinks().all}
+    />
+  );
   return (
     <Screen title={t`More`}>
       <RowGroup>
@@ -35,17 +44,12 @@ export function MoreScreen(): ReactElement {
       {isStudent && (
         <>
           <RowGroup>
-            <Row
-              icon={IconWorld}
-              title={t`Destinations`}
-              subtitle={t`Intakes, costs, visas`}
-              href="/destinations"
-            />
+            {guides}
             <Row
               icon={IconChecklist}
               tone="green"
-              title={t`Eligibility`}
-              subtitle={t`Where you can go`}
+              title={t`Where can I go?`}
+              subtitle={t`Eligibility, cost and dates`}
               href="/eligibility"
             />
             <Row
@@ -75,6 +79,7 @@ export function MoreScreen(): ReactElement {
         </>
       )}
       <RowGroup>
+        {!isStudent && guides}
         <Row
           icon={IconMapPin}
           title={t`Branches`}

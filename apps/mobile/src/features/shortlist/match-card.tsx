@@ -1,28 +1,26 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Application } from "@overseas/domain/applications/application";
 import { DESTINATION_NAMES } from "@overseas/domain/destinations/destination";
-import { saveShortlistItem, type ShortlistItem } from "@overseas/domain/shortlist/endpoints";
+import type { FirstYearCost } from "@overseas/domain/destinations/first-year-cost";
+import { formatRupees } from "@overseas/domain/money/format-money";
+import type { ShortlistItem } from "@overseas/domain/shortlist/endpoints";
 import { PARTS, WEIGHTS } from "@overseas/domain/shortlist/fit";
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
-import IconBookmark from "@tabler/icons-react-native/IconBookmark";
-import IconBookmarkFilled from "@tabler/icons-react-native/IconBookmarkFilled";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { toast } from "sonner-native";
+import { describeCost, describeUnknown } from "@/features/destinations/cost-wording";
 import { shortLevelLabel } from "@/features/eligibility/wording";
+import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
-import { errorMessage } from "@/ui/error-message";
 import { Heading } from "@/ui/heading";
 import { Icon } from "@/ui/icon";
-import { IconButton } from "@/ui/icon-button";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
 import { Text } from "@/ui/text";
 import { useIsOnline } from "@/ui/use-is-online";
-import { useShortlistChange } from "./use-shortlist";
+import { SaveMatchButton } from "./save-match-button";
 
 const STRONG_SCORE = 85;
 const FAIR_SCORE = 60;
@@ -59,20 +57,48 @@ function Reason({
   );
 }
 
-interface MatchCardProps {
-  item: ShortlistItem;
-  /** The student's open application to this institute, if they have one. */
-  application: Application | undefined;
-  onApply: () => void;
+function Cost({ cost }: { cost: FirstYearCost }): ReactElement {
+  const { t } = useLingui();
+  const tuition = cost.parts.find(({ kind }) => kind === "tuition")?.rupees;
+  const unknown = describeUnknown(cost);
+  return (
+    <Stack gap="xxs">
+      <Stack row wrap spread gap="xxs">
+        <Text variant="caption">{t`Tuition, about`}</Text>
+        <Text variant="caption">{tuition ? formatRupees(tuition) : t`Unknown`}</Text>
+      </Stack>
+      <Stack row wrap spread gap="xxs">
+        <Text variant="strong">{t`First year, about`}</Text>
+        <Text variant="strong">{describeCost(cost)}</Text>
+      </Stack>
+      {unknown ? (
+        <Text variant="caption" color="muted">
+          {unknown}
+        </Text>
+      ) : null}
+    </Stack>
+  );
 }
 
-export function MatchCard({ item, application, onApply }: MatchCardProps): ReactElement {
+interface MatchCardProps {
+  item: ShortlistItem;
+  cost: FirstYearCost;
+  onApply: () => void;
+  /** Given if the student has an open application to this institute. */
+  onOpenApplication: (() => void) | undefined;
+}
+
+export function MatchCard({
+  item,
+  cost,
+  onApply,
+  onOpenApplication,
+}: MatchCardProps): ReactElement {
   const { t } = useLingui();
   const isOnline = useIsOnline();
-  const saving = useShortlistChange(saveShortlistItem);
-  const { id, institute, score, points, reasons } = item;
+  const isStaff = useProfile().role === "counsellor";
+  const { institute, score, points, reasons } = item;
   const { name, city, destination } = institute;
-  const saved = saving.isPending ? saving.variables.body.saved : item.saved;
   // Field weighs little, so a place that does not teach it can still score 90.
   const isStrong = score >= STRONG_SCORE && PARTS.every((part) => points[part] > 0);
   const tone = isStrong ? "green" : score >= FAIR_SCORE ? "amber" : "neutral";
@@ -85,26 +111,23 @@ export function MatchCard({ item, application, onApply }: MatchCardProps): React
         <Stack fill gap="xxs">
           <Heading>{name}</Heading>
           <Text variant="caption" color="muted">
-            {`${city}, ${DESTINATION_NAMES[destination]} · ${level}`}
+            {[`${city}, ${DESTINATION_NAMES[destination]}`, level, item.field]
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </Stack>
-        <IconButton
-          variant={saved ? "primary" : "plain"}
-          icon={saved ? IconBookmarkFilled : IconBookmark}
-          label={saved ? t`Remove ${name} from saved` : t`Save ${name}`}
-          onPress={() =>
-            saving
-              .mutateAsync({ params: { id }, body: { saved: !saved } })
-              .catch((error: unknown) => toast.error(errorMessage(error)))
-          }
-        />
+        {!isStaff && <SaveMatchButton item={item} />}
       </Stack>
-      <Tag tone={tone} label={t`Match ${score} of 100`} />
+      <Stack row wrap gap="sm">
+        <Tag tone={tone} label={t`Match ${score} of 100`} />
+        {isStaff && item.saved && <Tag tone="violet" label={t`They saved this`} />}
+      </Stack>
       <Stack gap="sm" role="list">
         {PARTS.map((part, index) => (
           <Reason key={part} text={reasons[index]} points={points[part]} most={WEIGHTS[part]} />
         ))}
       </Stack>
+      <Cost cost={cost} />
       <Stack row wrap gap="sm">
         <Button
           compact
@@ -114,13 +137,13 @@ export function MatchCard({ item, application, onApply }: MatchCardProps): React
           disabled={!isOnline}
           onPress={onApply}
         />
-        {application && (
+        {onOpenApplication && (
           <Button
             compact
             variant="plain"
-            label={t`Open my application`}
-            aria-label={t`Open my application to ${name}`}
-            href={`/applications/${application.id}`}
+            label={isStaff ? t`Open theirs` : t`Open my application`}
+            aria-label={isStaff ? t`Open theirs to ${name}` : t`Open my application to ${name}`}
+            onPress={onOpenApplication}
           />
         )}
       </Stack>

@@ -1,58 +1,117 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useLingui } from "@lingui/react/macro";
 import {
+  type Destination,
   DESTINATION_CURRENCIES,
   DESTINATION_NAMES,
   DESTINATIONS,
 } from "@overseas/domain/destinations/destination";
 import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
-import { searchShortlist } from "@overseas/domain/shortlist/endpoints";
-import type { Search, SearchInput } from "@overseas/domain/shortlist/search";
+import { carryBudget } from "@overseas/domain/money/budget";
+import { formatMoney } from "@overseas/domain/money/format-money";
+import { withRupees } from "@overseas/domain/money/with-rupees";
+import {
+  type SearchInput,
+  searchInputSchema,
+  type TypedSearch,
+} from "@overseas/domain/shortlist/search";
 import type { ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
-import { useGuides } from "@/features/destinations/use-guides";
-import { tuitionRange } from "@/features/destinations/wording";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { describeBudgetReading } from "@/features/destinations/budget-reading";
+import type { GuidesAndRates } from "@/features/destinations/use-guides";
 import { levelLabel } from "@/features/eligibility/wording";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { FormError, FormSelectField, FormTextField } from "@/ui/form-fields";
+import { SelectField } from "@/ui/select-field";
 import { submitForm } from "@/ui/submit-form";
-import { useShortlistChange } from "./use-shortlist";
+import { useFormField } from "@/ui/use-form-field";
+import { useNow } from "@/ui/use-now";
+import type { RunSearch } from "./use-shortlist";
+
+interface FieldProps extends GuidesAndRates {
+  form: UseFormReturn<SearchInput, unknown, TypedSearch>;
+}
+
+/** A bare budget is in the destination's currency, so it is converted when the destination changes. */
+function DestinationField({ form, rates }: FieldProps): ReactElement {
+  const { t } = useLingui();
+  const { field, fieldState } = useFormField({ control: form.control, name: "destination" });
+
+  function choose(destination: Destination): void {
+    if (field.value) {
+      const typed = String(form.getValues("budget"));
+      const from = DESTINATION_CURRENCIES[field.value];
+      form.setValue("budget", carryBudget(typed, from, DESTINATION_CURRENCIES[destination], rates));
+    }
+    field.onChange(destination);
+  }
+
+  return (
+    <SelectField
+      label={t`Destination`}
+      options={DESTINATIONS.map((value) => ({ value, label: DESTINATION_NAMES[value] }))}
+      value={field.value}
+      onChange={choose}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+/** It takes the whole keyboard, for "lakh". */
+function BudgetField({
+  form: { control },
+  guides,
+  rates,
+  onSubmit,
+}: FieldProps & { onSubmit: () => unknown }): ReactElement {
+  const { t } = useLingui();
+  const today = useNow();
+  const { destination, target_level, budget = "" } = useWatch({ control });
+  const currency = destination && DESTINATION_CURRENCIES[destination];
+  const fees = destination && target_level && guides[destination].costs.tuition[target_level];
+  const range = fees && currency && withRupees(formatMoney(fees.per_year, currency), rates);
+  const reading = currency && describeBudgetReading(String(budget), currency, rates, today);
+  const help = reading ?? (range ? t`Typical: ${range}.` : "");
+  return (
+    <FormTextField
+      control={control}
+      name="budget"
+      label={currency ? t`Yearly budget in ${currency} or rupees` : t`Yearly budget`}
+      hint={t`For tuition only. ${help}`.trim()}
+      placeholder={t`20,000, or 20 lakh`}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
 
 interface SearchFormProps {
+  content: GuidesAndRates;
   initial: Partial<SearchInput>;
-  onSearched: () => void;
+  onSearch: RunSearch;
   /** Offered where there are earlier results to go back to. */
   onCancel?: () => void;
 }
 
-export function SearchForm({ initial, onSearched, onCancel }: SearchFormProps): ReactElement {
+export function SearchForm({
+  content,
+  initial,
+  onSearch,
+  onCancel,
+}: SearchFormProps): ReactElement {
   const { t } = useLingui();
-  const form = useForm<SearchInput, unknown, Search>({
-    resolver: zodResolver(searchShortlist.body),
+  const form = useForm<SearchInput, unknown, TypedSearch>({
+    resolver: zodResolver(searchInputSchema),
     defaultValues: initial,
   });
   const { control } = form;
-  const { mutateAsync } = useShortlistChange(searchShortlist);
-  const [destination, level] = useWatch({ control, name: ["destination", "target_level"] });
-  const guide = useGuides().data?.find((each) => each.destination === destination);
-  const typical = guide?.costs.tuition[level] && tuitionRange(guide, level);
-  const currency: string | undefined = DESTINATION_CURRENCIES[destination];
-
-  const submit = (): Promise<unknown> =>
-    submitForm(form, async (body) => {
-      await mutateAsync({ body });
-      onSearched();
-    });
-
+  const submit = (): Promise<unknown> => submitForm(form, onSearch);
   return (
     <Card>
-      <FormSelectField
-        control={control}
-        name="destination"
-        label={t`Destination`}
-        options={DESTINATIONS.map((value) => ({ value, label: DESTINATION_NAMES[value] }))}
-      />
+      <DestinationField {...content} form={form} />
       <FormSelectField
         control={control}
         name="target_level"
@@ -67,15 +126,7 @@ export function SearchForm({ initial, onSearched, onCancel }: SearchFormProps): 
         autoCapitalize="words"
         onSubmitEditing={() => form.setFocus("budget")}
       />
-      <FormTextField
-        control={control}
-        name="budget"
-        label={currency ? t`Yearly budget in ${currency}` : t`Yearly budget`}
-        hint={typical ? t`For tuition only. Typical: ${typical}.` : t`For tuition only.`}
-        inputMode="decimal"
-        returnKeyType="search"
-        onSubmitEditing={submit}
-      />
+      <BudgetField {...content} form={form} onSubmit={submit} />
       <FormError control={control} />
       <Button label={t`Find matches`} onPress={submit} />
       {onCancel && <Button variant="plain" label={t`Keep my last search`} onPress={onCancel} />}

@@ -3,7 +3,9 @@ import {
   DESTINATION_CURRENCIES,
   DESTINATION_NAMES,
 } from "@overseas/domain/destinations/destination";
-import { formatFee } from "@overseas/domain/institutes/fee";
+import { formatMoney } from "@overseas/domain/money/format-money";
+import type { Rates } from "@overseas/domain/money/rates";
+import { withRupees } from "@overseas/domain/money/with-rupees";
 import type { Search } from "@overseas/domain/shortlist/search";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import type { ReactElement } from "react";
@@ -15,14 +17,15 @@ import { RowGroup } from "@/ui/row-group";
 
 interface SearchSummaryProps {
   search: Search;
+  rates: Rates;
   onChange: () => void;
 }
 
 /** The form, folded away so that a phone has room for the results. */
-export function SearchSummary({ search, onChange }: SearchSummaryProps): ReactElement {
+export function SearchSummary({ search, rates, onChange }: SearchSummaryProps): ReactElement {
   const { t } = useLingui();
   const { destination, target_level, field } = search;
-  const budget = formatFee(search.budget, DESTINATION_CURRENCIES[destination]);
+  const budget = withRupees(formatMoney(search.budget, DESTINATION_CURRENCIES[destination]), rates);
   return (
     <RowGroup>
       <Row

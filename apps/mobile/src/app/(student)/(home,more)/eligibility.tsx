@@ -1,1 +1,1 @@
-export { EligibilityScreen as default } from "@/features/eligibility/eligibility-screen";
+export { WhereCanIGoScreen as default } from "@/features/advice/where-can-i-go-screen";

@@ -1,0 +1,1 @@
+export { DestinationListScreen as default } from "@/features/guides/destination-list-screen";
