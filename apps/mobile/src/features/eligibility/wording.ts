@@ -7,7 +7,6 @@ import {
 } from "@overseas/domain/eligibility/qualification";
 import { formatScore } from "@overseas/domain/eligibility/score-scale";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
-import type { Option } from "@/ui/option";
 
 export function outcomeLabel(outcome: Outcome): string {
   return { eligible: t`Eligible`, borderline: t`Borderline`, not_eligible: t`Not eligible` }[

@@ -1,0 +1,1 @@
+export { StudentAdvice as StudentEligibility } from "@/features/advice/student-advice";
