@@ -42,7 +42,7 @@ export function MatchList({
 
   /** Staff are on the student's page already, so only its section changes. */
   function openApplication(id: string): void {
-    if (isStaff) router.setParams({ section: "applications", application: id });
+    if (isStaff) router.setParams({ section: "applications", application_id: id });
     else router.push(`/applications/${id}`);
   }
 
