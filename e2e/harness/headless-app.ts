@@ -1,9 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { createApiClient, type ApiClient } from "@overseas/client/api-client";
 import { systemClock } from "@overseas/client/clock";
 import type { DeviceStorage } from "@overseas/client/device-storage";
 import { LiveConnection } from "@overseas/client/live-connection";
-import type { Draft } from "@overseas/client/messages/drafts";
 import { Inbox } from "@overseas/client/messages/inbox";
+import type { Outgoing } from "@overseas/client/messages/outgoing";
 import { Outbox, type OutboxOptions } from "@overseas/client/outbox";
 import type { FileKeeper, PickedFile } from "@overseas/client/outbox-item";
 import { TokenKeeper } from "@overseas/client/token-keeper";
@@ -35,7 +36,7 @@ export class HeadlessApp {
   readonly api: ApiClient;
   readonly live: LiveConnection;
   readonly inbox: Inbox;
-  readonly messages: Outbox<Draft>;
+  readonly messages: Outbox<Outgoing>;
   readonly documents: Outbox<RequestOf<typeof uploadDocument>["body"]>;
   /** The ids that have left an outbox, which they do only when the server has said that it has them. */
   readonly acknowledged = new Set<string>();
@@ -68,10 +69,9 @@ export class HeadlessApp {
       await this.api.call(uploadDocument, { body: { ...payload, id }, ...attempt });
     });
     const { api, live, messages: outbox } = this;
-    const storage = storageIn(contents);
-    this.inbox = new Inbox({ accountId: id, side, api, live, outbox, storage, clock: systemClock });
-    live.onCatchUp((reason) => {
-      if (reason === "gap") for (const each of this.#outboxes) each.retryNow();
+    this.inbox = new Inbox({ ...this.#device, side, api, live, outbox, newId: randomUUID });
+    live.onEvent(({ type }) => {
+      if (type === "ready") for (const each of this.#outboxes) each.retryNow();
     });
   }
 
@@ -79,17 +79,19 @@ export class HeadlessApp {
     return this.#outboxes.flatMap(({ items }) => items);
   }
 
-  outbox<Payload>(name: string, send: OutboxOptions<Payload>["send"]): Outbox<Payload> {
-    const outbox = new Outbox<Payload>({
-      name,
-      send,
+  get #device(): Omit<OutboxOptions<unknown>, "name" | "send"> {
+    return {
       accountId: this.id,
       storage: storageIn(this.contents),
       files: filesIn(this.contents),
       clock: systemClock,
       windows: { exclusively: (_name, task) => task(), onStored: () => () => {} },
       isOnline: () => true,
-    });
+    };
+  }
+
+  outbox<Payload>(name: string, send: OutboxOptions<Payload>["send"]): Outbox<Payload> {
+    const outbox = new Outbox<Payload>({ ...this.#device, name, send });
     outbox.store.subscribe(({ items }, before) => {
       for (const { id } of before.items) {
         if (!items.some((item) => item.id === id)) this.acknowledged.add(id);

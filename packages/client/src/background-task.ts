@@ -14,6 +14,7 @@ export class BackgroundTask {
   private readonly task: () => Promise<void>;
   private readonly clock: Clock;
   private isRunning = false;
+  private lastRun: Promise<void> = Promise.resolve();
   private isWanted = false;
   private isStopped = false;
   private failures = 0;
@@ -26,7 +27,12 @@ export class BackgroundTask {
 
   request(): void {
     this.isWanted = true;
-    if (!this.isRunning) void this.run();
+    if (!this.isRunning) this.lastRun = this.run();
+  }
+
+  /** Resolves once the work is done or is waiting to be tried again. */
+  atRest(): Promise<void> {
+    return this.lastRun;
   }
 
   stop(): void {

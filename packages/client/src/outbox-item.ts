@@ -1,18 +1,18 @@
 import { z } from "zod";
 import type { UploadFile } from "./http-request.ts";
 
-const keptFileSchema = z.object({
+export const keptFileSchema = z.object({
   id: z.string(),
   name: z.string(),
   mime: z.string(),
   size_bytes: z.number(),
 });
-/** Names a copy by its item's id and never by a path, which changes when the app is updated. */
+/** Names a copy by an id and never by a path, which changes when the app is updated. */
 export type KeptFile = z.infer<typeof keptFileSchema>;
 /** A file where a picker left it, which the system may clear at any time. */
 export type PickedFile = Omit<KeptFile, "id"> & { content: UploadFile };
 
-/** Holds copies of the files that wait in an outbox. */
+/** Holds copies of the files that wait in a draft or an outbox. */
 export interface FileKeeper {
   keep: (accountId: string, id: string, file: PickedFile) => Promise<KeptFile>;
   /** Undefined when the copy is gone. */

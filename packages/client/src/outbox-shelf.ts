@@ -2,6 +2,7 @@ import { type DeviceStorage, keysUnder, readStored } from "./device-storage.ts";
 import type { UploadFile } from "./http-request.ts";
 import {
   type FileKeeper,
+  type KeptFile,
   type PickedFile,
   type StoredItem,
   storedItemSchema,
@@ -13,6 +14,12 @@ export interface ShelfOptions {
   accountId: string;
   storage: DeviceStorage;
   files: FileKeeper;
+}
+
+type Unstored<Payload> = Omit<StoredItem<Payload>, "file"> & { file?: PickedFile | KeptFile };
+
+function isPicked(file: PickedFile | KeptFile | undefined): file is PickedFile {
+  return file !== undefined && "content" in file;
 }
 
 /**
@@ -45,14 +52,27 @@ export class OutboxShelf<Payload> {
     return (await this.storage.getItem(this.prefix + id)) !== null;
   }
 
-  /** Copies the file first, and returns the item as it is stored. */
-  async put(item: StoredItem<Payload>, picked?: PickedFile): Promise<StoredItem<Payload>> {
+  put(item: StoredItem<Payload>): Promise<void> {
+    return this.storage.setItem(this.prefix + item.id, JSON.stringify(item));
+  }
+
+  /** Stores all of the items or none, each after a copy of its file if that is not yet kept. */
+  async putNew(items: readonly Unstored<Payload>[]): Promise<StoredItem<Payload>[]> {
+    const stored: StoredItem<Payload>[] = [];
     try {
-      const file = picked ? await this.files.keep(this.accountId, item.id, picked) : item.file;
-      await this.storage.setItem(this.prefix + item.id, JSON.stringify({ ...item, file }));
-      return { ...item, file };
+      for (const { file: given, ...item } of items) {
+        const file = isPicked(given)
+          ? await this.files.keep(this.accountId, item.id, given)
+          : given;
+        await this.put({ ...item, file });
+        stored.push({ ...item, file });
+      }
+      return stored;
     } catch (error) {
-      if (picked) await this.files.remove(this.accountId, item.id);
+      for (const { id, file } of items.slice(0, stored.length + 1)) {
+        await this.storage.removeItem(this.prefix + id);
+        if (isPicked(file)) await this.files.remove(this.accountId, id);
+      }
       throw error;
     }
   }
@@ -63,7 +83,7 @@ export class OutboxShelf<Payload> {
 
   async remove({ id, file }: StoredItem<Payload>): Promise<void> {
     await this.storage.removeItem(this.prefix + id);
-    if (file) await this.files.remove(this.accountId, id);
+    if (file) await this.files.remove(this.accountId, file.id);
   }
 
   async erase(): Promise<void> {

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { ApiError } from "./api-error.ts";
-import { backoffMs } from "./backoff.ts";
 import type { Clock } from "./clock.ts";
 import type { UploadFile } from "./http-request.ts";
-import type { PickedFile, OutboxItem, StoredItem } from "./outbox-item.ts";
+import type { KeptFile, OutboxItem, PickedFile, StoredItem } from "./outbox-item.ts";
+import { OutboxLanes } from "./outbox-lanes.ts";
 import { OutboxShelf, type ShelfOptions } from "./outbox-shelf.ts";
+import { reportFailure } from "./report-failure.ts";
 
-const LONGEST_WAIT_MS = 60_000;
 const FILE_GONE = "The file is no longer on this device. Choose it again.";
 
 export interface Attempt {
@@ -36,15 +36,8 @@ export interface NewItem<Payload> {
   id: string;
   lane: string;
   payload: Payload;
-  file?: PickedFile;
-}
-
-interface Lane {
-  isBusy: boolean;
-  failures: number;
-  /** A retry was asked for during an attempt, which may be stuck on the old connection. */
-  isNudged: boolean;
-  wait?: { cancel: () => void; isServersWish: boolean };
+  /** A file that is already kept passes to the outbox, which deletes it with the item. */
+  file?: PickedFile | KeptFile;
 }
 
 /**
@@ -57,7 +50,7 @@ export class Outbox<Payload> {
   }));
   private readonly options: OutboxOptions<Payload>;
   private readonly shelf: OutboxShelf<Payload>;
-  private readonly lanes = new Map<string, Lane>();
+  private readonly lanes: OutboxLanes;
   private readonly attempts = new Map<string, { abort: () => void; release: () => void }>();
   /** Ids that have left the queue but may not yet have left storage. */
   private readonly leaving = new Set<string>();
@@ -67,6 +60,12 @@ export class Outbox<Payload> {
   constructor(options: OutboxOptions<Payload>) {
     this.options = options;
     this.shelf = new OutboxShelf(options);
+    this.lanes = new OutboxLanes({
+      ...options,
+      waiting: () => this.items.filter(({ state }) => state !== "failed").map(({ lane }) => lane),
+      sendHead: (lane) =>
+        options.windows.exclusively(this.shelf.prefix + lane, () => this.sendHead(lane)),
+    });
   }
 
   get items(): OutboxItem<Payload>[] {
@@ -76,27 +75,40 @@ export class Outbox<Payload> {
   /** Resolves once the stored queue is shown. */
   start(): Promise<void> {
     this.stopWatching = this.options.windows.onStored(this.shelf.prefix, () => void this.reload());
+    this.lanes.start();
     return this.reload();
+  }
+
+  /** As `start`'s own promise, for whoever did not call it. */
+  async loaded(): Promise<void> {
+    await this.writes;
+  }
+
+  /** Resolves once each lane is empty, failed or backing off. */
+  async atRest(): Promise<void> {
+    await this.loaded();
+    await this.lanes.atRest();
   }
 
   /** What is queued stays stored. */
   stop(): void {
     this.stopWatching?.();
     this.stopWatching = undefined;
-    for (const lane of this.lanes.values()) lane.wait?.cancel();
+    this.lanes.stop();
     for (const attempt of this.attempts.values()) attempt.abort();
   }
 
-  /** Rejects, and queues nothing, if the device cannot store the item. An id is queued once. */
-  add({ id, lane, payload, file }: NewItem<Payload>): Promise<void> {
+  /** Rejects, and queues nothing, if the device cannot store every item. An id is queued once. */
+  add(...items: NewItem<Payload>[]): Promise<void> {
     return this.inTurn(async () => {
-      if (this.find(id)) return;
-      const item = await this.shelf.put(
-        { version: 1, id, lane, payload, ...this.placeAtBack() },
-        file,
+      const { order, queued_at } = this.placeAtBack();
+      const stored = await this.shelf.putNew(
+        items
+          .filter(({ id }) => !this.find(id))
+          .map((item, index) => ({ version: 1, ...item, order: order + index, queued_at })),
       );
-      this.show([...this.items, { ...item, state: "queued" }]);
-      this.resume(lane);
+      this.show([...this.items, ...stored.map((item) => ({ ...item, state: "queued" as const }))]);
+      this.lanes.nudge(stored.map(({ lane }) => lane));
     });
   }
 
@@ -120,17 +132,13 @@ export class Outbox<Payload> {
     this.attempts.get(id)?.release();
     this.show(this.items.filter((other) => other !== item));
     // If this fails, the item returns at the next start and is sent again, which is harmless.
-    this.inTurn(() => this.shelf.remove(item)).then(
-      () => this.leaving.delete(id),
-      () => {},
-    );
-    this.resume(item.lane);
+    this.inTurn(() => this.shelf.remove(item)).then(() => this.leaving.delete(id), reportFailure);
+    this.lanes.nudge([item.lane]);
   }
 
   /** Cuts every backoff short, as on reconnect or return to the foreground. */
   retryNow(): void {
-    for (const lane of this.lanes.values()) lane.isNudged = lane.isBusy;
-    for (const lane of new Set(this.items.map((item) => item.lane))) this.resume(lane);
+    this.lanes.nudge(this.items.map(({ lane }) => lane));
   }
 
   private find(id: string): OutboxItem<Payload> | undefined {
@@ -158,7 +166,7 @@ export class Outbox<Payload> {
   /** Storage is touched by one task at a time, in the order asked. */
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.writes.then(task);
-    this.writes = result.catch(() => {});
+    this.writes = Promise.allSettled([result]);
     return result;
   }
 
@@ -169,9 +177,9 @@ export class Outbox<Payload> {
       const { state: _state, progress: _progress, ...stored } = { ...item, ...change() };
       const state = stored.failure === undefined ? "queued" : "failed";
       this.patch(id, { ...stored, state, progress: undefined });
-      this.resume(item.lane);
+      this.lanes.nudge([item.lane]);
       if (await this.shelf.has(id)) await this.shelf.put(stored);
-    }).catch(() => {});
+    }).catch(reportFailure);
   }
 
   private reload(): Promise<void> {
@@ -186,50 +194,14 @@ export class Outbox<Payload> {
         }),
       );
       for (const [id, attempt] of this.attempts) if (!this.find(id)) attempt.abort();
-      for (const { lane } of stored) if (!this.lanes.get(lane)?.wait) this.resume(lane);
-    }).catch(() => {});
-  }
-
-  private resume(name: string): void {
-    const lane = this.lanes.get(name) ?? { isBusy: false, failures: 0, isNudged: false };
-    this.lanes.set(name, lane);
-    if (!this.stopWatching || lane.isBusy || lane.wait?.isServersWish) return;
-    lane.wait?.cancel();
-    lane.wait = undefined;
-    if (this.headOf(name)) void this.drain(name, lane);
-  }
-
-  private headOf(lane: string): OutboxItem<Payload> | undefined {
-    return this.items.find((item) => item.lane === lane && item.state !== "failed");
-  }
-
-  private async drain(name: string, lane: Lane): Promise<void> {
-    const { windows, clock } = this.options;
-    lane.isBusy = true;
-    lane.isNudged = false;
-    try {
-      await windows.exclusively(this.shelf.prefix + name, () => this.sendHead(name));
-      lane.failures = 0;
-    } catch (error) {
-      const wish = error instanceof ApiError ? error.retryAfterMs : undefined;
-      if (this.stopWatching && (wish !== undefined || !lane.isNudged)) {
-        const cancel = clock.after(wish ?? backoffMs(lane.failures, LONGEST_WAIT_MS, clock), () => {
-          // Only a wait that ran its course lengthens the next, however much is added meanwhile.
-          lane.failures += 1;
-          lane.wait = undefined;
-          this.resume(name);
-        });
-        lane.wait = { cancel, isServersWish: wish !== undefined };
-      }
-    }
-    lane.isBusy = false;
-    if (!lane.wait) this.resume(name);
+      this.lanes.advance();
+    }).catch(reportFailure);
   }
 
   /** Throws when the same item should be tried again later. */
   private async sendHead(lane: string): Promise<void> {
     const { send, isOnline } = this.options;
-    const item = this.headOf(lane);
+    const item = this.items.find((queued) => queued.lane === lane && queued.state !== "failed");
     if (!item) return;
     const { id } = item;
     // Another window may have sent or discarded it while this one waited for its turn.

@@ -20,7 +20,8 @@ interface OutboxKind<Payload> {
   send: (account: Account, item: StoredItem<Payload>, attempt: Attempt) => Promise<void>;
 }
 
-const device = {
+/** What the engines that queue things need of this device. */
+export const deviceServices = {
   storage: AsyncStorage,
   files: { keep: keepFile, open: openKeptFile, remove: removeKeptFile, erase: eraseKeptFiles },
   windows: sharedWindows,
@@ -39,7 +40,7 @@ export function createOutboxEngine<Payload>({
     const outbox =
       outboxes.get(account) ??
       new Outbox<Payload>({
-        ...device,
+        ...deviceServices,
         name,
         accountId: account.id,
         send: (item, attempt) => send(account, item, attempt),
@@ -56,12 +57,13 @@ export function createOutboxEngine<Payload>({
       const stops = [
         onlineManager.subscribe((isOnline) => isOnline && outbox.retryNow()),
         focusManager.subscribe((isFocused) => isFocused && outbox.retryNow()),
-        account.live.onCatchUp((reason) => reason === "gap" && outbox.retryNow()),
+        account.live.onEvent(({ type }) => type === "ready" && outbox.retryNow()),
         () => outbox.stop(),
       ];
       return () => stops.forEach((stop) => stop());
     },
-    erase: (accountId) => new OutboxShelf({ ...device, name, accountId }).erase(),
+    sync: (account) => of(account).atRest(),
+    erase: (accountId) => new OutboxShelf({ ...deviceServices, name, accountId }).erase(),
     countUnsent: (account) => of(account).items.length,
   };
 }

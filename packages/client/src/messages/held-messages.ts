@@ -29,6 +29,10 @@ export class HeldMessages {
     return this.bySeq.has(seq);
   }
 
+  at(seq: number): Message | undefined {
+    return this.bySeq.get(seq);
+  }
+
   /** The highest seq that can be reached from `seq` without a hole. */
   endOfRun(seq: number): number {
     let end = seq;

@@ -1,49 +1,49 @@
 import type { Role } from "@overseas/domain/accounts/profile";
 import type { LiveEvent } from "@overseas/domain/contract/live-event";
-import {
-  acknowledgeDeliveries,
-  LARGEST_PAGE,
-  listUndelivered,
-  sendMessage,
-} from "@overseas/domain/messages/endpoints";
+import { sendMessage } from "@overseas/domain/messages/endpoints";
 import { type Message, sideOf } from "@overseas/domain/messages/message";
+import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ApiClient } from "../api-client.ts";
 import { hasStatus } from "../api-error.ts";
 import type { Clock } from "../clock.ts";
-import type { DeviceStorage } from "../device-storage.ts";
-import type { CatchUpReason, LiveConnection } from "../live-connection.ts";
+import type { LiveConnection } from "../live-connection.ts";
 import type { StoredItem } from "../outbox-item.ts";
 import type { Attempt, Outbox } from "../outbox.ts";
-import { BackgroundTask } from "../background-task.ts";
-import { type Draft, Drafts, EMPTY_DRAFT } from "./drafts.ts";
+import { Deliveries } from "./deliveries.ts";
+import { Drafts, type DraftsOptions } from "./drafts.ts";
+import { messagesOf, type Outgoing, requestOf } from "./outgoing.ts";
 import { ThreadHistory } from "./thread-history.ts";
+import type { ThreadState } from "./thread-state.ts";
 import { Thread } from "./thread.ts";
 
 const SAVE_DELAY_MS = 500;
+const LASTING_PARTS = ["messages", "receipts", "unread", "readSeq"] as const;
 
-interface InboxOptions {
-  accountId: string;
+/** What a list of threads needs to know of one. */
+export type ThreadGlimpse = Pick<ThreadState, (typeof LASTING_PARTS)[number]>;
+
+interface InboxOptions extends DraftsOptions {
   side: Role;
   api: ApiClient;
-  live: Pick<LiveConnection, "onEvent" | "onCatchUp">;
+  live: Pick<LiveConnection, "onEvent" | "onCatchUp" | "holdStudents" | "recheck">;
   /** Its lanes are student ids, and its `send` is this inbox's `post`. */
-  outbox: Outbox<Draft>;
-  storage: DeviceStorage;
+  outbox: Outbox<Outgoing>;
   clock: Clock;
   /** Queued messages were dropped, since their student was handed over. */
   onUnsendable?: (count: number) => void;
 }
 
-/** All of one account's threads: routes events to them, says what was delivered, and stores their history. */
+/** All of one account's threads: queues what is written, routes events, and stores the history. */
 export class Inbox {
+  /** The threads on this device, by student id. */
+  readonly store: StoreApi<Record<string, ThreadGlimpse>> = createStore(() => ({}));
   readonly drafts: Drafts;
   private readonly options: InboxOptions;
   private readonly history: ThreadHistory;
+  private readonly deliveries: Deliveries;
   private readonly threads = new Map<string, Thread>();
-  private readonly delivering: BackgroundTask;
-  /** The delivered mark to send for each thread. A zero only asks whether the thread is still ours. */
-  private readonly owed = new Map<string, number>();
-  private mayHaveMissed = false;
+  /** The stored history may be older than what the live connection last learnt. */
+  private isBehind = true;
   private isSaving = false;
   private cancelSave: (() => void) | undefined;
   private restored: Promise<void> = Promise.resolve();
@@ -51,18 +51,27 @@ export class Inbox {
 
   constructor(options: InboxOptions) {
     this.options = options;
-    this.drafts = new Drafts(options.storage, options.accountId);
+    this.drafts = new Drafts(options);
     this.history = new ThreadHistory(options.storage, options.accountId);
-    this.delivering = new BackgroundTask(options.clock, () => this.deliver());
+    this.deliveries = new Deliveries({
+      ...options,
+      onMissed: (studentId, messages) => this.thread(studentId).accept(messages, true),
+      onReceipts: (studentId, receipts) => this.thread(studentId).acceptReceipts(receipts),
+    });
   }
 
   /** Call it before the socket opens. Resolves once the stored history is shown. */
   start(): Promise<void> {
-    const { live, side, accountId } = this.options;
+    const { live, outbox, side, accountId } = this.options;
     if (side === "student") this.thread(accountId);
     this.stops = [
       live.onEvent((event) => this.hear(event)),
-      live.onCatchUp((reason) => void this.restored.then(() => this.catchUp(reason))),
+      live.onCatchUp((topics) => {
+        this.isBehind ||= topics.includes("messages");
+        void this.restored.then(() => this.resume());
+      }),
+      live.holdStudents(() => this.heldStudentIds()),
+      this.drafts.followOtherWindows(),
     ];
     this.restored = Promise.all([this.history.read(), this.drafts.restore()]).then(([saved]) => {
       for (const thread of saved) {
@@ -72,52 +81,83 @@ export class Inbox {
       this.isSaving = this.stops.length > 0;
       this.saveSoon();
     });
+    // The first question may have gone before the stored students were known.
+    if (side === "counsellor")
+      void this.restored.then(() => outbox.loaded()).then(() => live.recheck([]));
     return this.restored;
   }
 
   stop(): void {
     for (const stop of this.stops.splice(0)) stop();
     for (const thread of this.threads.values()) thread.stop();
-    this.delivering.stop();
+    this.deliveries.stop();
     this.isSaving = false;
     this.cancelSave?.();
+  }
+
+  /** Catches up once, with no socket, and stores what came. It waits out no backoff. */
+  async sync(): Promise<void> {
+    await this.restored;
+    this.resume();
+    await Promise.all([...this.threads.values()].map((thread) => thread.atRest()));
+    await this.deliveries.atRest();
+    await this.save();
   }
 
   thread(studentId: string): Thread {
     const known = this.threads.get(studentId);
     if (known) return known;
-    const { side, api, clock } = this.options;
+    const { side, api, clock, live } = this.options;
     const thread = new Thread({
       studentId,
       side,
       api,
       clock,
       onMessages: (messages) => this.noteArrival(studentId, messages),
-      onGone: () => this.forget(studentId),
+      onNotFound: () => live.recheck([]),
     });
     thread.store.subscribe((now, before) => {
-      const parts = ["messages", "receipts", "unread"] as const;
-      if (parts.some((part) => now[part] !== before[part])) this.saveSoon();
+      if (LASTING_PARTS.every((part) => now[part] === before[part])) return;
+      this.store.setState({ [studentId]: now });
+      this.saveSoon();
     });
     this.threads.set(studentId, thread);
     return thread;
   }
 
+  /** The draft clears only once the device has stored its messages. Rejects if it cannot. */
+  async queueDraft(studentId: string): Promise<void> {
+    const { outbox, newId } = this.options;
+    const draft = this.drafts.of(studentId);
+    await outbox.add(
+      ...messagesOf(draft).map((item) => ({ ...item, id: newId(), lane: studentId })),
+    );
+    this.drafts.removeQueued(studentId, draft);
+  }
+
+  /** An ordinary message for each. Being the same for all, it answers nobody's question. */
+  queueToSeveral(studentIds: readonly string[], body: string): Promise<void> {
+    const { outbox, newId } = this.options;
+    const payload = { body: body.trim(), about: null, is_answer: false };
+    return outbox.add(...[...new Set(studentIds)].map((lane) => ({ id: newId(), lane, payload })));
+  }
+
   /** Sends one item of the outbox, and puts the stored message in its thread. */
-  async post(
-    { id, lane, payload: { body, about } }: StoredItem<Draft>,
-    attempt: Attempt,
-  ): Promise<void> {
-    const subject = about && {
-      [about.kind === "application" ? "application_id" : "destination"]: about.id,
-    };
+  async post(item: StoredItem<Outgoing>, attempt: Attempt): Promise<void> {
+    const { api, live } = this.options;
     try {
-      const request = { params: { id: lane }, body: { id, body, ...subject }, ...attempt };
-      this.receive(await this.options.api.call(sendMessage, request));
+      this.receive(await api.call(sendMessage, { ...requestOf(item), ...attempt }));
     } catch (error) {
-      if (hasStatus(error, 404)) this.confirm([lane]);
+      if (hasStatus(error, 404)) live.recheck([]);
       throw error;
     }
+  }
+
+  /** Every student of whom the device holds a thread, a draft or a queued message. */
+  private heldStudentIds(): string[] {
+    const lanes = this.options.outbox.items.map(({ lane }) => lane);
+    const ids = [...this.threads.keys(), ...Object.keys(this.drafts.store.getState()), ...lanes];
+    return [...new Set(ids)].filter((id) => this.threads.get(id)?.state.status !== "gone");
   }
 
   private hear(event: LiveEvent): void {
@@ -125,7 +165,6 @@ export class Inbox {
     if (event.type === "receipts") this.ownThread(event.student_id)?.acceptReceipts(event.receipts);
     if (event.type === "typing") this.ownThread(event.student_id)?.typing.hear(true);
     if (event.type === "student_removed") this.forget(event.student_id);
-    if (event.type === "changed" && event.topics.includes("messages")) this.catchUp("routine");
   }
 
   /** An event can trail the news that its student was handed over, and must not bring them back. */
@@ -136,7 +175,7 @@ export class Inbox {
 
   private receive(message: Message): void {
     const thread = this.thread(message.student_id);
-    if (thread.state.status === "gone") return this.catchUp("routine");
+    if (thread.state.status === "gone") return this.deliveries.fetchMissed();
     thread.accept([message]);
   }
 
@@ -148,92 +187,45 @@ export class Inbox {
     const latest = messages.findLast((message) => sideOf(message) !== side)?.seq ?? 0;
     if (latest <= mark) return;
     // A mark covers everything below it, so it may only pass what this device has really had.
-    if (thread.receivedSeq >= latest) this.owe(studentId, thread.receivedSeq);
-    else this.mayHaveMissed = true;
-    this.delivering.request();
+    if (thread.receivedSeq >= latest) this.deliveries.report(studentId, thread.receivedSeq);
+    else this.deliveries.fetchMissed();
   }
 
-  private catchUp(reason: CatchUpReason): void {
+  private resume(): void {
+    if (this.isBehind) this.catchUp();
+    this.isBehind = false;
+    for (const thread of this.threads.values()) thread.resume();
+    this.deliveries.resume();
+  }
+
+  /** A student's one thread fetches for itself, so theirs is a single request. */
+  private catchUp(): void {
+    const { side, accountId } = this.options;
     for (const thread of this.threads.values()) thread.catchUp();
-    this.mayHaveMissed = true;
-    const { side, outbox } = this.options;
-    const mayBeGone = side === "counsellor" && reason === "gap";
-    const known = [...this.threads.keys()].filter((id) => this.ownThread(id));
-    this.confirm(mayBeGone ? [...known, ...outbox.items.map(({ lane }) => lane)] : []);
-  }
-
-  private confirm(studentIds: string[]): void {
-    for (const studentId of studentIds) this.owe(studentId, 0);
-    this.delivering.request();
-  }
-
-  private owe(studentId: string, seq: number): void {
-    this.owed.set(studentId, Math.max(seq, this.owed.get(studentId) ?? 0));
-  }
-
-  private async deliver(): Promise<void> {
-    if (this.mayHaveMissed) {
-      try {
-        await this.fetchUndelivered();
-      } catch (error) {
-        this.mayHaveMissed = true;
-        throw error;
-      }
-    }
-    while (this.owed.size > 0) await this.acknowledge([...this.owed].slice(0, LARGEST_PAGE));
-  }
-
-  private async fetchUndelivered(): Promise<void> {
-    let cursor: string | undefined;
-    do {
-      this.mayHaveMissed = cursor !== undefined && this.mayHaveMissed;
-      const page = await this.options.api.call(listUndelivered, { query: { cursor } });
-      // Taking these in must not count as a reason to ask for them again.
-      const wasAskedMeanwhile: boolean = this.mayHaveMissed;
-      for (const studentId of new Set(page.items.map(({ student_id }) => student_id))) {
-        const messages = page.items.filter(({ student_id }) => student_id === studentId);
-        this.thread(studentId).accept(messages, true);
-        this.owe(studentId, messages.at(-1)?.seq ?? 0);
-      }
-      this.mayHaveMissed = wasAskedMeanwhile;
-      cursor = page.next ?? undefined;
-    } while (cursor);
-  }
-
-  private async acknowledge(marks: [studentId: string, seq: number][]): Promise<void> {
-    const threads = marks.map(([student_id, delivered_seq]) => ({ student_id, delivered_seq }));
-    const { items } = await this.options.api.call(acknowledgeDeliveries, { body: { threads } });
-    const answers = new Map(items.map(({ student_id, receipts }) => [student_id, receipts]));
-    for (const [studentId, seq] of marks) {
-      const receipts = answers.get(studentId);
-      // A student who was forgotten during the call stays forgotten.
-      if (!this.owed.has(studentId)) continue;
-      if (this.owed.get(studentId) === seq) this.owed.delete(studentId);
-      if (receipts) this.thread(studentId).acceptReceipts(receipts);
-      else this.forget(studentId);
-    }
+    if (side === "counsellor") this.deliveries.fetchMissed();
+    else this.noteArrival(accountId, this.thread(accountId).state.messages);
   }
 
   private forget(studentId: string): void {
     const { outbox, onUnsendable } = this.options;
     this.thread(studentId).clear("gone");
-    this.owed.delete(studentId);
-    this.drafts.change(studentId, EMPTY_DRAFT);
+    this.deliveries.forget(studentId);
+    this.drafts.discard(studentId);
     const unsendable = outbox.items.filter(({ lane }) => lane === studentId);
     for (const { id } of unsendable) outbox.discard(id);
     if (unsendable.length > 0) onUnsendable?.(unsendable.length);
-    this.save();
+    void this.save();
   }
 
   private saveSoon(): void {
     if (this.isSaving)
-      this.cancelSave ??= this.options.clock.after(SAVE_DELAY_MS, () => this.save());
+      this.cancelSave ??= this.options.clock.after(SAVE_DELAY_MS, () => void this.save());
   }
 
-  private save(): void {
+  private async save(): Promise<void> {
     this.cancelSave?.();
     this.cancelSave = undefined;
     if (!this.isSaving) return;
-    void this.history.write([...this.threads.values()].flatMap((thread) => thread.save() ?? []));
+    await this.history.write([...this.threads.values()].flatMap((thread) => thread.save() ?? []));
   }
 }

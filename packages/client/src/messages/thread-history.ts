@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type DeviceStorage, readStored } from "../device-storage.ts";
+import { reportFailure } from "../report-failure.ts";
 import { type SavedThread, savedThreadSchema } from "./thread-state.ts";
 
 /** Android cannot read a value above 2 MB or hold over 6 MB in all. A character takes at most three bytes. */
@@ -23,7 +24,7 @@ function fitted(thread: SavedThread): string {
   });
 }
 
-/** The recent messages of one account, for opening offline. It is only a copy, so a failure is passed over. */
+/** The recent messages of one account, for opening offline. It is only a copy, so a failure stops nothing. */
 export class ThreadHistory {
   private readonly storage: DeviceStorage;
   private readonly key: string;
@@ -49,10 +50,10 @@ export class ThreadHistory {
       kept.push(json);
     }
     const json = `{"version":1,"threads":[${kept.join(",")}]}`;
-    await this.storage.setItem(this.key, json).catch(() => {});
+    await this.storage.setItem(this.key, json).catch(reportFailure);
   }
 
   async erase(): Promise<void> {
-    await this.storage.removeItem(this.key).catch(() => {});
+    await this.storage.removeItem(this.key).catch(reportFailure);
   }
 }

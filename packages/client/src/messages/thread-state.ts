@@ -18,6 +18,8 @@ export interface ThreadState {
   /** How the page beyond each end of `messages` is coming along. */
   paging: { older?: "loading" | "failed"; newer?: "loading" | "failed" };
   receipts: Receipts;
+  /** This side's read mark, which the server may not have heard yet. */
+  readSeq: number;
   unread: number;
   /** Where the unread messages began when they were first shown, and how many there were. */
   divider: { after: number; count: number } | undefined;
@@ -35,6 +37,7 @@ export const BLANK_THREAD: ThreadState = {
   isDetached: false,
   paging: {},
   receipts: NO_RECEIPTS,
+  readSeq: 0,
   unread: 0,
   divider: undefined,
   landing: { visit: 0 },

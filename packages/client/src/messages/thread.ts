@@ -15,7 +15,9 @@ import type { ApiClient } from "../api-client.ts";
 import { type ApiError, hasStatus, localFailure } from "../api-error.ts";
 import type { Clock } from "../clock.ts";
 import { BackgroundTask } from "../background-task.ts";
+import { Gaze } from "./gaze.ts";
 import { HeldMessages } from "./held-messages.ts";
+import { risenMark } from "./read-mark.ts";
 import { BLANK_THREAD, type SavedThread, type ThreadState } from "./thread-state.ts";
 import { TypingSignal } from "./typing-signal.ts";
 
@@ -34,7 +36,7 @@ interface ThreadOptions {
   /** Told of messages as they are first held. */
   onMessages: (messages: Message[]) => void;
   /** The server says that this thread is not the caller's. */
-  onGone: () => void;
+  onNotFound: () => void;
 }
 
 /** One thread as one device knows it. A screen subscribes to `store` and calls the methods. */
@@ -47,6 +49,8 @@ export class Thread {
   private held = new HeldMessages();
   private lastSeq = 0;
   private readHere = 0;
+  /** Messages that have been seen, though perhaps beyond one that has not. */
+  private readonly seen = new Set<number>();
   private screens = 0;
   /** The receipts are the server's, and not just the zeros that a thread starts with. */
   private isKnown = false;
@@ -92,8 +96,9 @@ export class Thread {
   /** A screen shows the thread from now on. Returns the function to call when it no longer does. */
   open(): () => void {
     this.screens += 1;
-    if (this.screens === 1) this.isLanding = !this.isKnown || !this.holdsAllUnread;
-    this.publish();
+    this.isLanding = !this.isKnown || !this.holdsAllUnread;
+    this.held.focusOn();
+    this.publish({ landing: { visit: this.state.landing.visit } });
     this.placeDivider();
     this.catchUp();
     return () => {
@@ -104,10 +109,20 @@ export class Thread {
     };
   }
 
-  /** Fetches what was missed, and sends a read mark that the server has not had. */
+  /** Fetches what was missed. */
   catchUp(): void {
     if (this.isFollowed) this.catchingUp.request();
+  }
+
+  /** The server answers again, so a read mark made offline, or a fetch that failed, need wait no longer. */
+  resume(): void {
+    if (this.state.error?.isTransient) this.catchUp();
     this.marking.request();
+  }
+
+  /** Resolves once nothing is being fetched or sent. */
+  async atRest(): Promise<void> {
+    await Promise.all([this.catchingUp.atRest(), this.marking.atRest()]);
   }
 
   /** Marks where the unread messages begin, as the reader returns to the screen. */
@@ -116,8 +131,22 @@ export class Thread {
     this.store.setState({ divider: count > 0 ? { after: this.readSeq, count } : undefined });
   }
 
-  /** Everything up to `seq` has been on screen in the foreground. */
-  markRead(seq: number): void {
+  /** For a screen to say what it shows. Nothing else raises the read mark unasked. */
+  newGaze(): Gaze {
+    return new Gaze(this.options.clock, (seqs) => {
+      for (const seq of seqs) if (this.held.has(seq)) this.seen.add(seq);
+      this.markRead(this.seenThrough());
+    });
+  }
+
+  /** The seq up to which nothing has gone unseen, counting the messages `inView` as seen. */
+  seenThrough(inView: readonly number[] = []): number {
+    const wasSeen = (seq: number): boolean => this.seen.has(seq) || inView.includes(seq);
+    return risenMark(this.readSeq, this.options.side, this.held, wasSeen);
+  }
+
+  /** With no `seq`, it is the reader's own choice to call the whole thread read. */
+  markRead(seq = this.lastSeq): void {
     if (seq <= this.readSeq) return;
     this.readHere = seq;
     this.publish();
@@ -140,44 +169,46 @@ export class Thread {
 
   /** Shows the part of the thread around `seq`. Rejects if that cannot be fetched. */
   async jumpTo(seq: number): Promise<void> {
-    if (!this.held.has(seq)) await this.fetch({ after: Math.max(0, seq - PAGE_SIZE / 2) });
-    if (!this.held.has(seq)) return;
-    if (seq > this.held.tail) this.held.skipTo(seq);
-    this.held.focusOn(seq);
-    this.publish({ paging: {}, landing: this.nextLanding(seq) });
+    if (await this.focusOn(seq)) this.publish({ paging: {}, landing: this.nextLanding(seq) });
+  }
+
+  /** Shows the thread from its first unread message, or else its end. Rejects if that cannot be fetched. */
+  async showFirstUnread(): Promise<void> {
+    if (this.state.unread > 0) await this.focusOn(this.readSeq + 1);
+    else this.held.focusOn();
+    this.placeDivider();
+    this.publish({ paging: {}, landing: this.nextLanding() });
+  }
+
+  /** Shows the message that a notification names, or the first unread if it is not among the latest. */
+  async showMessage(id: string): Promise<void> {
+    const find = (): Message | undefined => this.held.between(0).find((held) => held.id === id);
+    if (!find() || this.isLanding) {
+      this.catchingUp.request();
+      await this.catchingUp.atRest();
+    }
+    const message = find();
+    await (message ? this.jumpTo(message.seq) : this.showFirstUnread());
   }
 
   showLatest(): void {
-    const landing = this.held.isDetached ? this.nextLanding() : this.state.landing;
+    const { unread, divider, landing } = this.state;
+    const { visit } = this.held.isDetached ? this.nextLanding() : landing;
     this.held.focusOn();
-    this.publish({ divider: undefined, landing });
+    this.publish({ divider: unread > 0 ? divider : undefined, landing: { visit } });
   }
 
   /** Takes messages from the socket or a reply, in any order. `wereMissed`: they did not come as they were sent. */
   accept(messages: readonly Message[], wereMissed = false): void {
-    const { unread, divider } = this.state;
-    const { tail } = this.held;
-    const fresh = this.held.add(messages);
-    if (fresh.length === 0) return;
-    this.lastSeq = Math.max(this.lastSeq, ...fresh.map(({ seq }) => seq));
-    if (this.screens === 0) {
-      this.held.skipTo(this.held.has(this.lastSeq) ? this.lastSeq : tail);
-      this.held.keepLatest(KEPT_MESSAGES);
-    }
-
-    const news = fresh.filter((message) => message.seq > tail && this.isUnread(message)).length;
-    if (news > 0) this.typing.hear(false);
-    const run = unread > 0 && divider ? divider : { after: this.readSeq, count: unread };
-    const isMarked = wereMissed && news > 0 && this.screens > 0;
-    this.publish(isMarked ? { divider: { ...run, count: run.count + news } } : {});
-    this.options.onMessages(fresh);
-    if (!wereMissed) this.catchUpIfIncomplete();
+    if (this.takeMessages(messages, wereMissed)) this.catchUpIfIncomplete();
   }
 
   acceptReceipts(heard: Receipts): void {
     const before = this.state.receipts[this.options.side].read_seq;
     this.takeReceipts(heard);
-    if (heard[this.options.side].read_seq > before) this.catchUpIfIncomplete();
+    if (heard[this.options.side].read_seq <= before) return;
+    this.markRead(this.seenThrough());
+    this.catchUpIfIncomplete();
   }
 
   /** Undefined while there is nothing worth storing. */
@@ -214,6 +245,7 @@ export class Thread {
     this.resetCount += 1;
     this.held = new HeldMessages();
     this.lastSeq = this.readHere = 0;
+    this.seen.clear();
     this.isKnown = false;
     this.isLanding = this.screens > 0;
     this.store.setState({
@@ -237,10 +269,38 @@ export class Thread {
     return { visit: this.state.landing.visit + 1, seq };
   }
 
+  /** Says whether the thread has such a message. */
+  private async focusOn(seq: number): Promise<boolean> {
+    if (!this.held.has(seq)) await this.fetch({ after: Math.max(0, seq - PAGE_SIZE / 2) });
+    if (!this.held.has(seq)) return false;
+    if (seq > this.held.tail) this.held.skipTo(seq);
+    this.held.focusOn(seq);
+    return true;
+  }
+
   /** Asks the server when there is a hole, or the unread cannot be counted from what is held. */
   private catchUpIfIncomplete(): void {
     const isWhole = this.held.tail >= this.lastSeq && this.holdsAllUnread;
     if (this.isFollowed && !isWhole) this.catchingUp.request();
+  }
+
+  /** Says whether any was new. */
+  private takeMessages(messages: readonly Message[], wereMissed: boolean): boolean {
+    const { tail } = this.held;
+    const fresh = this.held.add(messages);
+    if (fresh.length === 0) return false;
+    this.lastSeq = Math.max(this.lastSeq, ...fresh.map(({ seq }) => seq));
+    if (this.screens === 0) {
+      this.held.skipTo(this.held.has(this.lastSeq) ? this.lastSeq : tail);
+      this.held.keepLatest(KEPT_MESSAGES);
+    }
+
+    const hasNews = fresh.some((message) => message.seq > tail && this.isUnread(message));
+    if (hasNews) this.typing.hear(false);
+    const isMarked = wereMissed && hasNews && this.screens > 0;
+    this.publish(isMarked ? { divider: { after: this.readSeq, count: 0 } } : {});
+    this.options.onMessages(fresh);
+    return true;
   }
 
   private takeReceipts(heard: Receipts): void {
@@ -250,8 +310,14 @@ export class Thread {
   }
 
   private publish(change: Partial<ThreadState> = {}): void {
-    const { held, state, options } = this;
-    const { error } = { ...state, ...change };
+    const { held, state, options, readSeq } = this;
+    const { error, divider, unread: lastCount } = { ...state, ...change };
+    const unread =
+      this.isKnown && this.holdsAllUnread
+        ? held.between(readSeq).filter((message) => this.isUnread(message)).length
+        : lastCount;
+    // The line follows the count until the reading starts, whichever reply or event brought it.
+    const isMiscounted = divider?.after === readSeq && divider.count !== unread;
     const messages = held.window();
     const ahead = held.between(held.tail).filter((message) => sideOf(message) === options.side);
     let status: ThreadState["status"] = error ? "failed" : "loading";
@@ -264,10 +330,9 @@ export class Thread {
       messages,
       ahead: ahead.length + state.ahead.length > 0 ? ahead : state.ahead,
       isDetached: held.isDetached,
-      unread:
-        this.isKnown && this.holdsAllUnread
-          ? held.between(this.readSeq).filter((message) => this.isUnread(message)).length
-          : (change.unread ?? state.unread),
+      readSeq,
+      unread,
+      divider: isMiscounted ? { after: readSeq, count: unread } : divider,
     });
   }
 
@@ -276,7 +341,7 @@ export class Thread {
   ): Promise<Answer> {
     const { resetCount, options } = this;
     const answer = await call(options.api, { id: options.studentId }).catch((error: unknown) => {
-      if (hasStatus(error, 404) && resetCount === this.resetCount) options.onGone();
+      if (hasStatus(error, 404)) options.onNotFound();
       throw error;
     });
     if (resetCount !== this.resetCount) throw localFailure("cancelled");
@@ -294,7 +359,7 @@ export class Thread {
     }
     this.lastSeq = Math.max(this.lastSeq, page.last_seq);
     this.takeReceipts(page.receipts);
-    this.accept(page.items, true);
+    this.takeMessages(page.items, true);
     return page;
   }
 
@@ -304,7 +369,8 @@ export class Thread {
       if (!this.holdsAllUnread) {
         this.publish(await this.ask((api, params) => api.call(countUnread, { params })));
       }
-      if (this.isLanding) await this.land();
+      if (this.isLanding) await this.showFirstUnread();
+      this.isLanding = false;
       this.publish({ error: undefined });
     } catch (error) {
       this.isLanding = false;
@@ -323,16 +389,6 @@ export class Thread {
     this.isLanding ||= this.screens > 0 && (!this.isKnown || this.lastSeq > this.held.tail);
     const { last_seq } = await this.fetch({});
     this.held.skipTo(last_seq);
-  }
-
-  private async land(): Promise<void> {
-    this.publish({ landing: this.nextLanding() });
-    this.placeDivider();
-    if (this.state.divider && !this.holdsAllUnread) {
-      await this.jumpTo(this.readSeq + 1);
-      this.publish({ landing: this.nextLanding() });
-    }
-    this.isLanding = false;
   }
 
   private async sendReadMark(): Promise<void> {

@@ -1,5 +1,6 @@
 import { TYPING_INTERVAL_MS } from "@overseas/domain/messages/thread-event";
 import type { Clock } from "../clock.ts";
+import { reportFailure } from "../report-failure.ts";
 
 interface TypingOptions {
   clock: Clock;
@@ -23,7 +24,7 @@ export class TypingSignal {
     this.endPause = this.options.clock.after(TYPING_INTERVAL_MS, () => {
       this.endPause = undefined;
     });
-    this.options.announce().catch(() => {});
+    this.options.announce().catch(reportFailure);
   }
 
   hear(isTyping: boolean): void {

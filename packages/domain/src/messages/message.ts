@@ -51,6 +51,11 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+export function quoteOf({ id, seq, sender_id, body, attachment }: Message): Quote {
+  const start = Array.from(body).slice(0, QUOTE_LENGTH).join("");
+  return { id, seq, sender_id, body: start, file_name: attachment?.name ?? null };
+}
+
 export function sideOf({ sender_id, student_id }: Pick<Message, "sender_id" | "student_id">): Role {
   return sender_id === student_id ? "student" : "counsellor";
 }

@@ -10,7 +10,16 @@ export const accessCases: AccessCase[] = [
   aboutTheStudent(endpoints.searchMessages, { query: { q: "visa" } }),
   aboutTheStudent(endpoints.countUnread),
   aboutTheStudent(endpoints.sayTyping),
-  aboutTheStudent(endpoints.markAnswered, { body: { seq: 1 } }),
+  {
+    endpoint: endpoints.markAnswered,
+    guards: "student",
+    async arrange({ student }) {
+      const params = { id: student.id };
+      const body = { id: randomUUID(), body: "Thanks" };
+      await student.call(endpoints.sendMessage, { params, body });
+      return { params, body: { seq: 1 } };
+    },
+  },
   {
     endpoint: endpoints.listThreads,
     guards: "student",

@@ -208,6 +208,27 @@ test("overnight messages become delivered, and not read, in one call with no thr
   expect(writes).toEqual(["/deliveries"]);
 });
 
+test.each(["student", "counsellor"])(
+  "a %s's closed app, woken with no socket, sends its queue and reports Delivered but never Read",
+  async (side) => {
+    const chat = await conversation(server);
+    const { id } = chat.student;
+    const device = await deviceOf(chat[side], side);
+    device.goOffline();
+    await device.send(id, "Queued");
+    await chat.say(side === "student" ? chat.counsellor : chat.student, "Overnight");
+    device.kill();
+    Object.assign(device.link, CLEAR);
+    await device.restart({ isLive: false });
+    await Promise.all([device.app.inbox.sync(), device.app.outbox.atRest()]);
+
+    const thread = await chat.read();
+    expect(bodiesOf(thread)).toEqual(["Overnight", "Queued"]);
+    expect(thread.items[0]).toMatchObject({ delivered_at: expect.any(String), read_at: null });
+    expect(stored(device, chat[side].id)[0].messages[0].body).toBe("Overnight");
+  },
+);
+
 test("a message whose event was lost is fetched before a later one is called delivered", async () => {
   const { student, counsellor, say, read } = await conversation(server);
   const desk = await deviceOf(counsellor, "counsellor");

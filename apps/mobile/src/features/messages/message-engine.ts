@@ -1,19 +1,18 @@
 import { plural } from "@lingui/core/macro";
-import { systemClock } from "@overseas/client/clock";
-import { BackgroundTask } from "@overseas/client/background-task";
-import { type Draft, Drafts } from "@overseas/client/messages/drafts";
+import { eraseDrafts } from "@overseas/client/messages/drafts";
 import { Inbox } from "@overseas/client/messages/inbox";
+import type { Outgoing } from "@overseas/client/messages/outgoing";
 import { ThreadHistory } from "@overseas/client/messages/thread-history";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
 import { toast } from "sonner-native";
 import type { Account } from "@/session/account";
 import type { AccountEngine } from "@/session/account-engine";
-import { createOutboxEngine, type OutboxEngine } from "@/session/outbox-engine";
-import { refetchTopics } from "@/session/refetch-topics";
+import { createOutboxEngine, deviceServices, type OutboxEngine } from "@/session/outbox-engine";
 
 const inboxes = new WeakMap<Account, Inbox>();
 
-export const messageOutbox: OutboxEngine<Draft> = createOutboxEngine({
+export const messageOutbox: OutboxEngine<Outgoing> = createOutboxEngine({
   name: "messages",
   send: (account, item, attempt) => inboxOf(account).post(item, attempt),
 });
@@ -31,29 +30,31 @@ export function inboxOf(account: Account): Inbox {
   const inbox =
     inboxes.get(account) ??
     new Inbox({
+      ...deviceServices,
       accountId: account.id,
       side: account.profile().role,
       api: account.api,
       live: account.live,
       outbox: messageOutbox.of(account),
-      storage: AsyncStorage,
-      clock: systemClock,
+      newId: randomUUID,
       onUnsendable: sayUnsendable,
     });
   inboxes.set(account, inbox);
   return inbox;
 }
 
-/** The dashboard's counts are the server's. A burst of messages refetches them twice, not once each. */
-function keepCaseloadCounted({ live, queryClient }: Account): () => void {
-  const recount = new BackgroundTask(systemClock, () => refetchTopics(queryClient, ["caseload"]));
+/** A counsellor's lists and counts are the server's. The ticks of a thread on this device need no refetch. */
+function keepCaseloadCounted(account: Account): () => void {
+  const { live } = account;
   const readMarks = new Map<string, number>();
   return live.onEvent((event) => {
-    if (event.type === "message") recount.request();
+    if (event.type === "message") live.recheck(["caseload"]);
     if (event.type !== "receipts") return;
-    const { read_seq } = event.receipts.counsellor;
-    if (readMarks.get(event.student_id) !== read_seq) recount.request();
-    readMarks.set(event.student_id, read_seq);
+    const { student_id, receipts } = event;
+    const isHeld = student_id in inboxOf(account).store.getState();
+    if (!isHeld || readMarks.get(student_id) !== receipts.counsellor.read_seq)
+      live.recheck(["caseload"]);
+    readMarks.set(student_id, receipts.counsellor.read_seq);
   });
 }
 
@@ -72,11 +73,11 @@ export const messageEngine: AccountEngine = {
       void new ThreadHistory(AsyncStorage, account.id).erase();
     };
   },
+  async sync(account) {
+    await Promise.all([messageOutbox.sync(account), inboxOf(account).sync()]);
+  },
   async erase(accountId) {
-    await Promise.all([
-      messageOutbox.erase(accountId),
-      new Drafts(AsyncStorage, accountId).erase(),
-    ]);
+    await Promise.all([messageOutbox.erase(accountId), eraseDrafts(AsyncStorage, accountId)]);
   },
   countUnsent: messageOutbox.countUnsent,
 };

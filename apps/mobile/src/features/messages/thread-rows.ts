@@ -1,4 +1,4 @@
-import type { Draft } from "@overseas/client/messages/drafts";
+import type { Outgoing } from "@overseas/client/messages/outgoing";
 import type { ThreadState } from "@overseas/client/messages/thread-state";
 import type { OutboxItem } from "@overseas/client/outbox-item";
 import type { Role } from "@overseas/domain/accounts/profile";
@@ -9,7 +9,7 @@ import { type ShownFile, storedFile } from "@/features/files/shown-file";
 
 const GROUP_WITHIN_MS = 5 * 60_000;
 
-export type DeliveryState = OutboxItem<Draft>["state"] | Progress;
+export type DeliveryState = OutboxItem<Outgoing>["state"] | Progress;
 
 /** One message as a bubble draws it, whether it is queued or stored. */
 export interface Entry {
@@ -40,7 +40,7 @@ interface Reader {
 }
 
 /** An entry is made anew only when its source or state changes, so that other bubbles do not redraw. */
-const entries = new WeakMap<Message | OutboxItem<Draft>, Entry>();
+const entries = new WeakMap<Message | OutboxItem<Outgoing>, Entry>();
 
 function storedEntry(message: Message, state: Progress | undefined): Entry {
   const known = entries.get(message);
@@ -62,7 +62,7 @@ function storedEntry(message: Message, state: Progress | undefined): Entry {
   return entry;
 }
 
-function queuedEntry(item: OutboxItem<Draft>, senderId: string): Entry {
+function queuedEntry(item: OutboxItem<Outgoing>, senderId: string): Entry {
   const { id, queued_at: at, payload, file, state, progress, failure } = item;
   const sender = { senderId, senderName: null, seq: undefined };
   const entry = entries.get(item) ?? {
@@ -88,7 +88,7 @@ function dayOf(instant: string): number {
 /** What the list shows, oldest first. The order is the server's and then the queue's; clocks only label it. */
 export function threadRows(
   thread: Pick<ThreadState, "messages" | "ahead" | "receipts" | "divider" | "isDetached">,
-  queued: readonly OutboxItem<Draft>[],
+  queued: readonly OutboxItem<Outgoing>[],
   reader: Reader,
 ): ThreadRow[] {
   const { messages, ahead, receipts, divider, isDetached } = thread;

@@ -1,7 +1,9 @@
+import { plural } from "@lingui/core/macro";
+import { stillUnread } from "@overseas/client/messages/read-mark";
 import type { Thread } from "@overseas/client/messages/thread";
 import { useStore } from "zustand";
 import { useAccount } from "@/session/use-account";
-import { inboxOf } from "./message-engine";
+import { inboxOf, messageOutbox } from "./message-engine";
 
 export function useThread(studentId: string): Thread {
   return inboxOf(useAccount()).thread(studentId);
@@ -10,4 +12,21 @@ export function useThread(studentId: string): Thread {
 /** The signed-in student's count, for their tab. */
 export function useUnreadMessages(): number {
   return useStore(useThread(useAccount().id).store, ({ unread }) => unread);
+}
+
+/** A counsellor's count as the server gave it, less what the server has yet to hear was read here. */
+export function useUnreadIn(studentId: string, counted: number): number {
+  return useStore(inboxOf(useAccount()).store, ({ [studentId]: thread }) =>
+    thread ? stillUnread(thread, counted, thread.receipts.counsellor.read_seq) : counted,
+  );
+}
+
+/** What a tab says while any message has failed. */
+export function useFailedAlert(): string | undefined {
+  const count = useStore(
+    messageOutbox.of(useAccount()).store,
+    ({ items }) => items.filter(({ state }) => state === "failed").length,
+  );
+  if (count === 0) return undefined;
+  return plural(count, { one: "A message was not sent", other: "# messages were not sent" });
 }

@@ -4,8 +4,8 @@ import type { Clock } from "@overseas/client/clock";
 import { systemClock } from "@overseas/client/clock";
 import { LiveConnection } from "@overseas/client/live-connection";
 import type { LiveSocket } from "@overseas/client/live-connection";
-import type { Draft } from "@overseas/client/messages/drafts";
 import { Inbox } from "@overseas/client/messages/inbox";
+import type { Outgoing } from "@overseas/client/messages/outgoing";
 import { Outbox } from "@overseas/client/outbox";
 import type { PickedFile } from "@overseas/client/outbox-item";
 import { fakeDevice } from "@overseas/client/testing/fake-device";
@@ -95,7 +95,7 @@ export async function signInDevice(
   const link: Link = { ...CLEAR, socketsOpened: 0 };
   let { refresh_token } = await openSession(server.platform, person.id);
 
-  async function launch() {
+  async function launch({ isLive = true } = {}) {
     const { adapter, openSocket } = throughLink(link);
     const transport = new Transport({ serverUrl: server.url, adapter, clock });
     const tokens = new TokenKeeper({
@@ -108,16 +108,16 @@ export async function signInDevice(
     const api = createApiClient(transport, tokens);
     const live = new LiveConnection({ transport, tokens, openSocket });
     const shared = { accountId: person.id, clock, ...disk.openWindow() };
-    const outbox: Outbox<Draft> = new Outbox({
+    const outbox: Outbox<Outgoing> = new Outbox({
       ...shared,
       name: "messages",
       isOnline: () => link.carry !== CUT.carry,
       send: (item, attempt) => inbox.post(item, attempt),
     });
-    const inbox = new Inbox({ ...shared, side, api, live, outbox });
-    live.onCatchUp((reason) => reason === "gap" && outbox.retryNow());
+    const inbox = new Inbox({ ...shared, side, api, live, outbox, newId: randomUUID });
+    live.onEvent(({ type }) => type === "ready" && outbox.retryNow());
     await Promise.all([inbox.start(), outbox.start()]);
-    live.start();
+    if (isLive) live.start();
     return { inbox, outbox, live, tokens };
   }
 
@@ -142,9 +142,9 @@ export async function signInDevice(
       for (const part of [inbox, outbox, live]) part.stop();
       tokens.close();
     },
-    async restart() {
+    async restart(options?: { isLive: boolean }) {
       device.kill();
-      device.app = await launch();
+      device.app = await launch(options);
     },
   };
   return device;
