@@ -33,6 +33,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Makes room for two columns. */
   wide?: boolean;
+  /** A pane of the counsellor's desk: a one-line title, and the width that a table needs. */
+  dense?: boolean;
   onRefresh?: () => Promise<unknown>;
   /** The Offline banner's words. `null` leaves the banner to another pane. */
   offlineText?: string | null;
@@ -48,6 +50,7 @@ export function Screen({
   footer,
   scroll = true,
   wide,
+  dense,
   onRefresh,
   offlineText,
   children,
@@ -61,7 +64,11 @@ export function Screen({
   const refresh = useSinglePress(onRefresh);
   // Our own tab bar sits below the screen and clears the home bar; the iOS one floats over it.
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
-  const column = [styles.column, { maxWidth: wide ? size.wideColumn : size.column }];
+  const column = [
+    styles.column,
+    { maxWidth: wide ? size.wideColumn : size.column },
+    dense && styles.table,
+  ];
 
   const backButton = back !== undefined && (
     <IconButton icon={IconChevronLeft} label={t`Back`} onPress={() => goBack(back)} />
@@ -71,7 +78,13 @@ export function Screen({
   const offlineWords = cramped && !scroll ? t`Offline` : offlineText;
   const top = (
     <>
-      <TitleBar title={title} subtitle={subtitle} leading={backButton || leading} action={action} />
+      <TitleBar
+        title={title}
+        subtitle={subtitle}
+        leading={backButton || leading}
+        action={action}
+        dense={dense}
+      />
       {!online && focused && offlineText !== null && (
         <Banner icon={IconWifiOff} text={offlineWords ?? t`Offline · showing a saved copy`} />
       )}
@@ -132,6 +145,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scroller: { flex: 1, outlineOffset: -2 },
   column: { width: "100%", alignSelf: "center", paddingHorizontal: space.lg },
+  table: { maxWidth: size.table },
   content: { gap: space.md, paddingTop: space.lg },
   pinned: { paddingBottom: space.sm },
   underPinned: { paddingTop: space.xs },

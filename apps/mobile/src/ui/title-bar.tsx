@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Heading } from "./heading";
 import { Stack } from "./stack";
 import { Text } from "./text";
-import { size } from "./tokens";
+import { size, space } from "./tokens";
 import { useIsCramped } from "./use-is-cramped";
 
 interface TitleBarProps {
@@ -11,11 +11,12 @@ interface TitleBarProps {
   subtitle?: string;
   leading?: ReactNode;
   action?: ReactNode;
+  dense?: boolean;
 }
 
-export function TitleBar({ title, subtitle, leading, action }: TitleBarProps): ReactElement {
+export function TitleBar({ title, subtitle, leading, action, dense }: TitleBarProps): ReactElement {
   const cramped = useIsCramped();
-  const beside = Boolean(leading);
+  const beside = Boolean(leading) || dense;
   const caption = subtitle ? (
     <Text variant={beside || cramped ? "caption" : "body"} color="muted">
       {subtitle}
@@ -25,7 +26,7 @@ export function TitleBar({ title, subtitle, leading, action }: TitleBarProps): R
     <Stack gap="xxs">
       <Stack row style={styles.header}>
         {leading}
-        <Stack fill style={styles.words}>
+        <Stack fill style={[styles.words, dense && !leading && styles.oneLine]}>
           <Heading level={1} variant={beside || cramped ? "heading" : "title"}>
             {title}
           </Heading>
@@ -41,4 +42,12 @@ export function TitleBar({ title, subtitle, leading, action }: TitleBarProps): R
 const styles = StyleSheet.create({
   header: { alignItems: "flex-start" },
   words: { gap: 0, minHeight: size.target, justifyContent: "center" },
+  oneLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.md,
+    alignItems: "baseline",
+    alignContent: "center",
+    justifyContent: "flex-start",
+  },
 });

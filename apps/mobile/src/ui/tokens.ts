@@ -63,6 +63,7 @@ export const size = {
   tile: 36,
   column: 800,
   wideColumn: 1120,
+  table: 1440,
   /** From this window width, screens may take two columns. */
   wideWindow: 900,
 } as const;
