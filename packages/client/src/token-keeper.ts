@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETED } from "@overseas/domain/accounts/credentials";
 import { refreshSignIn, type SignIn } from "@overseas/domain/accounts/endpoints";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import { hasStatus, localFailure } from "./api-error.ts";
@@ -73,7 +74,7 @@ export class TokenKeeper {
       .send(refreshSignIn, { body }, { lifetime: this.lifetime })
       .catch((error: unknown) => {
         if (!hasStatus(error, 401)) throw error;
-        this.refuse(error.code === "account_deleted" ? "deleted" : "expired");
+        this.refuse(error.code === ACCOUNT_DELETED ? "deleted" : "expired");
       })) as SignIn;
     // A failed write loses nothing: the stored token works until its successor is used.
     if (pair.refresh_token) await store.write(pair.refresh_token).catch(reportFailure);

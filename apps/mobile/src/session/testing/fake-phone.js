@@ -136,7 +136,10 @@ export function fakePhone() {
   async function wake() {
     reset("background");
     require("../../launch");
-    const results = phone.system.runTasks();
+    const results = phone.system.runTasks().finally(() => {
+      // Unless someone has opened it, the app ends with its task, and so does any work not awaited.
+      if (require("react-native").AppState.currentState === "background") jest.clearAllTimers();
+    });
     await jest.advanceTimersByTimeAsync(2000);
     return Promise.race([results, "unfinished"]);
   }
