@@ -1,5 +1,6 @@
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
-import { formatFee, isImplausibleFee } from "@overseas/domain/institutes/fee";
+import { isImplausibleFee } from "@overseas/domain/institutes/fee";
+import { formatMoney } from "@overseas/domain/money/format-money";
 import type { Platform } from "../../platform/platform.ts";
 import { institutes } from "../institutes/tables.ts";
 import { INSTITUTE_COLUMNS } from "./institute-columns.ts";
@@ -36,7 +37,7 @@ function feeOf(
         : "$ could be several currencies here. Give the code, such as USD";
     findings.error(place, "currency", cause);
   } else if (amount !== null && isImplausibleFee(amount, currency)) {
-    const cause = `${formatFee(amount, currency)} a year is implausible for ${values.name}`;
+    const cause = `${formatMoney(amount, currency)} a year is implausible for ${values.name}`;
     findings.warn(place, "tuition_per_year", cause);
   } else if (amount !== null && currency !== local) {
     const cause = `budgets there are in ${local}, so shortlists will not compare this ${currency} fee`;

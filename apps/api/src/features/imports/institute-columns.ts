@@ -1,13 +1,13 @@
 import { DESTINATION_NAMES } from "@overseas/domain/destinations/destination";
 import type { Destination } from "@overseas/domain/destinations/destination";
-import { looksLikeCgpa } from "@overseas/domain/eligibility/qualification";
+import { looksLikeCgpa } from "@overseas/domain/eligibility/doubts";
 import { scaleOf, VALID_SCORES } from "@overseas/domain/eligibility/score-scale";
 import type { EnglishTest } from "@overseas/domain/eligibility/score-scale";
 import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { hundredths, readTypedNumber } from "@overseas/domain/eligibility/typed-number";
-import { currenciesMeant, readAmount } from "@overseas/domain/institutes/fee";
-import type { TypedAmount } from "@overseas/domain/institutes/fee";
+import { currenciesMeant, readAmount } from "@overseas/domain/money/typed-amount";
+import type { TypedAmount } from "@overseas/domain/money/typed-amount";
 import type { Institute } from "@overseas/domain/institutes/institute";
 import { oneOf, orUnknown, readCity, readCode, textUpTo } from "./cells.ts";
 import { unreadable } from "./read-sheets.ts";
