@@ -51,6 +51,7 @@ export const FEATURE_LAYERS = {
     ],
     acrossFeatures: [
       "guides",
+      "advice",
       "season",
       "caseload",
       "inbox",
