@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import {
   changePassword,
   getProfile,
+  updateProfile,
   requestPhoneCode,
   verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
@@ -86,9 +87,13 @@ test("a link that leads nowhere offers the way back", async ({ people, open }) =
 });
 
 test.describe("phone sign-in", () => {
-  test("a new number is offered an account, whose number is then verified", async ({ open }) => {
+  test("a new number is offered an account, and a real one can take the number back", async ({
+    people,
+    open,
+  }) => {
+    const phone = newNumber();
     const page = await open(null, "/phone-sign-in");
-    await enterPhoneCode(page, newNumber(), "123456");
+    await enterPhoneCode(page, phone, "123456");
     await press(page, "Sign in");
     await expect(page.getByText("That code is wrong")).toBeVisible();
     await expectAccessible(page);
@@ -97,6 +102,15 @@ test.describe("phone sign-in", () => {
     await press(page, /I am new here/);
     await expect(page.getByRole("heading", { name: "About you" })).toBeVisible();
     await expect(page.getByText("Verified")).toBeVisible();
+
+    const real = await open(await people.student(), "/profile");
+    await press(real, /^Verify my number/);
+    await enterPhoneCode(real, phone);
+    await press(real, "Verify");
+    const row = real.getByRole("button", { name: /^Phone/ });
+    await expect(row).toContainText(`+91 ${phone.slice(3, 8)} ${phone.slice(8)}`);
+    await expect(row).toContainText("Verified");
+    await expect(page).toHaveURL("/sign-in");
   });
 
   test("a number that was only typed is linked by signing in by e-mail", async ({
@@ -162,6 +176,21 @@ test.describe("Profile", () => {
         muted_pushes: ["message", "visit"],
       });
     await expectAccessible(page);
+  });
+
+  test("a name changed on another device meanwhile is shown before it is replaced", async ({
+    people,
+    open,
+  }) => {
+    const student = await people.student();
+    const page = await open(student, "/profile");
+    await press(page, /^Name/);
+    await field(page, "Full name").fill("Tara R Nair");
+    await student.call(updateProfile, { body: { full_name: "Tara Menon" } });
+    await press(page, "Save");
+    await expect(page.getByText("changed to “Tara Menon”")).toBeVisible();
+    await press(page, "Save");
+    await expect(page.getByRole("button", { name: /^Name/ })).toContainText("Tara R Nair");
   });
 
   test("a password changed on one device signs the others out", async ({ people, open }) => {

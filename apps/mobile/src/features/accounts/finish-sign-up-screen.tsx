@@ -8,10 +8,12 @@ import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
 import { Button } from "@/ui/button";
 import { FormError, FormSelectField, FormTextField } from "@/ui/form-fields";
+import { formatPhone } from "@/ui/format-phone";
 import { QueryView } from "@/ui/query-view";
 import { Skeleton } from "@/ui/skeleton";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
+import { Text } from "@/ui/text";
 import { AuthScreen } from "./auth-screen";
 import { INPUT_KINDS } from "./input-kinds";
 import { useAccountForm } from "./use-account-form";
@@ -27,6 +29,7 @@ const detailsSchema = updateProfile.body
 export function FinishSignUpScreen(): ReactElement {
   const { t } = useLingui();
   const profile = useProfile();
+  const savedPhone = formatPhone(profile.phone ?? "");
   const canText = useSettings()?.phone_sign_in;
   const branches = useBranchOptions();
   const update = useProfileMutation(updateProfile);
@@ -35,7 +38,7 @@ export function FinishSignUpScreen(): ReactElement {
     detailsSchema,
     {
       full_name: profile.full_name ?? "",
-      phone: profile.phone ?? "",
+      phone: savedPhone,
       branch_id: profile.branch_id ?? "",
     },
     (body) => update.mutateAsync({ body }),
@@ -63,7 +66,7 @@ export function FinishSignUpScreen(): ReactElement {
           label={t`Phone number`}
           {...INPUT_KINDS.phone}
         />
-        {profile.phone_verified && profile.phone === phone ? (
+        {profile.phone_verified && savedPhone === phone ? (
           <Tag tone="green" icon={IconCheck} label={t`Verified`} />
         ) : (
           canText && (
@@ -90,6 +93,9 @@ export function FinishSignUpScreen(): ReactElement {
       </QueryView>
       <FormError control={control} />
       <Button label={t`Finish`} busy={busy} onPress={submit} />
+      {!profile.email && (
+        <Text color="muted">{t`Already have an account? Sign out, sign in by e-mail, and verify this number in Profile.`}</Text>
+      )}
       <Button variant="plain" label={t`Sign out`} onPress={signOut} />
       {isVerifying && <VerifyPhoneSheet phone={phone} onClose={closeSheet} />}
     </AuthScreen>

@@ -61,7 +61,7 @@ function BranchCodeForm(): ReactElement {
   );
   return (
     <>
-      <Text color="muted">{t`Call or visit us, and an administrator will give you a one-time code.`}</Text>
+      <Text color="muted">{t`Call or visit us, and an administrator will give you a one-time code. Afterwards, check your phone number in Profile.`}</Text>
       {tollFree ? (
         <Button
           variant="secondary"

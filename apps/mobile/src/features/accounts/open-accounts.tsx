@@ -3,6 +3,7 @@ import type { Profile } from "@overseas/domain/accounts/profile";
 import { type ReactElement, useEffect, useState } from "react";
 import { enter, otherAccounts } from "@/session/session";
 import { Avatar } from "@/ui/avatar";
+import { formatPhone } from "@/ui/format-phone";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
 
@@ -14,7 +15,7 @@ export function OpenAccounts(): ReactElement {
   return (
     <RowGroup>
       {profiles.map((profile) => {
-        const name = profile.full_name ?? profile.email ?? profile.phone ?? "";
+        const name = profile.full_name ?? profile.email ?? formatPhone(profile.phone ?? "");
         return (
           <Row
             key={profile.id}

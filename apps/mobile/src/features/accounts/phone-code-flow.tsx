@@ -13,6 +13,7 @@ import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { errorMessage } from "@/ui/error-message";
 import { FormError, FormTextField } from "@/ui/form-fields";
+import { formatPhone } from "@/ui/format-phone";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { INPUT_KINDS } from "./input-kinds";
@@ -39,7 +40,10 @@ export function PhoneCodeFlow({ initialPhone = "", ...rest }: PhoneCodeFlowProps
   return isTexted ? (
     <CodeStep {...rest} phone={phone} onChangeNumber={() => setStep({ phone, isTexted: false })} />
   ) : (
-    <NumberStep phone={phone} onTexted={(texted) => setStep({ phone: texted, isTexted: true })} />
+    <NumberStep
+      phone={phone}
+      onTexted={(texted) => setStep({ phone: formatPhone(texted), isTexted: true })}
+    />
   );
 }
 

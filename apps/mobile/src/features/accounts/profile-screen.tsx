@@ -9,14 +9,16 @@ import IconUser from "@tabler/icons-react-native/IconUser";
 import { type ReactElement, useState } from "react";
 import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
+import { formatPhone } from "@/ui/format-phone";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
 import { Section } from "@/ui/section";
 import { Tag } from "@/ui/tag";
+import { EmailSheet, PasswordSheet } from "./credential-sheets";
 import { DeleteAccountButton, SignOutButton } from "./leave-buttons";
 import { NotificationSettings } from "./notification-settings";
-import { BranchSheet, EmailSheet, NameSheet, PasswordSheet, PhoneSheet } from "./profile-sheets";
+import { BranchSheet, NameSheet, PhoneSheet } from "./profile-sheets";
 import { VerifyPhoneSheet } from "./verify-phone-sheet";
 
 type SheetName = "name" | "phone" | "verify" | "email" | "branch" | "password";
@@ -44,7 +46,7 @@ export function ProfileScreen(): ReactElement {
           icon={IconPhone}
           tone="green"
           title={t`Phone`}
-          subtitle={phone ?? notSet}
+          subtitle={phone ? formatPhone(phone) : notSet}
           // Without an e-mail the number is the only way in, so a new one is proved as it is set.
           onPress={() => setSheet(email ? "phone" : "verify")}
         >
@@ -94,7 +96,7 @@ export function ProfileScreen(): ReactElement {
 
       {sheet === "name" && <NameSheet onClose={close} />}
       {sheet === "phone" && <PhoneSheet onClose={close} />}
-      {sheet === "verify" && <VerifyPhoneSheet phone={phone ?? ""} onClose={close} />}
+      {sheet === "verify" && <VerifyPhoneSheet phone={formatPhone(phone ?? "")} onClose={close} />}
       {sheet === "email" && <EmailSheet onClose={close} />}
       {sheet === "branch" && <BranchSheet onClose={close} />}
       {sheet === "password" && <PasswordSheet onClose={close} />}

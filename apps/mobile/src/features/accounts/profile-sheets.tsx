@@ -1,16 +1,16 @@
+import { zodResolver } from "@hookform/resolvers/zod";
 import { useLingui } from "@lingui/react/macro";
-import { changeEmail, changePassword, updateProfile } from "@overseas/domain/accounts/endpoints";
+import { updateProfile } from "@overseas/domain/accounts/endpoints";
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
-import { useEndpointMutation } from "@/session/use-endpoint-mutation";
+import { useForm } from "react-hook-form";
+import { useBranchOptions } from "@/features/branches/use-branch-options";
 import { useProfile } from "@/session/use-profile";
 import { FormSelectField, FormTextField } from "@/ui/form-fields";
+import { FormSheet } from "@/ui/form-sheet";
+import { formatPhone } from "@/ui/format-phone";
 import { QueryView } from "@/ui/query-view";
-import { FormSheet } from "./form-sheet";
+import { useEdit } from "@/ui/use-edit";
 import { INPUT_KINDS } from "./input-kinds";
-import { NewPasswordField } from "./new-password-field";
-import { useAccountForm } from "./use-account-form";
-import { useBranchOptions } from "@/features/branches/use-branch-options";
 import { useProfileMutation } from "./use-profile-mutation";
 
 interface SheetProps {
@@ -21,21 +21,34 @@ const nameSchema = updateProfile.body.pick({ full_name: true });
 const phoneSchema = updateProfile.body.pick({ phone: true });
 const branchSchema = updateProfile.body.pick({ branch_id: true });
 
+/** Saves what differs from the profile as it was when the sheet opened. */
+function useSaveProfile(
+  describe?: Parameters<typeof useEdit>[1],
+): (values: object) => Promise<unknown> {
+  const edit = useEdit(useProfile(), describe);
+  const update = useProfileMutation(updateProfile);
+  return (values) => edit(values, (body) => update.mutateAsync({ body }));
+}
+
 export function NameSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useLingui();
-  const update = useProfileMutation(updateProfile);
-  const form = useAccountForm(nameSchema, { full_name: useProfile().full_name ?? "" }, (body) =>
-    update.mutateAsync({ body }).then(onClose),
-  );
+  const { full_name } = useProfile();
+  const save = useSaveProfile();
+  const form = useForm({
+    resolver: zodResolver(nameSchema),
+    defaultValues: { full_name: full_name ?? "" },
+  });
   return (
-    <FormSheet title={t`Your name`} form={form} onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="full_name"
-        label={t`Full name`}
-        {...INPUT_KINDS.name}
-        onSubmitEditing={form.submit}
-      />
+    <FormSheet title={t`Your name`} form={form} onSave={save} onClose={onClose}>
+      {(submit) => (
+        <FormTextField
+          control={form.control}
+          name="full_name"
+          label={t`Full name`}
+          {...INPUT_KINDS.name}
+          onSubmitEditing={submit}
+        />
+      )}
     </FormSheet>
   );
 }
@@ -43,22 +56,25 @@ export function NameSheet({ onClose }: SheetProps): ReactElement {
 export function PhoneSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useLingui();
   const { phone, phone_verified } = useProfile();
-  const update = useProfileMutation(updateProfile);
-  const form = useAccountForm(phoneSchema, { phone: phone ?? "" }, (body) =>
-    update.mutateAsync({ body }).then(onClose),
-  );
+  const save = useSaveProfile((_name, theirs) => formatPhone(String(theirs)));
+  const form = useForm({
+    resolver: zodResolver(phoneSchema),
+    defaultValues: { phone: phone ?? "" },
+  });
   return (
-    <FormSheet title={t`Your phone`} form={form} onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="phone"
-        label={t`Phone number`}
-        hint={
-          phone_verified ? t`A new number signs you in only once you have verified it` : undefined
-        }
-        {...INPUT_KINDS.phone}
-        onSubmitEditing={form.submit}
-      />
+    <FormSheet title={t`Your phone`} form={form} onSave={save} onClose={onClose}>
+      {(submit) => (
+        <FormTextField
+          control={form.control}
+          name="phone"
+          label={t`Phone number`}
+          hint={
+            phone_verified ? t`A new number signs you in only once you have verified it` : undefined
+          }
+          {...INPUT_KINDS.phone}
+          onSubmitEditing={submit}
+        />
+      )}
     </FormSheet>
   );
 }
@@ -67,16 +83,19 @@ export function BranchSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useLingui();
   const { branch_id, counsellor } = useProfile();
   const branches = useBranchOptions();
-  const update = useProfileMutation(updateProfile);
-  const form = useAccountForm(branchSchema, { branch_id: branch_id ?? "" }, (body) =>
-    update.mutateAsync({ body }).then(onClose),
+  const save = useSaveProfile(
+    (_name, id) => branches.data?.find(({ value }) => value === id)?.label,
   );
+  const form = useForm({
+    resolver: zodResolver(branchSchema),
+    defaultValues: { branch_id: branch_id ?? "" },
+  });
   const name = counsellor?.full_name;
   const hint = name
     ? t`${name} stays your counsellor. To change that, ask your branch.`
     : t`Your counsellor will come from this branch`;
   return (
-    <FormSheet title={t`Your branch`} form={form} onClose={onClose}>
+    <FormSheet title={t`Your branch`} form={form} onSave={save} onClose={onClose}>
       <QueryView query={branches}>
         {(options) => (
           <FormSelectField
@@ -88,63 +107,6 @@ export function BranchSheet({ onClose }: SheetProps): ReactElement {
           />
         )}
       </QueryView>
-    </FormSheet>
-  );
-}
-
-export function EmailSheet({ onClose }: SheetProps): ReactElement {
-  const { t } = useLingui();
-  const { email } = useProfile();
-  const change = useProfileMutation(changeEmail);
-  const form = useAccountForm(changeEmail.body, { email: email ?? "", password: "" }, (body) =>
-    change.mutateAsync({ body }).then(onClose),
-  );
-  return (
-    <FormSheet
-      title={t`Your e-mail`}
-      subtitle={t`You sign in with it`}
-      form={form}
-      onClose={onClose}
-    >
-      <FormTextField control={form.control} name="email" label={t`E-mail`} {...INPUT_KINDS.email} />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={email ? t`Current password` : t`New password`}
-        hint={email ? undefined : t`At least 8 characters`}
-        {...INPUT_KINDS[email ? "password" : "newPassword"]}
-        onSubmitEditing={form.submit}
-      />
-    </FormSheet>
-  );
-}
-
-export function PasswordSheet({ onClose }: SheetProps): ReactElement {
-  const { t } = useLingui();
-  const change = useEndpointMutation(changePassword);
-  const form = useAccountForm(
-    changePassword.body,
-    { current_password: "", new_password: "" },
-    async (body) => {
-      await change.mutateAsync({ body });
-      onClose();
-      toast.success(t`Password changed`);
-    },
-  );
-  return (
-    <FormSheet
-      title={t`Change password`}
-      subtitle={t`This signs out your other devices`}
-      form={form}
-      onClose={onClose}
-    >
-      <FormTextField
-        control={form.control}
-        name="current_password"
-        label={t`Current password`}
-        {...INPUT_KINDS.password}
-      />
-      <NewPasswordField control={form.control} onSubmit={form.submit} />
     </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useProfileMutation } from "./use-profile-mutation";
 
 interface VerifyPhoneSheetProps {
   phone: string;
-  /** With the number in E.164, if it was verified. */
+  /** With the number as `formatPhone` writes it, if it was verified. */
   onClose: (verified?: string) => void;
 }
 
