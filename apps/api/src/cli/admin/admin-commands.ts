@@ -2,6 +2,7 @@ import type { Command } from "commander";
 import { addAccountCommands } from "./account-commands.ts";
 import { addDestinationCommands } from "./destination-commands.ts";
 import { addImportCommands } from "./import-commands.ts";
+import { addRateCommands } from "./rate-commands.ts";
 import { addRestoreCommands } from "./restore-commands.ts";
 import { addStaffCommands } from "./staff-commands.ts";
 import { addStudentCommands } from "./student-commands.ts";
@@ -14,5 +15,6 @@ export function addAdminCommands(program: Command, withPlatform: WithPlatform): 
   addStudentCommands(program, withPlatform);
   addAccountCommands(program, withPlatform);
   addDestinationCommands(program, withPlatform);
+  addRateCommands(program, withPlatform);
   addRestoreCommands(program, withPlatform);
 }
