@@ -30,3 +30,20 @@ export async function cameraPhotoFile(): Promise<File> {
   const content = await sharp({ create }).jpeg({ quality: 94 }).toBuffer();
   return new File([new Uint8Array(content)], "photo.jpg", { type: "image/jpeg" });
 }
+
+/** A noisy picture, stored sideways, whose EXIF puts it in Pune. */
+export function locatedPicture(format: "jpeg" | "png"): Promise<Buffer> {
+  const noise = { type: "gaussian", mean: 128, sigma: 40 } as const;
+  const create = { width: 600, height: 400, channels: 3, background: "grey", noise } as const;
+  const IFD3 = {
+    GPSLatitudeRef: "N",
+    GPSLatitude: "18/1 31/1 13/1",
+    GPSLongitudeRef: "E",
+    GPSLongitude: "73/1 51/1 24/1",
+  };
+  return sharp({ create })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Make: "SampleCam" }, IFD3 })
+    .toFormat(format)
+    .toBuffer();
+}

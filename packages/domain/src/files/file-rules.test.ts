@@ -10,6 +10,12 @@ const box = (major: string, ...compatible: string[]) =>
 test.each([
   ["a PDF", "%PDF-1.7\n", "application/pdf"],
   ["a PDF after a byte-order mark and a blank line", "\xEF\xBB\xBF\r\n%PDF-1.4", "application/pdf"],
+  ["a PDF after four zero bytes", "\0\0\0\0%PDF-1.4", "application/pdf"],
+  ["a PDF after a server's headers", "HTTP/1.1 200 OK\r\n\r\n%PDF-1.4", "application/pdf"],
+  ["a PDF that starts at the 1,024th byte", `${"x".repeat(1023)}%PDF-1.4`, "application/pdf"],
+  ["a PDF that starts later", `${"x".repeat(1024)}%PDF-1.4`, undefined],
+  ["a ZIP with a PDF in it", "PK\x03\x04a.pdf%PDF-1.4", undefined],
+  ["a JPEG whose comment mentions a PDF", "\xFF\xD8\xFF\xFE%PDF-1.4", "image/jpeg"],
   ["a JPEG", "\xFF\xD8\xFF\xE1", "image/jpeg"],
   ["a PNG", "\x89PNG\r\n\x1A\n", "image/png"],
   ["an iPhone's HEIC", box("heic", "mif1", "heic"), "image/heic"],

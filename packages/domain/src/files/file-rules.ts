@@ -1,11 +1,16 @@
 export const MAX_FILE_BYTES = 10_485_760;
-/** How much of a file's start `mimeOf` looks at. */
-export const HEAD_BYTES = 64;
+const PDF_HEADER = "%PDF-";
+/** How much of a file's start `mimeOf` looks at. Readers take a PDF whose header starts in the first 1,024 bytes. */
+export const HEAD_BYTES = 1023 + PDF_HEADER.length;
 
 export const FILE_MIMES = ["application/pdf", "image/jpeg", "image/png", "image/heic"] as const;
 export type FileMime = (typeof FILE_MIMES)[number];
 
 const HEVC_BRANDS = new Set(["heic", "heix", "heim", "heis", "hevc", "hevx"]);
+
+/** An archive, a program or a page may hold or mention a PDF near its start, and is still not one. */
+const HOLDS_A_PDF =
+  /^(PK\u0003\u0004|Rar!|MZ|(\u00EF\u00BB\u00BF)?\s*<(!doctype|html|svg|script|\?xml))/i;
 
 /** HEIC shares its container with AVIF and MP4. The brands in its first box tell them apart. */
 function isHeic(head: Uint8Array, text: string): boolean {
@@ -20,11 +25,10 @@ function isHeic(head: Uint8Array, text: string): boolean {
  */
 export function mimeOf(head: Uint8Array): FileMime | undefined {
   const text = String.fromCodePoint(...head.subarray(0, HEAD_BYTES));
-  // Some banks' statements start with a byte-order mark or a blank line, which readers allow.
-  if (/^(\u00EF\u00BB\u00BF)?[\t\n\r ]*%PDF-/.test(text)) return "application/pdf";
   if (text.startsWith("\u00FF\u00D8\u00FF")) return "image/jpeg";
   if (text.startsWith("\u0089PNG\r\n\u001A\n")) return "image/png";
-  return isHeic(head, text) ? "image/heic" : undefined;
+  if (isHeic(head, text)) return "image/heic";
+  return text.includes(PDF_HEADER) && !HOLDS_A_PDF.test(text) ? "application/pdf" : undefined;
 }
 
 export type FileFault = "too_large" | "unsupported_type" | "empty_file";

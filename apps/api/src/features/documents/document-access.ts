@@ -1,12 +1,17 @@
 import type { Document } from "@overseas/domain/documents/document";
 import { desc, eq } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
+import type { StoredFile } from "../../platform/files/stored-file.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import type { Transaction } from "../../platform/transaction.ts";
+import type { Subject } from "../notices/notice-subject.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import type { StudentLink } from "../profiles/student-access.ts";
 import { documents } from "./tables.ts";
+
+export type Author = Pick<Actor, "id" | "role">;
 
 export function loadDocuments(db: Db, studentId: string): Promise<Document[]> {
   return db
@@ -30,11 +35,22 @@ export async function requireDocument(
   return { document, student };
 }
 
-/** Tells both sides' open apps, and the dashboard that counts pending documents. */
-export function announceDocuments({ bus }: Platform, student: StudentLink): void {
-  bus.publish(audienceOf(student), {
-    type: "changed",
-    topics: ["documents", "caseload"],
-    student_id: student.id,
-  });
+/** Undefined once the document is retracted. */
+export function fileOf({ file_key, ...info }: Document): StoredFile | undefined {
+  return file_key ? { ...info, key: file_key } : undefined;
+}
+
+export function subjectOf({ id, student_id }: Document): Subject {
+  return { kind: "document", id, student_id };
+}
+
+/** After the commit, tells both sides' open apps, and the caseload that counts pending documents. */
+export function announceDocuments({ bus }: Platform, tx: Transaction, student: StudentLink): void {
+  tx.afterCommit(() =>
+    bus.publish(audienceOf(student), {
+      type: "changed",
+      topics: ["documents", "caseload"],
+      student_id: student.id,
+    }),
+  );
 }

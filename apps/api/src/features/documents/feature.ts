@@ -1,18 +1,26 @@
 import {
   deleteDocument,
+  downloadDocuments,
+  fileFromMessage,
   getDocumentFile,
   listDocuments,
+  retractDocument,
   reviewDocument,
+  settleRejection,
   uploadDocument,
 } from "@overseas/domain/documents/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { sendFile } from "../../platform/files/send-file.ts";
+import { notFound } from "../../platform/refusal.ts";
 import { route } from "../../platform/route.ts";
 import { requireStudent, studentMeant } from "../profiles/student-access.ts";
 import { addDocument } from "./add-document.ts";
-import { loadDocuments, requireDocument } from "./document-access.ts";
-import { decideDocument, withdrawDocument } from "./settle-document.ts";
+import { fileOf, loadDocuments, requireDocument } from "./document-access.ts";
+import { addFromMessage } from "./file-from-message.ts";
+import { retractAdded, withdrawDocument } from "./remove-document.ts";
+import { decideDocument, settleRejected } from "./review-document.ts";
 import { documents } from "./tables.ts";
+import { zipDocuments } from "./zip-documents.ts";
 
 export const documentsFeature: Feature = {
   routes: [
@@ -23,15 +31,27 @@ export const documentsFeature: Feature = {
     route(uploadDocument, (platform, { actor, body, file }) =>
       addDocument(platform, actor, body, file),
     ),
+    route(fileFromMessage, (platform, { actor, body }) => addFromMessage(platform, actor, body)),
     route(getDocumentFile, async (platform, { actor, params, query }) => {
       const { document } = await requireDocument(platform.db, actor, params.id);
-      return sendFile(platform, { ...document, key: document.file_key }, query.variant);
+      const file = fileOf(document);
+      if (!file) throw notFound("file");
+      return sendFile(platform, file, query.variant);
     }),
     route(deleteDocument, (platform, { actor, params }) =>
       withdrawDocument(platform, actor, params.id),
     ),
     route(reviewDocument, (platform, { actor, params, body }) =>
       decideDocument(platform, actor, params.id, body),
+    ),
+    route(settleRejection, (platform, { actor, params, body }) =>
+      settleRejected(platform, actor, params.id, body.settled_as),
+    ),
+    route(retractDocument, (platform, { actor, params }) =>
+      retractAdded(platform, actor, params.id),
+    ),
+    route(downloadDocuments, (platform, { actor, params }) =>
+      zipDocuments(platform, actor, params.id),
     ),
   ],
   fileColumns: [documents.file_key],

@@ -1,6 +1,6 @@
 import { createWriteStream } from "node:fs";
-import { glob, mkdir, open, rm } from "node:fs/promises";
-import { dirname, join, sep } from "node:path";
+import { mkdir, open, rm } from "node:fs/promises";
+import { dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { FileStore } from "./file-store.ts";
 
@@ -15,13 +15,13 @@ async function syncDirectory(path: string): Promise<void> {
   }
 }
 
-/** Files under `root`, readable by the server's user alone. It is not flydrive's driver, which never syncs. */
+/** Files under `root`, readable by the server's user alone. */
 export function diskStore(root: string): FileStore {
   return {
-    async put(key, bytes) {
+    async put(key, read) {
       const path = join(root, key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await pipeline(bytes, createWriteStream(path, { mode: 0o600, flush: true }));
+      await pipeline(read(), createWriteStream(path, { mode: 0o600, flush: true }));
       await Promise.all([dirname(path), root].map(syncDirectory));
     },
     async get(key) {
@@ -34,8 +34,5 @@ export function diskStore(root: string): FileStore {
     },
     delete: (key) => rm(join(root, key), { force: true }),
     deleteFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
-    async *keys() {
-      for await (const path of glob("*/*", { cwd: root })) yield path.replace(sep, "/");
-    },
   };
 }

@@ -15,7 +15,7 @@ const DATA_DIR = await mkdtemp(join(tmpdir(), "overseas-files-"));
 afterAll(() => rm(DATA_DIR, { recursive: true }));
 
 const put = (store, key, bytes = Buffer.from("paper")) =>
-  store.put(key, Readable.from(bytes), bytes.length);
+  store.put(key, () => Readable.from(bytes), bytes.length);
 
 describe.for([
   { kind: "memory", start: () => ({ settings: {} }) },
@@ -45,10 +45,12 @@ describe.for([
   });
 
   test("deletes one student's folder and no other, as often as asked", { skip }, async () => {
-    for (const key of ["asha/a", "asha/a.preview", "asha2/a"]) await put(store, key);
+    const keys = ["asha/a", "asha/a.preview", "asha2/a"];
+    for (const key of keys) await put(store, key);
     await store.deleteFolder("asha");
     await store.deleteFolder("asha");
-    expect(await Array.fromAsync(store.keys())).toEqual(["asha2/a"]);
+    const [file, preview, others] = await Promise.all(keys.map((key) => store.get(key)));
+    expect([file, preview, String(await buffer(others))]).toEqual([undefined, undefined, "paper"]);
   });
 });
 

@@ -34,10 +34,14 @@ async function store(platform: Platform, key: string, file: UploadedFile): Promi
     if (previews) {
       for (const variant of ["preview", "thumbnail"] as const) {
         const bytes = previews[variant];
-        await platform.files.put(variantKey(key, variant), Readable.from(bytes), bytes.length);
+        await platform.files.put(
+          variantKey(key, variant),
+          () => Readable.from(bytes),
+          bytes.length,
+        );
       }
     }
-    await platform.files.put(key, file.read(), size_bytes);
+    await platform.files.put(key, file.read, size_bytes);
   } catch (error) {
     throw storeFailure(platform, error);
   }

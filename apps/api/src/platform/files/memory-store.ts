@@ -3,22 +3,25 @@ import { buffer } from "node:stream/consumers";
 import type { FileStore } from "./file-store.ts";
 
 /** The stand-in for tests: a map by key. */
-export function memoryStore(): FileStore {
-  const files = new Map<string, Buffer>();
-  return {
-    async put(key, bytes) {
-      files.set(key, await buffer(bytes));
-    },
-    async get(key) {
-      const bytes = files.get(key);
-      return bytes && Readable.from(bytes);
-    },
-    async delete(key) {
-      files.delete(key);
-    },
-    async deleteFolder(folder) {
-      for (const key of files.keys()) if (key.startsWith(`${folder}/`)) files.delete(key);
-    },
-    keys: () => files.keys(),
-  };
+export class MemoryStore implements FileStore {
+  readonly contents = new Map<string, Buffer>();
+
+  async put(key: string, read: () => Readable): Promise<void> {
+    this.contents.set(key, await buffer(read()));
+  }
+
+  async get(key: string): Promise<Readable | undefined> {
+    const bytes = this.contents.get(key);
+    return bytes && Readable.from(bytes);
+  }
+
+  async delete(key: string): Promise<void> {
+    this.contents.delete(key);
+  }
+
+  async deleteFolder(folder: string): Promise<void> {
+    for (const key of this.contents.keys()) {
+      if (key.startsWith(`${folder}/`)) this.contents.delete(key);
+    }
+  }
 }

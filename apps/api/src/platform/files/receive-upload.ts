@@ -1,12 +1,15 @@
 import type { IncomingMessage } from "node:http";
 import { unescape } from "node:querystring";
+import { finished } from "node:stream";
 import type { Readable } from "node:stream";
 import { cleanFileName } from "@overseas/domain/files/file-name";
 import { checkFile, HEAD_BYTES, MAX_FILE_BYTES } from "@overseas/domain/files/file-rules";
 import type { FileFault, FileMime } from "@overseas/domain/files/file-rules";
 import busboy from "busboy";
+import type { Platform } from "../platform.ts";
 import { badFields, Refusal } from "../refusal.ts";
-import { Spool } from "./spool.ts";
+import { Spool, SpoolFailure } from "./spool.ts";
+import { storeFailure } from "./stored-file.ts";
 
 /** A file that has passed the checks of size and type. */
 export interface UploadedFile {
@@ -75,7 +78,8 @@ function readForm(incoming: IncomingMessage, spool: Spool): Promise<Form> {
       parser.destroy();
     }
     async function spoolPart(part: Readable): Promise<void> {
-      for await (const chunk of part) await spool.append(chunk as Buffer);
+      // Thrown out of the loop, a failure would end the part first, and be taken for a cut-off form.
+      for await (const chunk of part) await spool.append(chunk as Buffer).catch(abandon);
     }
 
     parser.on("field", (name, value, { valueTruncated }) => {
@@ -113,9 +117,7 @@ async function judge(givenName: string, spool: Spool): Promise<UploadedFile> {
   return { name, mime, size_bytes: spool.size, read: () => spool.stream() };
 }
 
-/** Reads a multipart form of at most one file, holding only a few chunks of it in memory. */
-export async function receiveUpload(incoming: IncomingMessage): Promise<Upload> {
-  if (Number(incoming.headers["content-length"]) > MAX_BODY_BYTES) throw refuseFile("too_large");
+async function spoolUpload(incoming: IncomingMessage): Promise<Upload> {
   const spool = await Spool.open();
   try {
     const { fields, fileName } = await readForm(incoming, spool);
@@ -127,5 +129,33 @@ export async function receiveUpload(incoming: IncomingMessage): Promise<Upload> 
   } catch (error) {
     await spool.close();
     throw error;
+  }
+}
+
+/** Reads on and keeps nothing, until the body ends, breaks off or passes its limit. */
+function discardRest(incoming: IncomingMessage): Promise<void> {
+  return new Promise((resolve) => {
+    let room = MAX_BODY_BYTES;
+    finished(incoming, () => resolve());
+    incoming.on("data", (chunk: Buffer) => {
+      room -= chunk.length;
+      if (room < 0) resolve();
+    });
+    incoming.resume();
+  });
+}
+
+/** Reads a multipart form of at most one file, holding only a few chunks of it in memory. */
+export async function receiveUpload(
+  platform: Platform,
+  incoming: IncomingMessage,
+): Promise<Upload> {
+  if (Number(incoming.headers["content-length"]) > MAX_BODY_BYTES) throw refuseFile("too_large");
+  try {
+    return await spoolUpload(incoming);
+  } catch (error) {
+    if (!(error instanceof SpoolFailure)) throw error;
+    await discardRest(incoming);
+    throw storeFailure(platform, error);
   }
 }

@@ -1,12 +1,14 @@
+import { sizeWithin } from "@overseas/domain/files/picture-size";
+import type { PictureBudget } from "@overseas/domain/files/picture-size";
 import pLimit from "p-limit";
 import sharp from "sharp";
-import type { Sharp } from "sharp";
+import type { OutputInfo, Sharp } from "sharp";
 import { decodeHeic } from "./decode-heic.ts";
 import type { UploadedFile } from "./receive-upload.ts";
 
 /** Enough to read the small print of an A4 scan. */
-const PREVIEW_EDGE = 2400;
-const THUMBNAIL_EDGE = 480;
+const PREVIEW: PictureBudget = { pixels: 2400 * 1800, shortEdge: 720 };
+const THUMBNAIL: PictureBudget = { pixels: 480 * 360, shortEdge: 144 };
 /** Takes a phone's 50-megapixel photo, and refuses a small file that unpacks to gigabytes. */
 const MAX_PIXELS = 52_000_000;
 /** Progressive pictures cannot be decoded a few rows at a time. */
@@ -38,18 +40,22 @@ async function decode(file: UploadedFile): Promise<Sharp> {
 }
 
 /** Sharp copies no metadata unless asked, so the position and the camera stay behind. */
-function asJpeg(picture: Sharp, edge: number): Sharp {
+async function asJpeg(
+  picture: Sharp,
+  budget: PictureBudget,
+): Promise<{ data: Buffer; info: OutputInfo }> {
+  const size = sizeWithin((await picture.metadata()).autoOrient, budget);
   return picture
     .timeout({ seconds: TIMEOUT_SECONDS })
-    .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
+    .resize({ ...size, fit: "fill" })
     .flatten({ background: "white" })
-    .jpeg({ quality: 82 });
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true });
 }
 
 async function render(file: UploadedFile): Promise<Previews> {
-  const large = asJpeg(await decode(file), PREVIEW_EDGE);
-  const { data: preview, info } = await large.toBuffer({ resolveWithObject: true });
-  const thumbnail = await asJpeg(sharp(preview), THUMBNAIL_EDGE).toBuffer();
+  const { data: preview, info } = await asJpeg(await decode(file), PREVIEW);
+  const { data: thumbnail } = await asJpeg(sharp(preview), THUMBNAIL);
   return { width: info.width, height: info.height, preview, thumbnail };
 }
 

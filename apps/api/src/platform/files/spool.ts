@@ -7,6 +7,13 @@ import { Readable } from "node:stream";
 
 const CHUNK_BYTES = 131_072;
 
+/** The temporary folder is full or cannot be written, which is no fault of the upload. */
+export class SpoolFailure extends Error {}
+
+function failSpool(cause: unknown): never {
+  throw new SpoolFailure("The temporary folder did not take an upload", { cause });
+}
+
 /**
  * Holds an upload on disk while it is judged. The file is unlinked at once, so
  * no other program can open it and even a killed process leaves nothing behind.
@@ -21,13 +28,13 @@ export class Spool {
 
   static async open(): Promise<Spool> {
     const path = join(tmpdir(), `overseas-upload-${randomUUID()}`);
-    const file = await open(path, "ax+", 0o600);
+    const file = await open(path, "ax+", 0o600).catch(failSpool);
     await unlink(path);
     return new Spool(file);
   }
 
   async append(chunk: Buffer): Promise<void> {
-    await this.#file.appendFile(chunk);
+    await this.#file.appendFile(chunk).catch(failSpool);
     this.size += chunk.length;
   }
 

@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { open } from "node:fs/promises";
 import { request } from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
@@ -156,6 +157,30 @@ describe("downloads", () => {
   });
 });
 
+describe("a temporary folder that takes nothing gives a 503, and the same upload arrives later", () => {
+  async function expectDeferred(mend) {
+    const student = await server.student();
+    const { status, error } = await tryUpload(student, {}, pdfFile(9_000_000));
+    expect([status, error.code]).toEqual([503, "files_unavailable"]);
+    mend();
+    const { file_key } = await upload(student, {}, pdfFile(9_000_000));
+    expect(await keysOf(student)).toEqual([file_key]);
+  }
+
+  test("when it fills in mid-file", async () => {
+    await using handle = await open(import.meta.filename);
+    const full = Object.assign(new Error("No space left on device"), { code: "ENOSPC" });
+    const append = vi.spyOn(Object.getPrototypeOf(handle), "appendFile");
+    append.mockResolvedValueOnce().mockRejectedValue(full);
+    await expectDeferred(() => append.mockRestore());
+  });
+
+  test("when no file can be made in it", async () => {
+    vi.stubEnv("TMPDIR", import.meta.filename);
+    await expectDeferred(() => vi.unstubAllEnvs());
+  });
+});
+
 describe("a failing store", () => {
   const sweepInTwoHours = () => {
     server.setClock(addHours(new Date(), 2));
@@ -164,7 +189,7 @@ describe("a failing store", () => {
 
   test("gives a 503 and no row, and what it did store is swept up", async () => {
     const student = await server.student();
-    const put = platform.files.put;
+    const put = platform.files.put.bind(platform.files);
     vi.spyOn(platform.files, "put")
       .mockImplementationOnce(put)
       .mockRejectedValue(new Error("Full"));
@@ -208,7 +233,7 @@ describe("a failing store", () => {
     const { file_key } = await upload(student);
     await markLoose(platform.db, file_key, new Date());
     const restored = `${student.id}/restored`;
-    await platform.files.put(restored, Readable.from(Buffer.from("x")), 1);
+    await platform.files.put(restored, () => Readable.from(Buffer.from("x")), 1);
 
     await sweepInTwoHours();
     expect(await keysOf(student)).toEqual([file_key, restored].sort());

@@ -1,0 +1,89 @@
+import { crc32, inflateSync } from "node:zlib";
+import { jpegSegments, pngChunks } from "@overseas/domain/files/file-parts";
+import type { FileMime } from "@overseas/domain/files/file-rules";
+import { eraseExif } from "./erase-exif.ts";
+import { eraseText } from "./erase-text.ts";
+
+const EXTENDED_XMP = "http://ns.adobe.com/xmp/extension/\0";
+/** The segment's marker and length, its name, the whole text's digest and length, and this part's offset. */
+const EXTENDED_XMP_HEADER = 4 + EXTENDED_XMP.length + 32 + 4 + 4;
+
+const PNG_TEXTS = new Set(["tEXt", "zTXt", "iTXt"]);
+/** A private chunk that readers skip. */
+const PNG_BLANK = "voId";
+/** Far above real metadata, so that a small file cannot unpack to a great deal of work. */
+const PNG_LIMITS = { chunks: 1000, unpackedBytes: 16_777_216 };
+
+/** Says whether there was a position. */
+function eraseIn(bytes: Buffer): boolean {
+  const before = crc32(bytes);
+  eraseExif(bytes);
+  eraseText(bytes);
+  return crc32(bytes) !== before;
+}
+
+/** XMP that is too long for one segment is cut anywhere, even inside a coordinate. */
+function eraseInExtendedXmp(jpeg: Buffer): void {
+  const parts = jpegSegments(jpeg)
+    .map(({ start, end }) => jpeg.subarray(start, end))
+    .filter((segment) => segment.toString("latin1", 4, 4 + EXTENDED_XMP.length) === EXTENDED_XMP)
+    .map((segment) => segment.subarray(EXTENDED_XMP_HEADER))
+    .toArray();
+  const whole = Buffer.concat(parts);
+  eraseText(whole);
+  let at = 0;
+  for (const part of parts) at += whole.copy(part, 0, at);
+}
+
+/** A PNG's text may be compressed, and ImageMagick writes whole EXIF and XMP blocks there in hex. */
+function unpackText(type: string, data: Buffer, maxOutputLength: number): Buffer {
+  let start = data.indexOf(0) + 1;
+  const isCompressed = type === "zTXt" || (type === "iTXt" && data[start] === 1);
+  if (type === "zTXt") start += 1;
+  // Two flags, then a language and a translated keyword.
+  if (type === "iTXt") start = data.indexOf(0, data.indexOf(0, start + 2) + 1) + 1;
+  const stored = data.subarray(start);
+  const text = isCompressed ? inflateSync(stored, { maxOutputLength }) : stored;
+  if (!data.toString("latin1", 0, 80).startsWith("Raw profile type ")) return text;
+  const [_name, _length, ...hex] = text.toString("latin1").trim().split(/\s+/);
+  return Buffer.from(hex.join(""), "hex");
+}
+
+function eraseInPng(png: Buffer): void {
+  let room = PNG_LIMITS.unpackedBytes;
+  function hidesPosition(type: string, data: Buffer): boolean {
+    if (/^[^\0]*gps(dest)?(latitude|longitude)/i.test(data.toString("latin1", 0, 80))) return true;
+    try {
+      const text = unpackText(type, data, room);
+      room -= Math.max(text.length, data.length);
+      return eraseIn(text);
+    } catch {
+      // What cannot be searched cannot be vouched for.
+      room = 0;
+      return true;
+    }
+  }
+
+  const chunks = pngChunks(png).filter(({ type, end }) => type !== "IDAT" && end <= png.length);
+  for (const { type, start, end } of chunks.take(PNG_LIMITS.chunks)) {
+    if (type === "IEND") eraseIn(png.subarray(end));
+    const data = png.subarray(start + 8, end - 4);
+    const wasErased = eraseIn(data);
+    // Packed text cannot be edited at the same length, so all of it goes.
+    if (PNG_TEXTS.has(type) && hidesPosition(type, data)) {
+      png.write(PNG_BLANK, start + 4);
+      data.fill(0);
+    } else if (!wasErased) continue;
+    png.writeUInt32BE(crc32(png.subarray(start + 4, end - 4)), end - 4);
+  }
+}
+
+/**
+ * Blanks a picture's GPS position where it lies. Nothing moves and nothing is encoded again,
+ * so the pixels, the orientation and every offset stay, which no library here can do for HEIC.
+ */
+export function erasePosition(picture: Buffer, mime: FileMime): void {
+  if (mime === "image/png") return eraseInPng(picture);
+  if (mime === "image/jpeg") eraseInExtendedXmp(picture);
+  eraseIn(picture);
+}
