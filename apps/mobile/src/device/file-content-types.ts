@@ -3,6 +3,7 @@ import type { UploadFile } from "@overseas/client/http-request";
 /** What a picker says of a file. Only browsers give `file`. */
 export interface PickerAsset {
   uri: string;
+  name: string;
   file?: Blob;
 }
 
@@ -20,5 +21,5 @@ export interface LentFile {
   release: () => void;
 }
 
-/** A longest edge that keeps the small print of an A4 page readable, at about 250 dots an inch. */
-export const SHRUNK_PHOTO = { edge: 3000, quality: 0.8 };
+/** Keeps the small print of an A4 page readable, at about 250 dots an inch, and a phone's screenshot as wide as it was. */
+export const SHRUNK_PHOTO = { pixels: 3000 * 2250, shortEdge: 1080, quality: 0.8 };

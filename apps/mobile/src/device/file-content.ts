@@ -1,9 +1,12 @@
 import type { UploadFile } from "@overseas/client/http-request";
+import { reportFailure } from "@overseas/client/report-failure";
 import { HEAD_BYTES } from "@overseas/domain/files/file-rules";
+import { sizeWithin } from "@overseas/domain/files/picture-size";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { shareAsync } from "expo-sharing";
+import { Image } from "react-native";
 import {
   type FileBytes,
   type FileLabel,
@@ -14,12 +17,35 @@ import {
 
 type OnDisk = Exclude<UploadFile, Blob>;
 
+const OUR_COPIES = "lent";
+/** In the cache, as each library names its own. The rest is not ours to erase: Expo Go keeps the fonts there. */
+const COPY_FOLDERS = [OUR_COPIES, "DocumentPicker", "ImagePicker", "ImageManipulator"];
+
+function onDisk(uri: string): UploadFile {
+  return { uri, name: "", type: "" };
+}
+
+function newCopy(name: string): File {
+  const folder = new Directory(Paths.cache, OUR_COPIES, randomUUID());
+  folder.create({ intermediates: true });
+  // Expo leaves these unescaped in a file's address, which Java's URI then refuses.
+  return new File(folder, name.replaceAll(/[[\]{}^`|]/g, "_"));
+}
+
 export function fileOf(content: UploadFile): File {
   return new File((content as OnDisk).uri);
 }
 
-export function contentOf({ uri }: PickerAsset): UploadFile {
-  return { uri, name: "", type: "" };
+/** Another app's `content:` address may allow no seeking, and stops working later, so it is copied. */
+export async function contentOf({ uri }: PickerAsset): Promise<UploadFile> {
+  if (!uri.startsWith("content:")) return onDisk(uri);
+  const copy = newCopy("picked");
+  await new File(uri).copy(copy);
+  return onDisk(copy.uri);
+}
+
+export function readContent(content: UploadFile): Promise<Uint8Array> {
+  return fileOf(content).bytes();
 }
 
 /** Measures the file itself, since pickers often report no size, or that of another version. */
@@ -37,22 +63,21 @@ export async function inspectContent(
 
 /** An upright copy with no metadata. A PNG stays one, since JPEG would turn what is clear black. */
 export async function shrinkContent(content: UploadFile, mime: string): Promise<UploadFile> {
-  const { edge, quality } = SHRUNK_PHOTO;
-  const context = ImageManipulator.manipulate(fileOf(content).uri, {
-    maxWidth: edge,
-    maxHeight: edge,
-  });
+  const { uri } = fileOf(content);
+  const { width, height } = sizeWithin(await Image.getSize(uri), SHRUNK_PHOTO);
+  // One limit for both edges holds whichever way the picture is turned.
+  const edge = Math.max(width, height);
+  const context = ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge });
   const image = await context.renderAsync().finally(() => context.release());
   const format = mime === "image/png" ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = image.saveAsync({ format, compress: quality });
-  return contentOf(await saved.finally(() => image.release()));
+  const saved = image.saveAsync({ format, compress: SHRUNK_PHOTO.quality });
+  return onDisk((await saved.finally(() => image.release())).uri);
 }
 
 /** Puts a copy in the cache under its own name, which other apps show and judge its type by. */
 export async function lendContent(bytes: FileBytes, { name }: FileLabel): Promise<LentFile> {
-  const folder = new Directory(Paths.cache, "lent", randomUUID());
-  folder.create({ intermediates: true });
-  const copy = new File(folder, name);
+  const copy = newCopy(name);
+  const folder = copy.parentDirectory;
   await ("uri" in bytes ? fileOf(bytes).copy(copy) : copy.write(bytes as ArrayBuffer));
   return {
     uri: copy.uri,
@@ -73,13 +98,14 @@ export function previewContent(uri: string, { name, mime }: FileLabel): Promise<
   return new File(uri).preview({ title: name, mimeType: mime });
 }
 
-/** Empties the app's cache, where the pickers and viewers leave copies of people's papers. */
+/** Erases the copies of people's papers that the pickers and viewers leave. */
 export function forgetCopies(): void {
-  for (const entry of Paths.cache.list()) {
+  for (const name of COPY_FOLDERS) {
     try {
-      entry.delete();
-    } catch {
-      // The system keeps a few entries of its own here, which cannot be deleted.
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    } catch (error) {
+      reportFailure(error);
     }
   }
 }

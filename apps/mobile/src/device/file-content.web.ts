@@ -1,5 +1,6 @@
 import type { UploadFile } from "@overseas/client/http-request";
 import { HEAD_BYTES } from "@overseas/domain/files/file-rules";
+import { sizeWithin } from "@overseas/domain/files/picture-size";
 import {
   type FileBytes,
   type FileLabel,
@@ -11,31 +12,34 @@ import {
 /** Long enough for a browser to start a download or load a tab. */
 const HAND_OVER_MS = 60_000;
 
-export function contentOf({ uri, file }: PickerAsset): UploadFile {
+export async function contentOf({ uri, file }: PickerAsset): Promise<UploadFile> {
   URL.revokeObjectURL(uri);
   return file as Blob;
+}
+
+export async function readContent(content: UploadFile): Promise<Uint8Array> {
+  return new Uint8Array(await (content as Blob).arrayBuffer());
 }
 
 export async function inspectContent(
   content: UploadFile,
 ): Promise<{ head: Uint8Array; size: number }> {
   const blob = content as Blob;
-  return { head: new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer()), size: blob.size };
+  return { head: await readContent(blob.slice(0, HEAD_BYTES)), size: blob.size };
 }
 
 /** An upright JPEG with no metadata. It rejects for HEIC, which only Safari can decode. */
 export async function shrinkContent(content: UploadFile): Promise<UploadFile> {
-  const { edge, quality } = SHRUNK_PHOTO;
   const photo = await createImageBitmap(content as Blob);
-  const scale = Math.min(1, edge / Math.max(photo.width, photo.height));
-  const canvas = new OffscreenCanvas(photo.width * scale, photo.height * scale);
+  const { width, height } = sizeWithin(photo, SHRUNK_PHOTO);
+  const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D;
   context.fillStyle = "white";
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = "high";
   context.drawImage(photo, 0, 0, canvas.width, canvas.height);
   photo.close();
-  return canvas.convertToBlob({ type: "image/jpeg", quality });
+  return canvas.convertToBlob({ type: "image/jpeg", quality: SHRUNK_PHOTO.quality });
 }
 
 /** The type is always ours: under the one that it came with, a file could run as a page of the app. */

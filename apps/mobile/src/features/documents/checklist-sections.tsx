@@ -1,26 +1,45 @@
+import { t } from "@lingui/core/macro";
 import { DOCUMENT_CATEGORIES } from "@overseas/domain/documents/document";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { RowGroup } from "@/ui/row-group";
 import { Section } from "@/ui/section";
+import { Text } from "@/ui/text";
 import type { Entry } from "./checklist";
 import { categoryName } from "./document-words";
 
+const SECTIONS = [...DOCUMENT_CATEGORIES, "later", "retracted"] as const;
+type SectionKey = (typeof SECTIONS)[number];
+
 interface ChecklistSectionsProps {
   entries: Entry[];
-  categories?: readonly Entry["category"][];
+  sections?: readonly SectionKey[];
   renderEntry: (entry: Entry) => ReactNode;
+}
+
+function sectionOf({ state, category }: Entry): SectionKey {
+  return state === "later" || state === "retracted" ? state : category;
+}
+
+function sectionName(section: SectionKey): string {
+  if (section === "later") return t`Needed later`;
+  return section === "retracted" ? t`History` : categoryName(section);
 }
 
 export function ChecklistSections({
   entries,
-  categories = DOCUMENT_CATEGORIES,
+  sections = SECTIONS,
   renderEntry,
 }: ChecklistSectionsProps): ReactElement[] {
-  return categories.flatMap((category) => {
-    const listed = entries.filter((entry) => entry.category === category);
+  return sections.flatMap((section) => {
+    const listed = entries.filter((entry) => sectionOf(entry) === section);
     if (listed.length === 0) return [];
     return (
-      <Section key={category} title={categoryName(category)}>
+      <Section key={section} title={sectionName(section)}>
+        {section === "later" && (
+          <Text variant="caption" color="muted">
+            {t`Each is asked for once an offer in its country is accepted.`}
+          </Text>
+        )}
         <RowGroup>
           {listed.map((entry) => (
             <Fragment key={entry.key}>{renderEntry(entry)}</Fragment>

@@ -1,28 +1,36 @@
 import type { Application } from "@overseas/domain/applications/application";
-import { isFinal } from "@overseas/domain/applications/status";
+import { stepsAhead } from "@overseas/domain/applications/status";
 import type { Guide } from "@overseas/domain/destinations/guide";
-import type {
-  Document,
-  DocumentCategory,
-  DocumentStatus,
+import {
+  type Document,
+  type DocumentCategory,
+  type Standing,
+  standingOf,
 } from "@overseas/domain/documents/document";
-import { currentDocuments } from "@overseas/domain/documents/versions";
+import { type Paper, papersOf } from "@overseas/domain/documents/papers";
 import type { QueuedDocument } from "./document-outbox";
 import { labelFor, type Requirement, requirementFor, requirementsOf } from "./requirements";
 
-/** A line of the checklist: a document, a file on its way, or a paper with neither yet. */
-export type Entry = {
+interface Named {
   key: string;
   type: string;
   label: string;
   category: DocumentCategory;
   application_id?: string | null;
   requirement?: Requirement;
-} & (
-  | { state: DocumentStatus; document: Document }
-  | { state: QueuedDocument["state"]; queued: QueuedDocument }
-  | { state: "missing" | "optional" }
-);
+}
+
+/** How much a paper that is not there yet is wanted. */
+export type Want = "missing" | "optional" | "later";
+type Wanted = Requirement & { want: Want };
+
+export type HeldEntry = Named & { state: Standing; document: Document; paper: Paper };
+
+/** A line of the checklist: a document, a file on its way, or a paper with neither yet. */
+export type Entry =
+  | HeldEntry
+  | (Named & { state: QueuedDocument["state"]; queued: QueuedDocument; paper: Paper | undefined })
+  | (Named & { state: Want });
 
 interface ChecklistSources {
   documents: readonly Document[];
@@ -33,25 +41,44 @@ interface ChecklistSources {
   applicationId?: string;
 }
 
-function wantedPapers({ applications, guides, applicationId }: ChecklistSources): Requirement[] {
-  const destinations = applications
-    .filter(({ id, status }) => (applicationId ? id === applicationId : !isFinal(status)))
-    .map(({ institute }) => institute.destination);
-  return requirementsOf(guides.filter(({ destination }) => destinations.includes(destination)));
+/** A destination's papers are listed from the first draft, and asked for once an offer there is accepted. */
+function wantedPapers({ applications, guides, applicationId }: ChecklistSources): Wanted[] {
+  const requiredBy = (some: Application[]): Requirement[] =>
+    requirementsOf(
+      guides.filter(({ destination }) =>
+        some.some(({ institute }) => institute.destination === destination),
+      ),
+    );
+  const underWay = applications.filter(({ id, status }) =>
+    applicationId ? id === applicationId : stepsAhead(status).length > 0,
+  );
+  const asked = requiredBy(
+    underWay.filter(({ status }) => !stepsAhead(status).includes("offer_accepted")),
+  );
+  return requiredBy(underWay).map((requirement): Wanted => {
+    const now = asked.find(({ key }) => key === requirement.key);
+    if (!now) return { ...requirement, want: "later" };
+    return { ...requirement, only_if: now.only_if, want: now.only_if ? "optional" : "missing" };
+  });
 }
 
-/** Oldest first. A queued version stands in for the document that it replaces, unless it failed. */
+/** The verified version has a line for as long as it counts, beside any newer one. */
+function shownVersions({ latest, verified }: Paper, isBeingReplaced: boolean): Document[] {
+  const isPast =
+    verified !== undefined && (latest === verified || latest.settled_as === "not_needed");
+  return [verified ?? [], isPast || isBeingReplaced ? [] : latest].flat();
+}
+
+/** Oldest first. A queued version stands in for the rejected one that it replaces, unless it failed. */
 function heldEntries(sources: ChecklistSources, wanted: Requirement[]): Entry[] {
   const { documents, guides } = sources;
   const known = requirementsOf(guides);
-  const queued = sources.queued.filter((item) => !documents.some(({ id }) => id === item.id));
-  const isBeingReplaced = ({ id }: Document): boolean =>
-    queued.some(({ payload, state }) => payload.replaces_id === id && state !== "failed");
+  const papers = papersOf(documents).reverse();
 
   function describe(
     key: string,
-    { type, category, application_id }: Pick<Entry, "type" | "category" | "application_id">,
-  ): Omit<Entry, "state"> {
+    { type, category, application_id }: Pick<Named, "type" | "category" | "application_id">,
+  ): Named {
     const requirement = requirementFor(type, wanted);
     const label = requirement?.label ?? labelFor(type, known);
     return {
@@ -63,17 +90,29 @@ function heldEntries(sources: ChecklistSources, wanted: Requirement[]): Entry[] 
       category: requirement?.category ?? category,
     };
   }
-  return [
-    ...currentDocuments(documents)
-      .filter((document) => !isBeingReplaced(document))
-      .map((document) => ({ ...describe(document.id, document), state: document.status, document }))
-      .reverse(),
-    ...queued.map((item) => ({
-      ...describe(item.id, item.payload),
-      state: item.state,
-      queued: item,
+  const onTheirWay = sources.queued
+    .filter((queued) => !documents.some(({ id }) => id === queued.id))
+    .map((queued) => ({
+      ...describe(queued.id, queued.payload),
+      state: queued.state,
+      queued,
+      paper: papers.find(({ versions }) =>
+        versions.some(({ id }) => id === queued.payload.replaces_id),
+      ),
+    }));
+  const isBeingReplaced = ({ latest }: Paper): boolean =>
+    onTheirWay.some(
+      ({ queued, state }) => queued.payload.replaces_id === latest.id && state !== "failed",
+    );
+  const arrived = papers.flatMap((paper) =>
+    shownVersions(paper, isBeingReplaced(paper)).map((document) => ({
+      ...describe(document.id, document),
+      state: standingOf(document),
+      document,
+      paper,
     })),
-  ];
+  );
+  return [...arrived, ...onTheirWay];
 }
 
 function bearsOn(applicationId: string, { application_id, requirement, category }: Entry): boolean {
@@ -89,12 +128,10 @@ export function buildChecklist(sources: ChecklistSources): Entry[] {
     (entry) => !applicationId || bearsOn(applicationId, entry),
   );
   const asked = wanted.flatMap((requirement): Entry[] => {
-    const { key, label, category, only_if } = requirement;
+    const { key, label, category, want } = requirement;
     const filled = held.filter((entry) => entry.requirement === requirement);
-    if (filled.length > 0) return filled;
-    return [
-      { key, type: key, label, category, requirement, state: only_if ? "optional" : "missing" },
-    ];
+    if (filled.some(({ state }) => state !== "retracted")) return filled;
+    return [{ key, type: key, label, category, requirement, state: want }, ...filled];
   });
   return [...asked, ...held.filter(({ requirement }) => !requirement)];
 }
@@ -102,6 +139,11 @@ export function buildChecklist(sources: ChecklistSources): Entry[] {
 /** Something went wrong that only the student can put right. */
 export function needsFixing({ state }: Entry): boolean {
   return state === "rejected" || state === "failed";
+}
+
+/** A newer version of a paper whose verified one still counts. */
+export function isRenewal(entry: Entry): boolean {
+  return "paper" in entry && entry.paper?.verified !== undefined && entry.state !== "verified";
 }
 
 export function countIn(entries: readonly Entry[], ...states: Entry["state"][]): number {

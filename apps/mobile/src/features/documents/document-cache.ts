@@ -17,11 +17,17 @@ function edit(
   );
 }
 
-/** Shows an answer without waiting for a refetch. A late one never makes a reviewed document pending again. */
+function stepsTaken({ reviewed_at, settled_at, retracted_at }: Document): number {
+  return [reviewed_at, settled_at, retracted_at].filter(Boolean).length;
+}
+
+/** Shows an answer without waiting for a refetch. A late one never takes a document back a step. */
 export function showDocument(queryClient: QueryClient, document: Document): void {
   edit(queryClient, document.student_id, (known) =>
     known.some(({ id }) => id === document.id)
-      ? known.map((old) => (old.id === document.id && old.status === "pending" ? document : old))
+      ? known.map((old) =>
+          old.id === document.id && stepsTaken(old) <= stepsTaken(document) ? document : old,
+        )
       : [document, ...known],
   );
 }

@@ -1,7 +1,9 @@
 import { ApiError } from "@overseas/client/api-error";
+import type { NewItem } from "@overseas/client/outbox";
 import type { OutboxItem } from "@overseas/client/outbox-item";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import { uploadDocument } from "@overseas/domain/documents/endpoints";
+import type { Account } from "@/session/account";
 import { createOutboxEngine } from "@/session/outbox-engine";
 import { refetchTopics } from "@/session/refetch-topics";
 import { showDocument } from "./document-cache";
@@ -22,3 +24,11 @@ export const documentOutbox = createOutboxEngine<DocumentDetails>({
     }
   },
 });
+
+/** Rejects if the device cannot keep the file. */
+export function queueDocument(
+  account: Account,
+  item: Omit<NewItem<DocumentDetails>, "lane">,
+): Promise<void> {
+  return documentOutbox.of(account).add({ ...item, lane: "documents" });
+}

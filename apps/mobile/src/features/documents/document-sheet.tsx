@@ -1,82 +1,48 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Document } from "@overseas/domain/documents/document";
-import { deleteDocument } from "@overseas/domain/documents/endpoints";
-import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
-import IconTrash from "@tabler/icons-react-native/IconTrash";
 import IconUpload from "@tabler/icons-react-native/IconUpload";
-import { useQueryClient } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
-import { useEndpointMutation } from "@/session/use-endpoint-mutation";
-import { Banner } from "@/ui/banner";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Button } from "@/ui/button";
-import { confirm } from "@/ui/confirm";
-import { errorMessage } from "@/ui/error-message";
 import { Sheet } from "@/ui/sheet";
-import { Text } from "@/ui/text";
-import type { Entry } from "./checklist";
-import { hideDocument } from "./document-cache";
+import type { HeldEntry } from "./checklist";
 import { DocumentRecord } from "./document-record";
 import { UploadSheet } from "./upload-sheet";
-import { addingTo, replacing, type UploadTarget } from "./upload-target";
+import { addingTo, canBeReplaced, replacing, type UploadTarget } from "./upload-target";
+import type { Checklist } from "./use-checklist";
 
-interface DocumentSheetProps {
-  entry: Entry & { document: Document };
-  documents: Document[];
+export interface DocumentSheetProps {
+  entry: HeldEntry;
+  checklist: Checklist;
   onClose: () => void;
 }
 
-/** One of the student's own documents, with what they may still do to it. */
-export function DocumentSheet({ entry, documents, onClose }: DocumentSheetProps): ReactElement {
+interface RoleParts {
+  /** The button by which this side can take the document back, if it can. */
+  removal: ReactNode;
+  children?: ReactNode;
+}
+
+/** A document and its history, with the ways to add to it that both sides have. */
+export function DocumentSheet({
+  entry,
+  checklist,
+  removal,
+  children,
+  onClose,
+}: DocumentSheetProps & RoleParts): ReactElement {
   const { t } = useLingui();
-  const queryClient = useQueryClient();
-  const { document, label } = entry;
   const [target, setTarget] = useState<UploadTarget>();
-  const removal = useEndpointMutation(deleteDocument, {
-    invalidates: ["documents"],
-    onSuccess() {
-      onClose();
-      hideDocument(queryClient, document);
-    },
-  });
-
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t`Delete ${label}?`,
-      message: t`The file is erased, and your counsellor will no longer see it.`,
-      confirmLabel: t`Delete document`,
-      cancelLabel: t`Keep it`,
-      destructive: true,
-    });
-    if (isSure) removal.mutate({ params: { id: document.id } });
-  }
-
-  const standing = {
-    pending: t`Waiting for your counsellor to check it. Until then you can delete it.`,
-    verified: t`Checked by your counsellor, and locked. If it is renewed, upload the new version.`,
-    rejected: t`Upload a corrected copy. This one stays in the history.`,
-  }[document.status];
-  const isRejected = document.status === "rejected";
-  const footer = (
+  const isRejected = entry.state === "rejected";
+  const footer = entry.state !== "retracted" && (
     <>
-      {removal.error && (
-        <Banner tone="red" icon={IconAlertCircle} text={errorMessage(removal.error)} />
-      )}
-      {document.status === "pending" ? (
-        <Button
-          variant="destructive"
-          icon={IconTrash}
-          label={t`Delete`}
-          busy={removal.isPending}
-          onPress={() => void remove()}
-        />
-      ) : (
+      {canBeReplaced(entry) && (
         <Button
           variant={isRejected ? "primary" : "secondary"}
           icon={IconUpload}
           label={isRejected ? t`Re-upload` : t`Upload a new version`}
-          onPress={() => setTarget(replacing(entry, document.id))}
+          onPress={() => setTarget(replacing(entry))}
         />
       )}
+      {removal}
       <Button
         variant="plain"
         label={t`Add another page or file`}
@@ -86,12 +52,10 @@ export function DocumentSheet({ entry, documents, onClose }: DocumentSheetProps)
   );
 
   return (
-    <Sheet title={label} onClose={onClose} footer={footer}>
-      <DocumentRecord document={document} documents={documents} />
-      <Text variant="caption" color="muted">
-        {standing}
-      </Text>
-      {target && <UploadSheet target={target} onClose={onClose} />}
+    <Sheet title={entry.label} onClose={onClose} footer={footer}>
+      <DocumentRecord entry={entry} />
+      {children}
+      {target && <UploadSheet checklist={checklist} target={target} onClose={onClose} />}
     </Sheet>
   );
 }

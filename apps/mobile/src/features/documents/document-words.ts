@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
-import type { DocumentCategory } from "@overseas/domain/documents/document";
+import type { DocumentCategory, Settlement } from "@overseas/domain/documents/document";
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
+import IconArrowBackUp from "@tabler/icons-react-native/IconArrowBackUp";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconClock from "@tabler/icons-react-native/IconClock";
 import IconHourglass from "@tabler/icons-react-native/IconHourglass";
@@ -8,10 +9,14 @@ import IconUpload from "@tabler/icons-react-native/IconUpload";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { IconSource } from "@/ui/icon";
 import type { Tone } from "@/ui/tokens";
-import { countIn, type Entry } from "./checklist";
+import { countIn, type Entry, isRenewal, type Want } from "./checklist";
 
 export function categoryName(category: DocumentCategory): string {
   return { academic: t`Academic`, identity: t`Identity`, visa: t`Visa` }[category];
+}
+
+export function settlementName(settlement: Settlement): string {
+  return { completed: t`The rest has arrived`, not_needed: t`No longer needed` }[settlement];
 }
 
 interface StateTag {
@@ -20,7 +25,7 @@ interface StateTag {
   icon: IconSource;
 }
 
-export function stateTag(state: Exclude<Entry["state"], "missing" | "optional">): StateTag {
+export function stateTag(state: Exclude<Entry["state"], Want>): StateTag {
   const tags: Record<typeof state, StateTag> = {
     queued: { label: t`Queued`, tone: "neutral", icon: IconClock },
     sending: { label: t`Uploading`, tone: "blue", icon: IconUpload },
@@ -28,6 +33,8 @@ export function stateTag(state: Exclude<Entry["state"], "missing" | "optional">)
     pending: { label: t`Pending`, tone: "amber", icon: IconHourglass },
     verified: { label: t`Verified`, tone: "green", icon: IconCheck },
     rejected: { label: t`Rejected`, tone: "red", icon: IconX },
+    settled: { label: t`Settled`, tone: "neutral", icon: IconCheck },
+    retracted: { label: t`Retracted`, tone: "neutral", icon: IconArrowBackUp },
   };
   return tags[state];
 }
@@ -54,6 +61,14 @@ export function checklistSummary(entries: readonly Entry[]): string {
 /** "4 of 13 verified", once there is a first. */
 export function checklistProgress(entries: readonly Entry[]): string {
   const verified = countIn(entries, "verified");
-  const total = entries.length - countIn(entries, "optional", "failed");
+  const total = countIn(
+    entries.filter((entry) => !isRenewal(entry)),
+    "verified",
+    "pending",
+    "rejected",
+    "queued",
+    "sending",
+    "missing",
+  );
   return verified > 0 ? t`${verified} of ${total} verified` : checklistSummary(entries);
 }

@@ -1,8 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
+import IconUpload from "@tabler/icons-react-native/IconUpload";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { useSeen } from "@/features/notices/use-seen";
 import { useProfile } from "@/session/use-profile";
+import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
 import { Columns } from "@/ui/columns";
 import { IconButton } from "@/ui/icon-button";
@@ -12,12 +15,12 @@ import { Section } from "@/ui/section";
 import { RowGroup } from "@/ui/row-group";
 import { Text } from "@/ui/text";
 import { type Entry, needsFixing } from "./checklist";
+import { ChecklistLine } from "./checklist-line";
 import { ChecklistSections } from "./checklist-sections";
-import { DocumentSheet } from "./document-sheet";
 import { checklistProgress } from "./document-words";
-import { StudentEntry } from "./student-entry";
+import { OwnDocumentSheet } from "./own-document-sheet";
 import { UploadSheet } from "./upload-sheet";
-import { addingTo, replacing, type UploadTarget } from "./upload-target";
+import { addingTo, replacing, unnamed, type UploadTarget } from "./upload-target";
 import { type Checklist, useChecklist } from "./use-checklist";
 
 const EVERYTHING = "all";
@@ -31,18 +34,30 @@ export function DocumentsScreen(): ReactElement {
   const checklist = query.data;
   const application_id = checklist?.application?.id;
   const opened = checklist?.entries.find(({ key }) => key === openKey);
+  useSeen({ kind: "document" }, checklist !== undefined);
 
-  const renderEntry = (entry: Entry): ReactElement => (
-    <StudentEntry
-      key={entry.key}
-      entry={entry}
-      applications={checklist?.applications ?? []}
-      onOpen={() =>
-        "document" in entry ? setOpenKey(entry.key) : setTarget(addingTo(entry, application_id))
-      }
-      onReupload={() => setTarget(replacing(entry, entry.key))}
-    />
-  );
+  function renderEntry(entry: Entry): ReactElement {
+    const { label } = entry;
+    return (
+      <ChecklistLine
+        key={entry.key}
+        entry={entry}
+        applications={checklist?.applications ?? []}
+        onOpen={() =>
+          "document" in entry ? setOpenKey(entry.key) : setTarget(addingTo(entry, application_id))
+        }
+        remedy={
+          <Button
+            compact
+            icon={IconUpload}
+            label={t`Re-upload`}
+            aria-label={t`Re-upload ${label}`}
+            onPress={() => setTarget(replacing(entry))}
+          />
+        }
+      />
+    );
+  }
 
   return (
     <Screen
@@ -56,9 +71,7 @@ export function DocumentsScreen(): ReactElement {
           <IconButton
             icon={IconPlus}
             label={t`Add another document`}
-            onPress={() =>
-              setTarget({ details: { type: "", category: "academic", application_id } })
-            }
+            onPress={() => setTarget(unnamed(application_id))}
           />
         )
       }
@@ -66,11 +79,13 @@ export function DocumentsScreen(): ReactElement {
       <QueryView query={query}>
         {(loaded) => <ChecklistBody checklist={loaded} renderEntry={renderEntry} />}
       </QueryView>
-      {target && <UploadSheet target={target} onClose={() => setTarget(undefined)} />}
+      {checklist && target && (
+        <UploadSheet checklist={checklist} target={target} onClose={() => setTarget(undefined)} />
+      )}
       {checklist && opened && "document" in opened && (
-        <DocumentSheet
+        <OwnDocumentSheet
           entry={opened}
-          documents={checklist.documents}
+          checklist={checklist}
           onClose={() => setOpenKey(undefined)}
         />
       )}
@@ -113,12 +128,12 @@ function ChecklistBody({
                 <RowGroup>{urgent.map(renderEntry)}</RowGroup>
               </Section>
             )}
-            <ChecklistSections {...sections} categories={["academic", "identity"]} />
+            <ChecklistSections {...sections} sections={["academic", "identity"]} />
           </>
         }
         right={
           <>
-            <ChecklistSections {...sections} categories={["visa"]} />
+            <ChecklistSections {...sections} sections={["visa", "later", "retracted"]} />
             {applications.length === 0 && (
               <Text variant="caption" color="muted">
                 {t`Once you start an application, that destination's visa papers are listed here.`}

@@ -1,9 +1,10 @@
-import { useLingui } from "@lingui/react/macro";
+import { t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import IconFileText from "@tabler/icons-react-native/IconFileText";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import type { ReactElement } from "react";
 import { FileThumbnail } from "@/features/files/file-thumbnail";
+import { looksDamaged } from "@/features/files/shown-file";
 import { formatDay } from "@/ui/format-date";
 import { Icon } from "@/ui/icon";
 import { Row } from "@/ui/row";
@@ -18,12 +19,18 @@ import { stateTag } from "./document-words";
 interface EntryRowProps {
   entry: Entry;
   applications: Application[];
-  onPress?: () => void;
+  onPress: () => void;
+}
+
+function troubleWith(entry: Entry): string | null | undefined {
+  if ("queued" in entry) return entry.queued.failure;
+  if (entry.state === "rejected") return entry.document.reject_reason;
+  const isDamaged = entry.state === "pending" && looksDamaged(documentFile(entry.document));
+  return isDamaged ? t`This file looks damaged` : undefined;
 }
 
 /** One line of the checklist, as both the student and their counsellor see it. */
 export function EntryRow({ entry, applications, onPress }: EntryRowProps): ReactElement {
-  const { t } = useLingui();
   const now = useNow();
 
   if (!("document" in entry || "queued" in entry)) {
@@ -31,17 +38,19 @@ export function EntryRow({ entry, applications, onPress }: EntryRowProps): React
     return (
       <Row
         icon={IconFileText}
-        tone={condition ? "neutral" : "blue"}
+        tone={entry.state === "missing" ? "blue" : "neutral"}
         title={entry.label}
-        subtitle={condition ? t`Only if ${condition}` : t`Not added yet`}
-        trailing={onPress ? <Icon icon={IconPlus} size={18} color="blue" /> : null}
+        subtitle={
+          entry.state === "missing" ? t`Not added yet` : condition && t`Only if ${condition}`
+        }
+        trailing={<Icon icon={IconPlus} size={18} color="blue" />}
         onPress={onPress}
       />
     );
   }
 
   const file = "document" in entry ? documentFile(entry.document) : entry.queued.file;
-  const trouble = "document" in entry ? entry.document.reject_reason : entry.queued.failure;
+  const trouble = troubleWith(entry);
   const at = "document" in entry ? entry.document.uploaded_at : entry.queued.queued_at;
   const institute = applications.find(({ id }) => id === entry.application_id)?.institute.name;
   return (

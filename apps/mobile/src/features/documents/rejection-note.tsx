@@ -3,9 +3,14 @@ import type { Document } from "@overseas/domain/documents/document";
 import IconAlertCircle from "@tabler/icons-react-native/IconAlertCircle";
 import type { ReactElement } from "react";
 import { Banner } from "@/ui/banner";
+import { settlementName } from "./document-words";
 
 export function RejectionNote({ document }: { document: Document }): ReactElement | null {
   const { t } = useLingui();
   const reason = document.reject_reason;
-  return reason ? <Banner tone="red" icon={IconAlertCircle} text={t`Rejected: ${reason}`} /> : null;
+  if (!reason) return null;
+  if (!document.settled_as)
+    return <Banner tone="red" icon={IconAlertCircle} text={t`Rejected: ${reason}`} />;
+  const outcome = settlementName(document.settled_as);
+  return <Banner tone="neutral" text={t`${outcome}. It was rejected: ${reason}`} />;
 }

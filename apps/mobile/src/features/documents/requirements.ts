@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { Guide, VisaDocument } from "@overseas/domain/destinations/guide";
+import { typeInWords } from "@overseas/domain/documents/papers";
 
 /** One paper on the checklist. */
 export interface Requirement extends Omit<VisaDocument, "detail"> {
@@ -81,6 +82,12 @@ export function requirementFor(
   return requirements.find(({ key, label }) => [plain(key), plain(label)].includes(plain(type)));
 }
 
+export const OFFER_LETTER = { type: "offer_letter", category: "visa" } as const;
+
+export function isOfferLetter(type: string): boolean {
+  return plain(type) === plain(OFFER_LETTER.type);
+}
+
 /** Whether one copy serves every application, as a passport does and an offer letter does not. */
 export function isStandardPaper(type: string): boolean {
   return standardPapers().some(({ key }) => key === type);
@@ -88,7 +95,5 @@ export function isStandardPaper(type: string): boolean {
 
 /** A type in words, even if its checklist item has since been dropped. */
 export function labelFor(type: string, requirements: readonly Requirement[]): string {
-  const known = requirementFor(type, requirements)?.label;
-  if (known || !/^[a-z0-9_]+$/.test(type)) return known ?? type;
-  return plain(type).replace(/^./, (first) => first.toUpperCase());
+  return requirementFor(type, requirements)?.label ?? typeInWords(type);
 }

@@ -1,56 +1,54 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useLingui } from "@lingui/react/macro";
-import type { PickedFile } from "@overseas/client/outbox-item";
-import { DOCUMENT_CATEGORIES, MAX_DOCUMENTS } from "@overseas/domain/documents/document";
-import { uploadDocument } from "@overseas/domain/documents/endpoints";
+import { MAX_DOCUMENTS } from "@overseas/domain/documents/document";
 import IconUpload from "@tabler/icons-react-native/IconUpload";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
 import { buzzSuccess } from "@/device/haptics";
 import { FilePreview } from "@/features/files/file-preview";
 import { FileSources } from "@/features/files/file-sources";
-import { isPdf } from "@/features/files/shown-file";
+import { isPdf, type PreparedFile } from "@/features/files/shown-file";
 import { useAccount } from "@/session/use-account";
+import { useProfile } from "@/session/use-profile";
 import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
-import { ChipGroup } from "@/ui/chip-group";
-import { FormError, FormTextField } from "@/ui/form-fields";
+import { FormError } from "@/ui/form-fields";
 import { Sheet } from "@/ui/sheet";
 import { submitForm } from "@/ui/submit-form";
 import { Text } from "@/ui/text";
 import { useIsOnline } from "@/ui/use-is-online";
 import { Well } from "@/ui/well";
-import { type DocumentDetails, documentOutbox } from "./document-outbox";
-import { categoryName } from "./document-words";
+import { DocumentFields, useDocumentForm } from "./document-fields";
+import { type DocumentDetails, queueDocument } from "./document-outbox";
 import { RejectionNote } from "./rejection-note";
 import { hasRoom, type UploadTarget } from "./upload-target";
-import { useChecklist } from "./use-checklist";
+import type { Checklist } from "./use-checklist";
 
 interface UploadSheetProps {
+  checklist: Checklist;
   target: UploadTarget;
   onClose: () => void;
 }
 
 /** Choose a file, look it over, and queue it. Nothing leaves the device before Upload. */
-export function UploadSheet({ target, onClose }: UploadSheetProps): ReactElement {
+export function UploadSheet({ checklist, target, onClose }: UploadSheetProps): ReactElement {
   const { t } = useLingui();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const entries = useChecklist(account.id).data?.entries ?? [];
+  const isStudent = useProfile().role === "student";
   const [id] = useState(() => randomUUID());
-  const [file, setFile] = useState<PickedFile>();
+  const [file, setFile] = useState<PreparedFile>();
+  const form = useDocumentForm(target);
   const { entry, details } = target;
-  const form = useForm<DocumentDetails>({
-    resolver: zodResolver(uploadDocument.body),
-    defaultValues: details,
-  });
   const replaced = details.replaces_id && entry && "document" in entry ? entry.document : undefined;
 
-  async function queue(payload: DocumentDetails): Promise<void> {
+  async function queue(values: DocumentDetails): Promise<void> {
     try {
-      await documentOutbox.of(account).add({ id, lane: "documents", payload, file });
+      await queueDocument(account, {
+        id,
+        file,
+        payload: { ...values, student_id: checklist.studentId },
+      });
     } catch {
       const message = t`This device could not keep the file. Free some space, or choose it again.`;
       return form.setError("root", { message });
@@ -59,12 +57,40 @@ export function UploadSheet({ target, onClose }: UploadSheetProps): ReactElement
     onClose();
   }
 
-  const choosing = hasRoom(target, entries) ? (
-    <FileSources onPicked={setFile} onClose={onClose} />
-  ) : (
-    <Banner
-      text={t`You have ${MAX_DOCUMENTS} documents, which is the limit. Replace one, or delete one that is pending.`}
-    />
+  const choosing = (
+    <>
+      {entry?.requirement && (
+        <Well>
+          {entry.requirement.advice.map((line) => (
+            <Text key={line} variant="caption">
+              {line}
+            </Text>
+          ))}
+        </Well>
+      )}
+      {hasRoom(target, checklist) ? (
+        <FileSources onPicked={setFile} />
+      ) : (
+        <Banner
+          text={t`There are ${MAX_DOCUMENTS} documents, which is the limit. Replace one, or delete one that is pending.`}
+        />
+      )}
+    </>
+  );
+  const checking = file && (
+    <>
+      <Card>
+        <FilePreview file={file} />
+      </Card>
+      {isStudent && (
+        <Text variant="caption" color="muted">
+          {isPdf(file)
+            ? t`Check that every page is there. If it has a password, your counsellor will need it.`
+            : t`Check that the whole page is in the picture and every word can be read.`}
+        </Text>
+      )}
+      <DocumentFields form={form} target={target} applications={checklist.applications} />
+    </>
   );
   const footer = file && (
     <>
@@ -87,55 +113,7 @@ export function UploadSheet({ target, onClose }: UploadSheetProps): ReactElement
       footer={footer}
     >
       {replaced && <RejectionNote document={replaced} />}
-      {!file && entry?.requirement && (
-        <Well>
-          {entry.requirement.advice.map((line) => (
-            <Text key={line} variant="caption">
-              {line}
-            </Text>
-          ))}
-        </Well>
-      )}
-      {file ? (
-        <Card>
-          <FilePreview file={file} />
-        </Card>
-      ) : (
-        choosing
-      )}
-      {file && (
-        <Text variant="caption" color="muted">
-          {isPdf(file)
-            ? t`Check that every page is there. If it has a password, your counsellor will need it.`
-            : t`Check that the whole page is in the picture and every word can be read.`}
-        </Text>
-      )}
-      {file && !entry && (
-        <>
-          <FormTextField
-            control={form.control}
-            name="type"
-            label={t`What is it?`}
-            hint={t`Such as a recommendation letter`}
-          />
-          <Controller
-            control={form.control}
-            name="category"
-            render={({ field }) => (
-              <ChipGroup
-                wrap
-                label={t`Category`}
-                options={DOCUMENT_CATEGORIES.map((value) => ({
-                  value,
-                  label: categoryName(value),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </>
-      )}
+      {checking ?? choosing}
     </Sheet>
   );
 }

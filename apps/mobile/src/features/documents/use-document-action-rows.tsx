@@ -6,7 +6,7 @@ import IconFilePlus from "@tabler/icons-react-native/IconFilePlus";
 import type { ReactElement } from "react";
 import { useProfile } from "@/session/use-profile";
 import { Row } from "@/ui/row";
-import { type Entry, needsFixing } from "./checklist";
+import { needsFixing } from "./checklist";
 import { useChecklist } from "./use-checklist";
 
 /** Rows for Home: each document to put right, then what an application under way still needs. */
@@ -14,22 +14,23 @@ export function useDocumentActionRows(): ReactElement[] {
   const { t } = useLingui();
   const { entries = [], applications = [] } = useChecklist(useProfile().id).data ?? {};
 
-  function trouble(entry: Entry): string {
+  const rows = entries.filter(needsFixing).map((entry) => {
+    // "Bank statement" loses its capital in a sentence, and "TB test" does not.
+    const paper = entry.label.replace(/^(?!English)\p{Lu}(?=\p{Ll}[^\p{Lu}]*$)/u, (first) =>
+      first.toLowerCase(),
+    );
     const reason = "document" in entry ? entry.document.reject_reason : undefined;
-    return reason ? t`Rejected: ${reason}` : t`The upload failed`;
-  }
-  const rows = entries
-    .filter(needsFixing)
-    .map((entry) => (
+    return (
       <Row
         key={entry.key}
         icon={IconFileAlert}
         tone="red"
-        title={entry.label}
-        subtitle={trouble(entry)}
+        title={t`Re-upload ${paper}`}
+        subtitle={reason ?? t`The upload failed`}
         href="/documents"
       />
-    ));
+    );
+  });
 
   const missing = entries.filter(({ state }) => state === "missing");
   const next = missing[0]?.label;
@@ -43,7 +44,7 @@ export function useDocumentActionRows(): ReactElement[] {
       key="missing-documents"
       icon={IconFilePlus}
       tone="amber"
-      title={plural(missing.length, { one: "One document to add", other: "# documents to add" })}
+      title={plural(missing.length, { one: "Add one document", other: "Add # documents" })}
       subtitle={t`Next: ${next}`}
       href="/documents"
     />,

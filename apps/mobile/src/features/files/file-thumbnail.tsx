@@ -2,12 +2,13 @@ import { useLingui } from "@lingui/react/macro";
 import IconFileTypePdf from "@tabler/icons-react-native/IconFileTypePdf";
 import IconPhoto from "@tabler/icons-react-native/IconPhoto";
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import { palettes, radius, size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
+import { isLong } from "./is-long";
 import { hasPicture, isPdf, type ShownFile } from "./shown-file";
 import { useFileUri } from "./use-file-uri";
 import { useImageFailure } from "./use-image-failure";
@@ -45,6 +46,7 @@ function Picture({ file, whole }: { file: ShownFile; whole: boolean }): ReactEle
   const { t } = useLingui();
   const uri = useFileUri(file, whole ? "preview" : "thumbnail").data;
   const { hasFailed, onError } = useImageFailure(uri);
+  const [showsTop, setShowsTop] = useState(false);
   if (hasFailed && whole) {
     return <Text variant="caption" color="muted">{t`No preview on this device yet`}</Text>;
   }
@@ -56,7 +58,9 @@ function Picture({ file, whole }: { file: ShownFile; whole: boolean }): ReactEle
       source={{ uri }}
       accessibilityLabel=""
       cachePolicy="none"
-      contentFit={whole ? "contain" : "cover"}
+      contentFit={whole && !showsTop ? "contain" : "cover"}
+      contentPosition={showsTop ? "top" : "center"}
+      onLoad={({ source }) => setShowsTop(isLong(source))}
       onError={onError}
       style={[
         StyleSheet.absoluteFill,

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import type { PictureSize } from "@overseas/domain/files/picture-size";
 import IconRotateClockwise from "@tabler/icons-react-native/IconRotateClockwise";
 import IconZoomIn from "@tabler/icons-react-native/IconZoomIn";
 import IconZoomOut from "@tabler/icons-react-native/IconZoomOut";
@@ -8,6 +9,7 @@ import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/ui/icon-button";
 import { Stack } from "@/ui/stack";
 import { palettes, space } from "@/ui/tokens";
+import { isLong } from "./is-long";
 
 const MAX_ZOOM = 4;
 /** A browser scrolls a zoomed picture by keyboard once it can take the focus. */
@@ -23,15 +25,18 @@ interface PictureStageProps {
 export function PictureStage({ uri, name, onError }: PictureStageProps): ReactElement {
   const { t } = useLingui();
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [shape, setShape] = useState<number>();
+  const [shape, setShape] = useState<PictureSize>();
   const [zoom, setZoom] = useState(1);
   const [turns, setTurns] = useState(0);
 
   const isSideways = turns % 2 === 1;
-  const ratio = (shape ?? 1) ** (isSideways ? -1 : 1);
-  const width = Math.min(room.width, room.height * ratio) * zoom;
+  const turned = (size: PictureSize): PictureSize =>
+    isSideways ? { width: size.height, height: size.width } : size;
+  const seen = turned(shape ?? { width: 1, height: 1 });
+  const ratio = seen.width / seen.height;
+  const width = Math.min(room.width, isLong(seen) ? seen.width : room.height * ratio) * zoom;
   const height = width / ratio;
-  const drawn = isSideways ? { width: height, height: width } : { width, height };
+  const drawn = turned({ width, height });
 
   return (
     <>
@@ -60,7 +65,7 @@ export function PictureStage({ uri, name, onError }: PictureStageProps): ReactEl
                 cachePolicy="none"
                 contentFit="contain"
                 allowDownscaling={false}
-                onLoad={({ source }) => setShape(source.width / source.height)}
+                onLoad={({ source }) => setShape(source)}
                 onError={onError}
                 style={[styles.picture, drawn, { transform: [{ rotate: `${turns * 90}deg` }] }]}
               />

@@ -1,3 +1,4 @@
+import { reportFailure } from "@overseas/client/report-failure";
 import type { FileVariant } from "@overseas/domain/files/file-info";
 import { cleanFileName } from "@overseas/domain/files/file-name";
 import { useQuery } from "@tanstack/react-query";
@@ -72,7 +73,7 @@ export function useFileUri(file: ShownFile, variant: FileVariant): FileUri {
     );
     return (): void => {
       isWanted = false;
-      lending.then(({ release }) => release()).catch(() => {});
+      lending.then(({ release }) => release()).catch(reportFailure);
     };
   }, [bytes, name, mime]);
 

@@ -1,82 +1,95 @@
 import { useLingui } from "@lingui/react/macro";
-import IconChecks from "@tabler/icons-react-native/IconChecks";
+import { downloadDocuments } from "@overseas/domain/documents/endpoints";
+import { usableVersion } from "@overseas/domain/documents/papers";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { type ReactElement, useState } from "react";
-import { EmptyState } from "@/ui/empty-state";
+import { DownloadButton } from "@/features/files/download-button";
+import { useSeen } from "@/features/notices/use-seen";
+import { Button } from "@/ui/button";
 import { QueryView } from "@/ui/query-view";
-import { Section } from "@/ui/section";
-import { Sheet } from "@/ui/sheet";
+import { Stack } from "@/ui/stack";
 import type { Entry } from "../checklist";
+import { ChecklistLine } from "../checklist-line";
 import { ChecklistSections } from "../checklist-sections";
-import { DocumentRecord } from "../document-record";
-import { checklistSummary } from "../document-words";
-import { EntryRow } from "../entry-row";
+import { DocumentSheet } from "../document-sheet";
+import { UploadSheet } from "../upload-sheet";
+import { addingTo, unnamed, type UploadTarget } from "../upload-target";
 import { type Checklist, useChecklist } from "../use-checklist";
-import { RejectSheet } from "./reject-sheet";
-import { ReviewCard } from "./review-card";
+import { RetractButton } from "./retract-button";
+import { ReviewQueue } from "./review-queue";
+import { SettleSheet } from "./settle-sheet";
 
 /** The review queue, longest wait first, over the checklist that the student sees. */
 export function StaffDocuments({ studentId }: { studentId: string }): ReactElement {
   return (
     <QueryView query={useChecklist(studentId)}>
-      {(checklist) => <Review key={studentId} checklist={checklist} />}
+      {(checklist) => <StudentPapers key={studentId} checklist={checklist} />}
     </QueryView>
   );
 }
 
-function Review({ checklist }: { checklist: Checklist }): ReactElement {
+function StudentPapers({ checklist }: { checklist: Checklist }): ReactElement {
   const { t } = useLingui();
-  const { entries, documents, applications } = checklist;
-  const [rejecting, setRejecting] = useState<Entry>();
+  const { studentId, entries, applications } = checklist;
+  const [target, setTarget] = useState<UploadTarget>();
   const [openKey, setOpenKey] = useState<string>();
+  const [settlingKey, setSettlingKey] = useState<string>();
   const held = entries.filter((entry) => "document" in entry);
   const opened = held.find(({ key }) => key === openKey);
-  const queue = held
-    .filter(({ state }) => state === "pending")
-    .sort((a, b) => a.document.uploaded_at.localeCompare(b.document.uploaded_at));
+  const settling = held.find(({ key }) => key === settlingKey);
+  useSeen({ kind: "document", student_id: studentId });
+
+  function renderEntry(entry: Entry): ReactElement {
+    const { key, label } = entry;
+    return (
+      <ChecklistLine
+        entry={entry}
+        applications={applications}
+        onOpen={() => ("document" in entry ? setOpenKey(key) : setTarget(addingTo(entry)))}
+        remedy={
+          <Button
+            compact
+            variant="secondary"
+            label={t`Settle`}
+            aria-label={t`Settle ${label}`}
+            onPress={() => setSettlingKey(key)}
+          />
+        }
+      />
+    );
+  }
 
   return (
     <>
-      {queue.length > 0 ? (
-        <Section title={t`To review`}>
-          {queue.map((entry) => (
-            <ReviewCard
-              key={entry.key}
-              entry={entry}
-              checklist={checklist}
-              onReject={() => setRejecting(entry)}
-            />
-          ))}
-        </Section>
-      ) : (
-        <EmptyState
-          icon={IconChecks}
-          tone="green"
-          title={t`Nothing to review`}
-          message={checklistSummary(entries)}
+      <Stack row wrap gap="sm">
+        <Button
+          compact
+          variant="secondary"
+          icon={IconPlus}
+          label={t`Add a document`}
+          onPress={() => setTarget(unnamed())}
         />
-      )}
-      <ChecklistSections
-        entries={entries}
-        renderEntry={(entry) => (
-          <EntryRow
-            entry={entry}
-            applications={applications}
-            onPress={"document" in entry ? () => setOpenKey(entry.key) : undefined}
+        {held.some(({ paper }) => usableVersion(paper)) && (
+          <DownloadButton
+            label={t`Download all`}
+            download={(api) => api.download(downloadDocuments, { params: { id: studentId } })}
           />
         )}
-      />
+      </Stack>
+      <ReviewQueue checklist={checklist} />
+      <ChecklistSections entries={entries} renderEntry={renderEntry} />
       {opened && (
-        <Sheet title={opened.label} onClose={() => setOpenKey(undefined)}>
-          <DocumentRecord document={opened.document} documents={documents} />
-        </Sheet>
-      )}
-      {rejecting && (
-        <RejectSheet
-          documentId={rejecting.key}
-          label={rejecting.label}
-          onClose={() => setRejecting(undefined)}
+        <DocumentSheet
+          entry={opened}
+          checklist={checklist}
+          removal={opened.document.added_by_staff && <RetractButton entry={opened} />}
+          onClose={() => setOpenKey(undefined)}
         />
       )}
+      {target && (
+        <UploadSheet checklist={checklist} target={target} onClose={() => setTarget(undefined)} />
+      )}
+      {settling && <SettleSheet entry={settling} onClose={() => setSettlingKey(undefined)} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import IconRefresh from "@tabler/icons-react-native/IconRefresh";
-import IconUpload from "@tabler/icons-react-native/IconUpload";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { FileViewer } from "@/features/files/file-viewer";
@@ -15,23 +14,22 @@ import type { Entry } from "./checklist";
 import { documentOutbox, type QueuedDocument } from "./document-outbox";
 import { EntryRow } from "./entry-row";
 
-interface StudentEntryProps {
+interface ChecklistLineProps {
   entry: Entry;
   applications: Application[];
   onOpen: () => void;
-  onReupload: () => void;
+  /** The button that answers a rejection. */
+  remedy: ReactNode;
 }
 
-/** A line of the student's checklist, with the buttons that put it right. */
-export function StudentEntry({
+/** A line of the checklist, with the buttons that put it right. */
+export function ChecklistLine({
   entry,
   applications,
   onOpen,
-  onReupload,
-}: StudentEntryProps): ReactElement {
-  const { t } = useLingui();
+  remedy,
+}: ChecklistLineProps): ReactElement {
   const [isViewing, setIsViewing] = useState(false);
-  const { label } = entry;
   const queued = "queued" in entry ? entry.queued : undefined;
   return (
     <>
@@ -40,19 +38,9 @@ export function StudentEntry({
         applications={applications}
         onPress={queued ? () => setIsViewing(true) : onOpen}
       />
-      {entry.state === "rejected" && (
-        <Actions>
-          <Button
-            compact
-            icon={IconUpload}
-            label={t`Re-upload`}
-            aria-label={t`Re-upload ${label}`}
-            onPress={onReupload}
-          />
-        </Actions>
-      )}
-      {queued && <QueueActions queued={queued} label={label} />}
-      <FileViewer file={isViewing ? queued?.file : undefined} onClose={() => setIsViewing(false)} />
+      {entry.state === "rejected" && <Actions>{remedy}</Actions>}
+      {queued && <QueueActions queued={queued} label={entry.label} />}
+      {isViewing && <FileViewer file={queued?.file} onClose={() => setIsViewing(false)} />}
     </>
   );
 }

@@ -1,14 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Document } from "@overseas/domain/documents/document";
-import { earlierVersions } from "@overseas/domain/documents/versions";
+import type { Application } from "@overseas/domain/applications/application";
+import { reviewDocument } from "@overseas/domain/documents/endpoints";
+import IconArrowRight from "@tabler/icons-react-native/IconArrowRight";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import IconX from "@tabler/icons-react-native/IconX";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { toast } from "sonner-native";
-import { FilePreview } from "@/features/files/file-preview";
 import { Button } from "@/ui/button";
-import { Card } from "@/ui/card";
 import { confirm } from "@/ui/confirm";
 import { errorMessage } from "@/ui/error-message";
 import { formatElapsed } from "@/ui/format-date";
@@ -18,29 +17,44 @@ import { Text } from "@/ui/text";
 import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
 import { Well } from "@/ui/well";
-import type { Entry } from "../checklist";
-import { documentFile } from "../document-file";
+import type { HeldEntry } from "../checklist";
 import { categoryName } from "../document-words";
-import type { Checklist } from "../use-checklist";
-import { useReview } from "./use-review";
+import { useDocumentChange } from "../use-document-change";
 
-interface ReviewCardProps {
-  entry: Entry & { document: Document };
-  checklist: Checklist;
+interface ReviewPanelProps {
+  entry: HeldEntry;
+  applications: Application[];
+  /** Where it stands in the queue. */
+  place?: string;
   onReject: () => void;
+  onNext?: () => void;
+  /** Above the buttons. */
+  children?: ReactNode;
 }
 
-/** A pending document, with what was wrong with the version before it. */
-export function ReviewCard({ entry, checklist, onReject }: ReviewCardProps): ReactElement {
+/** The verdicts on a pending document, with what was wrong with the version before it. */
+export function ReviewPanel({
+  entry,
+  applications,
+  place,
+  onReject,
+  onNext,
+  children,
+}: ReviewPanelProps): ReactElement {
   const { t } = useLingui();
   const now = useNow();
   const isOffline = !useIsOnline();
-  const review = useReview();
-  const { document, label, category } = entry;
-  const [previous] = earlierVersions(document, checklist.documents);
+  const review = useDocumentChange(reviewDocument);
+  const { document, paper, label, category } = entry;
+  const previous = paper.versions.find(({ id }) => id === document.replaces_id);
   const reason = previous?.reject_reason;
   const waited = formatElapsed(document.uploaded_at, now);
-  const application = checklist.applications.find(({ id }) => id === document.application_id);
+  const application = applications.find(({ id }) => id === document.application_id);
+  const facts = [
+    place,
+    application?.institute.name ?? categoryName(category),
+    t`waiting ${waited}`,
+  ];
 
   async function verify(): Promise<void> {
     const isSure = await confirm({
@@ -56,13 +70,11 @@ export function ReviewCard({ entry, checklist, onReject }: ReviewCardProps): Rea
   }
 
   return (
-    <Card tone="amber" aria-label={label}>
+    <>
       <Stack gap="xxs">
         <Heading level={3}>{label}</Heading>
         <Text variant="caption" color="muted">
-          {[application?.institute.name ?? categoryName(category), t`waiting ${waited}`].join(
-            " · ",
-          )}
+          {facts.filter(Boolean).join(" · ")}
         </Text>
       </Stack>
       {previous && (
@@ -72,7 +84,7 @@ export function ReviewCard({ entry, checklist, onReject }: ReviewCardProps): Rea
           </Text>
         </Well>
       )}
-      <FilePreview file={documentFile(document)} />
+      {children}
       <Stack row wrap gap="sm">
         <Button
           compact
@@ -93,8 +105,18 @@ export function ReviewCard({ entry, checklist, onReject }: ReviewCardProps): Rea
           onPress={onReject}
           style={styles.choice}
         />
+        {onNext && (
+          <Button
+            compact
+            variant="secondary"
+            icon={IconArrowRight}
+            label={t`Next`}
+            onPress={onNext}
+            style={styles.choice}
+          />
+        )}
       </Stack>
-    </Card>
+    </>
   );
 }
 
