@@ -10,7 +10,7 @@ const HEVC_BRANDS = new Set(["heic", "heix", "heim", "heis", "hevc", "hevx"]);
 
 /** An archive, a program or a page may hold or mention a PDF near its start, and is still not one. */
 const HOLDS_A_PDF =
-  /^(PK\u0003\u0004|Rar!|MZ|(\u00EF\u00BB\u00BF)?\s*<(!doctype|html|svg|script|\?xml))/i;
+  /^(PK\p{Cc}{2}|Rar!|MZ|(\u00EF\u00BB\u00BF)?\s*<(!doctype|html|svg|script|\?xml))/iu;
 
 /** HEIC shares its container with AVIF and MP4. The brands in its first box tell them apart. */
 function isHeic(head: Uint8Array, text: string): boolean {

@@ -20,6 +20,7 @@ import { testServer } from "../../testing/test-server.ts";
 
 const server = await testServer();
 const keysOf = (student) => storedKeys(server.platform, student);
+const fileKeys = (documents) => documents.map(({ file_key }) => file_key).sort();
 const times = (count, make) => Promise.all(Array.from({ length: count }, make));
 const statuses = (outcomes) => outcomes.map(({ status }) => status).sort((a, b) => a - b);
 const remove = (student, { id }) => student.attempt(deleteDocument, { params: { id } });
@@ -120,7 +121,7 @@ describe("uploading", () => {
     const outcomes = await times(50, () => tryUpload(student));
     expect(statuses(outcomes)).toEqual([...Array(30).fill(200), ...Array(20).fill(409)]);
     const held = await documentsOf(student);
-    expect(await keysOf(student)).toEqual(held.map(({ file_key }) => file_key).sort());
+    expect(await keysOf(student)).toEqual(fileKeys(held));
 
     await review(counsellor, held[0], "Too blurred");
     await upload(student, { replaces_id: held[0].id });
@@ -182,7 +183,7 @@ describe("deleting", () => {
 
     const outcomes = [pending, verified, rejected].map((document) => remove(student, document));
     expect((await Promise.all(outcomes)).map(({ status }) => status)).toEqual([204, 409, 409]);
-    expect(await keysOf(student)).toEqual([verified.file_key, rejected.file_key].sort());
+    expect(await keysOf(student)).toEqual(fileKeys([verified, rejected]));
   });
 
   test("a delete racing with a verify has one winner", async () => {
@@ -197,9 +198,7 @@ describe("deleting", () => {
       expect(["204 404", "409 200"]).toContain(`${deletion.status} ${verdict.status}`);
       if (verdict.status === 200) kept.push(document.file_key);
     }
-    expect((await documentsOf(student)).map(({ file_key }) => file_key).sort()).toEqual(
-      kept.sort(),
-    );
+    expect(fileKeys(await documentsOf(student))).toEqual(kept.sort());
     expect(await keysOf(student)).toEqual(kept);
   });
 });

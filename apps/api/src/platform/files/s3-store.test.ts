@@ -9,7 +9,7 @@ import { openFileStore } from "./file-store.ts";
 
 /** A bucket with the faults that SeaweedFS cannot be made to show. It lists two keys a page, and insists on MD5. */
 async function faultyBucket({ keys = [], failedPuts = 0, keeps = () => false }) {
-  const objects = new Map(keys.map((key) => [key, ""]));
+  const objects = new Map<string, string>(keys.map((key) => [key, ""]));
   function answer({ method, url, headers }, body) {
     const { pathname, searchParams } = new URL(url, "http://127.0.0.1");
     if (method === "PUT") {
@@ -37,10 +37,11 @@ async function faultyBucket({ keys = [], failedPuts = 0, keeps = () => false }) 
     }
     return [200, `<DeleteResult>${errors}</DeleteResult>`];
   }
-  const server = createServer(async (request, response) => {
+  async function serve(request, response) {
     const [status, body] = answer(request, await text(request));
     response.writeHead(status).end(body);
-  });
+  }
+  const server = createServer((request, response) => void serve(request, response));
   await once(server.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => server.close().closeAllConnections());
   const config = testConfig({

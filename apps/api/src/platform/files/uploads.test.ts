@@ -236,7 +236,7 @@ describe("a failing store", () => {
     await platform.files.put(restored, () => Readable.from(Buffer.from("x")), 1);
 
     await sweepInTwoHours();
-    expect(await keysOf(student)).toEqual([file_key, restored].sort());
+    expect(await keysOf(student)).toEqual([file_key, restored]);
     expect(await platform.db.$count(looseFiles)).toBe(0);
   });
 });

@@ -24,11 +24,10 @@ function eraseIn(bytes: Buffer): boolean {
 
 /** XMP that is too long for one segment is cut anywhere, even inside a coordinate. */
 function eraseInExtendedXmp(jpeg: Buffer): void {
-  const parts = jpegSegments(jpeg)
+  const parts = [...jpegSegments(jpeg)]
     .map(({ start, end }) => jpeg.subarray(start, end))
     .filter((segment) => segment.toString("latin1", 4, 4 + EXTENDED_XMP.length) === EXTENDED_XMP)
-    .map((segment) => segment.subarray(EXTENDED_XMP_HEADER))
-    .toArray();
+    .map((segment) => segment.subarray(EXTENDED_XMP_HEADER));
   const whole = Buffer.concat(parts);
   eraseText(whole);
   let at = 0;
@@ -45,7 +44,8 @@ function unpackText(type: string, data: Buffer, maxOutputLength: number): Buffer
   const stored = data.subarray(start);
   const text = isCompressed ? inflateSync(stored, { maxOutputLength }) : stored;
   if (!data.toString("latin1", 0, 80).startsWith("Raw profile type ")) return text;
-  const [_name, _length, ...hex] = text.toString("latin1").trim().split(/\s+/);
+  // The block's name and length come first.
+  const hex = text.toString("latin1").trim().split(/\s+/).slice(2);
   return Buffer.from(hex.join(""), "hex");
 }
 
@@ -64,8 +64,10 @@ function eraseInPng(png: Buffer): void {
     }
   }
 
-  const chunks = pngChunks(png).filter(({ type, end }) => type !== "IDAT" && end <= png.length);
-  for (const { type, start, end } of chunks.take(PNG_LIMITS.chunks)) {
+  const chunks = [...pngChunks(png)].filter(
+    ({ type, end }) => type !== "IDAT" && end <= png.length,
+  );
+  for (const { type, start, end } of chunks.slice(0, PNG_LIMITS.chunks)) {
     if (type === "IEND") eraseIn(png.subarray(end));
     const data = png.subarray(start + 8, end - 4);
     const wasErased = eraseIn(data);

@@ -13,11 +13,14 @@ const PROPERTY = new RegExp(
   "gi",
 );
 const COORDINATE = /^[+-]|(?:latitude|longt?itude|coordinates)\b\D*\d/i;
-const MAX_PROPERTIES = 10_000;
 
 /** Writes spaces over a position given as text, which leaves XMP well formed. */
 export function eraseText(bytes: Buffer): void {
-  const found = bytes.toString("latin1").matchAll(PROPERTY).take(MAX_PROPERTIES).toArray();
-  if (!found.some(([text]) => COORDINATE.test(text))) return;
-  for (const { 0: text, index } of found) bytes.fill(" ", index, index + text.length);
+  const text = bytes.toString("latin1");
+  let hasPosition = false;
+  const blanked = text.replaceAll(PROPERTY, (property) => {
+    hasPosition ||= COORDINATE.test(property);
+    return " ".repeat(property.length);
+  });
+  if (hasPosition) bytes.write(blanked, "latin1");
 }
