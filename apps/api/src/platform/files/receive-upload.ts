@@ -147,8 +147,8 @@ function discardRest(incoming: IncomingMessage): Promise<void> {
 
 /** Reads a multipart form of at most one file, holding only a few chunks of it in memory. */
 export async function receiveUpload(
-  platform: Platform,
   incoming: IncomingMessage,
+  platform: Platform,
 ): Promise<Upload> {
   if (Number(incoming.headers["content-length"]) > MAX_BODY_BYTES) throw refuseFile("too_large");
   try {
