@@ -1,22 +1,23 @@
 import { getSettings } from "@overseas/domain/accounts/endpoints";
 import type { ResponseOf } from "@overseas/domain/contract/endpoint";
-import { useQuery } from "@tanstack/react-query";
+import { type QueryObserverOptions, useQuery } from "@tanstack/react-query";
 import { publicQueries } from "./public-queries";
 import { publicApi } from "./server";
+
+type Settings = ResponseOf<typeof getSettings>;
 
 const RETRY_MS = 10_000;
 const startedAt = Date.now();
 
+export const settingsQuery: QueryObserverOptions<Settings> = {
+  queryKey: ["settings"],
+  queryFn: () => publicApi.call(getSettings),
+  // Asked for once at each launch.
+  staleTime: ({ state }) => (state.dataUpdatedAt < startedAt ? 0 : Infinity),
+  refetchInterval: ({ state }) => state.status === "error" && RETRY_MS,
+};
+
 /** Undefined only until the device has reached the server once. */
-export function useSettings(): ResponseOf<typeof getSettings> | undefined {
-  return useQuery(
-    {
-      queryKey: ["settings"],
-      queryFn: () => publicApi.call(getSettings),
-      // Asked for once at each launch.
-      staleTime: ({ state }) => (state.dataUpdatedAt < startedAt ? 0 : Infinity),
-      refetchInterval: ({ state }) => state.status === "error" && RETRY_MS,
-    },
-    publicQueries,
-  ).data;
+export function useSettings(): Settings | undefined {
+  return useQuery(settingsQuery, publicQueries).data;
 }
