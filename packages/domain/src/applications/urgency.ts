@@ -46,7 +46,7 @@ export function isAskedOfStudent(step: Step, application: Standing): boolean {
   );
 }
 
-function waitBegan(step: Step): string {
+function waitBegan(step: Pick<Step, "since" | "chased_at">): string {
   return step.chased_at ?? step.since;
 }
 
@@ -83,6 +83,12 @@ export interface GroupedStep {
   step: Step;
 }
 
+/** As much of a grouped step as fixes its place in the order, which a cursor can carry. */
+interface StepPlace {
+  group: AgendaGroup;
+  step: Pick<Step, "application_id" | "seq" | "due_on" | "due_time" | "since" | "chased_at">;
+}
+
 /** For dates, times and instants, which sort as text. */
 export function earliestFirst(a: string | null, b: string | null): number {
   if (a === b) return 0;
@@ -90,7 +96,7 @@ export function earliestFirst(a: string | null, b: string | null): number {
 }
 
 /** The one order of urgency: by group, then date and time, then the longest wait. No two steps tie. */
-export function byUrgency(a: GroupedStep, b: GroupedStep): number {
+export function byUrgency(a: StepPlace, b: StepPlace): number {
   return (
     AGENDA_GROUPS.indexOf(a.group) - AGENDA_GROUPS.indexOf(b.group) ||
     earliestFirst(a.step.due_on, b.step.due_on) ||
