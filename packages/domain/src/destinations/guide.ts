@@ -62,10 +62,16 @@ const figureSchema = z.strictObject({
 });
 
 /** A part of the first year's cost: an `amount` or, where none is known, a `value` in words. */
-const sumSchema = z.union(
-  [figureSchema, factSchema],
-  "Give a label, a basis, and either an amount as a number or a value in words",
-);
+const sumSchema = figureSchema
+  // Checked as one object first, since a union cannot name the field that is at fault.
+  .partial({ amount: true })
+  .extend({ value: labelField.optional() })
+  .pipe(
+    z.union(
+      [figureSchema, factSchema],
+      "Give either an amount or, if none is known, a value in words",
+    ),
+  );
 export type Sum = z.infer<typeof sumSchema>;
 
 const intakeSchema = z

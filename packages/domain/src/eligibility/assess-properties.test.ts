@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { assess } from "./assess.ts";
 import { OUTCOMES } from "./assessment.ts";
 import { EDUCATION_LEVELS, whyUnreachable } from "./education-level.ts";
-import { qualificationInputSchema } from "./qualification.ts";
+import { qualificationInputSchema } from "./qualification-input.ts";
 import { withRemedy } from "./remedies.ts";
 import { SCORE_SCALES, scaleOf } from "./score-scale.ts";
 import { TARGET_LEVELS } from "./target-level.ts";
@@ -41,6 +41,7 @@ const student = fc
     ...facts,
     english_test,
     english_score,
+    english_lowest_section: null,
     passing_year: 2020,
   }));
 
@@ -48,7 +49,12 @@ const student = fc
 function always(check) {
   return fc.assert(
     fc.property(student, thresholds, (facts, levels) => {
-      check(facts, (changes) => assess({ ...facts, ...changes }, "uk", levels));
+      check(facts, (changes) =>
+        assess(
+          { ...facts, ...changes },
+          { destination: "uk", entry: { thresholds: levels, typical: { higher_scores: [] } } },
+        ),
+      );
     }),
     { seed: 4, numRuns: 1000 },
   );

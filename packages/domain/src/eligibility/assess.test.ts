@@ -15,12 +15,19 @@ const graduate = {
   grade_pct: 72,
   english_test: "IELTS",
   english_score: 6.5,
+  english_lowest_section: null,
   gap_years: 1,
   target_level: "PG",
 };
 const schoolLeaver = { education_level: "higher_secondary", target_level: "UG" };
 const judge = (changes, levels = {}) =>
-  assess({ ...graduate, ...changes }, "europe", { ...thresholds, ...levels });
+  assess(
+    { ...graduate, ...changes },
+    {
+      destination: "europe",
+      entry: { thresholds: { ...thresholds, ...levels }, typical: { higher_scores: [] } },
+    },
+  );
 const english = (english_test, english_score) => ({ english_test, english_score });
 
 describe("reasons", () => {

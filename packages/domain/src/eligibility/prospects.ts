@@ -4,7 +4,6 @@ import type { Guide } from "../destinations/guide.ts";
 import { intakeOutlook, intakesAt } from "../destinations/intake-calendar.ts";
 import type { DatedIntake } from "../destinations/intake-calendar.ts";
 import type { Rates } from "../money/rates.ts";
-import { OUTCOMES } from "./assessment.ts";
 import type { Assessment } from "./assessment.ts";
 import type { TargetLevel } from "./target-level.ts";
 
@@ -47,18 +46,15 @@ export function isDrawable({ unknown }: FirstYearCost): boolean {
   return !unknown.includes("tuition") && !unknown.includes("living");
 }
 
-function badness({ assessment }: Prospect): number {
-  return assessment ? OUTCOMES.indexOf(assessment.outcome) : 0;
+function tier({ assessment, cost }: Prospect): number {
+  if (assessment?.outcome === "not_eligible") return isDrawable(cost) ? 3 : 4;
+  if (!isDrawable(cost)) return 2;
+  return assessment?.outcome === "borderline" ? 1 : 0;
 }
 
-/** Best outcome first, then cheapest. Those that cannot be priced come after all that can. */
+/** Eligible, then borderline, then those in reach that cannot be priced, then the rest. Cheapest first in each. */
 export function rankProspects(guides: Guide[], outlook: Outlook): Prospect[] {
   return guides
     .map((guide) => prospectOf(guide, outlook))
-    .sort(
-      (a, b) =>
-        Number(isDrawable(b.cost)) - Number(isDrawable(a.cost)) ||
-        badness(a) - badness(b) ||
-        a.cost.known.low - b.cost.known.low,
-    );
+    .sort((a, b) => tier(a) - tier(b) || a.cost.known.low - b.cost.known.low);
 }

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { looksLikeCgpa, qualificationInputSchema } from "./qualification.ts";
+import { gapByYear, looksLikeCgpa } from "./doubts.ts";
+import { qualificationInputSchema } from "./qualification-input.ts";
 
 const graduate = {
   education_level: "bachelors",
@@ -99,6 +100,20 @@ test("a gap is whole years", () => {
 });
 
 test.each([
+  [2012, 0, 14],
+  [2024, 0, 2],
+  [2020, 5, 6],
+  [2026, 8, 0],
+  [2029, 3, 0],
+  [2025, 0, null],
+  [2025, 2, null],
+  [2012, 14, null],
+  [2012, "", null],
+])("in 2027, passing in %d with a gap of %j suggests %s", (passing_year, gap_years, likely) => {
+  expect(gapByYear({ passing_year, gap_years }, 2027)).toBe(likely);
+});
+
+test.each([
   ["secondary", ["diploma"]],
   ["higher_secondary", ["UG", "diploma"]],
   ["diploma", ["UG", "diploma"]],
@@ -124,7 +139,12 @@ test("every fault shows at once", () => {
 
 test("no input throws, and what was read once reads the same again", async () => {
   const spoiled = fc.tuple(
-    fc.constantFrom(...Object.keys(graduate)),
+    fc.constantFrom(
+      ...Object.keys(graduate),
+      "english_taken_on",
+      "english_lowest_section",
+      "backlogs",
+    ),
     fc.oneof(fc.jsonValue(), fc.double({ min: 0, max: 100 })),
   );
   const inputs = fc.oneof(

@@ -36,5 +36,3 @@ export function englishScoreOf({
 }: Pick<QualificationFacts, "english_test" | "english_score">): EnglishScore | null {
   return test === "none" || score === null ? null : { test, score };
 }
-
-export { looksLikeCgpa } from "./doubts.ts";

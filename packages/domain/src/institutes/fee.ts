@@ -1,9 +1,5 @@
 import type { Range } from "../money/range.ts";
 
-export { formatMoney as formatFee } from "../money/format-money.ts";
-export { currenciesMeant, readAmount } from "../money/typed-amount.ts";
-export type { TypedAmount } from "../money/typed-amount.ts";
-
 /** Wider than any real yearly fee. Europe's starts at nothing, as at German public universities. */
 const PLAUSIBLE_FEES: Record<string, [low: number, high: number] | undefined> = {
   AED: [5000, 400_000],

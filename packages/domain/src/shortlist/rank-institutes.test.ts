@@ -25,6 +25,7 @@ const rank = (institutes, student = {}, search = {}) =>
     { ...STUDENT, ...student },
     { ...SEARCH, ...search },
     USUAL,
+    { currency: "INR", per_unit: { GBP: 125, EUR: 100 } },
   );
 const match = (institute, ...rest) => rank([institute], ...rest)[0];
 
@@ -55,7 +56,15 @@ test.each([
   expect(match({ tuition_per_year }).points.budget).toBe(points);
 });
 
-test("a fee in another currency is not compared", () => {
+test("a fee in another currency is converted", () => {
+  const { points, reasons } = match({ tuition_per_year: 31_250, currency: "EUR" });
+  expect([points.budget, reasons[2]]).toEqual([
+    10,
+    "EUR 31,250 a year is GBP 5,000 over your budget",
+  ]);
+});
+
+test("a fee in a currency with no rate is not compared", () => {
   const { points, reasons } = match({ tuition_per_year: 1500, currency: "CHF" });
   expect(points.budget).toBe(10);
   expect(reasons[2]).toBe("CHF 1,500 a year cannot be compared with a budget in GBP");
@@ -98,6 +107,17 @@ test.each([
   ["maths", "Mathematics", "same"],
   ["Engineering", "Civil Engineering", "same"],
   ["oenology", "Viticulture and Oenology", "same"],
+  ["MBA in Finance", "Accounting and Finance", "same"],
+  ["Data Science & AI", "Data Science", "same"],
+  ["MSc Sports Management", "Sport Management", "same"],
+  ["Engineering", "Engineering and Related Technologies", "same"],
+  ["Sports Management", "Business", "related"],
+  ["Sports Management", "Management and Commerce", "related"],
+  ["Genetic Engineering", "Engineering", "related"],
+  ["Genetic Engineering", "Civil Engineering", "related"],
+  ["Engineering Management", "Business", "related"],
+  ["Veterinary Medicine", "Medicine", "related"],
+  ["MBA", "Waste Management", "related"],
   ["Nursing", "Health", "related"],
   ["Mechanical Engineering", "Civil Engineering", "related"],
   ["IT", "Architecture and Building", "other"],
@@ -105,6 +125,7 @@ test.each([
   ["Software Engineering", "Engineering", "other"],
   ["Hotel management", "Business", "other"],
   ["Computer Science", "Social sciences", "other"],
+  ["Food Science", "Food, Hospitality and Personal Services", "other"],
   ["???", "Law", "other"],
 ])("%s and %s are %s", (wanted, offered, closeness) => {
   expect(closenessTo(wanted)(offered)).toBe(closeness);

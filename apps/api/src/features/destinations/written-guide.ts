@@ -21,7 +21,7 @@ const NUMBER = /(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d\d?)?/g;
 
 /** How the first guides worded their sums after the currency, with # for each number. */
 const WORDINGS: [RegExp, (first: number, second: number) => Amounts][] = [
-  [/^(from )?#( a year| per year| for # months)?$/i, (amount) => ({ amount })],
+  [/^(from )?#( a year| per year)?$/i, (amount) => ({ amount })],
   [/^#,? plus # for [a-z]+$/i, (fee, extra) => ({ amount: fee + extra })],
   [/^#,? or # for multiple entry$/i, (amount) => ({ amount })],
   [
@@ -38,7 +38,10 @@ const WORDINGS: [RegExp, (first: number, second: number) => Amounts][] = [
 function asNumber(sum: Sum, currency: string): Sum {
   if ("amount" in sum || !sum.value.includes(currency)) return sum;
   const { value, detail, ...rest } = sum;
-  const pattern = value.replaceAll(`${currency} `, "").replace(NUMBER, "#");
+  const pattern = value
+    .replaceAll(`${currency} `, "")
+    .replace(/ for (9|12) months$/, "")
+    .replace(NUMBER, "#");
   const read = WORDINGS.find(([wording]) => wording.test(pattern))?.[1];
   if (!read) return sum;
   const [first = 0, second = 0] = (value.match(NUMBER) ?? []).map((digits) =>

@@ -49,15 +49,12 @@ describe.each(rows)(
       grade_pct: grade,
       english_test: "IELTS",
       english_score: ielts,
+      english_lowest_section: null,
       gap_years: 5,
       target_level: level,
     };
     const outcomeWith = (changes) =>
-      assess(
-        { ...atTheMinimum, ...changes },
-        destination,
-        BUILT_IN_GUIDES[destination].entry.thresholds,
-      ).outcome;
+      assess({ ...atTheMinimum, ...changes }, BUILT_IN_GUIDES[destination], new Date()).outcome;
 
     test("grade", () => {
       const grades = [grade, Number(`${grade - 1}.99`), grade - 5, Number(`${grade - 6}.99`)];

@@ -3,6 +3,7 @@ import {
   checkEligibility,
   getEligibility,
   saveQualification,
+  setFamilyBudget,
   tryEligibility,
 } from "@overseas/domain/eligibility/endpoints";
 import { eq } from "drizzle-orm";
@@ -30,6 +31,14 @@ const save = (student, changes = {}) =>
   student.call(saveQualification, { body: { ...graduate, ...changes } });
 const storedFor = (student) =>
   db.select().from(eligibilityResults).where(eq(eligibilityResults.student_id, student.id));
+const asStored = ({ id, student_id, destination, outcome, reasons, computed_at }) => ({
+  id,
+  student_id,
+  destination,
+  outcome,
+  reasons,
+  computed_at,
+});
 const inUk = ({ items }) => items.find(({ destination }) => destination === "uk");
 
 function ukAsking(min_grade_pct) {
@@ -58,13 +67,14 @@ test("the check lists all eight destinations with reasons, and stores them", asy
       "Study gap within 5 years: you have 1 year",
     ],
   });
-  expect(await storedFor(student)).toEqual(expect.arrayContaining(items));
+  expect(await storedFor(student)).toEqual(expect.arrayContaining(items.map(asStored)));
 });
 
 test("before the form is saved there are no results, and the check says what to do", async () => {
   const student = await server.student();
   expect(await student.call(getEligibility)).toEqual({
     qualification: null,
+    budget: null,
     items: [],
     next: null,
   });
@@ -115,7 +125,7 @@ test("an edited threshold shows in the next read, and so does undoing it", async
     outcome: "borderline",
     advice: "With 75% you would be eligible. For a diploma you already are.",
   });
-  expect(await storedFor(student)).toContainEqual(raised);
+  expect(await storedFor(student)).toContainEqual(asStored(raised));
   await replaceGuides(server.platform, [uk]);
   expect(inUk(await student.call(getEligibility)).outcome).toBe("eligible");
 });
@@ -150,6 +160,24 @@ test("numbers are read as typed, and a refused save names each field and changes
   expect(status).toBe(400);
   expect(Object.keys(error.fields)).toEqual(["grade_pct", "english_score", "target_level"]);
   expect((await student.call(getEligibility)).qualification).toEqual(saved);
+});
+
+test("a family's budget is remembered in rupees, apart from the qualifications, until it is emptied", async () => {
+  const { student, counsellor } = await server.pair();
+  const seen = async () =>
+    (await counsellor.call(getEligibility, { query: { student_id: student.id } })).budget;
+  const socket = await counsellor.listen();
+  await student.call(setFamilyBudget, { body: { budget: "Rs 40 lakh" } });
+  await expect.poll(() => socket.events[0]?.topics).toEqual(["eligibility"]);
+  socket.close();
+  await save(student);
+  for (const budget of ["40", "plenty", -1, 1e300, {}]) {
+    const { status, error } = await student.attempt(setFamilyBudget, { body: { budget } });
+    expect([status, Object.keys(error.fields)]).toEqual([400, ["budget"]]);
+  }
+  expect(await seen()).toBe(4_000_000);
+  await student.call(setFamilyBudget, { body: { budget: null } });
+  expect(await seen()).toBeNull();
 });
 
 test.runIf(postgresUrl)(

@@ -1,14 +1,10 @@
-import { useLingui } from "@lingui/react/macro";
 import { type Outlook, rankProspects } from "@overseas/domain/eligibility/prospects";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { GuidesAndRates } from "@/features/destinations/use-guides";
 import { OutcomeCounts } from "@/features/eligibility/outcome-counts";
-import { costScaleEnd } from "@/features/guides/cost-bar";
-import { MarkLegend, Scale } from "@/features/guides/scale";
+import { CostScale, costScaleEnd } from "@/features/guides/cost-bar";
 import { RowGroup } from "@/ui/row-group";
-import { Stack } from "@/ui/stack";
-import { Text } from "@/ui/text";
 import { space } from "@/ui/tokens";
 import { ProspectRow } from "./prospect-row";
 
@@ -20,18 +16,13 @@ export interface ProspectListProps {
 
 /** All eight destinations on one scale. */
 export function ProspectList({ studentId, guides, outlook }: ProspectListProps): ReactElement {
-  const { t } = useLingui();
   const { budget, assessments } = outlook;
   const prospects = rankProspects(Object.values(guides), outlook);
   const max = costScaleEnd(prospects, budget);
   return (
     <RowGroup>
       <View style={styles.edge}>
-        <Stack row wrap spread gap="xxs">
-          <Text variant="caption" color="muted">{t`First year, about`}</Text>
-          {budget !== null && budget <= max && <MarkLegend text={t`Budget`} />}
-        </Stack>
-        <Scale max={max} />
+        <CostScale budget={budget} max={max} />
       </View>
       {prospects.map((prospect) => (
         <ProspectRow

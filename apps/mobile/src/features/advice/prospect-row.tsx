@@ -48,8 +48,10 @@ export function ProspectRow({ studentId, prospect, outlook, max }: ProspectRowPr
           <Icon icon={open ? IconChevronUp : IconChevronDown} size={16} color="muted" />
         </Stack>
         <CostBar prospect={prospect} budget={outlook.budget} max={max} />
-        <Stack row wrap spread style={styles.figures}>
-          <Text variant="captionStrong">{describeFirstYear(prospect)}</Text>
+        <Stack row wrap spread gap="xxs">
+          <Text variant="captionStrong" style={styles.cost}>
+            {describeFirstYear(prospect)}
+          </Text>
           <Text variant="caption">{describeIntake(intake, outlook.today)}</Text>
         </Stack>
         {/* A tick inside the bar says "partly" by itself. */}
@@ -107,6 +109,6 @@ function NextMoves({
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: space.sm },
-  figures: { rowGap: 0, columnGap: space.sm },
+  cost: { marginEnd: space.sm },
   details: { paddingBottom: space.md },
 });

@@ -11,7 +11,7 @@ export function describeCost({ parts, known, unknown }: FirstYearCost): string {
   return unknown.length === 0 ? sum : t`${sum} + unknown`;
 }
 
-/** "Unknown, so not counted: living costs, visa fee". Undefined if the cost is whole. */
+/** "Unknown and extra: living costs, visa fee". Undefined if the cost is whole. */
 export function describeUnknown({ unknown }: FirstYearCost): string | undefined {
   if (unknown.length === 0) return undefined;
   const names: Record<CostKind, string> = {
@@ -21,7 +21,7 @@ export function describeUnknown({ unknown }: FirstYearCost): string | undefined 
     health: t`health fee`,
   };
   const missing = unknown.map((kind) => names[kind]).join(", ");
-  return t`Unknown, so not counted: ${missing}`;
+  return t`Unknown and extra: ${missing}`;
 }
 
 /** The small print under any sum in rupees. */

@@ -14,11 +14,10 @@ import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
-import { CostBar, CostNotes, costScaleEnd } from "./cost-bar";
+import { CostBar, CostNotes, CostScale, costScaleEnd } from "./cost-bar";
 import type { GuideView, SectionName } from "./guide-section";
 import { LevelChip } from "./level-chip";
 import { describeFirstYear } from "./prospect-wording";
-import { Scale } from "./scale";
 
 interface AnswerProps {
   question: string;
@@ -84,8 +83,8 @@ export function AnswerCard({ prospect, outlook, reader, onOpen }: AnswerCardProp
         answer={describeFirstYear(prospect)}
         onPress={() => onOpen("costs")}
       >
+        {isDrawable(cost) && <CostScale budget={budget} max={max} />}
         <CostBar prospect={prospect} budget={budget} max={max} />
-        {isDrawable(cost) && <Scale max={max} />}
         <CostNotes prospect={prospect} budget={budget} />
       </Answer>
       <Answer

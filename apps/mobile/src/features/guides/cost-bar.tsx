@@ -1,10 +1,13 @@
+import { useLingui } from "@lingui/react/macro";
 import { isDrawable, type Prospect } from "@overseas/domain/eligibility/prospects";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { describeUnknown } from "@/features/destinations/cost-wording";
 import { Meter } from "@/ui/meter";
+import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { describeStanding } from "./prospect-wording";
-import { scaleEnd } from "./scale";
+import { MarkLegend, Scale, scaleEnd } from "./scale";
 
 /** A budget beyond this many times the dearest year is left off the scale, which it would squash. */
 const FURTHEST_BUDGET = 2;
@@ -17,6 +20,20 @@ export function costScaleEnd(prospects: Prospect[], budget: number | null): numb
   );
   return scaleEnd(
     budget !== null && budget <= FURTHEST_BUDGET * dearest ? [dearest, budget] : [dearest],
+  );
+}
+
+/** What the bars under it measure. */
+export function CostScale({ budget, max }: { budget: number | null; max: number }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <View>
+      <Stack row wrap spread gap="xxs">
+        <Text variant="caption" color="muted">{t`First year, about`}</Text>
+        {budget !== null && budget <= max && <MarkLegend text={t`Budget`} />}
+      </Stack>
+      <Scale max={max} />
+    </View>
   );
 }
 

@@ -11,10 +11,11 @@ import {
   describeUnknown,
 } from "@/features/destinations/cost-wording";
 
-/** "₹32–71 lakh". Where tuition alone is known it says so, and never passes for a total. */
+/** "₹32–71 lakh", or "Tuition ₹19–58 lakh" where living costs are unknown. Say the unknown parts beside it. */
 export function describeFirstYear({ cost }: Prospect): string {
   const tuition = cost.parts.find(({ kind }) => kind === "tuition")?.rupees;
-  if (!tuition || isDrawable(cost)) return describeCost(cost);
+  if (isDrawable(cost)) return formatRupees(cost.known);
+  if (!tuition) return describeCost(cost);
   const sum = formatRupees(tuition);
   return t`Tuition ${sum}`;
 }
@@ -76,7 +77,7 @@ export function costLine({ costs, visa }: Guide, level: TargetLevel, part: CostP
 }
 
 export function costSmallPrint({ rates, today }: Outlook): string {
-  const counted = t`A first year is about this much: typical tuition, the living funds that the visa asks for, and government fees.`;
+  const counted = t`A first year counts typical tuition, the living funds that the visa asks for, and government fees.`;
   return `${counted} ${describeExtras()} ${describeRates(rates, today)}`;
 }
 

@@ -87,7 +87,7 @@ export const europe: Guide = {
     tuition: { UG: ANY_FEE, PG: ANY_FEE, diploma: ANY_FEE },
     living_funds: {
       label: FUNDS,
-      amount: { low: 7200, high: 13_569.24 },
+      amount: { low: 7200, high: 13_569 },
       detail:
         "Twelve months, from EUR 600 a month in Spain to EUR 1,130.77 in the Netherlands. Germany wants a whole year's worth in a blocked account.",
       basis: ruleAsOf("2026"),

@@ -22,7 +22,7 @@ export const uk: Guide = {
     {
       label: "Living funds",
       value: "Raised to GBP 1,203 a month, or GBP 1,570 in London",
-      detail: "Pages that quote GBP 1,529 and 1,171 a month are out of date.",
+      detail: "Pages that quote GBP 1,171 and GBP 1,529 a month are out of date.",
       basis: ruleFrom("2026-11-30"),
     },
   ],
