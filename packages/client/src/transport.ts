@@ -3,6 +3,7 @@ import { errorBodySchema } from "@overseas/domain/contract/error-body";
 import { type AxiosAdapter, type AxiosInstance, type AxiosResponse, create } from "axios";
 import { ApiError, localFailure } from "./api-error.ts";
 import { type Clock, systemClock } from "./clock.ts";
+import { downloadName } from "./download-name.ts";
 import { type HttpRequest, pathOf, payloadOf } from "./http-request.ts";
 
 export const TIMEOUT_MS = 15_000;
@@ -22,6 +23,7 @@ export interface TransportOptions {
 export interface DownloadedFile {
   bytes: ArrayBuffer;
   mime: string;
+  name: string;
 }
 
 interface SendOptions {
@@ -58,7 +60,8 @@ export class Transport {
 
     if (succeeded && options.asFile && !mime.startsWith("text/html")) {
       this.onContact?.("answered");
-      return { bytes: reply.data as ArrayBuffer, mime } satisfies DownloadedFile;
+      const name = downloadName(String(reply.headers["content-disposition"] ?? ""));
+      return { bytes: reply.data as ArrayBuffer, mime, name } satisfies DownloadedFile;
     }
     const json = options.asFile ? jsonIn(reply.data as ArrayBuffer) : reply.data;
     if (reply.status === 204 || (succeeded && typeof json === "object" && json !== null)) {

@@ -56,7 +56,7 @@ export async function serveRoute(
   const query = endpoint.query && validate(endpoint.query, withoutBlanks(http.req.query()));
 
   const isMultipart = /^multipart\//i.test(incoming.headers["content-type"] ?? "");
-  const upload = endpoint.file && isMultipart ? await receiveUpload(incoming) : undefined;
+  const upload = endpoint.file && isMultipart ? await receiveUpload(incoming, platform) : undefined;
   try {
     if (endpoint.file === "required" && !upload?.file) throw badFields({ file: "Choose a file" });
     const body = await readBody(endpoint, incoming, upload);
