@@ -1,4 +1,5 @@
 import { type Command, run } from "./command.ts";
+import { develop } from "./develop.ts";
 import { openOnPhone } from "./open-on-phone.ts";
 import { runTests } from "./run-tests.ts";
 import { buildCommand, buildWebApp, install } from "./workspace.ts";
@@ -11,6 +12,7 @@ const tasks: Record<string, (args: string[]) => Promise<number>> = {
     await buildWebApp();
     return run([...OVERSEAS, "demo", ...args]);
   },
+  dev: () => develop(OVERSEAS),
   async phone([address]) {
     await buildWebApp();
     return openOnPhone([...OVERSEAS, "demo"], address);
