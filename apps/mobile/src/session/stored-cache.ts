@@ -1,3 +1,4 @@
+import { ANSWER_SHAPES } from "@overseas/domain/contract/answer-shapes";
 import type { Topic } from "@overseas/domain/contract/live-event";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
@@ -59,8 +60,8 @@ export async function keepCacheStored(queryClient: QueryClient, key: string): Pr
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     maxAge: Infinity,
-    // A new release may expect other shapes.
-    buster: Constants.expoConfig?.version,
+    // An old cache must never meet a screen that expects other shapes or keys.
+    buster: `${Constants.expoConfig?.version} ${ANSWER_SHAPES}`,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ state, meta }) =>
