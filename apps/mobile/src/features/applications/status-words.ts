@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import { standingMoves } from "@overseas/domain/applications/history";
-import { isVisaRefusal, type Status } from "@overseas/domain/applications/status";
+import { isVisaRefusal, type Status, STATUS_PATH } from "@overseas/domain/applications/status";
 
 export function statusName(status: Status): string {
   return {
@@ -24,4 +24,14 @@ export function moveName(from: Status | null, to: Status): string {
 
 export function standingName({ events, status }: Application): string {
   return moveName(standingMoves(events).at(-1)?.from_status ?? null, status);
+}
+
+/** The 3 of "3 of 6". For a closed application, the stage at which it ended. */
+export function stageReached({ events }: Application): number {
+  return Math.min(standingMoves(events).length + 1, STATUS_PATH.length);
+}
+
+/** "MSc Data Science · Sep 2027" */
+export function courseLine({ course, intake }: Pick<Application, "course" | "intake">): string {
+  return `${course} · ${intake}`;
 }
