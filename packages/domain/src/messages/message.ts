@@ -83,3 +83,8 @@ export const bodyField = z
     `Use at most ${MAX_MESSAGE_LENGTH} characters`,
   )
   .pipe(optionalText(2 * MAX_MESSAGE_LENGTH));
+
+/** A message with no file, which must therefore have words. */
+export const wordsSchema = z.object({
+  body: bodyField.refine((text) => !isBlank(text), "Write a message"),
+});

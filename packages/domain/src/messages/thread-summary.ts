@@ -10,7 +10,6 @@ export type ThreadFilter = (typeof THREAD_FILTERS)[number];
 export const threadSummarySchema = z.object({
   student_id: idField,
   full_name: z.string().nullable(),
-  phone: z.string().nullable(),
   last_message: messageSchema,
   receipts: receiptsSchema,
   unread: z.int(),

@@ -48,7 +48,7 @@ function inboxStatement(filter: ThreadFilter): string {
   const { holds, rank } = LISTS[filter];
   return `
     with caseload as materialized (
-      select t.*, profiles.full_name, profiles.phone,
+      select t.*, profiles.full_name,
         ${unreadCount("counsellor", "t")} as unread, ${unansweredSince("t")} as unanswered_since
       from profiles join threads t on t.student_id = profiles.id
       where ${REACHABLE} and ($2::uuid is null or profiles.id = $2)
@@ -60,7 +60,7 @@ function inboxStatement(filter: ThreadFilter): string {
     )
     select (select json_build_object(${COUNTS}) from caseload) as counts, array_to_json(array(
       select summary from (
-        select rank, student_id, full_name, phone, unread, ${inUtc("unanswered_since")},
+        select rank, student_id, full_name, unread, ${inUtc("unanswered_since")},
           ${receiptsOf("page")} as receipts,
           (select to_json(m) from (
             select ${MESSAGE} from messages where student_id = page.student_id and seq = page.last_seq
