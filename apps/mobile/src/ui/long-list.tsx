@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useState } from "react";
 import { ActivityIndicator, FlatList, Platform, StyleSheet, View } from "react-native";
 import { arrowKeyRow, walkedByArrowKeys } from "@/device/arrow-keys";
@@ -20,9 +20,11 @@ export interface ListSection<Item> {
   rows: readonly Item[];
 }
 
+type PagedQuery = UseInfiniteQueryResult<unknown, unknown>;
+
 interface LongListProps<Item> {
-  /** Its next page is loaded as the end comes near, and a pull refetches it. */
-  query: UseInfiniteQueryResult<unknown, unknown>;
+  /** A pull refetches it. If it has pages, the next is loaded as the end comes near. */
+  query: PagedQuery | UseQueryResult<unknown, unknown>;
   sections: readonly ListSection<Item>[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;
@@ -30,6 +32,7 @@ interface LongListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
+  onBackAtTop?: () => void;
   testID?: string;
 }
 
@@ -56,6 +59,7 @@ export function LongList<Item>({
   header,
   footer,
   empty,
+  onBackAtTop,
   testID,
 }: LongListProps<Item>): ReactElement {
   const colors = useColors();
@@ -73,10 +77,11 @@ export function LongList<Item>({
 
   // A live refetch takes the place of a page that is on its way, so the wish is kept until it is met.
   const [endReachedAt, setEndReachedAt] = useState<number>();
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const paged = "hasNextPage" in query ? query : undefined;
+  const { hasNextPage, isFetching, isError, fetchNextPage } = paged ?? {};
   const wantsMore = endReachedAt === lines.length && hasNextPage && !isFetching && !isError;
   useEffect(() => {
-    if (wantsMore) void fetchNextPage();
+    if (wantsMore) void fetchNextPage?.();
   }, [wantsMore, fetchNextPage]);
 
   function drawLine({ item: line }: { item: Line<Item> }): ReactElement {
@@ -101,6 +106,7 @@ export function LongList<Item>({
         initialNumToRender={FIRST_ROWS}
         windowSize={MOUNTED_WINDOWS}
         onEndReached={() => setEndReachedAt(lines.length)}
+        onStartReached={onBackAtTop}
         onEndReachedThreshold={0.75}
         refreshing={refresh.pending}
         onRefresh={online && Platform.OS !== "web" ? refresh.press : undefined}
@@ -109,13 +115,13 @@ export function LongList<Item>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}
-        ListFooterComponent={hasNextPage ? <NextPage query={query} /> : footer}
+        ListFooterComponent={paged?.hasNextPage ? <NextPage query={paged} /> : footer}
       />
     </View>
   );
 }
 
-function NextPage({ query }: Pick<LongListProps<unknown>, "query">): ReactElement {
+function NextPage({ query }: { query: PagedQuery }): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   return (
