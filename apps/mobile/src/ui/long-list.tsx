@@ -1,7 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useState } from "react";
-import { ActivityIndicator, FlatList, Platform, StyleSheet, View } from "react-native";
+import {
+  ActivityIndicator,
+  FlatList,
+  type ListRenderItemInfo,
+  Platform,
+  StyleSheet,
+  View,
+} from "react-native";
 import { arrowKeyRow, walkedByArrowKeys } from "@/device/arrow-keys";
 import { Banner } from "./banner";
 import { Button } from "./button";
@@ -84,8 +91,9 @@ export function LongList<Item>({
     if (wantsMore) void fetchNextPage?.();
   }, [wantsMore, fetchNextPage]);
 
-  function drawLine({ item: line }: { item: Line<Item> }): ReactElement {
-    if ("heading" in line) return line.heading;
+  function drawLine({ item: line, index: place }: ListRenderItemInfo<Line<Item>>): ReactElement {
+    if ("heading" in line)
+      return <View style={place > 0 && styles.laterSection}>{line.heading}</View>;
     const { item, index, isLast } = line;
     const paint = { backgroundColor: colors.card, borderColor: colors.hairline };
     return (
@@ -155,6 +163,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  laterSection: { paddingTop: space.md },
   later: { borderTopWidth: 1 },
   nextPage: { paddingTop: space.lg },
 });
