@@ -3,11 +3,19 @@ import type { Status } from "./status.ts";
 import { isUnfinished } from "./step.ts";
 import type { Step } from "./step.ts";
 
+type UsualStep = Pick<Step, "kind" | "text" | "owner">;
+
+export const REPLY_STEP: UsualStep = {
+  kind: "reply",
+  text: "Reply to the offer",
+  owner: "student",
+};
+
 /** The step that each status brings, undated. */
-export const USUAL_STEPS: Partial<Record<Status, Pick<Step, "kind" | "text" | "owner">>> = {
+export const USUAL_STEPS: Partial<Record<Status, UsualStep>> = {
   draft: { kind: "task", text: "Review and submit the application", owner: "counsellor" },
   submitted: { kind: "task", text: "A decision on the application", owner: "institute" },
-  offer_received: { kind: "reply", text: "Reply to the offer", owner: "student" },
+  offer_received: REPLY_STEP,
   offer_accepted: { kind: "task", text: "Upload the visa documents", owner: "student" },
   visa_filed: { kind: "task", text: "A decision on the visa", owner: "visa_office" },
 };

@@ -1,6 +1,5 @@
 import { EVENT_KINDS } from "@overseas/domain/applications/application";
 import type { EventDetail } from "@overseas/domain/applications/application";
-import type { NextStep } from "@overseas/domain/applications/next-step";
 import { CHOICES } from "@overseas/domain/applications/offer";
 import {
   STEP_KINDS,
@@ -40,11 +39,9 @@ export const applications = pgTable(
     course: text().notNull(),
     intake: text().notNull(),
     status: text({ enum: STATUSES }).notNull(),
-    next_step: jsonb().$type<NextStep>(),
     previous_application_id: uuid().references((): AnyPgColumn => applications.id, {
       onDelete: "set null",
     }),
-    seen_seq: integer().notNull().default(0),
     created_at: instant().notNull(),
     updated_at: instant().notNull(),
   },

@@ -1,0 +1,133 @@
+import type { Application, StatusEvent } from "@overseas/domain/applications/application";
+import type { moveApplication, takeBackMove } from "@overseas/domain/applications/endpoints";
+import { standingMoves } from "@overseas/domain/applications/history";
+import { offerTerms } from "@overseas/domain/applications/offer";
+import type { NewOffer } from "@overseas/domain/applications/offer";
+import { isFinal, movesFrom } from "@overseas/domain/applications/status";
+import { isUnfinished } from "@overseas/domain/applications/step";
+import { settledBy } from "@overseas/domain/applications/usual-steps";
+import type { BodyOf } from "@overseas/domain/contract/endpoint";
+import type { Db } from "../../platform/database.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { badFields, conflict } from "../../platform/refusal.ts";
+import { loadApplication } from "./load-applications.ts";
+import { setTerms } from "./offers.ts";
+import { recordChange } from "./record-change.ts";
+import { refuseTwin, stale } from "./refusals.ts";
+import { Revision } from "./revision.ts";
+import type { Author } from "./revision.ts";
+
+type Move = BodyOf<typeof moveApplication>;
+
+/** Settles the steps that the move makes pointless, and brings those of the new status. */
+export async function applyMove(
+  tx: Db,
+  revision: Revision,
+  { id, to_status, note, offer }: Pick<Move, "id" | "to_status" | "note" | "offer">,
+): Promise<void> {
+  const { steps, state } = settledBy(revision.application, to_status);
+  for (const step of steps) revision.changeStep(step, revision.entering(state));
+  const detail: StatusEvent["detail"] = { settled: steps };
+  revision.record({ id, kind: "moved", to_status, note, detail });
+
+  revision.addUsualStep();
+  if (to_status === "offer_received") {
+    await setTerms(tx, revision, offer ?? {});
+    detail.terms = offerTerms(revision.application);
+  }
+}
+
+/** For a request that brings no offer: terms that came with it would be lost in silence. */
+export function refuseStrayTerms(offer: NewOffer | null | undefined): void {
+  const terms = Object.values(offer ?? {}).flat();
+  if (terms.some((term) => term !== null && term !== "")) {
+    throw badFields({ offer: "An offer's terms go with the move to Offer received" });
+  }
+}
+
+async function withdrawOthers(tx: Db, accepted: Revision, ids: string[]): Promise<Revision[]> {
+  const { application, author, moment } = accepted;
+  if (ids.length > 0 && application.status !== "offer_accepted") {
+    throw badFields({ withdraw_ids: "Others can be withdrawn only while accepting an offer" });
+  }
+  if (ids.includes(application.id)) {
+    throw badFields({ withdraw_ids: "The offer that you accept cannot also be withdrawn" });
+  }
+  const revisions: Revision[] = [];
+  for (const id of new Set(ids)) {
+    const other = await loadApplication(tx, moment, application.student_id, id);
+    if (isFinal(other.status)) throw stale();
+    const revision = new Revision(other, author, moment);
+    await applyMove(tx, revision, { to_status: "withdrawn" });
+    revisions.push(revision);
+  }
+  return revisions;
+}
+
+export function moveStatus(
+  platform: Platform,
+  author: Author,
+  id: string,
+  move: Move,
+): Promise<Application> {
+  return recordChange(platform, author, { id, eventId: move.id }, async (revision, tx) => {
+    const { status, events } = revision.application;
+    if (status !== move.from_status) throw stale();
+    // The status alone misses an edited draft, and a move that was made and taken back meanwhile.
+    if (move.last_event_id && move.last_event_id !== events.at(-1)?.id) throw stale();
+    if (!movesFrom(status).includes(move.to_status)) {
+      throw conflict(
+        "out_of_order",
+        "An open application moves one step at a time, or is refused or withdrawn",
+      );
+    }
+    if (move.to_status !== "offer_received") refuseStrayTerms(move.offer);
+    await applyMove(tx, revision, move);
+    return withdrawOthers(tx, revision, move.withdraw_ids ?? []);
+  });
+}
+
+function dropWhatItBrought(revision: Revision, { to_status }: StatusEvent): void {
+  const { application } = revision;
+  const broughtOffer = to_status === "offer_received";
+  const brought = application.steps.filter((step) =>
+    broughtOffer
+      ? step.kind !== "task" && step.state !== "dropped"
+      : step.usual_for === to_status && isUnfinished(step),
+  );
+  for (const step of brought) revision.changeStep(step, revision.entering("dropped"));
+  if (broughtOffer) application.offer = null;
+}
+
+function reopenWhatItSettled(revision: Revision, { detail }: StatusEvent): void {
+  for (const settled of detail.settled ?? []) {
+    const { state, since, returned_reason, chased_at } = settled;
+    const step = revision.application.steps.find(({ id }) => id === settled.id);
+    if (step) revision.changeStep(step, { state, since, returned_reason, chased_at });
+    // A move from before steps had rows of their own holds the only copy.
+    else revision.addStep(settled);
+  }
+}
+
+export function takeBack(
+  platform: Platform,
+  author: Author,
+  id: string,
+  { id: eventId, move_id, reason }: BodyOf<typeof takeBackMove>,
+): Promise<Application> {
+  return recordChange(platform, author, { id, eventId }, async (revision, tx) => {
+    const move = standingMoves(revision.application.events).at(-1);
+    if (move?.id !== move_id || !move.from_status) throw stale();
+    if (isFinal(move.to_status)) await refuseTwin(tx, revision.application);
+
+    dropWhatItBrought(revision, move);
+    reopenWhatItSettled(revision, move);
+    revision.record({
+      id: eventId,
+      kind: "taken_back",
+      to_status: move.from_status,
+      note: reason,
+      detail: { undoes_id: move_id },
+    });
+  });
+}

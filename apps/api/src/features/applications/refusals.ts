@@ -1,0 +1,50 @@
+import { intakeProblem } from "@overseas/domain/applications/intake";
+import type { Moment } from "@overseas/domain/applications/moment";
+import { isFinal } from "@overseas/domain/applications/status";
+import { findTwin } from "@overseas/domain/applications/twins";
+import { and, eq, ne } from "drizzle-orm";
+import type { Db } from "../../platform/database.ts";
+import { badFields, conflict } from "../../platform/refusal.ts";
+import type { Refusal } from "../../platform/refusal.ts";
+import type { StoredApplication } from "./revision.ts";
+import { applications } from "./tables.ts";
+
+export function stale(): Refusal {
+  return conflict("stale", "This has just changed. Check it and try again");
+}
+
+/** Names the open application, so that the app can go to it. */
+export function duplicateOf({ id }: { id: string }): Refusal {
+  const message = "There is already an open application for this course and intake";
+  return Object.assign(conflict("duplicate", message), { detail: { application_id: id } });
+}
+
+export function refuseIfClosed({ status }: StoredApplication): void {
+  if (isFinal(status)) throw conflict("final", "This application is closed");
+}
+
+export function refuseWithoutOffer({ offer }: StoredApplication): void {
+  if (!offer) throw conflict("no_offer", "This application has no offer yet");
+}
+
+export function refuseBadIntake(typed: string, { today }: Moment): void {
+  const intake = intakeProblem(typed, today);
+  if (intake) throw badFields({ intake });
+}
+
+/** Call it under the student's lock. No unique index can do this, since twins stored earlier stay. */
+export async function refuseTwin(tx: Db, application: StoredApplication): Promise<void> {
+  const others = await tx
+    .select()
+    .from(applications)
+    .where(
+      and(
+        eq(applications.student_id, application.student_id),
+        eq(applications.institute_id, application.institute_id),
+        ne(applications.id, application.id),
+      ),
+    )
+    .orderBy(applications.created_at);
+  const twin = findTwin(others, application);
+  if (twin) throw duplicateOf(twin);
+}
