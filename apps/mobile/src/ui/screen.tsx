@@ -21,6 +21,8 @@ import { useSinglePress } from "./use-single-press";
 interface ScreenProps {
   title: string;
   subtitle?: string;
+  /** Makes the title a link, such as to the person whom it names. */
+  titleHref?: Href;
   /** Shows the back button, which leads here when there is no screen to return to. */
   back?: Href;
   /** Before the title of a screen with no back button, such as an avatar. */
@@ -44,6 +46,7 @@ interface ScreenProps {
 export function Screen({
   title,
   subtitle,
+  titleHref,
   back,
   leading,
   action,
@@ -81,6 +84,7 @@ export function Screen({
       <TitleBar
         title={title}
         subtitle={subtitle}
+        titleHref={titleHref}
         leading={backButton || leading}
         action={action}
         dense={dense}

@@ -1,20 +1,30 @@
+import type { Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Heading } from "./heading";
 import { Stack } from "./stack";
 import { Text } from "./text";
 import { size, space } from "./tokens";
+import { Touchable } from "./touchable";
 import { useIsCramped } from "./use-is-cramped";
 
 interface TitleBarProps {
   title: string;
   subtitle?: string;
+  titleHref?: Href;
   leading?: ReactNode;
   action?: ReactNode;
   dense?: boolean;
 }
 
-export function TitleBar({ title, subtitle, leading, action, dense }: TitleBarProps): ReactElement {
+export function TitleBar({
+  title,
+  subtitle,
+  titleHref,
+  leading,
+  action,
+  dense,
+}: TitleBarProps): ReactElement {
   const cramped = useIsCramped();
   const beside = Boolean(leading) || dense;
   const caption = subtitle ? (
@@ -31,6 +41,9 @@ export function TitleBar({ title, subtitle, leading, action, dense }: TitleBarPr
             {title}
           </Heading>
           {!cramped && caption}
+          {titleHref && (
+            <Touchable href={titleHref} aria-label={title} style={StyleSheet.absoluteFill} />
+          )}
         </Stack>
         {action}
       </Stack>
