@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "./chip";
+import { ChipLine } from "./chip-line";
 import type { Option } from "./option";
-import { Stack } from "./stack";
-import { space } from "./tokens";
-import { useIsWide } from "./use-is-wide";
 
 interface ChipGroupProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -12,7 +9,6 @@ interface ChipGroupProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** Wrap onto more lines instead of scrolling. Wide windows always do, for the mouse's sake. */
   wrap?: boolean;
 }
 
@@ -24,10 +20,8 @@ export function ChipGroup<Value extends string>({
   onChange,
   wrap,
 }: ChipGroupProps<Value>): ReactElement {
-  const wide = useIsWide();
-  const wraps = wrap === true || wide;
-  const chips = (
-    <Stack row wrap={wraps} gap="sm" role="group" aria-label={label}>
+  return (
+    <ChipLine label={label} wrap={wrap}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -36,24 +30,6 @@ export function ChipGroup<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Stack>
-  );
-  if (wraps) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      {chips}
-    </ScrollView>
+    </ChipLine>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  // The vertical padding leaves room for the focus ring.
-  content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

@@ -12,6 +12,8 @@ interface ChipProps extends Action {
   selected?: boolean;
   icon?: IconSource;
   disabled?: boolean;
+  /** For a chip that switches between the sections of a page. */
+  role?: "tab";
   "aria-label"?: string;
 }
 
@@ -25,7 +27,7 @@ export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactElemen
   return (
     <Touchable
       {...rest}
-      {...{ [CHOSEN]: selected }}
+      {...{ [rest.role === "tab" ? "aria-selected" : CHOSEN]: selected }}
       style={[
         styles.chip,
         selected
