@@ -1,5 +1,10 @@
 import { documentsOf, review, upload } from "@overseas/api/testing/document-steps";
-import { heicFile, pdfFile, photoFile } from "@overseas/api/testing/sample-files";
+import {
+  heicFile,
+  longScreenshotFile,
+  pdfFile,
+  photoFile,
+} from "@overseas/api/testing/sample-files";
 import { startApplication } from "@overseas/domain/applications/endpoints";
 import { getDocumentFile } from "@overseas/domain/documents/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
@@ -39,7 +44,6 @@ test("Acceptance 5: oversize upload blocked", async ({ people, open }) => {
   await chooseFile(page, pdfFile(12 * 2 ** 20));
   await expect(page.getByText("That file is too large. The limit is 10 MB.")).toBeVisible();
 
-  await row(page, "Passport Not added").click();
   await chooseFile(page, new File(["<html>"], "passport.pdf", { type: "application/pdf" }));
   await expect(page.getByText("That file is not a PDF, JPEG, PNG or HEIC.")).toBeVisible();
 
@@ -157,6 +161,37 @@ test("a large photo is shrunk, named, previewed and deleted", async ({ people, o
   expect(await documentsOf(student)).toEqual([]);
 });
 
+test("a long screenshot stays readable, and a HEIC needs no type", async ({ people, open }) => {
+  const { student } = await people.pair();
+  const page = await open(student, "/documents");
+  await row(page, "Passport Not added").click();
+  await chooseFile(page, heicFile("IMG_1", "application/octet-stream"), "Photo library");
+  await button(page, "Upload").click();
+  await expect(row(page, "Passport Pending")).toBeVisible();
+
+  await row(page, "Bank statement").click();
+  await chooseFile(page, await longScreenshotFile(), "Photo library");
+  await button(page, "Upload").click();
+  await row(page, "Bank statement Pending").click({ timeout: 30_000 });
+  await row(page, "Preview screenshot.jpg").click();
+  const picture = page.getByRole("img", { name: "screenshot.jpg" });
+  await expect(picture).toHaveJSProperty("naturalWidth", 720);
+  await expect
+    .poll(async () => (await picture.boundingBox()).width)
+    .toBe(page.viewportSize().width);
+  expect((await picture.boundingBox()).height).toBeGreaterThan(4000);
+});
+
+test("a cut-off JPEG is called damaged, before and after it is sent", async ({ people, open }) => {
+  const { student } = await people.pair();
+  const page = await open(student, "/documents");
+  await row(page, "Passport Not added").click();
+  await chooseFile(page, new File([(await photoFile()).slice(0, -500)], "cut.jpg"));
+  await expect(page.getByRole("dialog")).toContainText("This file looks damaged");
+  await button(page, "Upload").click();
+  await expect(row(page, "Passport Pending")).toContainText("This file looks damaged");
+});
+
 test("staff see a HEIC upright, and can read and save a PDF", async ({ people, open }) => {
   const { student, counsellor } = await people.pair();
   await upload(student, {}, heicFile("IMG_1.jpg", "image/jpeg"));
@@ -185,7 +220,7 @@ test("an application brings its visa papers, and leads to them", async ({ people
   const { student, counsellor } = await people.pair();
   await review(counsellor, await upload(student, STATEMENT), "The last page is missing");
   const page = await open(student, "/home");
-  await page.getByRole("link", { name: /Bank statement Rejected: The last page/ }).click();
+  await page.getByRole("link", { name: /Re-upload bank statement The last page/ }).click();
   await expect(button(page, "Re-upload Bank statement")).toBeVisible();
   await expect(row(page, "TB test certificate")).toHaveCount(0);
 
@@ -194,6 +229,7 @@ test("an application brings its visa papers, and leads to them", async ({ people
     body: { institute_id: items[0].id, course: "MSc Data Science", intake: "Sep 2027" },
   });
   await expect(row(page, "TB test certificate")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Needed later" })).toBeVisible();
 
   await page.goto(`/applications/${id}`);
   await page.getByRole("link", { name: /Related documents 1\srejected/ }).click();

@@ -1,6 +1,4 @@
 import { ApiError } from "@overseas/client/api-error";
-import { listApplications } from "@overseas/domain/applications/endpoints";
-import { listDestinations } from "@overseas/domain/destinations/endpoints";
 import {
   getDocumentFile,
   listDocuments,
@@ -9,99 +7,22 @@ import {
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
-import { fileOnDevice, PDF } from "@/features/files/testing/device-files";
+import { getPendingResultAsync } from "expo-image-picker";
+import { fileOnDevice, JPEG, PDF } from "@/features/files/testing/device-files";
 import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { STUDENT } from "@/session/testing/samples";
-import { buildChecklist } from "./checklist";
-import { documentOutbox } from "./document-outbox";
+import { documentOutbox, queueDocument } from "./document-outbox";
 import { DocumentsScreen } from "./documents-screen";
+import { StaffDocuments } from "./staff/staff-documents";
+import { sampleDocument } from "./testing/sample-document";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({}));
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-
-const document = (values) => ({
-  id: "first",
-  student_id: STUDENT.id,
-  application_id: null,
-  category: "identity",
-  type: "passport",
-  name: "passport.pdf",
-  mime: "application/pdf",
-  size_bytes: 2048,
-  preview: null,
-  status: "pending",
-  reject_reason: null,
-  reviewed_at: null,
-  replaces_id: null,
-  uploaded_at: "2027-01-05T10:00:00.000Z",
-  ...values,
-});
-
-describe("the checklist", () => {
-  const paper = (key, only_if) => ({ key, label: key, category: "visa", detail: "So.", only_if });
-  const guide = (destination, ...documents) => ({
-    destination,
-    name: destination,
-    visa: { documents },
-  });
-  const application = (id, status = "submitted") => ({
-    id,
-    status,
-    institute: { destination: id },
-  });
-  const sources = {
-    documents: [],
-    queued: [],
-    guides: [
-      guide("uk", paper("cas"), paper("medical", "Asked"), paper("financial_evidence")),
-      guide("uae", paper("medical")),
-      guide("usa", paper("i20")),
-    ],
-    applications: [application("uk"), application("uae"), application("usa", "withdrawn")],
-  };
-  const visaLines = (changes) =>
-    buildChecklist({ ...sources, ...changes })
-      .filter(({ category }) => category === "visa")
-      .map(({ label, state }) => `${label} ${state}`);
-
-  test("lists each visa paper of the open applications once, optional only if all say so", () => {
-    expect(visaLines({})).toEqual(["Bank statement missing", "cas missing", "medical missing"]);
-    expect(visaLines({ applicationId: "uk" })).toContain("medical optional");
-  });
-
-  test("matches a paper by its name, and keeps one that nothing asks for any more", () => {
-    const documents = [
-      document({ id: "a", category: "academic", type: "bank STATEMENT" }),
-      document({ id: "b", category: "visa", type: "old_form", status: "verified" }),
-    ];
-    expect(visaLines({ documents, applications: [] })).toEqual([
-      "Bank statement pending",
-      "Old form verified",
-    ]);
-  });
-
-  test("an application leaves out what was sent for another", () => {
-    const documents = [document({ type: "medical", application_id: "uk" })];
-    expect(visaLines({ documents, applicationId: "uk" })).toContain("medical pending");
-    expect(visaLines({ documents, applicationId: "uae" })).toContain("medical missing");
-  });
-
-  test("a queued version stands in for the old until it fails, and is not shown twice", () => {
-    const old = document({ type: "cas", status: "rejected" });
-    const payload = { category: "visa", type: "cas", replaces_id: old.id };
-    const cas = (documents, state) =>
-      visaLines({ documents, queued: [{ id: "new", state, payload }] }).filter((line) =>
-        line.startsWith("cas"),
-      );
-    expect(cas([old], "queued")).toEqual(["cas queued"]);
-    expect(cas([old], "failed")).toEqual(["cas rejected", "cas failed"]);
-    expect(cas([document({ id: "new", ...payload }), old], "sending")).toEqual(["cas pending"]);
-  });
-});
 
 describe("the Documents screen", () => {
   let stop;
@@ -112,14 +33,12 @@ describe("the Documents screen", () => {
 
   async function show(items, onUpload) {
     const answers = new Map([
-      [listDocuments, () => ({ items: [...items] })],
-      [listApplications, () => ({ items: [] })],
-      [listDestinations, () => ({ items: [] })],
+      [listDocuments, () => ({ items: [...items], next: null })],
       [getDocumentFile, () => ({ bytes: new ArrayBuffer(8) })],
       [uploadDocument, onUpload],
     ]);
     const { account } = await renderSignedIn(<DocumentsScreen />, {
-      answer: (endpoint, request) => answers.get(endpoint)(request),
+      answer: (endpoint, request) => answers.get(endpoint)?.(request),
     });
     await act(async () => void (stop = documentOutbox.start(account)));
   }
@@ -134,7 +53,7 @@ describe("the Documents screen", () => {
 
   test("a denied camera is explained, and Files still uploads by uri, name and type", async () => {
     const items = [];
-    const onUpload = jest.fn(({ body }) => (items[0] = document(body)));
+    const onUpload = jest.fn(({ body }) => (items[0] = sampleDocument({ id: body.id })));
     await show(items, onUpload);
     await press("Passport");
     await press("Camera");
@@ -156,6 +75,17 @@ describe("the Documents screen", () => {
     ]);
   });
 
+  test("a photo taken while Android ended the app is offered, once", async () => {
+    const assets = [{ uri: fileOnDevice(JPEG, 4096) }];
+    jest.mocked(getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+    await show([]);
+    await press("Passport");
+    await press("The photo you just took");
+    await screen.findByText("Photo.jpg");
+    await press("Choose another");
+    expect(screen.queryByText("The photo you just took")).toBeNull();
+  });
+
   test("an upload that the server refuses stays, with the reason", async () => {
     await show([], () => {
       throw new ApiError(409, { code: "too_many", message: "You can keep at most 30 documents" });
@@ -168,11 +98,11 @@ describe("the Documents screen", () => {
   });
 
   test("with 30 documents it offers no further one, but still a new version", async () => {
-    const items = Array.from({ length: 30 }, (_, index) => document({ id: String(index) }));
+    const items = Array.from({ length: 30 }, () => sampleDocument());
     Object.assign(items[0], { status: "rejected", reject_reason: "Too blurred" });
     await show(items);
     await press("English test report");
-    await screen.findByText(/You have 30 documents/);
+    await screen.findByText(/There are 30 documents/);
     await fireEvent.press(screen.getByLabelText("Close"));
     await press("Re-upload");
     await screen.findByText("Files");
@@ -180,7 +110,7 @@ describe("the Documents screen", () => {
 
   test("a PDF opens in the phone's reader, from a copy that goes when the viewer closes", async () => {
     const preview = jest.spyOn(File.prototype, "preview").mockResolvedValue();
-    await show([document({ status: "verified" })]);
+    await show([sampleDocument({ status: "verified" })]);
     await press("Passport");
     expect(screen.queryByText("Delete")).toBeNull();
     await press("passport.pdf");
@@ -191,4 +121,20 @@ describe("the Documents screen", () => {
     await fireEvent.press(screen.getByLabelText("Close preview"));
     expect(copy.exists).toBe(false);
   });
+});
+
+test("a counsellor's queued file shows only under the student that it is for", async () => {
+  const { account } = await renderSignedIn(<StaffDocuments studentId={STUDENT.id} />, {
+    profile: { id: STUDENT.counsellor_id, role: "counsellor" },
+  });
+  await act(async () => {
+    for (const [type, student_id] of [
+      ["Hers", STUDENT.id],
+      ["His", "another"],
+    ]) {
+      await queueDocument(account, { id: type, payload: { type, category: "visa", student_id } });
+    }
+  });
+  await screen.findByText("Hers");
+  expect(screen.queryByText("His")).toBeNull();
 });

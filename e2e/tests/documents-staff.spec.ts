@@ -1,0 +1,92 @@
+import { documentsOf, review, upload } from "@overseas/api/testing/document-steps";
+import { pdfFile, photoFile } from "@overseas/api/testing/sample-files";
+import { updateProfile } from "@overseas/domain/accounts/endpoints";
+import { expect } from "@playwright/test";
+import { DESK } from "../harness/browser-options.ts";
+import { chooseFile } from "../harness/choose-file.ts";
+import { expectAccessible } from "../harness/expect-accessible.ts";
+import { test } from "../harness/test.ts";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const row = (page, label) => page.getByRole("button", { name: new RegExp(`^${label}`) });
+const reviewDesk = (student) => `/staff/students/${student.id}?section=documents`;
+
+test("a counsellor works through the queue without leaving the viewer", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  for (const type of ["passport", "photo", "transcripts"])
+    await upload(student, { type }, await photoFile());
+  const desk = await open(counsellor, reviewDesk(student), DESK);
+  await row(desk, "Preview photo.jpg").first().click();
+  const viewer = desk.getByRole("dialog", { name: "photo.jpg" });
+  await expect(viewer).toContainText(/Passport1 of 3/);
+  await expectAccessible(desk);
+
+  await button(viewer, "Next").click();
+  await button(viewer, "Verify").click();
+  await button(desk, "Verify document").click();
+  await expect(viewer).toContainText(/transcripts2 of 2/);
+  await button(viewer, "Reject").click();
+  await button(desk, "A page is missing").dblclick();
+  await button(desk, "Reject document").click();
+  await expect(viewer).toContainText(/Passport1 of 1/);
+  await button(viewer, "Verify").click();
+  await button(desk, "Verify document").click();
+
+  await expect(desk.getByRole("dialog")).toHaveCount(0);
+  expect(await documentsOf(student)).toMatchObject([
+    { status: "rejected", reject_reason: "A page is missing" },
+    { status: "verified" },
+    { status: "verified" },
+  ]);
+});
+
+test("a settled rejection asks nothing more, and the papers download as one", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  await student.call(updateProfile, { body: { full_name: "आशा Patil" } });
+  await review(counsellor, await upload(student), "A page is missing");
+  const phone = await open(student, "/documents");
+  await expect(button(phone, "Re-upload Passport")).toBeVisible();
+  const desk = await open(counsellor, reviewDesk(student), DESK);
+  await button(desk, "Settle Passport").click();
+  await button(desk, "The rest has arrived").click();
+  await expectAccessible(desk);
+  await button(desk, "Settle the rejection").click();
+
+  await expect(button(phone, "Re-upload Passport")).toHaveCount(0);
+  await row(phone, "Passport Settled").click();
+  await expect(phone.getByRole("dialog")).toContainText("It was rejected: A page is missing");
+  const [saved] = await Promise.all([
+    desk.waitForEvent("download"),
+    button(desk, "Download all").click(),
+  ]);
+  expect(saved.suggestedFilename()).toBe("आशा Patil - Documents.zip");
+});
+
+test("a counsellor adds a document, and retracts it while the student has it open", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const phone = await open(student, "/documents");
+  const desk = await open(counsellor, reviewDesk(student), DESK);
+  await button(desk, "Add a document").click();
+  await chooseFile(desk, pdfFile(2000, "Rohan's CAS.pdf"));
+  await desk.getByRole("textbox", { name: "What is it?" }).fill("CAS");
+  await expect(desk.getByText("By adding it you verify it")).toBeVisible();
+  await button(desk, "Upload").click();
+
+  await row(phone, "CAS Verified").click();
+  await expect(button(phone, "Delete")).toHaveCount(0);
+  await row(phone, "Preview Rohan's CAS.pdf").click();
+  await row(desk, "CAS Verified").click();
+  await button(desk, "Retract").click();
+  await button(desk, "Retract document").click();
+  await expect(phone.getByText("has taken it back")).toBeVisible();
+  await expect(phone.getByText("Rohan's CAS.pdf")).toHaveCount(0);
+});
