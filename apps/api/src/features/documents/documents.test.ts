@@ -27,7 +27,9 @@ const remove = (student, { id }) => student.attempt(deleteDocument, { params: { 
 
 async function draftOf(student) {
   const { id: institute_id } = await server.institute();
-  return student.call(startApplication, { body: { institute_id, course: "MSc", intake: "2027" } });
+  return student.call(startApplication, {
+    body: { institute_id, course: "MSc", intake: "Sep 2030" },
+  });
 }
 
 describe("uploading", () => {
