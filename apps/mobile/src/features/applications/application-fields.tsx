@@ -1,50 +1,52 @@
 import { useLingui } from "@lingui/react/macro";
+import type { Application } from "@overseas/domain/applications/application";
+import { hasEverMoved } from "@overseas/domain/applications/history";
+import { STATUS_PATH } from "@overseas/domain/applications/status";
+import type { InstituteLabel } from "@overseas/domain/institutes/institute";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
-import type { ReactElement, ReactNode } from "react";
-import { useWatch } from "react-hook-form";
-import { InstitutePicker } from "@/features/institutes/institute-picker";
+import type { ReactElement } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { InstituteRow } from "@/features/institutes/institute-row";
-import { ChipGroup } from "@/ui/chip-group";
-import { FormTextField } from "@/ui/form-fields";
+import { useProfile } from "@/session/use-profile";
+import { FormSelectField, FormTextField } from "@/ui/form-fields";
 import { IconButton } from "@/ui/icon-button";
 import { RowGroup } from "@/ui/row-group";
-import { Stack } from "@/ui/stack";
-import { useNow } from "@/ui/use-now";
-import { upcomingIntakes } from "./upcoming-intakes";
-import type { ApplicationForm } from "./use-application-form";
+import { IntakeField } from "./intake-field";
+import { NoteField } from "./note-field";
+import { ConditionFields } from "./offers/condition-fields";
+import { OfferFields } from "./offers/offer-fields";
+import { statusName } from "./status-words";
+import { comesWithOffer, type TypedApplication } from "./use-application-form";
 
-interface ApplicationFieldsProps extends Omit<ApplicationForm, "save"> {
-  /** An application that has moved keeps its institute. */
-  instituteIsFixed?: boolean;
-  children?: ReactNode;
+interface ApplicationFieldsProps {
+  institute: InstituteLabel;
+  editing: Application | undefined;
+  onChangeInstitute: () => void;
 }
 
-/** First the institute, then the course and intake. */
+/** The course and intake. Staff also give the status of one already under way, or a note for a change. */
 export function ApplicationFields({
-  form,
   institute,
-  chooseInstitute,
-  instituteIsFixed,
-  children,
+  editing,
+  onChangeInstitute,
 }: ApplicationFieldsProps): ReactElement {
   const { t } = useLingui();
-  const { control } = form;
-  const intake = useWatch({ control, name: "intake" });
-  const intakes = upcomingIntakes(useNow()).map((value) => ({ value, label: value }));
-  if (!institute) return <InstitutePicker onChoose={chooseInstitute} />;
-
+  const isStaff = useProfile().role === "counsellor";
+  const { control } = useFormContext<TypedApplication>();
+  const status = useWatch({ control, name: "status" });
+  const keepsInstitute = editing && hasEverMoved(editing);
   const change = (
     <IconButton
       variant="plain"
       icon={IconPencil}
       label={t`Change institute`}
-      onPress={() => chooseInstitute(undefined)}
+      onPress={onChangeInstitute}
     />
   );
   return (
-    <Stack gap="lg">
+    <>
       <RowGroup>
-        <InstituteRow institute={institute} trailing={instituteIsFixed ? null : change} />
+        <InstituteRow institute={institute} trailing={keepsInstitute ? null : change} />
       </RowGroup>
       <FormTextField
         control={control}
@@ -53,24 +55,23 @@ export function ApplicationFields({
         placeholder={t`MSc Data Science`}
         autoCapitalize="words"
       />
-      <Stack gap="sm">
-        <FormTextField
+      <IntakeField destination={institute.destination} />
+      {isStaff && editing && <NoteField />}
+      {isStaff && !editing && (
+        <FormSelectField
           control={control}
-          name="intake"
-          label={t`Intake`}
-          placeholder={t`Month and year`}
-          autoCapitalize="words"
+          name="status"
+          label={t`Status`}
+          hint={t`For one that is already under way, choose where it stands.`}
+          options={STATUS_PATH.map((value) => ({ value, label: statusName(value) }))}
         />
-        <ChipGroup
-          label={t`Usual start dates`}
-          options={intakes}
-          value={intake}
-          onChange={(value) =>
-            form.setValue("intake", value, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      </Stack>
-      {children}
-    </Stack>
+      )}
+      {comesWithOffer(status) && (
+        <>
+          <OfferFields prefix="offer." isAccepted={status !== "offer_received"} />
+          <ConditionFields />
+        </>
+      )}
+    </>
   );
 }

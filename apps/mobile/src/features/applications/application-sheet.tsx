@@ -1,65 +1,71 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
-import { hasEverMoved } from "@overseas/domain/applications/history";
 import type { ReactElement } from "react";
-import { useFormState } from "react-hook-form";
-import { useProfile } from "@/session/use-profile";
+import { FormProvider, useFormState, useWatch } from "react-hook-form";
+import { InstitutePicker } from "@/features/institutes/institute-picker";
 import { Button } from "@/ui/button";
-import { FormError, FormTextField } from "@/ui/form-fields";
+import { FormError } from "@/ui/form-fields";
 import { Sheet } from "@/ui/sheet";
+import { submitForm } from "@/ui/submit-form";
 import { ApplicationFields } from "./application-fields";
 import { type ApplicationFormOptions, useApplicationForm } from "./use-application-form";
 
-interface ApplicationSheetProps extends Omit<ApplicationFormOptions, "onSaved"> {
+interface ApplicationSheetProps extends ApplicationFormOptions {
   onClose: () => void;
+  /** Called with the application that was saved, or with the same one if it was already open. */
   onSaved?: (application: Application) => void;
 }
 
-/** Starts or edits an application without leaving the screen. */
+/** Starts or edits an application without leaving the screen: first the institute, then the rest. */
 export function ApplicationSheet({
   onClose,
   onSaved,
   ...options
 }: ApplicationSheetProps): ReactElement {
   const { t } = useLingui();
-  const isStaff = useProfile().role === "counsellor";
   const { editing, previous } = options;
-  const { save, ...fields } = useApplicationForm({
-    ...options,
-    onSaved(application) {
+  const { form, institute, chooseInstitute, save } = useApplicationForm(options);
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const isDraft = useWatch({ control, name: "status" }) === "draft";
+  const startTitle = previous ? t`Apply again` : t`Start an application`;
+  const startLabel = isDraft ? t`Start the draft` : t`Add the application`;
+
+  function submit(): Promise<unknown> {
+    return submitForm(form, async (values) => {
+      const application = await save(values);
+      if (!application) return;
       onClose();
       onSaved?.(application);
-    },
-  });
-  const { control } = fields.form;
-  const { isDirty } = useFormState({ control });
-  const startTitle = previous ? t`Apply again` : t`Start an application`;
+    });
+  }
+
   return (
     <Sheet
       title={editing ? t`Change the details` : startTitle}
-      tall={!fields.institute}
+      tall={!institute}
       dirty={isDirty}
       onClose={onClose}
       footer={
-        fields.institute && (
+        institute && (
           <>
             <FormError control={control} />
-            <Button label={editing ? t`Save changes` : t`Start the draft`} onPress={save} />
+            <Button label={editing ? t`Save changes` : startLabel} onPress={submit} />
           </>
         )
       }
     >
-      <ApplicationFields {...fields} instituteIsFixed={editing && hasEverMoved(editing)}>
-        {editing && isStaff && (
-          <FormTextField
-            control={control}
-            name="note"
-            label={t`Note`}
-            hint={t`Optional. The student sees it.`}
-            multiline
+      {institute ? (
+        <FormProvider {...form}>
+          <ApplicationFields
+            institute={institute}
+            editing={editing}
+            onChangeInstitute={() => chooseInstitute(undefined)}
           />
-        )}
-      </ApplicationFields>
+        </FormProvider>
+      ) : (
+        <InstitutePicker onChoose={chooseInstitute} />
+      )}
     </Sheet>
   );
 }

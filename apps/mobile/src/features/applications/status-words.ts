@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import { standingMoves } from "@overseas/domain/applications/history";
+import { pendingChoice } from "@overseas/domain/applications/offer";
 import { isVisaRefusal, type Status, STATUS_PATH } from "@overseas/domain/applications/status";
 
 export function statusName(status: Status): string {
@@ -34,4 +35,10 @@ export function stageReached({ events }: Application): number {
 /** "MSc Data Science · Sep 2027" */
 export function courseLine({ course, intake }: Pick<Application, "course" | "intake">): string {
   return `${course} · ${intake}`;
+}
+
+/** The student's answer to an offer, until the counsellor acts on it. */
+export function choiceName(application: Application): string | undefined {
+  const choice = pendingChoice(application);
+  return choice ? { accept: t`Offer chosen`, decline: t`Offer declined` }[choice] : undefined;
 }

@@ -1,34 +1,53 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Application } from "@overseas/domain/applications/application";
 import { editApplication, startApplication } from "@overseas/domain/applications/endpoints";
+import { intakeProblem } from "@overseas/domain/applications/intake";
+import { stepsAhead } from "@overseas/domain/applications/status";
+import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import type { InstituteLabel } from "@overseas/domain/institutes/institute";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import type { z } from "zod";
-import { submitForm } from "@/ui/submit-form";
-import { useApplicationChange } from "./use-applications";
+import { z } from "zod";
 import { useClientId } from "@/session/use-client-id";
+import { useEdit } from "@/ui/use-edit";
+import { offerDates, readOffer, type TypedOffer, typedOffer } from "./offers/offer-form";
+import { confirmPastDates } from "./steps/confirm-past-dates";
+import { useApplicationChange } from "./use-application-change";
+import { useMoment } from "./use-moment";
+import { useOrTwin } from "./use-or-twin";
+import { holdsEdit, newApplicationTrace } from "./write-traces";
 
-const formSchema = startApplication.body
-  .pick({ institute_id: true, course: true, intake: true })
+const valuesSchema = startApplication.body
+  .pick({ institute_id: true, course: true, intake: true, status: true, offer: true })
   .extend({ note: editApplication.body.shape.note });
-type Values = z.input<typeof formSchema>;
+type Values = z.infer<typeof valuesSchema>;
+export type TypedApplication = Omit<Values, "offer"> & { offer: TypedOffer };
+
+/** Whether an application entered at this status has had its offer. */
+export function comesWithOffer(status: Values["status"] = "draft"): boolean {
+  return !stepsAhead(status).includes("offer_received");
+}
+
+function readValues({ status, offer, ...values }: TypedApplication): Values {
+  if (status === "draft") return values;
+  return { ...values, status, offer: comesWithOffer(status) ? readOffer(offer) : undefined };
+}
 
 export interface ApplicationFormOptions {
   studentId: string;
-  /** The application to edit. Without it a draft is started. */
+  /** The application to edit. Without it one is started. */
   editing?: Application;
   /** The closed application that the new one follows. */
   previous?: Application;
   suggested?: { institute?: InstituteLabel; course?: string };
-  onSaved: (application: Application) => void;
 }
 
-export interface ApplicationForm {
-  form: UseFormReturn<Values>;
+interface ApplicationForm {
+  form: UseFormReturn<TypedApplication, unknown, Values>;
   institute: InstituteLabel | undefined;
   chooseInstitute: (institute: InstituteLabel | undefined) => void;
-  save: () => Promise<unknown>;
+  /** Resolves to false if a question was declined. */
+  save: (values: Values) => Promise<Application | false>;
 }
 
 /** The state and saving of institute, course and intake, whoever starts or edits an application. */
@@ -37,33 +56,51 @@ export function useApplicationForm({
   editing,
   previous,
   suggested,
-  onSaved,
 }: ApplicationFormOptions): ApplicationForm {
+  const moment = useMoment();
   const initial = editing ?? previous ?? suggested;
   const [institute, setInstitute] = useState(initial?.institute);
-  const form = useForm<Values>({
-    resolver: zodResolver(formSchema),
+  const [opening] = useState({
+    institute_id: institute?.id,
+    course: initial?.course ?? "",
+    intake: editing?.intake ?? "",
+  });
+  const intake = valuesSchema.shape.intake.superRefine((typed, context) => {
+    const problem = typed && typed !== opening.intake && intakeProblem(typed, moment.today);
+    if (problem) context.addIssue(problem);
+  });
+  const form = useForm({
+    resolver: zodResolver(
+      z.custom<TypedApplication>().transform(readValues).pipe(valuesSchema.extend({ intake })),
+    ),
     defaultValues: {
-      institute_id: institute?.id,
-      course: initial?.course ?? "",
-      intake: editing?.intake ?? "",
+      ...opening,
+      status: "draft",
+      offer: typedOffer(institute?.destination),
       note: "",
     },
   });
-  const start = useApplicationChange(startApplication);
-  const edit = useApplicationChange(editApplication);
-  const idFor = useClientId();
 
-  function write({ note, ...choice }: Values): Promise<Application> {
-    if (editing) return edit.mutateAsync({ params: { id: editing.id }, body: { ...choice, note } });
-    return start.mutateAsync({
-      body: {
-        ...choice,
-        id: idFor(choice),
-        student_id: studentId,
-        previous_application_id: previous?.id,
-      },
-    });
+  const start = useApplicationChange(startApplication, newApplicationTrace);
+  const edit = useApplicationChange(editApplication, ({ params, body }) => ({
+    applicationId: params.id,
+    isIn: (stored) => holdsEdit(stored, body),
+  }));
+  const saveEdit = useEdit(opening, (name) =>
+    name === "institute_id" ? editing?.institute.name : undefined,
+  );
+  const idFor = useClientId();
+  const orTwin = useOrTwin();
+
+  async function save({ note, ...values }: Values): Promise<Application | false> {
+    if (editing) {
+      return saveEdit(values, (changes) =>
+        edit.mutateAsync({ params: { id: editing.id }, body: { ...changes, note } }),
+      );
+    }
+    if (!(await confirmPastDates(offerDates(values.offer), moment))) return false;
+    const links = { student_id: studentId, previous_application_id: previous?.id };
+    return orTwin(start.mutateAsync({ body: { ...values, ...links, id: idFor(values) } }));
   }
 
   return {
@@ -71,8 +108,10 @@ export function useApplicationForm({
     institute,
     chooseInstitute(chosen) {
       setInstitute(chosen);
-      if (chosen) form.setValue("institute_id", chosen.id, { shouldDirty: true });
+      if (!chosen) return;
+      form.setValue("institute_id", chosen.id, { shouldDirty: true });
+      form.setValue("offer.currency", DESTINATION_CURRENCIES[chosen.destination]);
     },
-    save: () => submitForm(form, async (values) => onSaved(await write(values))),
+    save,
   };
 }

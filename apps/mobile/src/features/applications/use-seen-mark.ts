@@ -1,10 +1,11 @@
 import type { Application } from "@overseas/domain/applications/application";
 import { markApplicationSeen } from "@overseas/domain/applications/endpoints";
+import { latestSeq } from "@overseas/domain/applications/history";
 import { useEffect, useState } from "react";
 import { useIsAttended } from "@/ui/use-is-attended";
 import { useIsOnline } from "@/ui/use-is-online";
-import { hasNews } from "./urgency";
-import { useApplicationChange } from "./use-applications";
+import { hasNews } from "./has-news";
+import { useApplicationChange } from "./use-application-change";
 
 /**
  * Tells the server what the student has had on screen. Returns the mark as it was
@@ -12,12 +13,15 @@ import { useApplicationChange } from "./use-applications";
  */
 export function useSeenMark(application: Application): number {
   const [markOnArrival] = useState(application.seen_seq);
-  const { mutate } = useApplicationChange(markApplicationSeen);
+  const { mutate } = useApplicationChange(markApplicationSeen, ({ params, body }) => ({
+    applicationId: params.id,
+    isIn: ({ seen_seq }) => seen_seq >= body.seq,
+  }));
   const isAttended = useIsAttended();
   const isOnline = useIsOnline();
   const shouldMark = isAttended && isOnline && hasNews(application);
   const { id } = application;
-  const seq = application.events.length;
+  const seq = latestSeq(application);
 
   useEffect(() => {
     if (shouldMark) mutate({ params: { id }, body: { seq } });

@@ -1,14 +1,16 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
+import { leadingApplication } from "@overseas/domain/applications/leading-application";
+import { agendaOf, isAskedOfStudent } from "@overseas/domain/applications/urgency";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { ApplicationCard } from "@/features/applications/application-card";
 import { ApplicationSheet } from "@/features/applications/application-sheet";
-import { byUrgency, daysLeft, hasNews, isOwedThisWeek } from "@/features/applications/urgency";
 import { useApplications } from "@/features/applications/use-applications";
-import { DestinationCarousel } from "@/features/guides/destination-carousel";
-import { useDocumentsToFix } from "@/features/documents/use-checklist";
+import { useMoment } from "@/features/applications/use-moment";
 import { useDocumentActionRows } from "@/features/documents/use-document-action-rows";
+import { DestinationCarousel } from "@/features/guides/destination-carousel";
+import { SinceYouWereHere } from "@/features/news/since-you-were-here";
+import { NotificationPrompt } from "@/features/notices/notification-prompt";
 import { SessionRow } from "@/features/visits/session-row";
 import { useNextSessions } from "@/features/visits/use-visits";
 import { useProfile } from "@/session/use-profile";
@@ -17,71 +19,61 @@ import { QueryView } from "@/ui/query-view";
 import { RowGroup } from "@/ui/row-group";
 import { Screen } from "@/ui/screen";
 import { Skeleton } from "@/ui/skeleton";
-import { useNow } from "@/ui/use-now";
+import { useSteady } from "@/ui/use-steady";
 import { FirstSteps } from "./first-steps";
 import { greeting } from "./greeting";
+import { StatusCard } from "./status-card";
+import { ToDoList } from "./to-do-list";
 
-/** The current application, and any other that is due, needs the student or has news. */
-function worthShowing(applications: Application[], now: Date): Application[] {
-  return byUrgency(applications, "student", now).filter(
-    (application, index) =>
-      index === 0 ||
-      daysLeft(application.next_step, now) <= 0 ||
-      isOwedThisWeek(application, "student", now) ||
-      hasNews(application),
-  );
-}
-
-function summary(applications: Application[], owed: number): string {
-  if (owed > 0) {
-    return plural(owed, {
-      one: "One thing needs you this week",
-      other: "# things need you this week",
-    });
-  }
-  if (applications.some(({ status }) => status === "visa_granted"))
-    return t`Congratulations on your visa`;
-  return applications.length > 0
-    ? t`Nothing needs you this week`
-    : t`Let's find where you can study`;
+function summary(toDo: number, leading: Application | undefined): string {
+  if (toDo > 0) return plural(toDo, { one: "One thing needs you", other: "# things need you" });
+  if (!leading) return t`Let's find where you can study`;
+  return leading.status === "visa_granted" ? t`Congratulations on your visa` : t`Nothing needs you`;
 }
 
 export function HomeScreen(): ReactElement {
   const { id, full_name } = useProfile();
-  const now = useNow();
+  const moment = useMoment();
   const query = useApplications(id);
+  const applications = useSteady(query.data) ?? [];
   const [isStarting, setStarting] = useState(false);
-  const sessions = useNextSessions();
+  const session = useNextSessions().find(({ visit }) => visit.status === "scheduled");
   const documentRows = useDocumentActionRows();
-  const steps = query.data?.filter((application) => isOwedThisWeek(application, "student", now));
-  const owed = (steps?.length ?? 0) + useDocumentsToFix();
+  const steps = agendaOf(applications, moment, "student").filter(({ step, application }) =>
+    isAskedOfStudent(step, application),
+  );
+  const toDo = steps.length + documentRows.length;
+  const leading = leadingApplication(applications);
 
   const cards = (
-    <QueryView query={query} skeleton={<Skeleton count={2} />}>
-      {(applications) =>
-        applications.length > 0 ? (
-          worthShowing(applications, now).map((application) => (
-            <ApplicationCard key={application.id} application={application} />
-          ))
-        ) : (
-          <FirstSteps onStart={() => setStarting(true)} />
-        )
-      }
-    </QueryView>
+    <>
+      <QueryView query={query} skeleton={<Skeleton count={2} />}>
+        {() =>
+          leading ? (
+            <StatusCard application={leading} all={applications} />
+          ) : (
+            <FirstSteps onStart={() => setStarting(true)} />
+          )
+        }
+      </QueryView>
+      <SinceYouWereHere />
+      <RowGroup>{session && <SessionRow session={session} />}</RowGroup>
+      {(leading || session) && <NotificationPrompt />}
+    </>
   );
-  const rows = [
-    ...documentRows,
-    ...sessions.map((session) => <SessionRow key={session.slot.id} session={session} />),
-  ];
 
   return (
     <Screen
       wide
-      title={greeting(full_name, now)}
-      subtitle={query.data && summary(query.data, owed)}
+      title={greeting(full_name, new Date(moment.at))}
+      subtitle={query.data && summary(toDo, leading)}
       onRefresh={query.refetch}
     >
-      {rows.length > 0 ? <Columns left={cards} right={<RowGroup>{rows}</RowGroup>} /> : cards}
+      {toDo > 0 ? (
+        <Columns left={<ToDoList steps={steps} documentRows={documentRows} />} right={cards} />
+      ) : (
+        cards
+      )}
       <DestinationCarousel />
       {isStarting && (
         <ApplicationSheet

@@ -5,10 +5,12 @@ import IconHome from "@tabler/icons-react-native/IconHome";
 import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
-import { hasNews } from "@/features/applications/urgency";
+import { hasNews } from "@/features/applications/has-news";
 import { useApplications } from "@/features/applications/use-applications";
 import { useDocumentsToFix } from "@/features/documents/use-checklist";
+import { useEligibility } from "@/features/eligibility/use-eligibility";
 import { useUnreadMessages } from "@/features/messages/use-thread";
+import { useShortlist } from "@/features/shortlist/use-shortlist";
 import { useProfile } from "@/session/use-profile";
 import { RoleTabs } from "@/ui/role-tabs";
 
@@ -18,6 +20,9 @@ export function StudentTabs(): ReactElement {
   const news = useApplications(id).data?.filter(hasNews).length;
   const toFix = useDocumentsToFix();
   const unread = useUnreadMessages();
+  // Loaded here, so that their screens open offline even if they were never visited.
+  useEligibility();
+  useShortlist(id);
   return (
     <RoleTabs
       tabs={[

@@ -1,93 +1,148 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useLingui } from "@lingui/react/macro";
-import { moveApplication } from "@overseas/domain/applications/endpoints";
-import { isFinal, movesFrom, stepsAhead } from "@overseas/domain/applications/status";
+import { t } from "@lingui/core/macro";
+import type { Application } from "@overseas/domain/applications/application";
+import { latestSeq } from "@overseas/domain/applications/history";
+import { pendingChoice } from "@overseas/domain/applications/offer";
+import { isFinal, movesFrom, type Status, stepsAhead } from "@overseas/domain/applications/status";
 import IconRefresh from "@tabler/icons-react-native/IconRefresh";
-import { type ReactElement, useState } from "react";
-import { useForm, useFormState, useWatch } from "react-hook-form";
-import { toast } from "sonner-native";
+import { type ReactElement, useEffect, useState } from "react";
+import { FormProvider, useForm, useFormState, useWatch } from "react-hook-form";
 import { Banner } from "@/ui/banner";
-import { Button } from "@/ui/button";
 import { ChipGroup } from "@/ui/chip-group";
-import { FormError, FormTextField } from "@/ui/form-fields";
-import { Sheet } from "@/ui/sheet";
-import { submitForm } from "@/ui/submit-form";
+import { FormSheet } from "@/ui/form-sheet";
 import { Text } from "@/ui/text";
-import { moveName, standingName } from "../status-words";
-import { useApplicationChange } from "../use-applications";
-import { useClientId } from "@/session/use-client-id";
+import { inOrderStarted } from "../in-order-started";
+import { NoteField } from "../note-field";
+import { ConditionFields } from "../offers/condition-fields";
+import { OfferFields } from "../offers/offer-fields";
+import { typedOffer } from "../offers/offer-form";
+import type { OfferLetters } from "../offers/offer-letters";
+import { courseLine, moveName, standingName } from "../status-words";
+import { eventWords } from "../timeline/event-words";
 import type { ActionSheetProps } from "./action-sheet-props";
+import { LetterField } from "./letter-field";
+import { typedMoveSchema } from "./move-form";
+import { useMove } from "./use-move";
+import { WithdrawOthers } from "./withdraw-others";
 
-const formSchema = moveApplication.body.pick({ to_status: true, note: true });
+interface MoveSheetProps extends ActionSheetProps {
+  /** Chosen at first, in place of the next status. */
+  to?: Status;
+  all: Application[];
+  letters: OfferLetters;
+}
 
-/** The next step is chosen already, so the usual move is one more tap. */
-export function MoveSheet({ application, onClose }: ActionSheetProps): ReactElement {
-  const { t } = useLingui();
-  const { id, status, events, institute } = application;
-  const [openedAt] = useState(status);
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { to_status: stepsAhead(status)[0], note: "" },
-  });
-  const { control } = form;
-  const { isSubmitting } = useFormState({ control });
-  const [chosen, note] = useWatch({ control, name: ["to_status", "note"] });
-  const move = useApplicationChange(moveApplication);
-  const idFor = useClientId();
-
-  // If the application moves elsewhere meanwhile, the choice lapses; it never slides on a step.
-  const from = isSubmitting ? (move.variables?.body.from_status ?? status) : status;
-  const options = movesFrom(from).map((value) => ({ value, label: moveName(from, value) }));
-  const target = options.find(({ value }) => value === chosen)?.label;
-  const current = standingName(application);
-  const name = institute.name;
-
-  function save(): Promise<unknown> {
-    return submitForm(form, async (values) => {
-      const change = { ...values, from_status: status };
-      const body = { ...change, id: idFor(change), last_event_id: events.at(-1)?.id };
-      const reached = standingName(await move.mutateAsync({ params: { id }, body }));
-      toast.success(t`Moved to ${reached}`);
-      onClose();
-    });
+function whatChanged(seen: Application, application: Application): string {
+  const latest = application.events.at(-1);
+  if (!latest || application.status !== seen.status) {
+    const current = standingName(application);
+    return t`This has just changed. It is now at ${current}.`;
   }
+  const { title, lines = [] } = eventWords(latest, application, "counsellor");
+  const change = [title, ...lines].join(". ");
+  return t`This has just changed. ${change}. Choose the status again to go on.`;
+}
+
+function whereItStands(application: Application): string {
+  const current = standingName(application);
+  const choice = pendingChoice(application);
+  if (!choice) return t`It is at ${current}.`;
+  return choice === "accept"
+    ? t`The student chose this offer.`
+    : t`The student declined this offer.`;
+}
+
+function saveLabel(target: string | undefined, withdrawals: number): string {
+  if (!target) return t`Choose a status`;
+  return withdrawals > 0 ? t`Accept and withdraw ${withdrawals}` : t`Move to ${target}`;
+}
+
+/** The next status is chosen already, so the usual move is one more tap. */
+export function MoveSheet({
+  application,
+  to,
+  all,
+  letters,
+  onClose,
+}: MoveSheetProps): ReactElement {
+  const [seen, setSeen] = useState(application);
+  const form = useForm({
+    resolver: zodResolver(typedMoveSchema),
+    defaultValues: {
+      to_status: to ?? stepsAhead(seen.status)[0],
+      note: "",
+      offer: typedOffer(seen.institute.destination),
+      letter: null,
+    },
+  });
+  const { control, clearErrors } = form;
+  const { isSubmitting, errors } = useFormState({ control });
+  const [chosen, letter] = useWatch({ control, name: ["to_status", "letter"] });
+  const move = useMove({ application, seen, letters, onMoved: onClose });
+
+  // If the application changes meanwhile, the choice lapses: nothing unseen is ever moved.
+  const hasChanged = !isSubmitting && latestSeq(application) !== latestSeq(seen);
+  const shown = hasChanged ? application : seen;
+  const from = shown.status;
+  const options = movesFrom(from).map((value) => ({ value, label: moveName(from, value) }));
+  const target = hasChanged ? undefined : options.find(({ value }) => value === chosen);
+  // The banner says more than the refusal that the same change brought about.
+  useEffect(() => {
+    if (hasChanged && errors.root) clearErrors("root");
+  }, [hasChanged, errors.root, clearErrors]);
+
+  const others = inOrderStarted(all).filter(({ id, status }) => id !== seen.id && !isFinal(status));
+  const [ticks, setTicks] = useState<string[]>();
+  const withdraw_ids = others
+    .filter((other) => ticks?.includes(other.id) ?? pendingChoice(other) === "decline")
+    .map(({ id }) => id);
+  const canWithdraw = chosen === "offer_accepted" && others.length > 0;
 
   return (
-    <Sheet
+    <FormSheet
       title={t`Move status`}
-      dirty={Boolean(note)}
+      subtitle={`${shown.institute.name} · ${courseLine(shown)}`}
+      form={form}
+      saveLabel={saveLabel(target?.label, canWithdraw ? withdraw_ids.length : 0)}
+      destructive={isFinal(chosen)}
+      disabled={!target}
+      onSave={(values) => move(canWithdraw ? { ...values, withdraw_ids } : values)}
       onClose={onClose}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={target ? t`Move to ${target}` : t`Choose a status`}
-            variant={chosen && isFinal(chosen) ? "destructive" : "primary"}
-            disabled={!target}
-            onPress={save}
-          />
-        </>
-      }
     >
-      {from === openedAt ? (
-        <Text color="muted">{t`${name} is at ${current}.`}</Text>
+      {hasChanged ? (
+        <Banner icon={IconRefresh} text={whatChanged(seen, application)} />
       ) : (
-        <Banner icon={IconRefresh} text={t`This has just changed. It is now at ${current}.`} />
+        <Text color="muted">{whereItStands(seen)}</Text>
       )}
       <ChipGroup
         wrap
         label={t`New status`}
         options={options}
-        value={chosen}
-        onChange={(value) => form.setValue("to_status", value)}
+        value={target?.value}
+        onChange={(value) => {
+          setSeen(application);
+          form.setValue("to_status", value);
+        }}
       />
-      <FormTextField
-        control={control}
-        name="note"
-        label={t`Note`}
-        hint={t`Optional. The student sees it.`}
-        multiline
-      />
-    </Sheet>
+      <FormProvider {...form}>
+        {chosen === "offer_received" && (
+          <>
+            <Text variant="caption" color="muted">
+              {t`From the letter. All of it is optional, and can be added later.`}
+            </Text>
+            <OfferFields prefix="offer." />
+            <ConditionFields />
+            <LetterField
+              value={letter}
+              onChange={(file) => form.setValue("letter", file, { shouldDirty: true })}
+            />
+          </>
+        )}
+        {canWithdraw && (
+          <WithdrawOthers others={others} ticked={withdraw_ids} onChange={setTicks} />
+        )}
+        <NoteField />
+      </FormProvider>
+    </FormSheet>
   );
 }

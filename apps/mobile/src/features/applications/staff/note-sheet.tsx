@@ -5,7 +5,8 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { FormTextField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
-import { useApplicationChange } from "../use-applications";
+import { useApplicationChange } from "../use-application-change";
+import { newEventTrace } from "../write-traces";
 import { useClientId } from "@/session/use-client-id";
 import type { ActionSheetProps } from "./action-sheet-props";
 
@@ -15,7 +16,7 @@ export function NoteSheet({ application: { id }, onClose }: ActionSheetProps): R
     resolver: zodResolver(addApplicationNote.body),
     defaultValues: { note: "" },
   });
-  const add = useApplicationChange(addApplicationNote);
+  const add = useApplicationChange(addApplicationNote, newEventTrace);
   const idFor = useClientId();
   return (
     <FormSheet

@@ -1,62 +1,97 @@
 import { useLingui } from "@lingui/react/macro";
-import IconPlus from "@tabler/icons-react-native/IconPlus";
+import { leadingApplication } from "@overseas/domain/applications/leading-application";
+import { agendaOf } from "@overseas/domain/applications/urgency";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { useIsOnline } from "@/ui/use-is-online";
-import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
+import { firstName } from "@/ui/first-name";
 import { QueryView } from "@/ui/query-view";
-import { useNow } from "@/ui/use-now";
-import { ApplicationSheet } from "../application-sheet";
-import { byUrgency } from "../urgency";
+import { RowGroup } from "@/ui/row-group";
+import { Stack } from "@/ui/stack";
+import { useRoom } from "@/ui/use-room";
+import { ApplicationRow } from "../application-row";
+import { inOrderStarted } from "../in-order-started";
+import type { OfferLetters } from "../offers/offer-letters";
 import { useApplications } from "../use-applications";
-import { StaffApplicationCard } from "./staff-application-card";
+import { useMoment } from "../use-moment";
+import { ApplicationLine } from "./application-line";
+import { OpenApplication } from "./open-application";
+
+/** From this width an application takes one line, and its steps and offer sit side by side. */
+const DESK_WIDTH = 740;
 
 interface StaffApplicationsProps {
   studentId: string;
-  /** The application that a link or push named, which comes first. */
+  studentName: string;
+  /** The application that the address names in `application_id`. */
   focusId?: string;
+  letters: OfferLetters;
 }
 
-export function StaffApplications({ studentId, focusId }: StaffApplicationsProps): ReactElement {
+/** All of a student's applications as rows that keep their places, and the open one under them. */
+export function StaffApplications({
+  studentId,
+  studentName,
+  focusId,
+  letters,
+}: StaffApplicationsProps): ReactElement {
   const { t } = useLingui();
-  const now = useNow();
+  const moment = useMoment();
+  const room = useRoom();
   const query = useApplications(studentId);
-  const offline = !useIsOnline();
-  const [isStarting, setStarting] = useState(false);
+  const all = inOrderStarted(query.data ?? []);
+
+  // The most pressing one opens first, and stays open once it has been dealt with.
+  const [openId, setOpenId] = useState<string>();
+  const open =
+    all.find(({ id }) => id === focusId) ??
+    all.find(({ id }) => id === openId) ??
+    agendaOf(all, moment, "counsellor").find(({ group }) => group !== "later")?.application ??
+    leadingApplication(all);
+  if (open && open.id !== openId) setOpenId(open.id);
+
+  function show(id: string): void {
+    router.setParams({ application_id: id });
+  }
+
+  const isDesk = room.width >= DESK_WIDTH;
+  const Line = isDesk ? ApplicationLine : ApplicationRow;
   return (
-    <QueryView query={query}>
-      {(applications) => (
-        <>
-          {applications.length === 0 && (
+    <Stack onLayout={room.onLayout}>
+      <QueryView query={query}>
+        {() =>
+          open ? (
+            <>
+              <RowGroup>
+                {all.map((application) => (
+                  <Line
+                    key={application.id}
+                    application={application}
+                    selected={application === open}
+                    onPress={() => show(application.id)}
+                  />
+                ))}
+              </RowGroup>
+              <OpenApplication
+                key={open.id}
+                application={open}
+                all={all}
+                studentName={firstName(studentName)}
+                letters={letters}
+                isDesk={isDesk}
+                onShow={show}
+              />
+            </>
+          ) : (
             <EmptyState
               icon={IconRoute}
               title={t`No applications yet`}
-              message={t`You or the student can start the first one.`}
+              message={t`Add the first one, as a draft or at the status that it has reached.`}
             />
-          )}
-          {byUrgency(applications, "counsellor", now)
-            .sort((a, b) => Number(b.id === focusId) - Number(a.id === focusId))
-            .map((application, index) => (
-              <StaffApplicationCard
-                key={application.id}
-                application={application}
-                previous={applications.find(({ id }) => id === application.previous_application_id)}
-                startsOpen={index === 0}
-              />
-            ))}
-          <Button
-            variant="secondary"
-            icon={IconPlus}
-            label={t`Start an application`}
-            disabled={offline}
-            onPress={() => setStarting(true)}
-          />
-          {isStarting && (
-            <ApplicationSheet studentId={studentId} onClose={() => setStarting(false)} />
-          )}
-        </>
-      )}
-    </QueryView>
+          )
+        }
+      </QueryView>
+    </Stack>
   );
 }

@@ -8,7 +8,8 @@ import { FormTextField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
 import { Text } from "@/ui/text";
 import { moveName, statusName } from "../status-words";
-import { useApplicationChange } from "../use-applications";
+import { useApplicationChange } from "../use-application-change";
+import { newEventTrace } from "../write-traces";
 import { useClientId } from "@/session/use-client-id";
 import type { ActionSheetProps } from "./action-sheet-props";
 
@@ -23,7 +24,7 @@ export function TakeBackSheet({
     resolver: zodResolver(takeBackMove.body),
     defaultValues: { move_id: move?.id, reason: "" },
   });
-  const takeBack = useApplicationChange(takeBackMove);
+  const takeBack = useApplicationChange(takeBackMove, newEventTrace);
   const idFor = useClientId();
   if (!move?.from_status) return null;
 

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Application } from "@overseas/domain/applications/application";
 import IconArrowBackUp from "@tabler/icons-react-native/IconArrowBackUp";
 import IconCircle from "@tabler/icons-react-native/IconCircle";
 import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
@@ -9,16 +8,14 @@ import IconCircleX from "@tabler/icons-react-native/IconCircleX";
 import IconPointFilled from "@tabler/icons-react-native/IconPointFilled";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useProfile } from "@/session/use-profile";
 import { Icon, type IconSource } from "@/ui/icon";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
 import { Text } from "@/ui/text";
 import { type Colors, radius, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
-import { useNow } from "@/ui/use-now";
 import { Well } from "@/ui/well";
-import { type Marker, timelineEntries, type TimelineEntry } from "./timeline-entries";
+import type { Marker, TimelineEntry } from "./timeline-entries";
 
 const MARKERS: Record<Marker, { icon: IconSource; color: keyof Colors }> = {
   done: { icon: IconCircleCheck, color: "green" },
@@ -30,19 +27,14 @@ const MARKERS: Record<Marker, { icon: IconSource; color: keyof Colors }> = {
   aside: { icon: IconPointFilled, color: "outline" },
 };
 
-export function Timeline({ application }: { application: Application }): ReactElement {
-  const { t } = useLingui();
-  const entries = timelineEntries(application, useProfile(), useNow());
-  return (
-    <View role="list" aria-label={t`Timeline`}>
-      {entries.map((entry) => (
-        <Entry key={entry.key} entry={entry} isLast={entry === entries.at(-1)} />
-      ))}
-    </View>
-  );
+interface EntryProps {
+  entry: TimelineEntry;
+  /** Marks an entry that the student has yet to see. */
+  newLabel: string;
+  isLast: boolean;
 }
 
-function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }): ReactElement {
+export function Entry({ entry, newLabel, isLast }: EntryProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   const { marker, title, byline, lines, note, isNew } = entry;
@@ -64,7 +56,7 @@ function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }): Re
             {title}
           </Text>
           {marker === "undone" && <Tag label={t`Taken back`} />}
-          {isNew && <Tag tone="blue" label={t`New`} />}
+          {isNew && <Tag tone="blue" label={newLabel} />}
         </Stack>
         {byline ? (
           <Text variant="caption" color="muted">
