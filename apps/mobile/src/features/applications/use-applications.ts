@@ -2,7 +2,7 @@ import type { ApiClient } from "@overseas/client/api-client";
 import type { Application } from "@overseas/domain/applications/application";
 import { getApplication, listApplications } from "@overseas/domain/applications/endpoints";
 import type { List } from "@overseas/domain/contract/endpoint";
-import { type QueryObserverOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { useApi } from "@/session/use-api";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
 
@@ -18,7 +18,7 @@ function itemsOf({ items }: List<Application>): Application[] {
 export function applicationsQuery(
   api: ApiClient,
   studentId: string,
-): QueryObserverOptions<List<Application>, Error, Application[]> {
+): UseQueryOptions<List<Application>, Error, Application[]> {
   return {
     queryKey: applicationKeys.list(studentId),
     queryFn: ({ signal }) =>

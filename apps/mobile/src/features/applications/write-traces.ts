@@ -8,11 +8,11 @@ export interface WriteTrace {
 }
 
 interface WithClientId {
-  body: { id?: string };
+  body?: { id?: string };
 }
 
 export function newApplicationTrace({ body }: WithClientId): WriteTrace {
-  return { applicationId: body.id, isIn: () => true };
+  return { applicationId: body?.id, isIn: () => true };
 }
 
 export function newEventTrace({
@@ -21,12 +21,12 @@ export function newEventTrace({
 }: WithClientId & { params: { id: string } }): WriteTrace {
   return {
     applicationId: params.id,
-    isIn: ({ events }) => events.some(({ id }) => id === body.id),
+    isIn: ({ events }) => events.some(({ id }) => id === body?.id),
   };
 }
 
 /** Whether each field that an edit changes already has its new value. */
-export function holdsEdit(current: object | undefined, edit: { was?: object }): boolean {
+export function holdsEdit(current: object | undefined, edit: { was?: object } = {}): boolean {
   return Object.keys(edit.was ?? {}).every((name) =>
     isSameValue(Reflect.get(current ?? {}, name), Reflect.get(edit, name)),
   );

@@ -17,6 +17,10 @@ import { useMoment } from "../use-moment";
 import type { StepSheetProps } from "./action-sheet-props";
 import { StepFields, withoutLoneTime } from "./step-fields";
 
+const formSchema = editStep.body
+  .pick({ text: true, owner: true, due_on: true, due_time: true })
+  .required();
+
 function describe(name: string, value: unknown): string | undefined {
   if (name === "owner") return ownerName(stepOwnerSchema.parse(value));
   return name === "due_on" ? formatWeekday(String(value)) : undefined;
@@ -27,7 +31,7 @@ export function EditStepSheet({ application, step, onClose }: StepSheetProps): R
   const moment = useMoment();
   const { text, owner, due_on, due_time } = step;
   const opening = { text, owner, due_on, due_time };
-  const form = useForm({ resolver: zodResolver(editStep.body), defaultValues: opening });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: opening });
   const saveEdit = useEdit(opening, describe);
   const { edit, setState } = useStepChange(step);
   // The student's choice lands on the reply, so it stays theirs until the status moves.

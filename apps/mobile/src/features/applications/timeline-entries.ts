@@ -1,0 +1,1 @@
+export { timelineEntries } from "./timeline/timeline-entries";
