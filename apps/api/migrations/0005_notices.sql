@@ -22,3 +22,5 @@ FROM "applications" a
 JOIN "status_events" e ON e."application_id" = a."id"
 WHERE a."student_id" IS NOT NULL AND e."seq" > a."seen_seq" AND e."by_id" IS DISTINCT FROM a."student_id"
 GROUP BY a."id";
+--> statement-breakpoint
+ALTER TABLE "applications" DROP COLUMN "seen_seq";

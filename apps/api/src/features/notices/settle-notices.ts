@@ -58,7 +58,7 @@ export async function markLinesSeen(
   const theirs = studentsNoticeOf(subject);
   await tx
     .update(notices)
-    .set({ first_seq: seq + 1 })
+    .set({ first_seq: sql`least(${notices.last_seq}, ${seq}) + 1` })
     .where(and(theirs, lte(notices.first_seq, seq)));
   await settleNotices(platform, tx, and(theirs, lte(notices.last_seq, seq)));
 }

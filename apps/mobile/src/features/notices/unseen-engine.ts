@@ -70,6 +70,9 @@ export const unseenEngine: AccountEngine = {
       ...countInHiddenTab(account, unseen),
       ...rememberWhatWasShown(account, unseen),
       dismissSettled(account, unseen),
+      account.live.onEvent(({ type }) => {
+        if (type === "student_removed") account.live.recheck(["notices", "messages"]);
+      }),
     ];
     backgroundChecks.start().catch(reportFailure);
     return () => {
