@@ -1,10 +1,10 @@
-import { plural, t } from "@lingui/core/macro";
+import { t } from "@lingui/core/macro";
 import type { Profile } from "@overseas/domain/accounts/profile";
 import type { Application } from "@overseas/domain/applications/application";
 import { isNewToStudent, standingMoves } from "@overseas/domain/applications/history";
 import type { Status } from "@overseas/domain/applications/status";
 import type { Batch } from "@overseas/domain/batches/batch";
-import type { Document } from "@overseas/domain/documents/document";
+import { type Document, type Standing, standingOf } from "@overseas/domain/documents/document";
 import type { Visit } from "@overseas/domain/visits/visit";
 import IconBook from "@tabler/icons-react-native/IconBook";
 import IconCalendarX from "@tabler/icons-react-native/IconCalendarX";
@@ -14,7 +14,7 @@ import IconMailOpened from "@tabler/icons-react-native/IconMailOpened";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconUser from "@tabler/icons-react-native/IconUser";
 import { standingName } from "@/features/applications/status-words";
-import { timelineEntries } from "@/features/applications/timeline-entries";
+import { timelineEntries } from "@/features/applications/timeline/timeline-entries";
 import { batchStart, modeName } from "@/features/batches/batch-words";
 import { formatDate, formatMoment } from "@/ui/format-date";
 import type { IconSource } from "@/ui/icon";
@@ -54,26 +54,25 @@ export function applicationWords(
   now: Date,
 ): NewsWords | undefined {
   const { events, institute } = application;
-  const unseen = events.filter((event) => isNewToStudent(application, event));
-  const latest = unseen.at(-1);
-  const entry = timelineEntries(application, student, now).findLast(({ isNew }) => isNew);
-  if (!latest || !entry) return undefined;
-
-  const details = [formatMoment(latest.at, now)];
-  if (unseen.length > 1)
-    details.push(plural(unseen.length, { one: "#\u00A0change", other: "#\u00A0changes" }));
   const arrival = standingMoves(events).at(-1) ?? events[0];
-  if (arrival && unseen.includes(arrival)) {
-    return { ...moveWords(application), subtitle: details.join(" · ") };
-  }
-  const subtitle = [institute.name, ...details].join(" · ");
-  return { title: entry.title, subtitle, icon: IconRoute, tone: "blue" };
+  if (arrival && isNewToStudent(application, arrival)) return moveWords(application);
+
+  const latest = timelineEntries(application, student, now).findLast(({ isNew }) => isNew);
+  if (!latest) return undefined;
+  const subtitle = [institute.name, ...(latest.lines?.slice(0, 1) ?? [])].join(" · ");
+  return { title: latest.title, subtitle, icon: IconRoute, tone: "blue" };
 }
 
-export function documentWords({ status }: Document, name: string): NewsWords {
-  return status === "rejected"
-    ? { title: t`Rejected: ${name}`, icon: IconFileAlert, tone: "red" }
-    : { title: t`Verified: ${name}`, icon: IconFileCheck, tone: "green" };
+export function documentWords(document: Document, name: string): NewsWords {
+  const words: Record<Standing, [title: string, tone: Tone, icon?: IconSource]> = {
+    pending: [t`Waiting for review: ${name}`, "amber"],
+    verified: [document.added_by_staff ? t`Added for you: ${name}` : t`Verified: ${name}`, "green"],
+    rejected: [t`Rejected: ${name}`, "red", IconFileAlert],
+    settled: [t`Nothing more needed: ${name}`, "green"],
+    retracted: [t`Taken back: ${name}`, "neutral", IconFileAlert],
+  };
+  const [title, tone, icon = IconFileCheck] = words[standingOf(document)];
+  return { title, tone, icon };
 }
 
 /** A visit's one notice is of its cancellation. Once its day is over, the visit is no longer listed. */
