@@ -9,7 +9,7 @@ import { hasNews } from "@/features/applications/has-news";
 import { useApplications } from "@/features/applications/use-applications";
 import { useDocumentsToFix } from "@/features/documents/use-checklist";
 import { useEligibility } from "@/features/eligibility/use-eligibility";
-import { useUnreadMessages } from "@/features/messages/use-thread";
+import { useFailedAlert, useUnreadMessages } from "@/features/messages/use-thread";
 import { useShortlist } from "@/features/shortlist/use-shortlist";
 import { useProfile } from "@/session/use-profile";
 import { RoleTabs } from "@/ui/role-tabs";
@@ -20,6 +20,7 @@ export function StudentTabs(): ReactElement {
   const news = useApplications(id).data?.filter(hasNews).length;
   const toFix = useDocumentsToFix();
   const unread = useUnreadMessages();
+  const unsent = useFailedAlert();
   // Loaded here, so that their screens open offline even if they were never visited.
   useEligibility();
   useShortlist(id);
@@ -47,6 +48,7 @@ export function StudentTabs(): ReactElement {
           icon: IconMessageCircle,
           symbol: "message",
           count: unread,
+          alert: unsent,
         },
         { name: "(more)", label: t`More`, icon: IconDots, symbol: "ellipsis" },
       ]}
