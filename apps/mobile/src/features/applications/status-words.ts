@@ -32,9 +32,9 @@ export function stageReached({ events }: Application): number {
   return Math.min(standingMoves(events).length + 1, STATUS_PATH.length);
 }
 
-/** "MSc Data Science · Sep 2027" */
+/** "MSc Data Science · Sep 2027", which breaks after the dot sooner than within the intake. */
 export function courseLine({ course, intake }: Pick<Application, "course" | "intake">): string {
-  return `${course} · ${intake}`;
+  return `${course}\u00A0· ${intake.replace(" ", "\u00A0")}`;
 }
 
 /** The student's answer to an offer, until the counsellor acts on it. */

@@ -4,7 +4,6 @@ import { offerStep } from "@overseas/domain/applications/offer";
 import type { Step } from "@overseas/domain/applications/step";
 import { awaitsChoice, earliestFirst } from "@overseas/domain/applications/urgency";
 import type { ReactElement } from "react";
-import { DueTag } from "@/features/applications/steps/due-tag";
 import { StepRow } from "@/features/applications/steps/step-row";
 import { dueDate } from "@/features/applications/steps/step-words";
 import { useClaim } from "@/features/season/use-claim";
@@ -31,8 +30,7 @@ export function ToDoStep({
       caption={caption.filter(Boolean).join(" · ")}
       tick={useClaim(step)}
       href={`/applications/${application.id}`}
-    >
-      <DueTag step={step} />
-    </StepRow>
+      countsDown
+    />
   );
 }

@@ -38,7 +38,7 @@ export function ChoiceButtons({
   }));
   if (status !== "offer_received") return null;
 
-  function answer(choice: Choice | null): Promise<boolean> {
+  function answer(choice: Choice | null): Promise<void> {
     return toastOutcome(
       mutateAsync({ params: { id }, body: { choice } }),
       choice ? t`${counsellor} will take it from here` : t`You can choose again`,

@@ -94,10 +94,10 @@ function depositFact(application: Application, rates: Rates): OfferFact {
   const { deposit = null, currency } = application.offer ?? {};
   const step = offerStep(application, "deposit");
   const date = step && dueDate(step);
-  const when = step?.state === "done" ? t`paid` : date && t`by ${date}`;
+  const when = step?.state === "done" ? t`paid` : date && t`by\u00A0${date}`;
   const sum =
     deposit !== null && currency ? sumFact(deposit, currency, rates) : { value: t`Not given` };
-  return { value: sum.value, note: [sum.note, when].filter(Boolean).join(", ") };
+  return { value: sum.value, note: [sum.note, when].filter(Boolean).join(" ") };
 }
 
 export function compareOffers(

@@ -3,7 +3,6 @@ import type { Step } from "@overseas/domain/applications/step";
 import { awaitsChoice } from "@overseas/domain/applications/urgency";
 import { type ReactElement, useState } from "react";
 import { ClockNote } from "@/features/applications/steps/clock-note";
-import { DueTag } from "@/features/applications/steps/due-tag";
 import { shownSteps } from "@/features/applications/steps/shown-steps";
 import { stepCaption } from "@/features/applications/steps/step-caption";
 import { StepRow } from "@/features/applications/steps/step-row";
@@ -55,9 +54,8 @@ function StudentStep({
         caption={caption}
         tick={claim}
         onPress={hasAction ? () => setOpenedAt(step.since) : undefined}
-      >
-        {step.state === "open" && !awaitsChoice(step, application) && <DueTag step={step} />}
-      </StepRow>
+        countsDown={step.state === "open" && !awaitsChoice(step, application)}
+      />
       <Sheet open={openedAt === step.since} title={step.text} subtitle={caption} onClose={close}>
         {claim ? (
           <Button {...claim} disabled={offline} />

@@ -14,9 +14,9 @@ export function seasonTally(applications: readonly Application[]): string {
   const awaiting = applications.filter(({ status }) => status === "submitted").length;
   const drafts = applications.filter(({ status }) => status === "draft").length;
   return [
-    offers && plural(offers, { one: "# offer", other: "# offers" }),
-    awaiting && plural(awaiting, { other: "# awaiting" }),
-    drafts && plural(drafts, { one: "# draft", other: "# drafts" }),
+    offers && plural(offers, { one: "#\u00A0offer", other: "#\u00A0offers" }),
+    awaiting && plural(awaiting, { other: "#\u00A0awaiting" }),
+    drafts && plural(drafts, { one: "#\u00A0draft", other: "#\u00A0drafts" }),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -50,7 +50,7 @@ export function ApplicationLine({
 }: ApplicationLineProps): ReactElement {
   const colors = useColors();
   const moment = useMoment();
-  const { institute, course, intake } = application;
+  const { institute } = application;
   const step = agendaOf([application], moment, "counsellor")[0]?.step;
   return (
     <Touchable
@@ -65,7 +65,7 @@ export function ApplicationLine({
         </Text>
       </Stack>
       <Text variant="caption" color="muted" numberOfLines={2} style={styles.words}>
-        {courseLine({ course, intake: intake.replace(" ", "\u00A0") })}
+        {courseLine(application)}
       </Text>
       <View style={styles.status}>
         <StatusLine application={application} />

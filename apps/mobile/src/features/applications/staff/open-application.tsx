@@ -64,11 +64,12 @@ export function OpenApplication({
     disabled: offline,
     onPress: () => setSheet(wanted),
   });
+  const isOpen = !isFinal(application.status);
   const { sheet: mainSheet, ...main } = mainAction(application);
 
   const offer = (
     <OfferCard application={application}>
-      <Button {...opens({ kind: "terms" })} variant="plain" label={t`Edit terms`} />
+      {isOpen && <Button {...opens({ kind: "terms" })} variant="plain" label={t`Edit terms`} />}
       <letters.Link application={application} />
     </OfferCard>
   );
@@ -80,9 +81,7 @@ export function OpenApplication({
           <Heading>{application.institute.name}</Heading>
         </WrapItem>
         <Stack row wrap gap="sm" style={styles.actions}>
-          {!isFinal(application.status) && (
-            <Button {...opens({ kind: "add_step" })} label={t`Add a step`} />
-          )}
+          {isOpen && <Button {...opens({ kind: "add_step" })} label={t`Add a step`} />}
           <Button {...opens({ kind: "note" })} label={t`Add a note`} />
           <Button {...opens("more")} label={t`More`} aria-label={t`More actions`} />
           <Button {...opens(mainSheet)} {...main} variant="primary" />

@@ -8,7 +8,6 @@ import { RowGroup } from "@/ui/row-group";
 import { toastOutcome } from "@/ui/toast-outcome";
 import { useSteady } from "@/ui/use-steady";
 import { ClockNote } from "../steps/clock-note";
-import { DueTag } from "../steps/due-tag";
 import { shownSteps } from "../steps/shown-steps";
 import { stepCaption } from "../steps/step-caption";
 import { StepRow, type Tick } from "../steps/step-row";
@@ -69,11 +68,11 @@ function StaffStep({
     <StepRow
       step={step}
       caption={stepCaption(step, application, reader, moment)}
+      countsDown={group !== null}
       tick={tick}
       quiet={group === "quiet"}
       onPress={group ? () => onOpen({ kind: "edit_step", step }) : undefined}
     >
-      {group && <DueTag step={step} />}
       {group && group !== "week" && group !== "later" && (
         <StepActions item={{ group, step, application, student }} onOpen={onOpen} />
       )}

@@ -77,7 +77,7 @@ export function StepActions({ item, onOpen }: StepActionsProps): ReactElement {
 
   const opens = (sheet: SheetKind) => (): void =>
     onOpen({ ...sheet, studentId: student.id, applicationId });
-  const finishes = (success: string) => (): Promise<boolean> =>
+  const finishes = (success: string) => (): Promise<void> =>
     toastOutcome(setState(step.state, "done"), success);
   const draft = encodeURIComponent(reminder(item));
 

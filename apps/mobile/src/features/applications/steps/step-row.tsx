@@ -10,27 +10,31 @@ import { useColors } from "@/ui/use-colors";
 import { useIsOnline } from "@/ui/use-is-online";
 import { useSinglePress } from "@/ui/use-single-press";
 import { WrapItem } from "@/ui/wrap-item";
+import { DueTag } from "./due-tag";
 import { StepMark } from "./step-mark";
 
 /** What pressing a step's mark does. */
 export interface Tick {
   label: string;
-  onPress: () => Promise<boolean>;
+  onPress: () => Promise<unknown>;
 }
 
 interface StepRowProps extends Action {
   step: Step;
   caption: string;
+  /** Whether a near or missed date is pressed on the reader. */
+  countsDown: boolean;
   tick?: Tick;
   quiet?: boolean;
-  /** After the words, or under them where there is no room. */
+  /** Buttons, after the words or under them where there is no room. */
   children?: ReactNode;
 }
 
-/** A step whose mark ticks it off and whose words open it. */
+/** A step that opens when pressed, except on its mark if that ticks it off. */
 export function StepRow({
-  step: { text, state, returned_reason },
+  step,
   caption,
+  countsDown,
   tick,
   quiet,
   children,
@@ -40,60 +44,69 @@ export function StepRow({
   const colors = useColors();
   const offline = !useIsOnline();
   const { press, pending } = useSinglePress(tick?.onPress);
+  const { text, state, returned_reason: reason } = step;
   const mark = <StepMark state={state} quiet={quiet} />;
-  const Words = action.href || action.onPress ? Touchable : View;
+  const Body = action.href || action.onPress ? Touchable : View;
   return (
-    <Stack row gap="xxs">
-      {tick ? (
-        <Touchable
-          aria-label={`${tick.label}: ${text}`}
-          aria-busy={pending}
-          disabled={offline}
-          onPress={press}
-          style={styles.mark}
-        >
-          {pending ? <ActivityIndicator aria-hidden color={colors.blue} /> : mark}
-        </Touchable>
-      ) : (
-        <View style={styles.mark}>{mark}</View>
-      )}
-      <View style={styles.rest}>
-        <WrapItem width={170}>
-          <Words {...action} style={styles.words}>
-            <Text variant="strong">{text}</Text>
+    <Stack row wrap gap="xs" style={styles.row}>
+      <WrapItem width={260}>
+        {tick && (
+          <Touchable
+            aria-label={`${tick.label}: ${text}`}
+            aria-busy={pending}
+            disabled={offline}
+            onPress={press}
+            style={styles.tick}
+          >
+            {pending ? <ActivityIndicator aria-hidden color={colors.blue} /> : mark}
+          </Touchable>
+        )}
+        <Body {...action} style={[styles.body, tick && styles.besideTick]}>
+          {!tick && mark}
+          <View style={styles.words}>
+            <View style={styles.title}>
+              <Text variant="strong">{text}</Text>
+              {countsDown && <DueTag step={step} />}
+            </View>
             <Text variant="caption" color="muted">
               {caption}
             </Text>
-            {returned_reason ? (
-              <Text variant="caption" color="red">{t`Not done: ${returned_reason}`}</Text>
-            ) : null}
-          </Words>
-        </WrapItem>
-        {children}
-      </View>
+            {reason ? <Text variant="caption" color="red">{t`Not done: ${reason}`}</Text> : null}
+          </View>
+        </Body>
+      </WrapItem>
+      {children}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: {
-    alignItems: "center",
-    alignSelf: "flex-start",
-    justifyContent: "center",
-    width: size.target,
-    height: size.target,
-    marginTop: 6,
+  row: { justifyContent: "flex-end", paddingVertical: 6 },
+  tick: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
     // The target reaches into the card's padding, so that the mark lines up with the card's text.
-    marginStart: -10,
-    borderRadius: radius.pill,
+    start: -10,
+    width: size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.tile,
   },
-  rest: {
-    flex: 1,
+  body: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: size.target,
+    borderRadius: radius.sm,
+  },
+  besideTick: { marginStart: size.target - 10, paddingStart: space.xxs },
+  words: { flex: 1 },
+  title: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: space.xs,
-    paddingVertical: 6,
+    justifyContent: "space-between",
+    columnGap: space.sm,
   },
-  words: { justifyContent: "center", minHeight: size.target, borderRadius: radius.sm },
 });

@@ -12,9 +12,10 @@ function withTime(day: string, { due_time }: Due): string {
   return due_time ? `${day}, ${due_time}` : day;
 }
 
-/** "Mon 11 Jan, 09:00". Undefined if nobody gave a date. */
+/** "Mon 11 Jan, 09:00", whose day never breaks across lines. Undefined if nobody gave a date. */
 export function dueDate(step: Due): string | undefined {
-  return step.due_on ? withTime(formatWeekday(step.due_on), step) : undefined;
+  if (!step.due_on) return undefined;
+  return withTime(formatWeekday(step.due_on).replace(" ", "\u00A0"), step);
 }
 
 /** "2 days late", "Today", "Tomorrow, 09:00" or "In 4 days". Undefined if undated or over a week off. */
