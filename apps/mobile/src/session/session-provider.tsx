@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { LayerProviders } from "../device/top-layer-props";
 import { publicQueries } from "./public-queries";
 import { type Session, useSession } from "./session-store";
 
@@ -11,11 +12,14 @@ const SignedInContext = createContext<SignedIn | null>(null);
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const session = useSession();
   const signedIn = session.status === "signed_in" ? session : null;
-  return (
+  const provide = (content: ReactNode): ReactElement => (
     <QueryClientProvider client={signedIn?.account.queryClient ?? publicQueries}>
-      <SignedInContext value={signedIn}>{children}</SignedInContext>
+      <SignedInContext value={signedIn}>
+        <LayerProviders value={provide}>{content}</LayerProviders>
+      </SignedInContext>
     </QueryClientProvider>
   );
+  return provide(children);
 }
 
 export function useSignedIn(): SignedIn {
