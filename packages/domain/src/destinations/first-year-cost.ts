@@ -59,6 +59,10 @@ export function amountOf(sum: Sum, city = ""): Range | null {
   return local === null ? null : asRange(local);
 }
 
+export function tuitionAfterScholarship({ tuition, scholarship }: OfferFees): number | null {
+  return tuition === null ? null : Math.max(0, tuition - (scholarship ?? 0));
+}
+
 interface Tuition {
   amount: number | Range | null;
   currency?: string | null;
@@ -72,9 +76,7 @@ function tuitionOf({ costs }: Guide, subject: CostSubject): Tuition {
     return { amount: tuition_per_year, currency, city };
   }
   const { offer, city } = subject;
-  if (!offer || offer.tuition === null) return { amount: null, city };
-  const amount = Math.max(0, offer.tuition - (offer.scholarship ?? 0));
-  return { amount, currency: offer.currency, city };
+  return { amount: offer && tuitionAfterScholarship(offer), currency: offer?.currency, city };
 }
 
 /** Some parts of a cost added up, such as all but tuition. */
