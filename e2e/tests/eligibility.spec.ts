@@ -13,6 +13,7 @@ const choose = (page, name, label) => page.getByRole("combobox", { name }).selec
 const field = (page, name) => page.getByRole("textbox", { name });
 const save = (page) => page.getByRole("button", { name: "Save and check eligibility" }).click();
 const counts = (page) => page.getByRole("status").filter({ hasText: /\d (eligible|border|not)/ });
+const openRow = (page, name) => cardOf(page, name).getByRole("button", { expanded: false }).click();
 const savedFigures = async (student) => (await student.call(getEligibility)).qualification;
 
 test("Acceptance 2: eligibility results", async ({ people, open }) => {
@@ -21,7 +22,8 @@ test("Acceptance 2: eligibility results", async ({ people, open }) => {
   await page.getByRole("link", { name: "Check my eligibility" }).click();
   await choose(page, "Highest education", "Bachelor's degree");
   await field(page, "Grade percentage").fill("72%");
-  await page.getByLabel("Year of passing").fill("2025");
+  await page.getByLabel("Year of passing").fill(String(new Date().getFullYear() - 1));
+  await field(page, "Study gap in years").fill("0");
   await choose(page, "English test", "IELTS");
   await field(page, "IELTS score").fill(" 6,5 ");
   await choose(page, "Target level", "Master's (PG)");
@@ -34,7 +36,7 @@ test("Acceptance 2: eligibility results", async ({ people, open }) => {
     await expect(cardOf(page, name)).toContainText("Eligible");
     await expect(cardOf(page, name)).toContainText(/72% meets \d\d% · IELTS 6.5 meets 6.5/);
   }
-  await cardOf(page, "Canada").getByRole("button").click();
+  await openRow(page, "Canada");
   await expect(cardOf(page, "Canada")).toContainText("Grade meets 65%: you have 72%");
   await expect(page.getByText("not an admission or visa decision")).toBeVisible();
   await expectAccessible(page);
@@ -54,8 +56,9 @@ test("Acceptance 3: borderline without an English test", async ({ people, open }
   await expect(counts(page)).toHaveText("8 borderline");
   for (const name of NAMES) {
     await expect(cardOf(page, name)).toContainText("No English test yet");
-    await expect(cardOf(page, name)).toContainText("With IELTS 6.5 you would be eligible");
   }
+  await openRow(page, "UK");
+  await expect(cardOf(page, "UK")).toContainText("With IELTS 6.5 you would be eligible");
   await expect(page.getByText("Eligible", { exact: true })).toHaveCount(0);
   await page.getByRole("link", { name: "Prepare for IELTS" }).click();
   await expect(page).toHaveURL(/\/test-prep/);
@@ -104,6 +107,7 @@ test("typed figures outlive a failed save and a slip of the thumb", async ({ peo
   await goOnline(page);
   await expect(page.getByText("Offline ·")).toBeHidden();
   await save(page);
+  await openRow(page, "Canada");
   await expect(cardOf(page, "Canada")).toContainText("With 65% you would be eligible");
 });
 
@@ -128,6 +132,7 @@ test("other scores can be tried, and nothing is saved", async ({ people, open })
   const { student } = await qualifiedPair(people, { english_test: "PTE", english_score: 50 });
   const page = await open(student, "/eligibility");
   await expect(cardOf(page, "Australia")).toContainText("your PTE 50 converts to IELTS 6.0");
+  await openRow(page, "Australia");
   await expect(cardOf(page, "Australia")).toContainText("With PTE 55 you would be eligible");
 
   await page.getByRole("button", { name: "Try other scores" }).click();
@@ -135,7 +140,10 @@ test("other scores can be tried, and nothing is saved", async ({ people, open })
   await expect(counts(page)).toHaveText("8 eligible");
   await choose(page, "English test", "None");
   await expect(counts(page)).toHaveText("8 borderline");
-  await choose(page, "English test", "PTE");
+  await choose(page, "English test", "TOEFL");
+  await expect(field(page, "TOEFL score")).toHaveValue("");
+  await expect(counts(page)).toBeHidden();
+  await field(page, "TOEFL score").fill("90");
   await expect(counts(page)).toHaveText("8 eligible");
   await field(page, "Grade percentage").fill("59.99");
   await expect(cardOf(page, "Canada")).toContainText("Not eligible");
@@ -150,6 +158,7 @@ test("a long gap has no remedy, and leads to the counsellor", async ({ people, o
   const { student } = await qualifiedPair(people, { gap_years: 6, passing_year: 2019 });
   const page = await open(student, "/eligibility");
   await expect(counts(page)).toHaveText("8 not eligible");
+  await openRow(page, "Australia");
   await expect(cardOf(page, "Australia")).toContainText("No retake or other level would change");
   await cardOf(page, "Australia").getByRole("link", { name: "Ask my counsellor" }).click();
   await expect(page).toHaveURL(/\/messages/);
@@ -161,7 +170,7 @@ test("a save elsewhere reaches the student's and the counsellor's screens", asyn
 }) => {
   const { student, counsellor } = await qualifiedPair(people);
   const page = await open(student, "/eligibility");
-  const desk = await open(counsellor, `/staff/students/${student.id}?section=profile`, DESK);
+  const desk = await open(counsellor, `/staff/students/${student.id}?section=advice`, DESK);
   await expect(counts(page)).toHaveText("8 eligible");
   await expect(counts(desk)).toHaveText("8 eligible");
 
@@ -169,7 +178,7 @@ test("a save elsewhere reaches the student's and the counsellor's screens", asyn
   await student.call(saveQualification, { body: { ...body, grade_pct: 62 } });
   for (const screen of [page, desk]) {
     await expect(cardOf(screen, "Canada")).toContainText("Grade below 65%: you have 62%");
-    await expect(cardOf(screen, "Europe")).toContainText("Germany asks for 70% for UG");
+    await expect(cardOf(screen, "Europe")).toContainText("Germany asks for 70%");
   }
   await expect(desk.getByText("Class XII", { exact: true })).toBeVisible();
   await expectAccessible(desk);

@@ -1,76 +1,59 @@
-import { guideSchema } from "@overseas/domain/destinations/guide";
+import { listDestinations } from "@overseas/domain/destinations/endpoints";
+import { getEligibility } from "@overseas/domain/eligibility/endpoints";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, Share } from "react-native";
+import { SAMPLE_DESTINATIONS } from "@/features/destinations/testing/sample-destinations";
+import { SAMPLE_FACTS, sampleEligibility } from "@/features/eligibility/testing/sample-eligibility";
 import { renderSignedIn } from "@/session/testing/render-signed-in";
-import { Comparison } from "./comparison";
-import { GuidePage } from "./guide-page";
+import { CompareScreen } from "./compare-screen";
+import { DestinationScreen } from "./destination-screen";
 
-const typical = { standing: "typical", applies: "as_of", date: "2026" };
-const fact = (label, value, basis = typical) => ({ label, value, basis });
-const minimum = { min_grade_pct: 60, min_ielts: 6 };
-const GUIDE = guideSchema.parse({
-  destination: "europe",
-  name: "Europe",
-  tagline: "Many systems",
-  reviewed_on: "2027-01-06",
-  overview: ["Pick the country first."],
-  changes: [
-    fact("Funds", "May rise", { standing: "unsettled", applies: "as_of", date: "2026-11" }),
-  ],
-  popular_courses: ["Computing"],
-  intakes: {
-    starts: [{ month: 9, main: true, months_ahead: { low: 6, high: 10 }, note: "Most courses." }],
-    basis: typical,
-    facts: [],
-  },
-  entry: {
-    thresholds: {
-      UG: { ...minimum, stricter: [{ country: "Germany", min_grade_pct: 70 }] },
-      PG: minimum,
-      diploma: minimum,
-    },
-    basis: typical,
-    facts: [],
-  },
-  costs: {
-    tuition: {
-      UG: null,
-      PG: { per_year: { low: 0, high: 20_000 }, basis: typical },
-      diploma: null,
-    },
-    living_funds: fact("Living funds to show", "EUR 992 a month"),
-    facts: [],
-  },
-  visa: {
-    name: "National visa",
-    fee: fact("Visa fee", "EUR 75", { standing: "rule", applies: "from", date: "2026-08-01" }),
-    facts: [],
-    steps: [{ title: "Apply", detail: "At the mission." }],
-    documents: [{ key: "aps", label: "APS certificate", category: "visa", detail: "From APS." }],
-    basis: typical,
-  },
-  work: { during: fact("During", "Part-time"), after: fact("After", "18 months"), facts: [] },
-  countries: [],
-  official_links: [{ label: "APS India", url: "https://example.com/" }],
-});
+jest.mock("expo-router", () => ({
+  ...jest.requireActual("expo-router"),
+  useLocalSearchParams: () => ({ id: "europe", ids: "europe,uk" }),
+}));
 
-test("a guide says how far each figure can be trusted, and opens the official site", async () => {
+const answers = new Map([
+  [listDestinations, SAMPLE_DESTINATIONS],
+  [getEligibility, sampleEligibility(SAMPLE_FACTS, 9_000_000)],
+]);
+const open = (element) => renderSignedIn(element, { answer: (endpoint) => answers.get(endpoint) });
+
+test("a guide opens with the answer, and each figure says how far it can be trusted", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
-  await renderSignedIn(<GuidePage guide={GUIDE} />, {
-    answer: () => ({ qualification: null, items: [] }),
-  });
-  expect(await screen.findByText("Check my eligibility")).toBeOnTheScreen();
-  for (const text of ["Unsettled, as of Nov 2026", "From 1 Aug 2026", "70% for UG"]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+  await open(<DestinationScreen />);
+  for (const text of [
+    "Borderline",
+    "₹12–32 lakh",
+    "Unknown and extra: visa fee",
+    "Unsettled, as of Nov 2026",
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   }
-  expect(screen.getByText(/^Next intake: Sep 20\d\d$/)).toBeOnTheScreen();
+  expect(screen.queryByText("Within budget")).toBeNull();
+  await fireEvent.press(screen.getByText("Can we pay?"));
+  expect(screen.getByText("From 1 Aug 2026")).toBeOnTheScreen();
+  await fireEvent.press(screen.getByText("Entry"));
+  expect(screen.getByText("70% for UG")).toBeOnTheScreen();
   await fireEvent.press(screen.getByText("APS India"));
   expect(openURL).toHaveBeenCalledWith("https://example.com/");
 });
 
-test("a compared figure is read aloud with its destination, in that destination's currency", async () => {
-  const guides = [GUIDE, { ...GUIDE, destination: "uk", name: "UK" }];
-  await renderSignedIn(<Comparison guides={guides} level="PG" results={[]} />);
-  expect(screen.getByLabelText("Europe: EUR 0 to 20,000. Typical, 2026")).toBeOnTheScreen();
-  expect(screen.getByLabelText("UK: GBP 0 to 20,000. Typical, 2026")).toBeOnTheScreen();
+test("a guide's summary is shared as plain text, which says that its rates are old", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await open(<DestinationScreen />);
+  await fireEvent.press(await screen.findByLabelText("Share this summary"));
+  const [{ message }] = share.mock.lastCall;
+  expect(message).toContain(
+    "\nLiving funds to show: EUR 12,000, about ₹12 lakh\nVisa fee: Set by each country\n",
+  );
+  expect(message).toContain("At rates of 1 Jan 2020, which are old");
+});
+
+test("a compared figure is read aloud with its destination, in rupees and its own currency", async () => {
+  await open(<CompareScreen />);
+  expect(
+    await screen.findByLabelText("Europe: ₹0–20 lakh. EUR 0–20,000 · Typical, 2026"),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("UK: ₹0–25 lakh. GBP 0–20,000 · Typical, 2026")).toBeOnTheScreen();
 });
