@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { glob } from "node:fs/promises";
+import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 import { fileSweep } from "@overseas/api/features";
 import type { Installation } from "../harness/installation.ts";
@@ -62,7 +64,7 @@ async function auditFiles(
 ): Promise<Pick<Audit, "uploads" | "straysSwept">> {
   const platform = await installation.platform();
   const storedKeys = async (): Promise<string[]> =>
-    (await Array.fromAsync(platform.files.keys())).sort();
+    (await Array.fromAsync(glob("*/*", { cwd: join(installation.dataDir, "files") }))).sort();
   const before = await storedKeys();
   await fileSweep.run({ ...platform, now: () => new Date(Date.now() + PAST_THE_GRACE_MS) });
 

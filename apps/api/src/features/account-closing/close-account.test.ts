@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { text } from "node:stream/consumers";
 import {
   deleteAccount,
   getProfile,
@@ -26,6 +25,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { jobs } from "../../features.ts";
 import { startJobs } from "../../platform/jobs.ts";
 import { sampleBatch, sampleVisit } from "../../testing/sample-events.ts";
+import { storedFiles } from "../../testing/document-steps.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { applications, statusEvents } from "../applications/tables.ts";
 import { profiles } from "../profiles/tables.ts";
@@ -103,8 +103,7 @@ async function everything() {
     for (const { row } of await query(`select t::text as row from ${name} t`))
       found.push(`${name} ${row}`);
   }
-  for await (const key of platform.files.keys())
-    found.push(`${key} ${await text(await platform.files.get(key))}`);
+  for (const [key, bytes] of storedFiles(platform)) found.push(`${key} ${bytes.toString()}`);
   return found;
 }
 
