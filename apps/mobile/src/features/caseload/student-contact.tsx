@@ -1,15 +1,16 @@
 import { useLingui } from "@lingui/react/macro";
-import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconMail from "@tabler/icons-react-native/IconMail";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import type { ReactElement } from "react";
 import { formatDate } from "@/ui/format-date";
+import { formatPhone } from "@/ui/format-phone";
 import { dial, openLink } from "@/ui/open-link";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
+import type { Student } from "./use-students";
 
-export function StudentContact({ student }: { student: StudentSummary }): ReactElement {
+export function StudentContact({ student }: { student: Student }): ReactElement {
   const { t } = useLingui();
   const { phone, email, branch_name } = student;
   const joined = formatDate(student.created_at);
@@ -19,7 +20,7 @@ export function StudentContact({ student }: { student: StudentSummary }): ReactE
         <Row
           icon={IconPhone}
           tone="green"
-          title={phone}
+          title={formatPhone(phone)}
           subtitle={t`Call`}
           onPress={() => dial(phone)}
         />

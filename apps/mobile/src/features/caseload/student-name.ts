@@ -1,6 +1,11 @@
 import { t } from "@lingui/core/macro";
-import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
+import type { StudentLabel } from "@overseas/domain/caseload/student-label";
 
-export function studentName({ full_name, email, phone }: StudentSummary): string {
-  return full_name ?? email ?? phone ?? t`New student`;
+export function studentName({ full_name }: Pick<StudentLabel, "full_name">): string {
+  return full_name ?? t`New student`;
+}
+
+/** With what tells them from a namesake: "Rahul Kumar ··4410". */
+export function markedName(student: StudentLabel): string {
+  return [studentName(student), student.name_mark].filter(Boolean).join(" ");
 }

@@ -1,71 +1,121 @@
 import { useLingui } from "@lingui/react/macro";
+import type { Moment } from "@overseas/domain/applications/moment";
+import type { StudentFilter } from "@overseas/domain/caseload/filters";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
-import IconCheck from "@tabler/icons-react-native/IconCheck";
-import IconClock from "@tabler/icons-react-native/IconClock";
 import IconFile from "@tabler/icons-react-native/IconFile";
 import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
-import IconRoute from "@tabler/icons-react-native/IconRoute";
-import IconUserShare from "@tabler/icons-react-native/IconUserShare";
 import type { ReactElement } from "react";
-import { statusName } from "@/features/applications/status-words";
-import { daysLeft } from "@/features/applications/urgency";
+import { StyleSheet, View } from "react-native";
+import { dueWords } from "@/features/applications/steps/step-words";
+import { useUnreadIn } from "@/features/messages/use-thread";
 import { Avatar } from "@/ui/avatar";
-import { formatElapsed } from "@/ui/format-date";
-import { Row } from "@/ui/row";
+import { Flag } from "@/ui/flag";
+import { formatCount } from "@/ui/format-count";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
-import type { Action } from "@/ui/touchable";
-import { studentName } from "./student-name";
+import { Text } from "@/ui/text";
+import { radius, size, space } from "@/ui/tokens";
+import { type Action, Touchable } from "@/ui/touchable";
+import { useColors } from "@/ui/use-colors";
+import { useIsCramped } from "@/ui/use-is-cramped";
+import { applicationToOpen, matchedApplication } from "./row-subject";
+import { matchWords, pressingWords } from "./row-words";
+import { markedName, studentName } from "./student-name";
 
-interface StudentRowProps extends Action {
+/** How a student is opened: on a page of their own, or beside the list. */
+export type StudentOpener = (link: { id: string; application_id?: string }) => Action;
+
+interface StudentRowProps {
   student: StudentSummary;
+  filter: StudentFilter;
+  moment: Moment;
+  opener: StudentOpener;
   selected: boolean;
-  /** One row of the list takes the Tab key; the arrow keys reach the rest. */
-  tabIndex: 0 | -1;
-  now: Date;
+  /** The Tab key skips the other rows, which the arrow keys reach. */
+  isTabStop: boolean;
 }
 
-export function StudentRow({ student, now, ...rest }: StudentRowProps): ReactElement {
+export function StudentRow({
+  student,
+  filter,
+  moment,
+  opener,
+  selected,
+  isTabStop,
+}: StudentRowProps): ReactElement {
   const { t } = useLingui();
-  const { applications, waiting_since } = student;
-  const [leading] = applications;
-  const wait = waiting_since && formatElapsed(waiting_since, now);
-  const standing = leading ? statusName(leading.status) : t`No applications`;
-  const name = studentName(student);
+  const colors = useColors();
+  const cramped = useIsCramped();
+  const unread = useUnreadIn(student.id, student.unread_messages);
+  const { id, name_mark, pressing, pending_documents: pending } = student;
+
+  const words = pressingWords(student, moment);
+  const matched = matchedApplication(student, filter);
+  const match = matched && matchWords(matched, filter);
+  const due =
+    (pressing?.group === "overdue" || pressing?.group === "soon") &&
+    dueWords({ ...pressing.step, due_time: null }, moment.today);
+  const spoken = [
+    markedName(student),
+    words,
+    due,
+    unread > 0 && t`${unread} unread`,
+    pending > 0 && t`${pending} pending`,
+    match,
+  ];
+  const caption = {
+    variant: "caption",
+    color: "muted",
+    numberOfLines: cramped ? undefined : 1,
+  } as const;
+
   return (
-    <Row
-      {...rest}
-      title={name}
-      subtitle={wait ? t`${standing} · waiting ${wait}` : standing}
-      leading={<Avatar name={name} />}
+    <Touchable
+      {...opener({ id, application_id: applicationToOpen(student, filter) })}
+      aria-label={spoken.filter(Boolean).join(", ")}
+      aria-current={selected}
+      tabIndex={isTabStop ? 0 : -1}
+      style={[
+        styles.row,
+        !cramped && styles.oneLine,
+        selected && { backgroundColor: colors.blueTint },
+      ]}
     >
-      {(wait || student.unread_messages > 0) && <Reasons student={student} now={now} />}
-    </Row>
+      {!cramped && <Avatar name={studentName(student)} />}
+      <View style={!cramped && styles.words}>
+        <Text variant="strong">
+          {studentName(student)}
+          {name_mark && <Text variant="caption" color="muted">{` ${name_mark}`}</Text>}
+        </Text>
+        <Text {...caption}>{words}</Text>
+        {matched && (
+          <Stack row gap="xs">
+            <Flag destination={matched.institute.destination} width={16} />
+            <Text {...caption} color="ink">
+              {match}
+            </Text>
+          </Stack>
+        )}
+      </View>
+      <Stack row wrap gap="xs" style={!cramped && styles.tags}>
+        {unread > 0 && <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />}
+        {pending > 0 && <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />}
+        {due ? <Tag tone={pressing.group === "overdue" ? "red" : "amber"} label={due} /> : null}
+      </Stack>
+    </Touchable>
   );
 }
 
-/** Why the student is waiting. */
-function Reasons({ student, now }: Pick<StudentRowProps, "student" | "now">): ReactElement {
-  const { t } = useLingui();
-  const { unread_messages: unread, pending_documents: pending } = student;
-  const steps = student.applications.flatMap(({ next_step }) => next_step ?? []);
-  const days = Math.min(...steps.map((step) => daysLeft(step, now)));
-  const mine = steps.filter(({ owner }) => owner === "counsellor");
-  const toConfirm = mine.some(({ done_by_student }) => done_by_student);
-  return (
-    <Stack row wrap gap="xs">
-      {unread > 0 && <Tag icon={IconMessageCircle} tone="blue" label={t`${unread} unread`} />}
-      {unread === 0 && student.awaiting_reply && (
-        <Tag icon={IconMessageCircle} tone="blue" label={t`Needs a reply`} />
-      )}
-      {pending > 0 && <Tag icon={IconFile} tone="amber" label={t`${pending} pending`} />}
-      {days < 0 && <Tag icon={IconClock} tone="red" label={t`Step overdue`} />}
-      {days === 0 && <Tag icon={IconClock} tone="amber" label={t`Step due today`} />}
-      {toConfirm && <Tag icon={IconCheck} tone="green" label={t`Step to confirm`} />}
-      {days > 0 && !toConfirm && mine.length > 0 && (
-        <Tag icon={IconRoute} tone="amber" label={t`Your step`} />
-      )}
-      {student.handed_over && <Tag icon={IconUserShare} tone="violet" label={t`Handed over`} />}
-    </Stack>
-  );
-}
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.control,
+    paddingVertical: 6,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.tile,
+    outlineOffset: -2,
+  },
+  oneLine: { flexDirection: "row", alignItems: "center" },
+  words: { flex: 1, marginStart: space.md, marginEnd: space.xs },
+  tags: { maxWidth: "42%", justifyContent: "flex-end" },
+});

@@ -1,75 +1,44 @@
 import { useLingui } from "@lingui/react/macro";
-import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "@/ui/text";
-import { radius, size, space } from "@/ui/tokens";
-import { Touchable } from "@/ui/touchable";
-import { useColors } from "@/ui/use-colors";
+import { useUnreadIn } from "@/features/messages/use-thread";
+import { Chip } from "@/ui/chip";
+import { ChipLine } from "@/ui/chip-line";
+import { formatCount } from "@/ui/format-count";
+import type { Student } from "./use-students";
 
-export const SECTIONS = ["applications", "messages", "documents", "profile"] as const;
+export const SECTIONS = ["applications", "messages", "documents", "advice", "notes"] as const;
 export type SectionName = (typeof SECTIONS)[number];
 
 interface StudentSectionsProps {
-  student: StudentSummary;
+  student: Student;
   value: SectionName;
   onChange: (section: SectionName) => void;
 }
 
-/** The four parts of a student's page, in a bar that wraps on the smallest phones. */
 export function StudentSections({ student, value, onChange }: StudentSectionsProps): ReactElement {
   const { t } = useLingui();
-  const colors = useColors();
+  const unread = useUnreadIn(student.id, student.unread_messages);
   const sections: Record<SectionName, { label: string; count?: number }> = {
-    applications: { label: t`Applications` },
-    messages: { label: t`Messages`, count: student.unread_messages },
+    applications: { label: t`Applications`, count: student.applications.length },
+    messages: { label: t`Messages`, count: unread },
     documents: { label: t`Documents`, count: student.pending_documents },
-    profile: { label: t`Profile` },
+    advice: { label: t`Advice` },
+    notes: { label: t`Private notes`, count: student.private_notes },
   };
   return (
-    <View
-      role="tablist"
-      aria-label={t`Sections`}
-      style={[styles.bar, { backgroundColor: colors.well }]}
-    >
+    <ChipLine role="tablist" label={t`Sections`}>
       {SECTIONS.map((name) => {
-        const { label, count = 0 } = sections[name];
-        const isOpen = name === value;
+        const { label, count } = sections[name];
         return (
-          <Touchable
+          <Chip
             key={name}
             role="tab"
-            aria-selected={isOpen}
+            label={count ? `${label} ${formatCount(count)}` : label}
+            selected={name === value}
             onPress={() => onChange(name)}
-            style={[styles.tab, isOpen && { backgroundColor: colors.ink }]}
-          >
-            <Text variant="captionStrong" color={isOpen ? "page" : "ink"}>
-              {label}
-              {count > 0 && (
-                <Text variant="captionStrong" color={isOpen ? "page" : "blue"}>{` ${count}`}</Text>
-              )}
-            </Text>
-          </Touchable>
+          />
         );
       })}
-    </View>
+    </ChipLine>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    padding: space.xxs,
-    borderRadius: size.target / 2 + space.xxs,
-  },
-  tab: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    minHeight: size.target,
-    paddingHorizontal: 6,
-    borderRadius: radius.pill,
-    outlineOffset: 0,
-  },
-});

@@ -1,11 +1,9 @@
-import type { ApiError } from "@overseas/client/api-error";
-import type { Status } from "@overseas/domain/applications/status";
 import { getStudent, listStudents } from "@overseas/domain/caseload/endpoints";
+import { isListed, type StudentFilter } from "@overseas/domain/caseload/filters";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import type { ResponseOf } from "@overseas/domain/contract/endpoint";
 import {
   type InfiniteData,
-  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQueryClient,
@@ -13,46 +11,68 @@ import {
 } from "@tanstack/react-query";
 import { useApi } from "@/session/use-api";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
+import { useSteady } from "@/ui/use-steady";
+import { caseloadKeys } from "./caseload-keys";
+import { keepingOf, rowsOf } from "./paged-list";
 
-export type CaseloadFilter = "all" | "waiting" | Status;
-type Pages = InfiniteData<ResponseOf<typeof listStudents>>;
+export type StudentPages = InfiniteData<ResponseOf<typeof listStudents>>;
+export type Student = ResponseOf<typeof getStudent>;
 
-const LISTS = ["caseload", "list"] as const;
+export function studentsIn(...lists: (StudentPages | undefined)[]): StudentSummary[] {
+  return rowsOf(lists, ({ id }) => id);
+}
 
-export function useStudents(
-  filter: CaseloadFilter,
-  q = "",
-): UseInfiniteQueryResult<Pages, ApiError> {
+export function useStudentPages(
+  filter: StudentFilter,
+  enabled = true,
+): UseInfiniteQueryResult<StudentPages> {
   const api = useApi();
-  const narrowed =
-    filter === "waiting"
-      ? ({ waiting: "true" } as const)
-      : { status: filter === "all" ? undefined : filter };
   return useInfiniteQuery({
-    queryKey: [...LISTS, filter, q],
+    queryKey: caseloadKeys.list(filter),
     queryFn: ({ pageParam, signal }) =>
-      api.call(listStudents, { query: { ...narrowed, q, cursor: pageParam }, signal }),
+      api.call(listStudents, { query: { ...filter, cursor: pageParam }, signal }),
     initialPageParam: "",
     getNextPageParam: ({ next }) => next,
-    placeholderData: keepPreviousData,
-    ...(q !== "" && { gcTime: 60_000, meta: { persist: false } }),
+    enabled,
+    ...keepingOf(filter),
   });
 }
 
+interface StudentList {
+  query: UseInfiniteQueryResult<StudentPages>;
+  students: StudentSummary[];
+  counts: Pick<ResponseOf<typeof listStudents>["counts"], "all" | "for_today"> | undefined;
+}
+
+/** The list as it is shown. Until the server answers a search or filter, the saved list stands in, filtered here. */
+export function useStudents(filter: StudentFilter): StudentList {
+  const query = useStudentPages(filter);
+  const saved = useStudentPages({}, false).data;
+  const answer = useSteady(query.data, JSON.stringify(filter));
+  return {
+    query,
+    students: answer
+      ? studentsIn(answer)
+      : studentsIn(saved).filter((student) => isListed(student, filter)),
+    counts: (answer ?? saved)?.pages[0]?.counts,
+  };
+}
+
 /** Starts from the student's row in a loaded list, so that their page opens at once, and offline. */
-export function useStudent(id: string): UseQueryResult<StudentSummary> {
+export function useStudent(id: string): UseQueryResult<Student> {
   const queryClient = useQueryClient();
+  function fromLists(): Student | undefined {
+    const lists = queryClient.getQueriesData<StudentPages>({ queryKey: caseloadKeys.lists });
+    return studentsIn(...lists.map(([, list]) => list)).find((student) => student.id === id);
+  }
   return useEndpointQuery(
-    ["caseload", id],
+    caseloadKeys.student(id),
     getStudent,
     { params: { id } },
     {
-      initialData: () =>
-        queryClient
-          .getQueriesData<Pages>({ queryKey: LISTS })
-          .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-          .find((student) => student.id === id),
+      initialData: fromLists,
       initialDataUpdatedAt: 0,
+      staleTime: ({ state }) => (state.dataUpdatedAt === 0 ? 0 : Infinity),
     },
   );
 }

@@ -5,19 +5,27 @@ import IconDots from "@tabler/icons-react-native/IconDots";
 import IconInbox from "@tabler/icons-react-native/IconInbox";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import type { ReactElement } from "react";
+import { useDueCount } from "@/features/caseload/due/use-agenda";
+import { ListFilterProvider } from "@/features/caseload/list-filter";
+import { useGuides } from "@/features/destinations/use-guides";
 import { RoleTabs } from "@/ui/role-tabs";
 
 export function StaffTabs(): ReactElement {
   const { t } = useLingui();
+  const due = useDueCount();
+  // So that a guide first opened offline is there.
+  useGuides();
   return (
-    <RoleTabs
-      tabs={[
-        { name: "(caseload)", label: t`Students`, icon: IconUsers, symbol: "person.2" },
-        { name: "(due)", label: t`Due`, icon: IconCalendarDue, symbol: "checklist" },
-        { name: "(inbox)", label: t`Inbox`, icon: IconInbox, symbol: "tray" },
-        { name: "(events)", label: t`Events`, icon: IconCalendarEvent, symbol: "calendar" },
-        { name: "(more)", label: t`More`, icon: IconDots, symbol: "ellipsis" },
-      ]}
-    />
+    <ListFilterProvider>
+      <RoleTabs
+        tabs={[
+          { name: "(caseload)", label: t`Students`, icon: IconUsers, symbol: "person.2" },
+          { name: "(due)", label: t`Due`, icon: IconCalendarDue, symbol: "checklist", count: due },
+          { name: "(inbox)", label: t`Inbox`, icon: IconInbox, symbol: "tray" },
+          { name: "(events)", label: t`Events`, icon: IconCalendarEvent, symbol: "calendar" },
+          { name: "(more)", label: t`More`, icon: IconDots, symbol: "ellipsis" },
+        ]}
+      />
+    </ListFilterProvider>
   );
 }

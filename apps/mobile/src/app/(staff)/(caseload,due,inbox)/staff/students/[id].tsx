@@ -1,1 +1,1 @@
-export { CaseloadScreen as default } from "@/features/caseload/caseload-screen";
+export { StudentScreen as default } from "@/features/caseload/student-screen";
