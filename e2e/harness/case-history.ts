@@ -40,7 +40,7 @@ export async function writeCaseHistory(cast: Cast): Promise<Person> {
     body: {
       institute_id: (await cast.institute()).id,
       course: "MSc Data Science",
-      intake: "Sep 2027",
+      intake: `Sep ${new Date().getFullYear() + 1}`,
     },
   });
   await counsellor.call(moveApplication, {
@@ -77,6 +77,7 @@ export async function expectCaseHistory(url: string): Promise<Caller & { refresh
     {
       course: "MSc Data Science",
       status: "submitted",
+      next_step: { text: "A decision on the application", owner: "institute", due_on: null },
       events: [{ kind: "created" }, { note: NOTE }],
     },
   ]);

@@ -20,6 +20,11 @@ export const USUAL_STEPS: Partial<Record<Status, UsualStep>> = {
   visa_filed: { kind: "task", text: "A decision on the visa", owner: "visa_office" },
 };
 
+/** What comes of finishing a status's usual step by hand, so that the application stays on the Due list. */
+export const FOLLOWING_STEPS: Partial<Record<Status, UsualStep>> = {
+  offer_accepted: { kind: "task", text: "File the visa", owner: "counsellor" },
+};
+
 /** A move forward finishes the usual step of the status that it leaves. Closing drops every step. */
 export function settledBy(
   { status, steps }: { status: Status; steps: readonly Step[] },

@@ -2,7 +2,6 @@ import type { Application, StatusEvent } from "@overseas/domain/applications/app
 import type { moveApplication, takeBackMove } from "@overseas/domain/applications/endpoints";
 import { standingMoves } from "@overseas/domain/applications/history";
 import { offerTerms } from "@overseas/domain/applications/offer";
-import type { NewOffer } from "@overseas/domain/applications/offer";
 import { isFinal, movesFrom } from "@overseas/domain/applications/status";
 import { isUnfinished } from "@overseas/domain/applications/step";
 import { settledBy } from "@overseas/domain/applications/usual-steps";
@@ -11,7 +10,7 @@ import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict } from "../../platform/refusal.ts";
 import { loadApplication } from "./load-applications.ts";
-import { setTerms } from "./offers.ts";
+import { refuseBadOffer, setTerms } from "./offers.ts";
 import { recordChange } from "./record-change.ts";
 import { refuseTwin, stale } from "./refusals.ts";
 import { Revision } from "./revision.ts";
@@ -34,14 +33,6 @@ export async function applyMove(
   if (to_status === "offer_received") {
     await setTerms(tx, revision, offer ?? {});
     detail.terms = offerTerms(revision.application);
-  }
-}
-
-/** For a request that brings no offer: terms that came with it would be lost in silence. */
-export function refuseStrayTerms(offer: NewOffer | null | undefined): void {
-  const terms = Object.values(offer ?? {}).flat();
-  if (terms.some((term) => term !== null && term !== "")) {
-    throw badFields({ offer: "An offer's terms go with the move to Offer received" });
   }
 }
 
@@ -81,7 +72,7 @@ export function moveStatus(
         "An open application moves one step at a time, or is refused or withdrawn",
       );
     }
-    if (move.to_status !== "offer_received") refuseStrayTerms(move.offer);
+    refuseBadOffer(move.offer, [move.to_status]);
     await applyMove(tx, revision, move);
     return withdrawOthers(tx, revision, move.withdraw_ids ?? []);
   });
@@ -118,7 +109,7 @@ export function takeBack(
   return recordChange(platform, author, { id, eventId }, async (revision, tx) => {
     const move = standingMoves(revision.application.events).at(-1);
     if (move?.id !== move_id || !move.from_status) throw stale();
-    if (isFinal(move.to_status)) await refuseTwin(tx, revision.application);
+    if (isFinal(move.to_status)) await refuseTwin(tx, revision.application, move.at);
 
     dropWhatItBrought(revision, move);
     reopenWhatItSettled(revision, move);

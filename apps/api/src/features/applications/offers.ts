@@ -2,6 +2,7 @@ import type { Application } from "@overseas/domain/applications/application";
 import type { editOffer } from "@overseas/domain/applications/endpoints";
 import { offerStep, offerTerms } from "@overseas/domain/applications/offer";
 import type { Choice, NewOffer, OfferTerms } from "@overseas/domain/applications/offer";
+import type { Status } from "@overseas/domain/applications/status";
 import type { Step } from "@overseas/domain/applications/step";
 import { REPLY_STEP } from "@overseas/domain/applications/usual-steps";
 import { editBetween } from "@overseas/domain/contract/edit";
@@ -12,6 +13,7 @@ import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict } from "../../platform/refusal.ts";
+import type { Refusal } from "../../platform/refusal.ts";
 import { refuseClash } from "../../platform/refuse-clash.ts";
 import { institutes } from "../institutes/tables.ts";
 import { recordChange } from "./record-change.ts";
@@ -46,20 +48,34 @@ function matchDepositStep(revision: Revision, before: OfferTerms, terms: OfferTe
   }
 }
 
-function refuseBadTerms({ application }: Revision, given: Partial<OfferTerms>): void {
-  const { tuition, scholarship, deposit } = { ...offerTerms(application), ...given };
+/** What the schema cannot judge. `path` is where the request holds the terms, for the field's name. */
+function refuseBadTerms(
+  given: Partial<OfferTerms>,
+  path: "" | "offer.",
+  standing?: OfferTerms,
+): void {
+  const { tuition, scholarship, deposit } = { ...standing, ...given };
+  const bad = (name: keyof OfferTerms, message: string): Refusal =>
+    badFields({ [path + name]: message });
   if (given.currency && !CURRENCIES.has(given.currency)) {
-    throw badFields({ currency: "That is not a currency's code. Try one such as GBP" });
+    throw bad("currency", "That is not a currency's code. Try one such as GBP");
   }
-  if (scholarship && tuition !== null && scholarship > tuition) {
-    throw badFields({ scholarship: "A year's scholarship cannot be more than its tuition" });
+  if ((scholarship ?? 0) > (tuition ?? Infinity)) {
+    throw bad("scholarship", "A year's scholarship cannot be more than its tuition");
   }
-  if (given.deposit_by && deposit === 0) {
-    throw badFields({ deposit_by: "A deposit of 0 needs no date" });
-  }
-  const canReply = application.status === "offer_received" || offerStep(application, "reply");
-  if (given.reply_by && !canReply) {
-    throw badFields({ reply_by: "This offer has already been accepted" });
+  if (given.deposit_by && deposit === 0) throw bad("deposit_by", "A deposit of 0 needs no date");
+}
+
+/** Judges the `offer` of a request that makes these moves. Terms without their move would be lost in silence. */
+export function refuseBadOffer(offer: NewOffer | null | undefined, moves: readonly Status[]): void {
+  if (!offer) return;
+  if (moves.includes("offer_received")) refuseBadTerms(offer, "offer.");
+  else if (
+    Object.values(offer)
+      .flat()
+      .some((term) => term !== null && term !== "")
+  ) {
+    throw badFields({ offer: "An offer's terms go with the move to Offer received" });
   }
 }
 
@@ -77,7 +93,6 @@ export async function setTerms(
   revision: Revision,
   { conditions = [], ...given }: NewOffer,
 ): Promise<void> {
-  refuseBadTerms(revision, given);
   const { application } = revision;
   const before = offerTerms(application);
   const terms = { ...before, ...given };
@@ -107,6 +122,10 @@ export function correctTerms(
     refuseWithoutOffer(application);
     const before = offerTerms(application);
     refuseClash(before, was);
+    refuseBadTerms(given, "", before);
+    const canReply = application.status === "offer_received" || offerStep(application, "reply");
+    if (given.reply_by && !canReply)
+      throw badFields({ reply_by: "This offer has already been accepted" });
 
     await setTerms(tx, revision, given);
     const { was: terms_before, ...terms } = editBetween(before, offerTerms(application));

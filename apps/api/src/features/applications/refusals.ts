@@ -2,12 +2,13 @@ import { intakeProblem } from "@overseas/domain/applications/intake";
 import type { Moment } from "@overseas/domain/applications/moment";
 import { isFinal } from "@overseas/domain/applications/status";
 import { findTwin } from "@overseas/domain/applications/twins";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import { badFields, conflict } from "../../platform/refusal.ts";
 import type { Refusal } from "../../platform/refusal.ts";
 import type { StoredApplication } from "./revision.ts";
-import { applications } from "./tables.ts";
+import { applications, statusEvents } from "./tables.ts";
 
 export function stale(): Refusal {
   return conflict("stale", "This has just changed. Check it and try again");
@@ -32,8 +33,21 @@ export function refuseBadIntake(typed: string, { today }: Moment): void {
   if (intake) throw badFields({ intake });
 }
 
-/** Call it under the student's lock. No unique index can do this, since twins stored earlier stay. */
-export async function refuseTwin(tx: Db, application: StoredApplication): Promise<void> {
+function tookShapeSince(instant: string): SQL {
+  return sql`exists (select from ${statusEvents} e
+    where e.application_id = ${applications}.id and e.at >= ${instant}
+      and e.kind in ('created', 'details_changed', 'taken_back'))`;
+}
+
+/**
+ * Call it under the student's lock. No unique index can do this, since twins stored earlier stay.
+ * So one that is reopened minds only those started, edited or reopened since `closedAt`.
+ */
+export async function refuseTwin(
+  tx: Db,
+  application: StoredApplication,
+  closedAt?: string,
+): Promise<void> {
   const others = await tx
     .select()
     .from(applications)
@@ -42,6 +56,7 @@ export async function refuseTwin(tx: Db, application: StoredApplication): Promis
         eq(applications.student_id, application.student_id),
         eq(applications.institute_id, application.institute_id),
         ne(applications.id, application.id),
+        closedAt ? tookShapeSince(closedAt) : undefined,
       ),
     )
     .orderBy(applications.created_at);

@@ -19,7 +19,8 @@ import { requireStudent, studentMeant } from "../profiles/student-access.ts";
 import type { StudentLink } from "../profiles/student-access.ts";
 import { requireApplicant } from "./application-access.ts";
 import { loadApplication } from "./load-applications.ts";
-import { applyMove, refuseStrayTerms } from "./moves.ts";
+import { applyMove } from "./moves.ts";
+import { refuseBadOffer } from "./offers.ts";
 import { refuseBadIntake, refuseTwin } from "./refusals.ts";
 import { Revision } from "./revision.ts";
 import type { Author } from "./revision.ts";
@@ -74,7 +75,7 @@ export async function enterApplication(
     throw forbidden("Only a counsellor can set a status");
   }
   const path = STATUS_PATH.slice(1, STATUS_PATH.indexOf(status) + 1);
-  if (!path.includes("offer_received")) refuseStrayTerms(offer);
+  refuseBadOffer(offer, path);
 
   return transact(platform, async (tx) => {
     const student = await requireStudent(tx, author, studentMeant(author, student_id), {

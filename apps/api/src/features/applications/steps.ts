@@ -1,80 +1,27 @@
-import type {
-  Application,
-  StatusEvent,
-  StepSummary,
-} from "@overseas/domain/applications/application";
-import type { addStep, editStep } from "@overseas/domain/applications/endpoints";
-import { MAX_CONDITIONS, MAX_UNFINISHED_STEPS } from "@overseas/domain/applications/limits";
+import type { Application } from "@overseas/domain/applications/application";
+import type { addStep } from "@overseas/domain/applications/endpoints";
 import { daysSince } from "@overseas/domain/applications/moment";
 import { isUnfinished } from "@overseas/domain/applications/step";
 import type { Step } from "@overseas/domain/applications/step";
-import { editBetween } from "@overseas/domain/contract/edit";
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { eq } from "drizzle-orm";
-import type { Platform } from "../../platform/platform.ts";
-import { badFields, conflict, forbidden, notFound } from "../../platform/refusal.ts";
-import { refuseClash } from "../../platform/refuse-clash.ts";
 import { onlyRow } from "../../platform/database.ts";
+import type { Platform } from "../../platform/platform.ts";
+import { forbidden, notFound } from "../../platform/refusal.ts";
+import { refuseClash } from "../../platform/refuse-clash.ts";
 import { recordChange } from "./record-change.ts";
-import { refuseIfClosed, refuseWithoutOffer, stale } from "./refusals.ts";
-import type { Author, Revision, StoredApplication } from "./revision.ts";
+import { refuseIfClosed, stale } from "./refusals.ts";
+import {
+  addToTimeline,
+  refuseTimeWithoutDate,
+  requirePlace,
+  setFields,
+  setState,
+  summary,
+} from "./revise-step.ts";
+import type { StepEdit } from "./revise-step.ts";
+import type { Author, Revision } from "./revision.ts";
 import { steps } from "./tables.ts";
-
-type State = Step["state"];
-type StepEdit = BodyOf<typeof editStep>;
-type StepFields = Omit<StepEdit, "state" | "note" | "was">;
-
-/** From which state to which each side may take a step, and what the timeline calls that. */
-const TRANSITIONS: Record<
-  Author["role"],
-  Partial<Record<`${State} ${State}`, StatusEvent["kind"]>>
-> = {
-  student: {
-    "open claimed": "step_done",
-    "claimed open": "step_reopened",
-  },
-  counsellor: {
-    "open done": "step_done",
-    "open dropped": "step_dropped",
-    "claimed done": "step_confirmed",
-    "claimed open": "step_returned",
-    "claimed dropped": "step_dropped",
-    "done open": "step_reopened",
-    "dropped open": "step_reopened",
-  },
-};
-
-function summary({ text, owner, due_on, due_time, state }: Step): StepSummary {
-  return { text, owner, due_on, due_time, state };
-}
-
-function refuseTimeWithoutDate({ due_on, due_time }: StepFields): void {
-  if (due_time && !due_on) throw badFields({ due_time: "Give a date to go with the time" });
-}
-
-/** Refuses a step, just added or reopened, for which the application has no place. */
-function requirePlace(application: StoredApplication, { kind, usual_for }: Step): void {
-  if (usual_for && usual_for !== application.status) {
-    throw conflict("settled", "This step belongs to another status");
-  }
-  if (application.steps.filter(isUnfinished).length > MAX_UNFINISHED_STEPS) {
-    throw conflict(
-      "too_many",
-      `An application can have at most ${MAX_UNFINISHED_STEPS} unfinished steps`,
-    );
-  }
-  if (kind === "task") return;
-  refuseWithoutOffer(application);
-  const { length } = application.steps.filter(
-    (step) => step.kind === kind && step.state !== "dropped",
-  );
-  if (kind !== "condition" && length > 1) {
-    throw conflict("settled", "The offer has another step for this now");
-  }
-  if (length > MAX_CONDITIONS) {
-    throw conflict("too_many", `An offer can have at most ${MAX_CONDITIONS} conditions`);
-  }
-}
 
 /** The step's event shares its id, so that the same request sent again adds nothing. */
 export function createStep(
@@ -88,7 +35,7 @@ export function createStep(
     refuseIfClosed(revision.application);
     const step = revision.addStep({ kind, ...fields });
     requirePlace(revision.application, step);
-    revision.record({ id: step.id, kind: "step_set", detail: { step: summary(step) } });
+    addToTimeline(revision, step);
   });
 }
 
@@ -108,46 +55,6 @@ async function recordStepChange(
     refuseIfClosed(revision.application);
     revise(revision, onlyRow(revision.application.steps.filter(({ id }) => id === stepId)));
   });
-}
-
-function setState(revision: Revision, step: Step, state: State, note: StepEdit["note"]): Step {
-  if (state === step.state) return step;
-  const { application, author } = revision;
-  const kind = TRANSITIONS[author.role][`${step.state} ${state}`];
-  if (!kind) throw stale();
-  if (kind === "step_returned" && !note) throw badFields({ note: "Say what is still to be done" });
-
-  const returned_reason = kind === "step_returned" ? note : null;
-  const changed = revision.changeStep(step, { ...revision.entering(state), returned_reason });
-  if (!isUnfinished(step)) requirePlace(application, changed);
-  const detail: StatusEvent["detail"] = { step: summary(changed) };
-  // A reply that is open again has not been given.
-  if (step.kind === "reply" && state === "open" && application.offer?.choice) {
-    application.offer = { ...application.offer, choice: null };
-    detail.choice = null;
-  }
-  revision.record({ kind, note, detail });
-  return changed;
-}
-
-function setFields(
-  revision: Revision,
-  step: Step,
-  fields: StepFields,
-  note: StepEdit["note"],
-): Step {
-  const { was, ...changes } = editBetween(step, fields);
-  if (Object.keys(changes).length === 0) return step;
-  if (!isUnfinished(step)) throw conflict("finished", "This step is finished. Reopen it first");
-  refuseTimeWithoutDate({ due_on: step.due_on, ...changes });
-
-  // A new owner starts afresh, except that a student's choice stays with the counsellor.
-  const isChoice = step.kind === "reply" && step.state === "claimed";
-  const afresh = changes.owner && !isChoice ? revision.entering("open") : {};
-  const changed = revision.changeStep(step, { ...changes, ...afresh });
-  const detail = { step: summary(changed), step_before: summary(step) };
-  revision.record({ kind: "step_changed", note, detail });
-  return changed;
 }
 
 function refuseWrongRole({ role }: Author, step: Step, { state, ...fields }: StepEdit): void {
