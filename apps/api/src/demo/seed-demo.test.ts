@@ -5,7 +5,7 @@ import { offerTerms } from "@overseas/domain/applications/offer";
 import { STATUSES } from "@overseas/domain/applications/status";
 import { AGENDA_GROUPS } from "@overseas/domain/applications/urgency";
 import { listBranches } from "@overseas/domain/branches/endpoints";
-import { getAgenda, listStudents } from "@overseas/domain/caseload/endpoints";
+import { listAgenda, listStudents } from "@overseas/domain/caseload/endpoints";
 import { DESTINATIONS } from "@overseas/domain/destinations/destination";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect, test } from "vitest";
@@ -47,7 +47,7 @@ test("the demo student is in mid-season, with two offers and a reply due in four
 });
 
 test("her counsellor's Due list has every group", async () => {
-  const { items } = await (await signIn("counsellor@example.com")).call(getAgenda);
+  const { items } = await (await signIn("counsellor@example.com")).call(listAgenda);
   expect([...new Set(items.map(({ group }) => group))]).toEqual(AGENDA_GROUPS);
 });
 
