@@ -9,6 +9,7 @@ import { goOffline, goOnline } from "../harness/devices.ts";
 import { test } from "../harness/test.ts";
 import { bubbleOf, say, threadOf, write } from "../harness/thread-page.ts";
 import { field, press, signInByForm } from "./account-steps.ts";
+import { INTAKE } from "./season-steps.ts";
 
 const QUESTION = "क्या जमा राशि वापस मिलेगी?";
 
@@ -80,7 +81,7 @@ test("a student goes from sign-up to visa granted, on a small phone and a bad co
       .first()
       .click();
     await field(page, "Course").fill("MSc Computing");
-    await field(page, "Intake").fill("Sep 2027");
+    await field(page, "Intake").fill(INTAKE);
     await press(page, "Start the draft");
     await see("Review and submit the application");
     await page.goBack();
@@ -113,8 +114,8 @@ test("a student goes from sign-up to visa granted, on a small phone and a bad co
     expect((await threadOf(student)).items).toHaveLength(2);
 
     await page.goBack();
-    await press(page, "I've done this");
-    await see("your counsellor will confirm");
+    await press(page, "Choose this offer");
+    await see("You chose this offer");
     await move("offer_accepted");
     await see("Upload the visa documents");
   });

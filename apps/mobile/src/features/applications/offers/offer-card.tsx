@@ -109,7 +109,7 @@ function Sums({ offer }: { offer: Offer }): ReactElement {
         />
       ) : null}
       {rates && aboutRupees(toPay ?? deposit) ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.rates}>
           {describeRates(rates, now)}
         </Text>
       ) : null}
@@ -146,7 +146,8 @@ function Term({ label, value, note, strong }: TermProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingBottom: space.sm },
   // A plain button's padding is not drawn, so its words line up with the sums.
-  foot: { justifyContent: "flex-end", marginEnd: -14 },
+  foot: { justifyContent: "flex-end", marginTop: -space.xs, marginEnd: -14 },
   reference: { flexGrow: 1, paddingVertical: space.xs },
+  rates: { marginTop: space.sm },
   note: { textAlign: "right" },
 });

@@ -14,8 +14,12 @@ function staysOnceDone(step: Step, { status }: Application, moment: Moment): boo
 
 /** An application's unfinished steps, most pressing first, and then the done ones worth a place. */
 export function shownSteps(application: Application, moment: Moment, viewer: Viewer): Step[] {
+  const unfinished = agendaOf([application], moment, viewer).map(({ step }) => step);
+  // A claim presses on the counsellor, and no longer on the student.
+  const canWait = ({ state }: Step): boolean => viewer === "student" && state === "claimed";
   return [
-    ...agendaOf([application], moment, viewer).map(({ step }) => step),
+    ...unfinished.filter((step) => !canWait(step)),
+    ...unfinished.filter(canWait),
     ...application.steps.filter(
       (step) => step.state === "done" && staysOnceDone(step, application, moment),
     ),
