@@ -9,6 +9,21 @@ export function bubbleOf(page: Page, text: string | RegExp): Locator {
   return page.getByTestId("message").filter({ has: page.getByText(text, { exact: true }) });
 }
 
+export function inboxRowOf(page: Page, { profile }: Person): Locator {
+  return page.getByTestId("inbox-row").filter({ hasText: profile.full_name! });
+}
+
+/** Opens a message's menu and makes a choice: two taps. */
+export async function chooseFromMenu(bubble: Locator, choice: string): Promise<void> {
+  await bubble.getByRole("button", { name: /Reply, Details and more/ }).click();
+  await bubble.page().getByRole("dialog").getByRole("button", { name: choice }).click();
+}
+
+/** Lets the page run for longer than it takes a message on screen to be marked read. */
+export async function outlastGlance(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 800)));
+}
+
 export async function write(page: Page, text: string): Promise<void> {
   await composerOf(page).fill(text);
   await page.getByRole("button", { name: "Send", exact: true }).click();
@@ -25,4 +40,9 @@ export async function say(who: Person, student: Person, ...texts: string[]): Pro
 
 export function threadOf(student: Person): ReturnType<typeof student.call<typeof listMessages>> {
   return student.call(listMessages, { params: { id: student.id }, query: {} });
+}
+
+/** "Note 1", "Note 2" and so on. */
+export function notes(first: number, last: number): string[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => `Note ${first + index}`);
 }

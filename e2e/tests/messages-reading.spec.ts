@@ -5,16 +5,21 @@ import { goOffline, goOnline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import type { People, Person } from "../harness/people.ts";
 import { test } from "../harness/test.ts";
-import { bubbleOf, say, threadOf, write } from "../harness/thread-page.ts";
+import {
+  bubbleOf,
+  chooseFromMenu,
+  composerOf,
+  notes,
+  outlastGlance,
+  say,
+  threadOf,
+  write,
+} from "../harness/thread-page.ts";
 
 /** "Note 1" and so on from the counsellor, of which the student has read the first `read`. */
 async function history(people: People, count: number, read: number) {
   const { student, counsellor } = await people.pair();
-  await say(
-    counsellor,
-    student,
-    ...Array.from({ length: count }, (_, index) => `Note ${index + 1}`),
-  );
+  await say(counsellor, student, ...notes(1, count));
   await student.call(raiseMarks, { params: { id: student.id }, body: { read_seq: read } });
   return { student, counsellor };
 }
@@ -24,11 +29,6 @@ const readSeq = async (student: Person) => (await threadOf(student)).receipts.st
 async function wheel(page: Page, by: number) {
   await page.getByTestId("thread").hover();
   await page.mouse.wheel(0, by);
-}
-
-/** Lets the page run for longer than it takes a message on screen to be marked read. */
-async function outlastGlance(page: Page) {
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)));
 }
 
 test("the thread opens at the unread divider and marks only what was seen", async ({
@@ -44,9 +44,85 @@ test("the thread opens at the unread divider and marks only what was seen", asyn
   expect(await readSeq(student)).toBeLessThan(56);
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: /\d+ new messages/ }).click();
+  const seen = await readSeq(student);
+  await page.getByRole("button", { name: "Go to the latest message" }).click();
   await expect(bubbleOf(page, "Note 130")).toBeInViewport();
+  await outlastGlance(page);
+  expect(await readSeq(student)).toBe(seen);
+  await page.getByRole("button", { name: "Mark read" }).click();
   await expect.poll(() => readSeq(student)).toBe(130);
+});
+
+test("a reply, a search result and a notification skip nothing, and the pill walks through it all", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await history(people, 30, 30);
+  const page = await open(student, "/messages");
+  const pill = page.getByRole("button", { name: /\d+ new message/ });
+  async function showsUnread(text: string) {
+    await expect(bubbleOf(page, text)).toBeInViewport();
+    await outlastGlance(page);
+    expect(await readSeq(student)).toBe(30);
+    await expect(pill).toHaveText("40 new messages");
+  }
+  await expect(bubbleOf(page, "Note 30")).toBeInViewport();
+  await outlastGlance(page);
+  await wheel(page, -900);
+  await expect(page.getByRole("button", { name: "Go to the latest message" })).toBeVisible();
+  await say(counsellor, student, ...notes(31, 70));
+
+  await write(page, "Just a moment");
+  await showsUnread("Just a moment");
+  await page.getByRole("button", { name: "Search messages" }).click();
+  await page.getByRole("searchbox").fill("note 50");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /Note 50/ })
+    .click();
+  await showsUnread("Note 50");
+
+  await pill.click();
+  await expect(bubbleOf(page, "Note 31")).toBeInViewport();
+  await outlastGlance(page);
+  const afterOneScreen = await readSeq(student);
+  expect(afterOneScreen).toBeGreaterThan(33);
+  expect(afterOneScreen).toBeLessThan(42);
+
+  const { id } = (await threadOf(student)).items.find(({ body }) => body === "Note 60")!;
+  await page.goto(`/messages?message_id=${id}`);
+  await expect(bubbleOf(page, "Note 60")).toBeInViewport();
+  await outlastGlance(page);
+  expect(await readSeq(student)).toBe(afterOneScreen);
+
+  for (let read = afterOneScreen; read < 70; read = await readSeq(student)) {
+    await pill.click();
+    await expect(bubbleOf(page, `Note ${read + 1}`)).toBeInViewport();
+    await outlastGlance(page);
+  }
+  await expect(pill).toBeHidden();
+});
+
+test("a message behind a sheet stays Delivered until it is uncovered", async ({ people, open }) => {
+  const { student, counsellor } = await history(people, 1, 1);
+  const page = await open(student, "/messages");
+  const covers = [
+    () => page.getByRole("button", { name: "Search messages" }).click(),
+    () => page.getByRole("button", { name: "Attach a file" }).click(),
+    () => chooseFromMenu(bubbleOf(page, "Note 1"), "Details"),
+  ];
+  for (const [index, cover] of covers.entries()) {
+    const seq = index + 2;
+    await cover();
+    await say(counsellor, student, `Note ${seq}`);
+    await outlastGlance(page);
+    expect((await threadOf(student)).receipts.student).toEqual({
+      delivered_seq: seq,
+      read_seq: seq - 1,
+    });
+    await page.getByRole("button", { name: "Close" }).click();
+    await expect.poll(() => readSeq(student)).toBe(seq);
+  }
 });
 
 test("nothing is read on another tab, in the background or scrolled up", async ({
@@ -104,11 +180,7 @@ for (const away of ["offline", "on another tab"]) {
     await expect(bubbleOf(page, "Note 20")).toBeInViewport();
     const messagesTab = page.getByRole("tab", { name: /Messages/ });
     await (away === "offline" ? goOffline(page) : page.getByRole("tab", { name: /More/ }).click());
-    await say(
-      counsellor,
-      student,
-      ...Array.from({ length: 40 }, (_, index) => `Note ${index + 21}`),
-    );
+    await say(counsellor, student, ...notes(21, 60));
     if (away !== "offline") await expect(messagesTab).toContainText("40");
     await (away === "offline" ? goOnline(page) : messagesTab.click());
 
@@ -155,7 +227,7 @@ test("an older page loads without a jump, and few rows stay mounted", async ({ p
   await expect(bubbleOf(page, "Back to now")).toBeInViewport();
 });
 
-test("search opens the thread at an old message, whose text can be copied", async ({
+test("search opens the thread at an old message, which can be copied and quoted", async ({
   people,
   open,
 }) => {
@@ -172,11 +244,15 @@ test("search opens the thread at an old message, whose text can be copied", asyn
   await result.click();
   await expect(bubbleOf(page, "Note 67")).toBeInViewport();
 
-  await bubbleOf(page, "Note 67")
-    .getByRole("button", { name: /Details/ })
-    .click();
-  await page.getByRole("button", { name: "Copy text" }).click();
+  await chooseFromMenu(bubbleOf(page, "Note 67"), "Copy");
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe("Note 67");
-  await page.getByRole("button", { name: "Go to the latest message" }).click();
-  await expect(bubbleOf(page, "Note 160")).toBeInViewport();
+
+  await chooseFromMenu(bubbleOf(page, "Note 67"), "Reply");
+  await expect(composerOf(page)).toBeFocused();
+  await write(page, "About this");
+  await expect(bubbleOf(page, "About this")).toContainText("Sent");
+  await page.evaluate((id) => localStorage.removeItem(`threads.${id}`), student.id);
+  await page.reload();
+  await page.getByRole("button", { name: "In reply to: Note 67" }).click();
+  await expect(bubbleOf(page, "Note 68")).toBeInViewport();
 });

@@ -17,9 +17,10 @@ interface AttachmentProps {
   /** Shows a photo as a small tile beside its name, as a PDF is. */
   compact?: boolean;
   onOpen: (file: ShownFile) => void;
+  onLongPress?: () => void;
 }
 
-export function Attachment({ file, compact, onOpen }: AttachmentProps): ReactElement {
+export function Attachment({ file, compact, onOpen, onLongPress }: AttachmentProps): ReactElement {
   const { t } = useLingui();
   const { name } = file;
   const isPicture = hasPicture(file) && !compact;
@@ -27,6 +28,7 @@ export function Attachment({ file, compact, onOpen }: AttachmentProps): ReactEle
     <Touchable
       aria-label={isPicture ? t`Open ${name}` : undefined}
       onPress={() => onOpen(file)}
+      onLongPress={onLongPress}
       style={styles.line}
     >
       {isPicture ? (
@@ -35,7 +37,7 @@ export function Attachment({ file, compact, onOpen }: AttachmentProps): ReactEle
         <>
           <FileThumbnail file={file} />
           <Stack gap="xxs" style={styles.words}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={compact ? 1 : 2}>
               {name}
             </Text>
             <Text variant="caption" color="muted">

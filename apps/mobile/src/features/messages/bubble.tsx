@@ -1,4 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
+import type { Quote } from "@overseas/domain/messages/message";
+import IconDots from "@tabler/icons-react-native/IconDots";
 import { memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { hasMouse } from "@/device/has-mouse";
@@ -14,6 +16,7 @@ import { useColors } from "@/ui/use-colors";
 import { Attachment } from "./attachment";
 import { DELIVERY_LOOKS } from "./delivery-looks";
 import { MessageText } from "./message-text";
+import { QuoteLine } from "./quote-line";
 import { SubjectChip } from "./subject-chip";
 import type { Entry } from "./thread-rows";
 
@@ -23,7 +26,8 @@ export interface BubbleContext {
   /** The counsellor who is in the thread now. Any other's messages carry their name. */
   counsellorId: string | null;
   otherName: string;
-  showDetails: (id: string) => void;
+  showMenu: (id: string) => void;
+  showOriginal: (quote: Quote) => unknown;
   openFile: (file: ShownFile) => void;
   retry: (id: string) => unknown;
   discard: (id: string) => unknown;
@@ -33,8 +37,8 @@ interface BubbleProps {
   entry: Entry;
   startsGroup: boolean;
   endsGroup: boolean;
-  /** The result of a search. */
-  isFound: boolean;
+  /** Amber for the message that was jumped to, and blue for the one whose menu is open. */
+  ring: "amber" | "blue" | undefined;
   context: BubbleContext;
 }
 
@@ -42,12 +46,12 @@ export const Bubble = memo(function Bubble({
   entry,
   startsGroup,
   endsGroup,
-  isFound,
+  ring,
   context,
 }: BubbleProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
-  const { id, body, about, file, state, failure } = entry;
+  const { id, body, about, reply_to, file, state, failure } = entry;
   const isOurs = state !== undefined;
   const look = state && DELIVERY_LOOKS[state];
   const formerName = entry.senderId === context.counsellorId ? null : entry.senderName;
@@ -57,19 +61,21 @@ export const Bubble = memo(function Bubble({
   const word = look && t(look.word) + share;
   const summary = [time, word].filter(Boolean).join(" ");
   const ownFill = state === "failed" ? colors.redTint : colors.blueTint;
-  const showDetails = (): void => context.showDetails(id);
+  const showMenu = (): void => context.showMenu(id);
+  // With a mouse, a press on the bubble is left for selecting text.
+  const onLongPress = hasMouse() ? undefined : showMenu;
 
   return (
     <View
       testID="message"
       style={[isOurs ? styles.ours : styles.theirs, endsGroup ? styles.last : styles.joined]}
     >
-      {/* A larger target for the stamp's button. With a mouse, a click is left for selecting text. */}
+      {/* A larger target for the stamp's button. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={hasMouse() ? undefined : showDetails}
-        onLongPress={hasMouse() ? undefined : showDetails}
+        onPress={onLongPress}
+        onLongPress={onLongPress}
         style={[
           styles.bubble,
           isOurs
@@ -77,7 +83,7 @@ export const Bubble = memo(function Bubble({
             : { backgroundColor: colors.card, borderColor: colors.hairline },
           !startsGroup && (isOurs ? styles.oursBelow : styles.theirsBelow),
           !endsGroup && (isOurs ? styles.oursAbove : styles.theirsAbove),
-          isFound && { borderColor: colors.amber, boxShadow: `inset 0 0 0 1px ${colors.amber}` },
+          ring && { borderColor: colors[ring], boxShadow: `inset 0 0 0 1px ${colors[ring]}` },
         ]}
       >
         {startsGroup && formerName ? (
@@ -85,12 +91,17 @@ export const Bubble = memo(function Bubble({
             {formerName}
           </Text>
         ) : null}
+        {reply_to && (
+          <QuoteLine quote={reply_to} onPress={context.showOriginal} onLongPress={onLongPress} />
+        )}
         {about && <SubjectChip about={about} studentId={context.studentId} />}
-        {file && <Attachment key={id} file={file} onOpen={context.openFile} />}
+        {file && (
+          <Attachment key={id} file={file} onOpen={context.openFile} onLongPress={onLongPress} />
+        )}
         {body ? <MessageText body={body} /> : null}
         <Touchable
-          aria-label={t`${sender}, ${summary}. Details`}
-          onPress={showDetails}
+          aria-label={t`${sender}, ${summary}. Reply, Details and more`}
+          onPress={showMenu}
           style={styles.stamp}
         >
           {time && (
@@ -104,6 +115,7 @@ export const Bubble = memo(function Bubble({
               {word}
             </Text>
           )}
+          {hasMouse() && <Icon icon={IconDots} size={16} color="muted" />}
         </Touchable>
       </Pressable>
       {failure !== undefined && (

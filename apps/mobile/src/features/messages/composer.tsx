@@ -1,81 +1,96 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { EMPTY_DRAFT } from "@overseas/client/messages/drafts";
+import { type Draft, EMPTY_DRAFT } from "@overseas/client/messages/drafts";
 import type { PickedFile } from "@overseas/client/outbox-item";
 import { isBlank, lengthOf, MAX_MESSAGE_LENGTH } from "@overseas/domain/messages/message";
 import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
 import IconPaperclip from "@tabler/icons-react-native/IconPaperclip";
-import IconX from "@tabler/icons-react-native/IconX";
-import { randomUUID } from "expo-crypto";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useDroppedFiles } from "@/device/dropped-files";
 import { GrowingInput } from "@/device/growing-input";
 import type { GrowingInputProps } from "@/device/growing-input-props";
 import { hasMouse } from "@/device/has-mouse";
+import { useAnnouncement } from "@/device/use-announcement";
+import { acceptFile } from "@/features/files/accept-file";
 import { FileSourceSheet } from "@/features/files/file-source-sheet";
-import type { ShownFile } from "@/features/files/shown-file";
 import { useAccount } from "@/session/use-account";
+import { Banner } from "@/ui/banner";
 import { useInputStyle } from "@/ui/field";
 import { IconButton } from "@/ui/icon-button";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
+import { useIsAttended } from "@/ui/use-is-attended";
 import { useSinglePress } from "@/ui/use-single-press";
-import { Attachment } from "./attachment";
-import { inboxOf, messageOutbox } from "./message-engine";
-import { SubjectChip, subjectName } from "./subject-chip";
+import type { BubbleContext } from "./bubble";
+import { DraftExtras } from "./draft-extras";
+import { inboxOf } from "./message-engine";
 
 /** The count of characters appears this close to the limit. */
 const WARN_WITHIN = 200;
 
 interface ComposerProps {
-  studentId: string;
+  context: BubbleContext;
+  /** Each rise puts the cursor in the box. */
+  focusRequests: number;
   onQueued: () => void;
-  onOpenFile: (file: ShownFile) => void;
 }
 
-export function Composer({ studentId, onQueued, onOpenFile }: ComposerProps): ReactElement {
+function roomIn({ body }: Draft): number {
+  return MAX_MESSAGE_LENGTH - lengthOf(body.trim());
+}
+
+function isSendable(draft: Draft): boolean {
+  return (draft.files.length > 0 || !isBlank(draft.body)) && roomIn(draft) >= 0;
+}
+
+export function Composer({ context, focusRequests, onQueued }: ComposerProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
-  const account = useAccount();
-  const inbox = inboxOf(account);
+  const { studentId } = context;
+  const inbox = inboxOf(useAccount());
   const { drafts } = inbox;
-  const { body, about } = useStore(drafts.store, (all) => all[studentId] ?? EMPTY_DRAFT);
-  const [file, setFile] = useState<PickedFile>();
+  const draft = useStore(drafts.store, (all) => all[studentId] ?? EMPTY_DRAFT);
   const [isPicking, setIsPicking] = useState(false);
-  const [fault, setFault] = useState<string>();
+  const [isDeviceFull, setIsDeviceFull] = useState(false);
   const input = useRef<GrowingInputProps["inputRef"]["current"]>(null);
 
-  const room = MAX_MESSAGE_LENGTH - lengthOf(body.trim());
-  const isSendable = (text: string): boolean =>
-    (file !== undefined || !isBlank(text)) && lengthOf(text.trim()) <= MAX_MESSAGE_LENGTH;
+  const room = roomIn(draft);
+  const noSpace = isDeviceFull
+    ? t`This device has no room to keep the message. Free some space and try again.`
+    : undefined;
   const error =
     room < 0
       ? plural(-room, { one: "# character too long", other: "# characters too long" })
-      : fault;
+      : noSpace;
   const look = useInputStyle(error);
+  useAnnouncement(error);
+  useEffect(() => {
+    if (focusRequests > 0) input.current?.focus();
+  }, [focusRequests]);
 
-  // The composer clears only once the device has stored the message, and keeps what was typed meanwhile.
   const { press: send } = useSinglePress(async () => {
-    const draft = drafts.of(studentId);
-    if (!isSendable(draft.body)) return;
-    if (hasMouse() || !file) input.current?.focus();
-    const payload = { body: draft.body.trim(), about: draft.about };
-    try {
-      await messageOutbox.of(account).add({ id: randomUUID(), lane: studentId, payload, file });
-    } catch {
-      return setFault(
-        t`This device has no room to keep the message. Free some space and try again.`,
-      );
+    const latest = drafts.of(studentId);
+    if (!isSendable(latest)) return;
+    if (hasMouse() || latest.files.length === 0) input.current?.focus();
+    setIsDeviceFull(false);
+    await inbox.queueDraft(studentId).then(onQueued, () => setIsDeviceFull(true));
+  });
+
+  function attach(file: PickedFile): void {
+    setIsDeviceFull(false);
+    drafts.attach(studentId, file).catch(() => setIsDeviceFull(true));
+  }
+
+  const isDragging = useDroppedFiles(useIsAttended(), async (files) => {
+    input.current?.focus();
+    for (const file of files) {
+      const accepted = await acceptFile({ uri: "", file, name: file.name });
+      if (accepted) attach(accepted);
     }
-    const typed = drafts.of(studentId).body;
-    const rest = typed.startsWith(draft.body) ? typed.slice(draft.body.length) : typed;
-    drafts.change(studentId, { body: rest, about: null });
-    setFile(undefined);
-    setFault(undefined);
-    onQueued();
   });
 
   function type(text: string): void {
@@ -85,23 +100,8 @@ export function Composer({ studentId, onQueued, onOpenFile }: ComposerProps): Re
 
   return (
     <Stack gap="xs" style={styles.composer}>
-      {about && (
-        <Stack row spread>
-          <View style={styles.shrinks}>
-            <SubjectChip about={about} studentId={studentId} />
-          </View>
-          <Remove
-            name={subjectName(about)}
-            onPress={() => drafts.change(studentId, { about: null })}
-          />
-        </Stack>
-      )}
-      {file && (
-        <Stack row spread style={styles.file}>
-          <Attachment compact file={file} onOpen={onOpenFile} />
-          <Remove name={file.name} onPress={() => setFile(undefined)} />
-        </Stack>
-      )}
+      {isDragging && <Banner tone="blue" icon={IconPaperclip} text={t`Drop to attach`} />}
+      <DraftExtras {...{ draft, drafts, context }} />
       {(error !== undefined || room <= WARN_WITHIN) && (
         <Text
           variant="caption"
@@ -123,7 +123,7 @@ export function Composer({ studentId, onQueued, onOpenFile }: ComposerProps): Re
           aria-label={t`Message`}
           placeholder={t`Message`}
           placeholderTextColor={colors.muted}
-          value={body}
+          value={draft.body}
           onChangeText={type}
           onEnter={send}
           style={[look, styles.input]}
@@ -132,24 +132,22 @@ export function Composer({ studentId, onQueued, onOpenFile }: ComposerProps): Re
           variant="primary"
           icon={IconArrowUp}
           label={t`Send`}
-          disabled={!isSendable(body)}
+          disabled={!isSendable(draft)}
           onPress={send}
         />
       </View>
-      <FileSourceSheet visible={isPicking} onClose={() => setIsPicking(false)} onPicked={setFile} />
+      <FileSourceSheet
+        multiple
+        visible={isPicking}
+        onClose={() => setIsPicking(false)}
+        onPicked={attach}
+      />
     </Stack>
   );
 }
 
-function Remove({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
-  const { t } = useLingui();
-  return <IconButton variant="plain" icon={IconX} label={t`Remove ${name}`} onPress={onPress} />;
-}
-
 const styles = StyleSheet.create({
   composer: { paddingTop: space.xs, paddingBottom: space.md },
-  shrinks: { flexShrink: 1 },
-  file: { paddingBottom: space.xs },
   note: { textAlign: "right" },
   bar: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   input: {

@@ -2,12 +2,8 @@ import { useLingui } from "@lingui/react/macro";
 import { listMessages } from "@overseas/domain/messages/endpoints";
 import type { Message } from "@overseas/domain/messages/message";
 import type { Progress } from "@overseas/domain/messages/receipts";
-import IconCopy from "@tabler/icons-react-native/IconCopy";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
-import { Button } from "@/ui/button";
 import { formatMoment } from "@/ui/format-date";
 import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
@@ -15,28 +11,27 @@ import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
 import { useNow } from "@/ui/use-now";
 import { Well } from "@/ui/well";
-import type { BubbleContext } from "./bubble";
 import { DELIVERY_LOOKS } from "./delivery-looks";
+import { messageKeys } from "./message-keys";
 import type { Entry } from "./thread-rows";
 
 const STEPS: Progress[] = ["sent", "delivered", "read"];
 
 interface MessageDetailsProps {
   entry: Entry;
-  context: BubbleContext;
+  studentId: string;
   onClose: () => void;
 }
 
-/** When a message was sent, delivered and read, and what can be done with it. */
-export function MessageDetails({ entry, context, onClose }: MessageDetailsProps): ReactElement {
+/** When a message was sent, delivered and read. */
+export function MessageDetails({ entry, studentId, onClose }: MessageDetailsProps): ReactElement {
   const { t } = useLingui();
   const now = useNow();
   const { id, seq, body, state } = entry;
-  // Receipts carry marks and not times, so the times are asked for as the state changes.
   const stored = useEndpointQuery(
-    ["messages", context.studentId, id, state],
+    messageKeys.times(studentId, id, state),
     listMessages,
-    { params: { id: context.studentId }, query: { after: (seq ?? 1) - 1, limit: 1 } },
+    { params: { id: studentId }, query: { after: (seq ?? 1) - 1, limit: 1 } },
     {
       enabled: state === "delivered" || state === "read",
       select: ({ items }): Message | undefined => items[0],
@@ -54,13 +49,6 @@ export function MessageDetails({ entry, context, onClose }: MessageDetailsProps)
     if (time) return formatMoment(time, now);
     if (STEPS.indexOf(step) > STEPS.indexOf(state as Progress)) return t`Not yet`;
     return stored.isError ? t`The time will show once you are online` : t`Loading…`;
-  }
-
-  async function copy(): Promise<void> {
-    const isCopied = await setStringAsync(body).catch(() => false);
-    onClose();
-    if (isCopied) toast.success(t`Copied`);
-    else toast.error(t`This device did not allow the copy.`);
   }
 
   const waiting = seq === undefined && state && DELIVERY_LOOKS[state];
@@ -86,16 +74,6 @@ export function MessageDetails({ entry, context, onClose }: MessageDetailsProps)
           })
         )}
       </RowGroup>
-      {body ? (
-        <Button variant="secondary" icon={IconCopy} label={t`Copy text`} onPress={copy} />
-      ) : null}
-      {waiting && (
-        <Button
-          variant="destructive"
-          label={state === "failed" ? t`Discard` : t`Cancel sending`}
-          onPress={() => context.discard(id)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -3,22 +3,23 @@ import { useLingui } from "@lingui/react/macro";
 import type { Thread } from "@overseas/client/messages/thread";
 import type { ThreadState } from "@overseas/client/messages/thread-state";
 import { FlashList } from "@shopify/flash-list";
-import IconArrowDown from "@tabler/icons-react-native/IconArrowDown";
 import { type ReactElement, type Ref, useImperativeHandle } from "react";
 import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 import { Button } from "@/ui/button";
 import { formatDay } from "@/ui/format-date";
-import { IconButton } from "@/ui/icon-button";
 import { Text } from "@/ui/text";
 import { radius, size, space } from "@/ui/tokens";
 import { useColors } from "@/ui/use-colors";
 import { useNow } from "@/ui/use-now";
 import { Bubble, type BubbleContext } from "./bubble";
-import type { ThreadRow } from "./thread-rows";
+import { JumpButtons } from "./jump-buttons";
+import { firstUnreadSeq, type ThreadRow } from "./thread-rows";
 import { useReadingPosition } from "./use-reading-position";
 
 export interface MessageListHandle {
-  goToEnd: () => void;
+  showLatest: () => void;
+  /** The seq up to which every message has been on screen. */
+  seenThrough: () => number;
 }
 
 interface MessageListProps {
@@ -28,15 +29,18 @@ interface MessageListProps {
   rows: ThreadRow[];
   context: BubbleContext;
   isAttended: boolean;
+  /** The message whose menu is open. */
+  menuId: string | undefined;
 }
 
 /** Mounts only the rows near the screen, so a long thread costs no more than a short one. */
-export function MessageList({ ref, context, ...reading }: MessageListProps): ReactElement {
-  const { t } = useLingui();
+export function MessageList({ ref, context, menuId, ...reading }: MessageListProps): ReactElement {
   const colors = useColors();
   const { thread, state, rows } = reading;
-  const { list, listProps, isAtStart, isAtEnd, goToEnd } = useReadingPosition(reading);
-  useImperativeHandle(ref, () => ({ goToEnd }));
+  const { list, listProps, topSeq, isAtEnd, seenThrough, goToEnd } = useReadingPosition(reading);
+  useImperativeHandle(ref, () => ({ showLatest, seenThrough }));
+  const isAtStart = topSeq <= (state.messages[1]?.seq ?? 0);
+  const isUnreadAbove = state.unread > 0 && firstUnreadSeq(rows, state.readSeq) < topSeq;
 
   function showLatest(): void {
     thread.showLatest();
@@ -48,7 +52,13 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
     if (item.kind === "divider") return <UnreadLine count={item.count} />;
     const { entry, startsGroup, endsGroup } = item;
     const isFound = entry.seq !== undefined && entry.seq === state.landing.seq;
-    return <Bubble {...{ entry, startsGroup, endsGroup, isFound, context }} />;
+    const foundRing = isFound ? "amber" : undefined;
+    return (
+      <Bubble
+        {...{ entry, startsGroup, endsGroup, context }}
+        ring={entry.id === menuId ? "blue" : foundRing}
+      />
+    );
   }
 
   return (
@@ -72,24 +82,13 @@ export function MessageList({ ref, context, ...reading }: MessageListProps): Rea
           <Edge end="older" thread={thread} state={state} />
         </View>
       )}
-      {(!isAtEnd || state.isDetached) && (
-        <View style={[styles.floating, state.unread > 0 && styles.centred]}>
-          {state.unread > 0 ? (
-            <Button
-              compact
-              icon={IconArrowDown}
-              label={plural(state.unread, { one: "# new message", other: "# new messages" })}
-              onPress={showLatest}
-            />
-          ) : (
-            <IconButton
-              icon={IconArrowDown}
-              label={t`Go to the latest message`}
-              onPress={showLatest}
-            />
-          )}
-        </View>
-      )}
+      <JumpButtons
+        thread={thread}
+        unread={state.unread}
+        isUnreadAbove={isUnreadAbove}
+        isAtEnd={isAtEnd && !state.isDetached}
+        onShowLatest={showLatest}
+      />
     </View>
   );
 }
@@ -155,6 +154,4 @@ const styles = StyleSheet.create({
   edge: { minHeight: size.target, alignItems: "center", justifyContent: "center" },
   spinner: { padding: space.sm, borderRadius: radius.pill },
   top: { position: "absolute", top: space.sm, alignSelf: "center" },
-  floating: { position: "absolute", right: 0, bottom: space.sm, pointerEvents: "box-none" },
-  centred: { left: 0, flexDirection: "row", justifyContent: "center" },
 });

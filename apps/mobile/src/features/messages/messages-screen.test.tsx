@@ -15,23 +15,13 @@ import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { STUDENT } from "@/session/testing/samples";
 import { messageEngine } from "./message-engine";
 import { MessagesScreen } from "./messages-screen";
+import { sampleMessage } from "./testing/sample-message";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
-const counsellor = {
-  id: "meera",
-  full_name: "Meera Kulkarni",
-  branch_name: "Pune",
-  branch_phone: "+910000000000",
-};
-const stored = (seq, sender_id, fields) => ({
-  id: `m${seq}`,
-  seq,
-  student_id: STUDENT.id,
-  sender_id,
-  sent_at: "2027-01-05T09:00:00.000Z",
-  ...fields,
-});
+const { counsellor } = STUDENT;
+const FORMER_COUNSELLOR = "00000000-0000-4000-8000-00000000000d";
+const stored = (seq, sender_id, fields) => sampleMessage({ seq, sender_id, ...fields });
 
 let stopEngine;
 afterEach(async () => {
@@ -41,18 +31,21 @@ afterEach(async () => {
 });
 
 /** The screen over a server that holds `items`, and answers a send with `send`. */
-async function openThread(items, send) {
+async function openThread(items, send, profile) {
   const marks = [];
   const { account, emit } = await renderSignedIn(<MessagesScreen />, {
-    profile: { counsellor, counsellor_id: counsellor.id },
+    profile,
     answer(endpoint, { body }) {
       if (endpoint === sendMessage) return send(body);
       if (endpoint === raiseMarks) marks.push(body);
       if (endpoint === raiseMarks) return NO_RECEIPTS;
       if (endpoint === listMessages)
         return { items, next: null, last_seq: items.length, receipts: NO_RECEIPTS };
-      const threads = endpoint === acknowledgeDeliveries ? body.threads : [];
-      return { items: threads.map((thread) => ({ ...thread, receipts: NO_RECEIPTS })), next: null };
+      if (endpoint !== acknowledgeDeliveries) return undefined;
+      return {
+        items: body.threads.map((thread) => ({ ...thread, receipts: NO_RECEIPTS })),
+        next: null,
+      };
     },
   });
   await act(async () => void (stopEngine = messageEngine.start(account)));
@@ -125,7 +118,7 @@ test("a link is handed to the system", async () => {
 
 test("a former counsellor's messages carry their name, and a hand-over takes the thread away", async () => {
   const { emit } = await openThread([
-    stored(1, "vikram", { body: "Welcome", sender_name: "Vikram Sethi" }),
+    stored(1, FORMER_COUNSELLOR, { body: "Welcome", sender_name: "Vikram Sethi" }),
   ]);
   await screen.findByText("Vikram Sethi");
   await emit({ type: "student_removed", student_id: STUDENT.id });
@@ -137,4 +130,30 @@ test("a student with no counsellor is offered the toll-free line", async () => {
   await renderSignedIn(<MessagesScreen />, { profile: { counsellor: null, counsellor_id: null } });
   expect(screen.getByText("Your counsellor will be assigned soon")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /^Call/ })).toBeOnTheScreen();
+});
+
+test("a student whose counsellor has left keeps the history under the notice, and can read it", async () => {
+  const farewell = stored(1, FORMER_COUNSELLOR, { body: "All the best" });
+  const { marks } = await openThread([farewell], undefined, {
+    counsellor: null,
+    counsellor_id: null,
+  });
+  await screen.findByText("All the best");
+  expect(screen.getByText("Your counsellor will be assigned soon")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Call/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).toBeNull();
+  await waitFor(() => expect(marks[0]).toEqual({ read_seq: 1 }));
+});
+
+test("a long press offers a reply, which goes with its quote, and no step to a student", async () => {
+  const send = jest.fn(() => new Promise(() => {}));
+  const question = stored(1, counsellor.id, { body: "Which bank?" });
+  await openThread([question], send);
+  await fireEvent(await screen.findByText("Which bank?"), "longPress");
+  expect(screen.queryByText("Make it a step")).toBeNull();
+  await fireEvent.press(screen.getByRole("button", { name: "Reply" }));
+  await write("State Bank");
+  await screen.findByText("Sending");
+  expect(screen.getByRole("button", { name: "In reply to: Which bank?" })).toBeOnTheScreen();
+  expect(send.mock.calls[0][0]).toMatchObject({ body: "State Bank", reply_to_id: question.id });
 });

@@ -1,21 +1,26 @@
 import { useLingui } from "@lingui/react/macro";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import IconUserSearch from "@tabler/icons-react-native/IconUserSearch";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useStore } from "zustand";
+import { useSeen } from "@/features/notices/use-seen";
+import { useOutboxItems } from "@/session/outbox-engine";
 import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
 import { Avatar } from "@/ui/avatar";
+import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { IconButton } from "@/ui/icon-button";
 import { dial } from "@/ui/open-link";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
-import { useWindowDimensions } from "react-native";
 import { useIsCramped } from "@/ui/use-is-cramped";
+import { messageOutbox } from "./message-engine";
 import { ThreadSearch } from "./thread-search";
 import { ThreadView } from "./thread-view";
-import { useLinkedSubject } from "./use-linked-subject";
+import { useThread } from "./use-thread";
 
 /** Below this width, in points of text, the avatar and the branch give their room to the name. */
 const ROOM_FOR_AVATAR = 375;
@@ -25,8 +30,8 @@ export function MessagesScreen(): ReactElement {
   const { id, counsellor } = useProfile();
   const { width, fontScale } = useWindowDimensions();
   const cramped = useIsCramped();
-  useLinkedSubject();
-  if (!counsellor) return <AwaitingCounsellor />;
+  useSeen({ kind: "counsellor" });
+  if (!counsellor) return <AwaitingCounsellor studentId={id} />;
 
   const { full_name: name, branch_name: branch, branch_phone } = counsellor;
   const roomy = width / fontScale >= ROOM_FOR_AVATAR;
@@ -55,21 +60,49 @@ export function MessagesScreen(): ReactElement {
   );
 }
 
-function AwaitingCounsellor(): ReactElement {
+/** A student whose counsellor has left keeps the history under the notice. */
+function AwaitingCounsellor({ studentId }: { studentId: string }): ReactElement {
   const { t } = useLingui();
   const number = useSettings()?.toll_free_number;
+  const thread = useThread(studentId);
+  useEffect(() => thread.catchUp(), [thread]);
+  const hasMessages = useStore(thread.store, ({ messages }) => messages.length > 0);
+  const hasHistory = useOutboxItems(messageOutbox).length > 0 || hasMessages;
+  const notice = t`Your counsellor will be assigned soon`;
+  const callButton = number && (
+    <Button
+      compact={hasHistory}
+      icon={IconPhone}
+      label={t`Call ${number}`}
+      onPress={() => dial(number)}
+      style={styles.stretched}
+    />
+  );
+
+  if (hasHistory) {
+    const people = { studentId, otherName: t`Your counsellor` };
+    return (
+      <Screen scroll={false} title={t`Messages`} action={<ThreadSearch {...people} />}>
+        <Stack gap="sm">
+          <Banner tone="violet" icon={IconUserSearch} text={notice} />
+          {callButton}
+        </Stack>
+        <ThreadView readOnly {...people} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t`Messages`}>
       <EmptyState
         icon={IconUserSearch}
         tone="violet"
-        title={t`Your counsellor will be assigned soon`}
+        title={notice}
         message={t`Your conversation will open here. Until then, our toll-free line can help.`}
       >
-        {number && (
-          <Button icon={IconPhone} label={t`Call ${number}`} onPress={() => dial(number)} />
-        )}
+        {callButton}
       </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stretched: { alignSelf: "stretch" } });

@@ -1,4 +1,4 @@
-import { excerptOf, matches } from "./search-text";
+import { excerptOf, isHit, matches } from "./search-text";
 
 test("every word must be in the text or the file's name", () => {
   const message = { body: "The Deposit is paid", attachment: { name: "receipt.pdf" } };
@@ -12,4 +12,13 @@ test("an excerpt of a long message starts near the match", () => {
   expect(excerptOf({ body: "One two\nthree four five six" }, "six")).toBe(
     "One two three four five six",
   );
+});
+
+test("a word is highlighted by the rule that found it", () => {
+  const words = ["my", "father’s", "Université,", "ITR"];
+  expect(words.filter((word) => isHit(word, "universite father's"))).toEqual([
+    "father’s",
+    "Université,",
+  ]);
+  expect(words.filter((word) => isHit(word, "’"))).toEqual([]);
 });

@@ -2,9 +2,10 @@ import { useLingui } from "@lingui/react/macro";
 import { DESTINATION_NAMES } from "@overseas/domain/destinations/destination";
 import type { Subject } from "@overseas/domain/messages/message";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
-import type { Href } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useApplications } from "@/features/applications/use-applications";
 import { useProfile } from "@/session/use-profile";
 import { Flag } from "@/ui/flag";
 import { Icon } from "@/ui/icon";
@@ -14,17 +15,18 @@ import { Touchable } from "@/ui/touchable";
 import { useColors } from "@/ui/use-colors";
 
 export function subjectName(about: Subject): string {
-  return about.kind === "application" ? about.name : DESTINATION_NAMES[about.id];
+  if (about.kind === "destination") return DESTINATION_NAMES[about.id];
+  return about.course ? `${about.name} · ${about.course}` : about.name;
 }
 
-/** Staff have no destination pages, so theirs is the student's eligibility for it. */
 function hrefOf({ kind, id }: Subject, studentId: string, isStaff: boolean): Href {
-  if (!isStaff) return kind === "application" ? `/applications/${id}` : `/destinations/${id}`;
-  const section = kind === "application" ? `applications&application_id=${id}` : "profile";
-  return `/staff/students/${studentId}?section=${section}`;
+  if (kind === "destination") return isStaff ? `/staff/destinations/${id}` : `/destinations/${id}`;
+  return isStaff
+    ? `/staff/students/${studentId}?section=applications&application_id=${id}`
+    : `/applications/${id}`;
 }
 
-/** What a message is about, as a link to it. */
+/** What a message is about, as a link to it for as long as it exists. */
 export function SubjectChip({
   about,
   studentId,
@@ -34,13 +36,30 @@ export function SubjectChip({
 }): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
-  const name = subjectName(about);
+  const isStaff = useProfile().role === "counsellor";
+  const { data: applications, isStale } = useApplications(studentId);
+  const application = applications?.find(({ id }) => id === about.id);
+  const name = subjectName({ ...(application && { course: application.course }), ...about });
+  const look = [styles.chip, { backgroundColor: colors.card, borderColor: colors.hairline }];
+
+  if (about.kind === "application" && !application) {
+    return (
+      <View style={look}>
+        <Icon icon={IconRoute} size={14} color="muted" />
+        <Text variant="caption" color="muted">
+          {applications && !isStale ? t`${name} (discarded)` : name}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Touchable
-      href={hrefOf(about, studentId, useProfile().role === "counsellor")}
+      role="link"
+      // A plain link to another section of the page that holds the thread would leave no way back.
+      onPress={() => router.push(hrefOf(about, studentId, isStaff))}
       aria-label={t`About ${name}`}
       hitSlop={space.sm}
-      style={[styles.chip, { backgroundColor: colors.card, borderColor: colors.hairline }]}
+      style={look}
     >
       {about.kind === "application" ? (
         <Icon icon={IconRoute} size={14} />

@@ -3,7 +3,7 @@ import type { ThreadState } from "@overseas/client/messages/thread-state";
 import type { OutboxItem } from "@overseas/client/outbox-item";
 import type { Role } from "@overseas/domain/accounts/profile";
 import { getAttachment } from "@overseas/domain/messages/endpoints";
-import { type Message, sideOf, type Subject } from "@overseas/domain/messages/message";
+import { type Message, type Quote, sideOf, type Subject } from "@overseas/domain/messages/message";
 import { type Progress, progressOf } from "@overseas/domain/messages/receipts";
 import { type ShownFile, storedFile } from "@/features/files/shown-file";
 
@@ -16,11 +16,13 @@ export interface Entry {
   id: string;
   /** Undefined until the server has it. */
   seq: number | undefined;
+  stored?: Message;
   senderId: string;
   senderName: string | null;
   at: string;
   body: string;
   about: Subject | null;
+  reply_to?: Quote | null;
   file: ShownFile | undefined;
   /** Undefined for the other side's messages. */
   state: DeliveryState | undefined;
@@ -45,16 +47,18 @@ const entries = new WeakMap<Message | OutboxItem<Outgoing>, Entry>();
 function storedEntry(message: Message, state: Progress | undefined): Entry {
   const known = entries.get(message);
   if (known && known.state === state) return known;
-  const { id, seq, student_id, body, about, attachment } = message;
+  const { id, seq, student_id, body, about, reply_to, attachment } = message;
   const params = { id: student_id, message_id: id };
   const entry: Entry = {
     id,
     seq,
+    stored: message,
     senderId: message.sender_id,
     senderName: message.sender_name,
     at: message.sent_at,
     body,
     about,
+    reply_to,
     file: known?.file ?? (attachment ? storedFile(getAttachment, params, attachment) : undefined),
     state,
   };
@@ -112,7 +116,7 @@ export function threadRows(
       day = dayOf(entry.at);
       rows.push({ kind: "day", key: `day-${day}`, at: entry.at });
     }
-    if (entry === firstUnread && divider) {
+    if (entry === firstUnread && divider?.count) {
       rows.push({ kind: "divider", key: "divider", count: divider.count });
     }
     const above = rows.at(-1);
@@ -124,4 +128,12 @@ export function threadRows(
     rows.push({ kind: "message", key: entry.id, entry, startsGroup: !continues, endsGroup: true });
   }
   return rows;
+}
+
+/** Where the unread messages begin, also when that is before the first of the rows or after the last. */
+export function firstUnreadSeq(rows: readonly ThreadRow[], readSeq: number): number {
+  let seq = readSeq + 1;
+  for (const row of rows)
+    if (row.kind === "message" && row.entry.state && row.entry.seq === seq) seq += 1;
+  return seq;
 }

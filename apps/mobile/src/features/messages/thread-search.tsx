@@ -4,21 +4,25 @@ import type { Message } from "@overseas/domain/messages/message";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 import { useAccount } from "@/session/use-account";
 import { errorMessage } from "@/ui/error-message";
 import { formatMoment } from "@/ui/format-date";
 import { IconButton } from "@/ui/icon-button";
 import { QueryView } from "@/ui/query-view";
-import { Row } from "@/ui/row";
 import { RowGroup } from "@/ui/row-group";
 import { SearchBox } from "@/ui/search-box";
 import { Sheet } from "@/ui/sheet";
 import { ShowMoreButton } from "@/ui/show-more-button";
 import { Text } from "@/ui/text";
+import { size, space } from "@/ui/tokens";
+import { Touchable } from "@/ui/touchable";
+import { useColors } from "@/ui/use-colors";
 import { useDebounced } from "@/ui/use-debounced";
 import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
-import { excerptOf, matches } from "./search-text";
+import { messageKeys } from "./message-keys";
+import { excerptOf, isHit, matches } from "./search-text";
 import { useThread } from "./use-thread";
 
 interface ThreadSearchProps {
@@ -45,6 +49,7 @@ function SearchSheet({
 }: ThreadSearchProps & { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const now = useNow();
+  const highlight = { backgroundColor: useColors().amberTint };
   const { api, id: readerId } = useAccount();
   const thread = useThread(studentId);
   const isOnline = useIsOnline();
@@ -53,7 +58,7 @@ function SearchSheet({
   const q = useDebounced(text.trim());
 
   const search = useInfiniteQuery({
-    queryKey: ["messages", studentId, "search", q],
+    queryKey: messageKeys.search(studentId, q),
     queryFn: ({ pageParam: cursor, signal }) =>
       api.call(searchMessages, { params: { id: studentId }, query: { q, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
@@ -61,6 +66,7 @@ function SearchSheet({
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     enabled: q !== "" && isOnline,
     placeholderData: keepPreviousData,
+    gcTime: 60_000,
     meta: { persist: false },
   });
   const found = isOnline
@@ -70,14 +76,30 @@ function SearchSheet({
   function resultRow(message: Message): ReactElement {
     const sender = message.sender_id === readerId ? t`You` : (message.sender_name ?? otherName);
     return (
-      <Row
+      <Touchable
         key={message.id}
-        title={excerptOf(message, q)}
-        subtitle={`${sender} · ${formatMoment(message.sent_at, now)}`}
         onPress={() =>
           thread.jumpTo(message.seq).then(onClose, (error) => setFault(errorMessage(error)))
         }
-      />
+        style={styles.result}
+      >
+        <Text>
+          {excerptOf(message, q)
+            .split(/( )/)
+            .map((word, index) =>
+              isHit(word, q) ? (
+                <Text key={index} variant="strong" color="amber" style={highlight}>
+                  {word}
+                </Text>
+              ) : (
+                word
+              ),
+            )}
+        </Text>
+        <Text variant="caption" color="muted">
+          {`${sender} · ${formatMoment(message.sent_at, now)}`}
+        </Text>
+      </Touchable>
     );
   }
 
@@ -115,3 +137,7 @@ function SearchSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { minHeight: size.control, paddingVertical: space.sm },
+});

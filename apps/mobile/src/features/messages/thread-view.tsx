@@ -1,10 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
-import type { ThreadState } from "@overseas/client/messages/thread-state";
-import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
+import type { Quote } from "@overseas/domain/messages/message";
 import IconUserShare from "@tabler/icons-react-native/IconUserShare";
-import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useLayoutEffect, useMemo, useReducer, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { toast } from "sonner-native";
 import { useStore } from "zustand";
+import { hasMouse } from "@/device/has-mouse";
+import { useAnnouncement } from "@/device/use-announcement";
 import { FileViewer } from "@/features/files/file-viewer";
 import type { ShownFile } from "@/features/files/shown-file";
 import { useOpenThread } from "@/session/open-subject";
@@ -12,21 +15,29 @@ import { useOutboxItems } from "@/session/outbox-engine";
 import { useAccount } from "@/session/use-account";
 import { useProfile } from "@/session/use-profile";
 import { EmptyState } from "@/ui/empty-state";
-import { QueryView } from "@/ui/query-view";
+import { errorMessage } from "@/ui/error-message";
+import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { useIsAttended } from "@/ui/use-is-attended";
 import type { BubbleContext } from "./bubble";
 import { Composer } from "./composer";
-import { MessageDetails } from "./message-details";
-import { messageOutbox } from "./message-engine";
+import { inboxOf, messageOutbox } from "./message-engine";
 import { MessageList, type MessageListHandle } from "./message-list";
+import { MessageMenu } from "./message-menu";
+import { NoMessages } from "./no-messages";
+import { NoReplyButton } from "./no-reply-button";
 import { threadRows } from "./thread-rows";
-import { useIsAttended } from "@/ui/use-is-attended";
 import { useThread } from "./use-thread";
+import { useThreadLink } from "./use-thread-link";
 
 interface ThreadViewProps {
   studentId: string;
   /** The counsellor's name for a student, and the student's for a counsellor. */
   otherName: string;
+  /** There is nobody to write to. */
+  readOnly?: boolean;
+  /** Each rise puts the cursor in the composer. */
+  focusRequests?: number;
 }
 
 /** A thread with its composer, for either side. It fills a `Screen` that does not scroll. */
@@ -34,35 +45,47 @@ export function ThreadView(props: ThreadViewProps): ReactElement {
   return <OpenThread key={props.studentId} {...props} />;
 }
 
-function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
+function OpenThread({
+  studentId,
+  otherName,
+  readOnly,
+  focusRequests = 0,
+}: ThreadViewProps): ReactElement {
   const { t } = useLingui();
+  const account = useAccount();
   const { id, role, counsellor_id } = useProfile();
-  const outbox = messageOutbox.of(useAccount());
+  const outbox = messageOutbox.of(account);
   const thread = useThread(studentId);
   const state = useStore(thread.store);
   const queue = useOutboxItems(messageOutbox);
   const isAttended = useIsAttended();
   const list = useRef<MessageListHandle>(null);
-  const [detailsId, setDetailsId] = useState<string>();
+  const [menuId, setMenuId] = useState<string>();
   const [viewed, setViewed] = useState<ShownFile>();
+  const [ownFocusRequests, focusComposer] = useReducer((count: number) => count + 1, 0);
 
-  useOpenThread(studentId, isAttended);
+  useOpenThread(studentId, useIsFocused());
   useLayoutEffect(() => thread.open(), [thread]);
   useLayoutEffect(() => {
     if (isAttended) thread.placeDivider();
   }, [thread, isAttended]);
+  useThreadLink(studentId);
+  const typing = state.isOtherTyping ? t`${otherName} is typing…` : undefined;
+  useAnnouncement(isAttended ? typing : undefined);
 
   const context = useMemo<BubbleContext>(
     () => ({
       studentId,
       counsellorId: role === "student" ? counsellor_id : id,
       otherName,
-      showDetails: setDetailsId,
+      showMenu: setMenuId,
+      showOriginal: ({ seq }) =>
+        thread.jumpTo(seq).catch((error) => toast.error(errorMessage(error))),
       openFile: setViewed,
       retry: (itemId) => outbox.retry(itemId),
       discard: (itemId) => outbox.discard(itemId),
     }),
-    [studentId, role, counsellor_id, id, otherName, outbox],
+    [studentId, role, counsellor_id, id, otherName, outbox, thread],
   );
   const rows = useMemo(() => {
     const queued = queue.filter(({ lane }) => lane === studentId);
@@ -70,7 +93,7 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
     const shown = state.status === "ready" ? state : { ...state, messages: [], isDetached: false };
     return threadRows(shown, queued, { id, role });
   }, [state, queue, studentId, id, role]);
-  const details = rows.find(({ key }) => key === detailsId);
+  const chosen = rows.find(({ key }) => key === menuId);
 
   if (state.status === "gone") {
     return (
@@ -83,9 +106,10 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
     );
   }
 
-  function showQueued(): void {
-    thread.showLatest();
-    list.current?.goToEnd();
+  function startReply(reply_to: Quote): void {
+    inboxOf(account).drafts.change(studentId, { reply_to });
+    setMenuId(undefined);
+    focusComposer();
   }
 
   return (
@@ -94,27 +118,37 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
         <MessageList
           key={`${state.landing.visit} ${state.status}`}
           ref={list}
-          {...{ thread, state, rows, context }}
-          isAttended={isAttended && !viewed}
+          {...{ thread, state, rows, context, isAttended, menuId }}
         />
       ) : (
         <NoMessages state={state} isStudent={role === "student"} onRetry={() => thread.catchUp()} />
       )}
-      <Text
-        variant="caption"
-        color="muted"
-        numberOfLines={1}
-        aria-live="polite"
-        style={styles.typing}
-      >
-        {state.isOtherTyping ? t`${otherName} is typing…` : "\u00A0"}
-      </Text>
-      <Composer studentId={studentId} onQueued={showQueued} onOpenFile={setViewed} />
-      {details?.kind === "message" && (
-        <MessageDetails
-          entry={details.entry}
+      <Stack row spread>
+        {/* The line is always there, so that the list does not move as typing starts and stops. */}
+        <Text variant="caption" color="muted" numberOfLines={1} aria-live="polite">
+          {typing ?? "\u00A0"}
+        </Text>
+        {role === "counsellor" && (
+          <NoReplyButton
+            studentId={studentId}
+            seenThrough={() => list.current?.seenThrough() ?? 0}
+            onDone={() => hasMouse() && focusComposer()}
+          />
+        )}
+      </Stack>
+      {!readOnly && (
+        <Composer
           context={context}
-          onClose={() => setDetailsId(undefined)}
+          focusRequests={focusRequests + ownFocusRequests}
+          onQueued={() => list.current?.showLatest()}
+        />
+      )}
+      {chosen?.kind === "message" && (
+        <MessageMenu
+          entry={chosen.entry}
+          context={context}
+          onReply={readOnly ? undefined : startReply}
+          onClose={() => setMenuId(undefined)}
         />
       )}
       <FileViewer file={viewed} onClose={() => setViewed(undefined)} />
@@ -122,39 +156,4 @@ function OpenThread({ studentId, otherName }: ThreadViewProps): ReactElement {
   );
 }
 
-interface NoMessagesProps {
-  state: ThreadState;
-  isStudent: boolean;
-  onRetry: () => void;
-}
-
-function NoMessages({ state, isStudent, onRetry }: NoMessagesProps): ReactElement {
-  const { t } = useLingui();
-  const isEmpty = state.status === "ready" && state.messages.length === 0;
-  const query = { data: isEmpty || undefined, error: state.error, refetch: async () => onRetry() };
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon={IconMessageCircle}
-            tone="blue"
-            title={t`No messages yet`}
-            message={
-              isStudent
-                ? t`Ask about a course, a destination or your next step. You can attach a photo or a PDF.`
-                : t`Say hello, or ask for what you need next. You can attach a photo or a PDF.`
-            }
-          />
-        )}
-      </QueryView>
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  centred: { flexGrow: 1, justifyContent: "center" },
-  // The line is always there, so that the list does not move as typing starts and stops.
-  typing: { flexShrink: 0 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -12,17 +12,18 @@ import {
 } from "react";
 import type { ScrollView } from "react-native";
 import { putRowsInReadingOrder } from "@/device/reading-order";
+import { JUMP_BUTTONS_HEIGHT } from "./jump-buttons";
 import type { ThreadRow } from "./thread-rows";
+import { BUBBLE_FOOT, useGaze } from "./use-gaze";
 
-/** Within this many points of the end, the list follows new messages. */
-const NEAR_END = 48;
-/** A message that only flashes by, as the list finds its place, has not been read. */
-const GLANCE_MS = 250;
+/** The list follows new messages while the last one's words are in view. */
+const NEAR_END = BUBBLE_FOOT;
+/** How long the list must hold still before it is measured and put in order. */
+const SETTLE_MS = 250;
 /** A little of what came before stays in view above the divider or a search result. */
 const LEAD_IN = -72;
 /** The next page is asked for this many screens before the list runs out. */
 const SCREENS_AHEAD = 1.5;
-const VIEWABILITY = { minimumViewTime: 0 };
 
 interface Options {
   thread: Thread;
@@ -34,8 +35,10 @@ interface Options {
 interface ReadingPosition {
   list: RefObject<FlashListRef<ThreadRow> | null>;
   listProps: Partial<FlashListProps<ThreadRow>>;
-  isAtStart: boolean;
+  /** The first message that is not above the screen. */
+  topSeq: number;
   isAtEnd: boolean;
+  seenThrough: () => number;
   goToEnd: () => void;
 }
 
@@ -51,13 +54,21 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const [start] = useState(() => startOf(rows, state.landing.seq));
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const [isAtStart, setIsAtStart] = useState(false);
-  const [lastVisible, setLastVisible] = useState<string>();
   // While the list moves to a row it does not hold its place, so a page added then would make it jump.
   const [phase, setPhase] = useState<"placing" | "placed" | "steady">("placing");
   const following = useRef(start === undefined);
   const lastOffset = useRef(0);
   const lastHeight = useRef(Infinity);
+  const isPlaced = phase !== "placing";
+  const hiddenBelow = isAtEnd ? 0 : JUMP_BUTTONS_HEIGHT;
+  const { look, topSeq, seenThrough } = useGaze({
+    thread,
+    list,
+    rows,
+    isPlaced,
+    isAttended,
+    hiddenBelow,
+  });
 
   function follow(isFollowing: boolean): void {
     following.current = isFollowing && !thread.state.isDetached;
@@ -78,22 +89,26 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   }
 
   // Messages that came while the reader was away are read from their first, not their last.
-  const shownDivider = useRef(state.divider);
+  const dividerAfter = state.divider?.after;
+  const shownDivider = useRef(dividerAfter);
   const showDivider = useEffectEvent(() => {
     const index = startOf(rows, undefined);
-    if (shownDivider.current === state.divider || index === undefined) return;
-    shownDivider.current = state.divider;
+    if (shownDivider.current === dividerAfter || index === undefined) return;
+    shownDivider.current = dividerAfter;
     if (!following.current || !list.current) return;
     following.current = false;
     setPhase("placing");
     void list.current?.scrollToIndex({ index, viewOffset: LEAD_IN }).then(() => setPhase("placed"));
   });
-  useLayoutEffect(() => showDivider(), [state.divider]);
+  useLayoutEffect(() => {
+    if (isAttended) showDivider();
+  }, [isAttended, state.divider]);
 
   const takeStock = useEffectEvent(() => {
     if (!list.current) return;
     setPhase("steady");
     putRowsInReadingOrder(list.current);
+    look();
     // A list that had nowhere to go made no scroll event, so its ends are measured here.
     const { height } = list.current.getWindowSize();
     const above = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset();
@@ -101,20 +116,12 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     follow(following.current || below < NEAR_END);
     if (above < SCREENS_AHEAD * height) loadUnlessFailed("older");
     if (below < SCREENS_AHEAD * height) loadUnlessFailed("newer");
-
-    const { endIndex } = list.current.computeVisibleIndices();
-    // This side's own messages may be from beyond a hole, and say nothing of what was read.
-    const seen = rows
-      .slice(0, endIndex + 1)
-      .findLast((row) => row.kind === "message" && row.entry.state === undefined);
-    if (seen?.kind === "message") thread.markRead(seen.entry.seq ?? 0);
   });
-  const isPlaced = phase !== "placing";
   useEffect(() => {
     if (!isAttended || !isPlaced) return undefined;
-    const timer = setTimeout(takeStock, GLANCE_MS);
+    const timer = setTimeout(takeStock, SETTLE_MS);
     return (): void => clearTimeout(timer);
-  }, [isAttended, isPlaced, lastVisible, state.messages]);
+  }, [isAttended, isPlaced, topSeq, state.messages]);
 
   function goToEnd(): void {
     follow(true);
@@ -123,7 +130,8 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
 
   return {
     list,
-    isAtStart,
+    topSeq,
+    seenThrough,
     isAtEnd,
     goToEnd,
     listProps: {
@@ -135,16 +143,12 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
       onEndReached: phase === "steady" ? () => void thread.load("newer") : undefined,
       onStartReachedThreshold: SCREENS_AHEAD,
       onEndReachedThreshold: SCREENS_AHEAD,
-      viewabilityConfig: VIEWABILITY,
-      onViewableItemsChanged({ viewableItems }) {
-        setIsAtStart(viewableItems[0]?.index === 0);
-        setLastVisible(viewableItems.at(-1)?.key);
-      },
       // This comes before the frame is drawn, and the size event only after it.
       onCommitLayoutEffect() {
         const height = list.current?.getChildContainerDimensions().height ?? 0;
         if (height > lastHeight.current) stickToEnd();
         lastHeight.current = height;
+        look();
       },
       onContentSizeChange: stickToEnd,
       onLayout: stickToEnd,
@@ -155,6 +159,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
         const wentUp = contentOffset.y < lastOffset.current;
         lastOffset.current = contentOffset.y;
         follow(below < NEAR_END || (following.current && !wentUp));
+        look();
       },
     },
   };

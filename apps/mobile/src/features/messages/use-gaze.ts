@@ -1,0 +1,83 @@
+import type { Thread } from "@overseas/client/messages/thread";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useLayoutEffect, useState } from "react";
+import type { ThreadRow } from "./thread-rows";
+
+/** The foot of a bubble holds its time, and no words. */
+export const BUBBLE_FOOT = 32;
+/** The padding above a bubble's first line. */
+const BUBBLE_HEAD = 8;
+
+type List = FlashListRef<ThreadRow>;
+
+interface Options {
+  thread: Thread;
+  list: RefObject<List | null>;
+  rows: ThreadRow[];
+  /** False until the list has found its place, and so can be measured. */
+  isPlaced: boolean;
+  /** False while the list is covered, hidden or in the background. */
+  isAttended: boolean;
+  /** How much of the list's foot lies under floating buttons. */
+  hiddenBelow: number;
+}
+
+interface Looking {
+  /** Call it whenever the rows may have moved. */
+  look: () => void;
+  /** The first message that is not above the screen. */
+  topSeq: number;
+  seenThrough: () => number;
+}
+
+interface Survey extends Pick<Looking, "topSeq"> {
+  seqs: number[];
+}
+
+/** A message is on screen when all its words are, or enough of them to fill half the list. */
+function survey(list: List, rows: ThreadRow[], hiddenBelow: number): Survey {
+  const { height } = list.getWindowSize();
+  const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const bottom = top + height - hiddenBelow;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const near = rows.slice(startIndex, endIndex + 1).flatMap((row, index) => {
+    const layout = list.getLayout(startIndex + index);
+    if (!layout || row.kind !== "message" || row.entry.seq === undefined) return [];
+    const [from, to] = [layout.y + BUBBLE_HEAD, layout.y + layout.height - BUBBLE_FOOT];
+    const isWhole = from >= top && to <= bottom;
+    const isShown = isWhole || Math.min(to, bottom) - Math.max(from, top) > height / 2;
+    return { seq: row.entry.seq, isShown, isAbove: !isShown && from < top };
+  });
+  return {
+    seqs: near.filter(({ isShown }) => isShown).map(({ seq }) => seq),
+    topSeq: near.find(({ isAbove }) => !isAbove)?.seq ?? (near.at(-1)?.seq ?? Infinity) + 1,
+  };
+}
+
+/** Tells a thread which of its messages are before the reader's eyes. */
+export function useGaze({
+  thread,
+  list,
+  rows,
+  isPlaced,
+  isAttended,
+  hiddenBelow,
+}: Options): Looking {
+  const [gaze] = useState(() => thread.newGaze());
+  const [topSeq, setTopSeq] = useState(0);
+
+  function restGaze(): Survey | undefined {
+    const view = isPlaced && list.current ? survey(list.current, rows, hiddenBelow) : undefined;
+    gaze.restOn(view && isAttended ? view.seqs : []);
+    return view;
+  }
+
+  function look(): void {
+    const view = restGaze();
+    if (view) setTopSeq(view.topSeq);
+  }
+
+  useLayoutEffect(() => void restGaze());
+  useLayoutEffect(() => (): void => gaze.restOn([]), [gaze]);
+  return { look, topSeq, seenThrough: () => thread.seenThrough(gaze.seqs) };
+}
