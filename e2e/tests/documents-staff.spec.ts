@@ -1,6 +1,8 @@
 import { documentsOf, review, upload } from "@overseas/api/testing/document-steps";
 import { pdfFile, photoFile } from "@overseas/api/testing/sample-files";
 import { updateProfile } from "@overseas/domain/accounts/endpoints";
+import { startApplication } from "@overseas/domain/applications/endpoints";
+import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect } from "@playwright/test";
 import { DESK } from "../harness/browser-options.ts";
 import { chooseFile } from "../harness/choose-file.ts";
@@ -76,17 +78,37 @@ test("a counsellor adds a document, and retracts it while the student has it ope
   const phone = await open(student, "/documents");
   const desk = await open(counsellor, reviewDesk(student), DESK);
   await button(desk, "Add a document").click();
-  await chooseFile(desk, pdfFile(2000, "Rohan's CAS.pdf"));
-  await desk.getByRole("textbox", { name: "What is it?" }).fill("CAS");
+  await chooseFile(desk, pdfFile(2000, "Rohan's loan.pdf"));
+  await desk.getByRole("textbox", { name: "What is it?" }).fill("Loan letter");
   await expect(desk.getByText("By adding it you verify it")).toBeVisible();
   await button(desk, "Upload").click();
 
-  await row(phone, "CAS Verified").click();
+  await row(phone, "Loan letter Verified").click();
   await expect(button(phone, "Delete")).toHaveCount(0);
-  await row(phone, "Preview Rohan's CAS.pdf").click();
-  await row(desk, "CAS Verified").click();
+  await row(phone, "Preview Rohan's loan.pdf").click();
+  await row(desk, "Loan letter Verified").click();
   await button(desk, "Retract").click();
   await button(desk, "Retract document").click();
   await expect(phone.getByText("has taken it back")).toBeVisible();
-  await expect(phone.getByText("Rohan's CAS.pdf")).toHaveCount(0);
+  await expect(phone.getByText("Rohan's loan.pdf")).toHaveCount(0);
+});
+
+test("an offer's letter sits on its application", async ({ people, open }) => {
+  const { student, counsellor } = await people.pair();
+  const { items } = await student.call(listInstitutes, { query: { q: "Northfield" } });
+  const course = { institute_id: items[0].id, course: "MSc Data Science", intake: "Sep 2030" };
+  const { id } = await counsellor.call(startApplication, {
+    body: { ...course, student_id: student.id, status: "offer_received" },
+  });
+  const phone = await open(student, `/applications/${id}`);
+  const desk = await open(counsellor, `/staff/students/${student.id}`, DESK);
+  await button(desk, "Add the letter").click();
+  await chooseFile(desk, pdfFile(2000, "Northfield offer.pdf"));
+  await button(desk, "Upload").click();
+
+  await button(phone, "Offer letter").click();
+  await expect(phone.getByRole("dialog", { name: "Northfield offer.pdf" })).toBeVisible();
+  expect(await documentsOf(student)).toMatchObject([
+    { type: "offer_letter", application_id: id, status: "verified" },
+  ]);
 });

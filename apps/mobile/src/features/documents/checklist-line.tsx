@@ -87,5 +87,5 @@ function Actions({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   actions: { paddingBottom: space.md },
   // In line with the row's words.
-  pastTile: { paddingStart: size.target + space.md },
+  pastTile: { paddingStart: size.tile + space.md },
 });

@@ -87,7 +87,7 @@ function heldEntries(sources: ChecklistSources, wanted: Requirement[]): Entry[] 
       label,
       application_id,
       requirement,
-      category: requirement?.category ?? category,
+      category: (requirement ?? requirementFor(type, known))?.category ?? category,
     };
   }
   const onTheirWay = sources.queued

@@ -1,18 +1,21 @@
 import { ApiError } from "@overseas/client/api-error";
 import {
+  fileFromMessage,
   getDocumentFile,
   listDocuments,
   uploadDocument,
 } from "@overseas/domain/documents/endpoints";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { getPendingResultAsync } from "expo-image-picker";
 import { fileOnDevice, JPEG, PDF } from "@/features/files/testing/device-files";
 import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { STUDENT } from "@/session/testing/samples";
+import { documentFile } from "./document-file";
 import { documentOutbox, queueDocument } from "./document-outbox";
 import { DocumentsScreen } from "./documents-screen";
+import { FileAsDocumentSheet } from "./file-as-document-sheet";
 import { StaffDocuments } from "./staff/staff-documents";
 import { sampleDocument } from "./testing/sample-document";
 
@@ -23,6 +26,16 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+const COUNSELLOR = { id: STUDENT.counsellor_id, role: "counsellor" };
+const press = async (text) => fireEvent.press(await screen.findByText(text));
+
+async function uploadPassport() {
+  const assets = [{ uri: fileOnDevice(PDF, 4096), name: "My passport.pdf" }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets });
+  await press("Files");
+  await press("Upload");
+}
 
 describe("the Documents screen", () => {
   let stop;
@@ -41,14 +54,6 @@ describe("the Documents screen", () => {
       answer: (endpoint, request) => answers.get(endpoint)?.(request),
     });
     await act(async () => void (stop = documentOutbox.start(account)));
-  }
-  const press = async (text) => fireEvent.press(await screen.findByText(text));
-
-  async function uploadPassport() {
-    const assets = [{ uri: fileOnDevice(PDF, 4096), name: "My passport.pdf" }];
-    jest.mocked(getDocumentAsync).mockResolvedValue({ assets });
-    await press("Files");
-    await press("Upload");
   }
 
   test("a denied camera is explained, and Files still uploads by uri, name and type", async () => {
@@ -94,7 +99,7 @@ describe("the Documents screen", () => {
     await uploadPassport();
     await screen.findByText("You can keep at most 30 documents");
     await press("Discard");
-    expect(screen.queryByText("Not uploaded")).toBeNull();
+    await waitFor(() => expect(screen.queryByText("Not uploaded")).toBeNull());
   });
 
   test("with 30 documents it offers no further one, but still a new version", async () => {
@@ -125,16 +130,47 @@ describe("the Documents screen", () => {
 
 test("a counsellor's queued file shows only under the student that it is for", async () => {
   const { account } = await renderSignedIn(<StaffDocuments studentId={STUDENT.id} />, {
-    profile: { id: STUDENT.counsellor_id, role: "counsellor" },
+    profile: COUNSELLOR,
   });
-  await act(async () => {
-    for (const [type, student_id] of [
-      ["Hers", STUDENT.id],
-      ["His", "another"],
-    ]) {
-      await queueDocument(account, { id: type, payload: { type, category: "visa", student_id } });
-    }
-  });
-  await screen.findByText("Hers");
+  const payload = { type: "His", category: "visa", student_id: "another" };
+  await act(() => queueDocument(account, { id: "his", payload }));
+  await press("Passport");
+  await uploadPassport();
+  await screen.findByText("Queued");
+  expect(documentOutbox.of(account).items[1].payload.student_id).toBe(STUDENT.id);
   expect(screen.queryByText("His")).toBeNull();
+});
+
+test("a message's file takes a rejected paper's place in two taps, and a second try keeps its id", async () => {
+  const rejected = sampleDocument({ status: "rejected", reject_reason: "Too blurred" });
+  const onFile = jest
+    .fn(() => sampleDocument())
+    .mockRejectedValueOnce(new ApiError(503, { code: "away", message: "Try again soon" }));
+  const onClose = jest.fn();
+  const file = documentFile(sampleDocument({ name: "Sharper.pdf" }));
+  const answers = new Map([
+    [listDocuments, () => ({ items: [rejected], next: null })],
+    [fileFromMessage, onFile],
+  ]);
+  await renderSignedIn(
+    <FileAsDocumentSheet studentId={STUDENT.id} messageId="sent" file={file} onClose={onClose} />,
+    {
+      profile: COUNSELLOR,
+      answer: (endpoint, request) => answers.get(endpoint)?.(request),
+    },
+  );
+  await press("Passport");
+  await screen.findByLabelText(/Preview Sharper.pdf/);
+  await press("Verify and file");
+  expect(onClose).not.toHaveBeenCalled();
+  await press("Verify and file");
+
+  const [[first], [second]] = onFile.mock.calls;
+  expect(first.body).toMatchObject({
+    message_id: "sent",
+    type: "passport",
+    replaces_id: rejected.id,
+  });
+  expect(second).toEqual(first);
+  expect(onClose).toHaveBeenCalled();
 });

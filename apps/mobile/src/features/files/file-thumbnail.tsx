@@ -24,8 +24,8 @@ interface FileThumbnailProps {
 /** A picture of a file. Its icon stands in for a PDF, and while the picture is loading or out of reach. */
 export function FileThumbnail({
   file,
-  width = size.target,
-  height = size.target,
+  width = size.tile,
+  height = size.tile,
   whole = false,
 }: FileThumbnailProps): ReactElement {
   const colors = useColors();
@@ -33,7 +33,7 @@ export function FileThumbnail({
     <View aria-hidden style={[styles.frame, { width, height, backgroundColor: colors.well }]}>
       <Icon
         icon={isPdf(file) ? IconFileTypePdf : IconPhoto}
-        size={height > size.control ? 40 : 22}
+        size={height > size.control ? 40 : 20}
         color="muted"
       />
       {hasPicture(file) && <Picture file={file} whole={whole} />}
