@@ -5,6 +5,7 @@ import IconFileAlert from "@tabler/icons-react-native/IconFileAlert";
 import IconFilePlus from "@tabler/icons-react-native/IconFilePlus";
 import type { ReactElement } from "react";
 import { useProfile } from "@/session/use-profile";
+import { Icon } from "@/ui/icon";
 import { Row } from "@/ui/row";
 import { needsFixing } from "./checklist";
 import { useChecklist } from "./use-checklist";
@@ -23,8 +24,7 @@ export function useDocumentActionRows(): ReactElement[] {
     return (
       <Row
         key={entry.key}
-        icon={IconFileAlert}
-        tone="red"
+        leading={<Icon icon={IconFileAlert} size={24} color="red" />}
         title={t`Re-upload ${paper}`}
         subtitle={reason ?? t`The upload failed`}
         href="/documents"
@@ -42,8 +42,7 @@ export function useDocumentActionRows(): ReactElement[] {
     ...rows,
     <Row
       key="missing-documents"
-      icon={IconFilePlus}
-      tone="amber"
+      leading={<Icon icon={IconFilePlus} size={24} color="amber" />}
       title={plural(missing.length, { one: "Add one document", other: "Add # documents" })}
       subtitle={t`Next: ${next}`}
       href="/documents"
