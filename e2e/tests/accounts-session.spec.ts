@@ -1,6 +1,6 @@
 import {
   moveApplication,
-  setNextStep,
+  addStep,
   startApplication,
 } from "@overseas/domain/applications/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
@@ -125,7 +125,7 @@ test("a calendar date is the same day in Kolkata, Toronto and Auckland", async (
   const { student, counsellor } = await people.pair();
   const { id } = await apply(student);
   const due_on = `${new Date().getFullYear() + 1}-03-01`;
-  await counsellor.call(setNextStep, {
+  await counsellor.call(addStep, {
     params: { id },
     body: { text: "Pay", owner: "student", due_on },
   });
