@@ -17,6 +17,7 @@ import { Stack } from "./stack";
 import { radius, space } from "./tokens";
 import { useColors } from "./use-colors";
 import { useIsOnline } from "./use-is-online";
+import { useRevealedLine } from "./use-revealed-line";
 import { useSinglePress } from "./use-single-press";
 import { notePress } from "./use-steady";
 
@@ -35,6 +36,8 @@ interface LongListProps<Item> {
   sections: readonly ListSection<Item>[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;
+  /** The row that is open beside the list. It is scrolled into view when it is opened. */
+  openKey?: string;
   /** These scroll with the rows. */
   header?: ReactElement;
   footer?: ReactElement;
@@ -63,6 +66,7 @@ export function LongList<Item>({
   sections,
   keyOf,
   renderRow,
+  openKey,
   header,
   footer,
   empty,
@@ -91,6 +95,8 @@ export function LongList<Item>({
     if (wantsMore) void fetchNextPage?.();
   }, [wantsMore, fetchNextPage]);
 
+  const revealing = useRevealedLine(lines, openKey);
+
   function drawLine({ item: line, index: place }: ListRenderItemInfo<Line<Item>>): ReactElement {
     if ("heading" in line)
       return <View style={place > 0 && styles.laterSection}>{line.heading}</View>;
@@ -109,6 +115,7 @@ export function LongList<Item>({
   return (
     <View {...walkedByArrowKeys} onTouchStart={notePress} testID={testID} style={styles.frame}>
       <FlatList
+        {...revealing}
         data={lines}
         renderItem={drawLine}
         initialNumToRender={FIRST_ROWS}

@@ -8,7 +8,9 @@ import type { Wait } from "@overseas/domain/caseload/pressing";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import { matchesSearch } from "@overseas/domain/search/search-words";
 import { statusName } from "@/features/applications/status-words";
+import { dueWords } from "@/features/applications/steps/step-words";
 import { formatDate, formatElapsed } from "@/ui/format-date";
+import type { Tone } from "@/ui/tokens";
 import { type NamedStep, namedStep } from "./row-subject";
 
 export function dotted(...parts: (string | null | undefined | false)[]): string {
@@ -35,13 +37,24 @@ function stepWords({ group, step, application }: NamedStep, moment: Moment): str
   if (choice) return choice === "accept" ? t`Chose ${institute}` : t`Declined ${institute}`;
   if (step.state === "claimed") return t`Confirm: ${text}`;
   if (group === "quiet") {
-    const what = step.owner === "institute" ? t`Chase ${institute}` : text;
-    return dotted(what, dayCount(daysWaited(step, moment)));
+    const wait = dayCount(daysWaited(step, moment));
+    return dotted(t`Chase after ${wait}`, step.owner === "institute" ? institute : text);
   }
-  // The day of an overdue or imminent step is in the tag beside these words.
-  if (group === "soon" && step.due_time) return `${text}, ${step.due_time}`;
-  const isFurtherOff = group === "week" || group === "later";
-  return dotted(text, isFurtherOff && step.due_on ? formatDate(step.due_on) : institute);
+  // Its day is in the tag beside these words.
+  return step.due_time ? `${text}, ${step.due_time}` : dotted(text, institute);
+}
+
+/** The day on which the step that the row names is due, if a person gave one. */
+export function dueTag(
+  student: StudentSummary,
+  { today }: Moment,
+): { label: string; tone: Tone } | undefined {
+  const { group, step } = namedStep(student) ?? {};
+  if (!step?.due_on) return undefined;
+  const isNear = group === "overdue" || group === "soon";
+  const countdown = isNear && dueWords({ ...step, due_time: null }, today);
+  if (!countdown) return { label: formatDate(step.due_on), tone: "neutral" };
+  return { label: countdown, tone: group === "overdue" ? "red" : "amber" };
 }
 
 /** Where a student stands when nothing presses, by the application that has come furthest. */

@@ -74,6 +74,7 @@ export function StudentList({ openId, opener }: StudentListProps): ReactElement 
         query={query}
         sections={[{ key: "students", rows: students }]}
         keyOf={({ id }) => id}
+        openKey={openId}
         renderRow={(student, index) => (
           <StudentRow
             {...{ student, filter, moment, opener }}

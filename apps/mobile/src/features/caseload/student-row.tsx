@@ -6,7 +6,6 @@ import IconFile from "@tabler/icons-react-native/IconFile";
 import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { dueWords } from "@/features/applications/steps/step-words";
 import { useUnreadIn } from "@/features/messages/use-thread";
 import { Avatar } from "@/ui/avatar";
 import { Flag } from "@/ui/flag";
@@ -19,7 +18,7 @@ import { type Action, Touchable } from "@/ui/touchable";
 import { useColors } from "@/ui/use-colors";
 import { useIsCramped } from "@/ui/use-is-cramped";
 import { applicationToOpen, matchedApplication } from "./row-subject";
-import { matchWords, pressingWords } from "./row-words";
+import { dueTag, matchWords, pressingWords } from "./row-words";
 import { markedName, studentName } from "./student-name";
 
 /** How a student is opened: on a page of their own, or beside the list. */
@@ -47,18 +46,16 @@ export function StudentRow({
   const colors = useColors();
   const cramped = useIsCramped();
   const unread = useUnreadIn(student.id, student.unread_messages);
-  const { id, name_mark, pressing, pending_documents: pending } = student;
+  const { id, name_mark, pending_documents: pending } = student;
 
   const words = pressingWords(student, moment);
   const matched = matchedApplication(student, filter);
   const match = matched && matchWords(matched, filter);
-  const due =
-    (pressing?.group === "overdue" || pressing?.group === "soon") &&
-    dueWords({ ...pressing.step, due_time: null }, moment.today);
+  const due = dueTag(student, moment);
   const spoken = [
     markedName(student),
     words,
-    due,
+    due?.label,
     unread > 0 && t`${unread} unread`,
     pending > 0 && t`${pending} pending`,
     match,
@@ -100,7 +97,7 @@ export function StudentRow({
       <Stack row wrap gap="xs" style={!cramped && styles.tags}>
         {unread > 0 && <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />}
         {pending > 0 && <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />}
-        {due ? <Tag tone={pressing.group === "overdue" ? "red" : "amber"} label={due} /> : null}
+        {due && <Tag {...due} />}
       </Stack>
     </Touchable>
   );

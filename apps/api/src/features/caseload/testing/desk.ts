@@ -1,11 +1,9 @@
 import { addStep, startApplication } from "@overseas/domain/applications/endpoints";
-import type { RequestOf } from "@overseas/domain/contract/endpoint";
+import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import type { Cast, Person } from "../../../testing/cast.ts";
 
 /** Noon on Thursday 7 January 2027, in India. */
 export const NOON = "2027-01-07T06:30:00Z";
-
-type Body<E extends typeof addStep | typeof startApplication> = Partial<RequestOf<E>["body"]>;
 
 /** A counsellor, with short ways to fill their caseload through the real routes. */
 export async function deskAt(cast: Cast) {
@@ -16,7 +14,7 @@ export async function deskAt(cast: Cast) {
 
   const enrol = (full_name: string, values = {}) =>
     cast.student(counsellor, { full_name, ...values });
-  const apply = (student: Person, values: Body<typeof startApplication> = {}) =>
+  const apply = (student: Person, values: Partial<BodyOf<typeof startApplication>> = {}) =>
     counsellor.call(startApplication, {
       body: {
         student_id: student.id,
@@ -27,7 +25,7 @@ export async function deskAt(cast: Cast) {
         ...values,
       },
     });
-  async function ask({ id }: { id: string }, values: Body<typeof addStep>) {
+  async function ask({ id }: { id: string }, values: Partial<BodyOf<typeof addStep>>) {
     const body = { text: "Send the marksheet", owner: "student", ...values } as const;
     return (await counsellor.call(addStep, { params: { id }, body })).steps.at(-1);
   }

@@ -1,6 +1,8 @@
+import { useLingui } from "@lingui/react/macro";
 import type { Moment } from "@overseas/domain/applications/moment";
 import { waitsOn } from "@overseas/domain/applications/step";
 import type { AgendaItem } from "@overseas/domain/caseload/agenda-item";
+import type { Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { DueTag } from "@/features/applications/steps/due-tag";
@@ -11,6 +13,7 @@ import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { radius, size, space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import { dotted } from "../row-words";
 import { markedName } from "../student-name";
 import { itemTitle, whenWords } from "./due-words";
@@ -18,71 +21,75 @@ import { itemTitle, whenWords } from "./due-words";
 interface DueRowProps {
   item: AgendaItem;
   moment: Moment;
-  /** In columns that line up down the list, instead of in lines. */
-  inTable: boolean;
   actions: ReactNode;
 }
 
-export function DueRow({ item, moment, inTable, actions }: DueRowProps): ReactElement {
-  const { group, step, application, student } = item;
-  const href = {
-    pathname: "/staff/students/[id]",
-    params: { id: student.id, application_id: application.id },
-  } as const;
-  const owner = ownerName(waitsOn(step));
-  const when = whenWords(item, moment);
+function linkTo({ student, application }: AgendaItem): Href {
+  return `/staff/students/${student.id}?application_id=${application.id}`;
+}
 
-  const mark = <StepMark state={step.state} quiet={group === "quiet"} />;
-  const title = <Text variant="strong">{itemTitle(item)}</Text>;
-  const tag = (group === "overdue" || group === "soon") && <DueTag step={step} />;
-  const place = (
-    <Stack row gap="sm" style={inTable && styles.place}>
-      <Flag destination={application.institute.destination} width={inTable ? 20 : 16} />
+function When({ item: { group, step }, words }: { item: AgendaItem; words: string }): ReactElement {
+  return (
+    <Stack row wrap style={styles.whenParts}>
+      {(group === "overdue" || group === "soon") && <DueTag step={step} />}
       <Text variant="caption" color="muted">
-        {dotted(application.institute.name, application.intake)}
+        {words}
       </Text>
     </Stack>
   );
+}
 
-  if (inTable) {
-    return (
-      <Stack row style={styles.tableRow}>
-        <Touchable href={href} style={[styles.link, styles.cells]}>
-          {mark}
-          <View style={styles.title}>{title}</View>
-          <Text style={styles.name}>{markedName(student)}</Text>
-          {place}
-          <Text variant="caption" color="muted" style={styles.owner}>
-            {owner}
-          </Text>
-          <Stack row wrap gap="xs" style={styles.when}>
-            {tag}
-            <Text variant="caption" color="muted">
-              {when}
-            </Text>
-          </Stack>
-        </Touchable>
-        <View style={styles.actions}>{actions}</View>
-      </Stack>
-    );
-  }
+/** For a wide window, in columns that line up down the list. */
+export function DueTableRow({ item, moment, actions }: DueRowProps): ReactElement {
+  const { group, step, application, student } = item;
   return (
-    <View style={styles.lines}>
-      <Touchable href={href} style={styles.link}>
-        {mark}
-        <View style={styles.words}>
-          {title}
-          <Text variant="caption">{dotted(markedName(student), owner)}</Text>
-          {place}
-        </View>
-      </Touchable>
-      <Stack row wrap gap="sm" style={styles.foot}>
-        <Stack row wrap gap="xs" style={styles.timing}>
-          {tag}
+    <Stack row style={styles.tableRow}>
+      <Touchable href={linkTo(item)} style={[styles.link, styles.cells]}>
+        <StepMark state={step.state} quiet={group === "quiet"} />
+        <Text variant="strong" style={styles.title}>
+          {itemTitle(item)}
+        </Text>
+        <Text style={styles.name}>{markedName(student)}</Text>
+        <Stack row gap="sm" style={styles.place}>
+          <Flag destination={application.institute.destination} width={20} />
           <Text variant="caption" color="muted">
-            {when}
+            {dotted(application.institute.name, application.intake)}
           </Text>
         </Stack>
+        <Text variant="caption" color="muted" style={styles.owner}>
+          {ownerName(waitsOn(step))}
+        </Text>
+        <View style={styles.when}>
+          <When item={item} words={whenWords(item, moment)} />
+        </View>
+      </Touchable>
+      <View style={styles.actions}>{actions}</View>
+    </Stack>
+  );
+}
+
+/** For a phone: what and whose, and under that when, beside the buttons. */
+export function DueRow({ item, moment, actions }: DueRowProps): ReactElement {
+  const { t } = useLingui();
+  const cramped = useIsCramped();
+  const { group, step, application, student } = item;
+  const words = dotted(whenWords(item, moment), step.owner === "counsellor" && t`your step`);
+  return (
+    <View style={styles.lines}>
+      <Touchable href={linkTo(item)} style={styles.link}>
+        {!cramped && <StepMark state={step.state} quiet={group === "quiet"} />}
+        <View style={styles.words}>
+          <Text variant="strong">{itemTitle(item)}</Text>
+          <Text variant="caption" color="muted" numberOfLines={cramped ? undefined : 1}>
+            <Text variant="caption">{markedName(student)}</Text>
+            {` · ${application.institute.name}`}
+          </Text>
+        </View>
+      </Touchable>
+      <Stack row wrap gap="xs" style={styles.foot}>
+        <View style={styles.timing}>
+          <When item={item} words={words} />
+        </View>
         {actions}
       </Stack>
     </View>
@@ -92,22 +99,25 @@ export function DueRow({ item, moment, inTable, actions }: DueRowProps): ReactEl
 const styles = StyleSheet.create({
   link: {
     flexDirection: "row",
+    alignItems: "center",
     gap: space.md,
     minHeight: size.target,
-    padding: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.tile,
     outlineOffset: -2,
   },
-  tableRow: { paddingVertical: space.xxs },
-  cells: { flex: 1, alignItems: "center" },
-  title: { flex: 6 },
+  whenParts: { columnGap: space.sm, rowGap: 0 },
+  tableRow: { paddingVertical: 3 },
+  cells: { flex: 1 },
+  title: { flex: 7 },
   name: { flex: 4 },
-  place: { flex: 6 },
-  owner: { width: 84 },
-  when: { flex: 4.5 },
-  actions: { width: 210, alignItems: "flex-end" },
+  place: { flex: 6.5 },
+  owner: { width: 82 },
+  when: { flex: 4.2, minWidth: 150 },
+  // The widest pair of buttons.
+  actions: { width: 236, alignItems: "flex-end" },
   lines: { paddingVertical: 6 },
   words: { flex: 1 },
   foot: { justifyContent: "flex-end", paddingStart: space.xs },
-  timing: { flexGrow: 1, flexBasis: 130 },
+  timing: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -23,7 +23,7 @@ import { size, space } from "@/ui/tokens";
 import { isNarrowed } from "../paged-list";
 import { SavedCopyNote } from "../saved-copy-note";
 import { DueFilters } from "./due-filters";
-import { DueRow } from "./due-row";
+import { DueRow, DueTableRow } from "./due-row";
 import { groupName } from "./due-words";
 import { useAgenda } from "./use-agenda";
 
@@ -46,6 +46,7 @@ export function DueScreen(): ReactElement {
     const heading = <GroupHeading group={group} count={counts?.by_group[group]} />;
     return rows.length > 0 ? [{ key: group, heading, rows }] : [];
   });
+  const Row = inTable ? DueTableRow : DueRow;
   const filters = <DueFilters value={filter} onChange={setFilter} {...{ counts, savedCounts }} />;
 
   return (
@@ -62,10 +63,7 @@ export function DueScreen(): ReactElement {
         sections={sections}
         keyOf={({ step }) => step.id}
         renderRow={(item) => (
-          <DueRow
-            {...{ item, moment, inTable }}
-            actions={<StepActions item={item} onOpen={setRequest} />}
-          />
+          <Row {...{ item, moment }} actions={<StepActions item={item} onOpen={setRequest} />} />
         )}
         header={inTable ? undefined : filters}
         empty={
