@@ -190,6 +190,7 @@ describe("live changes", () => {
     await settle();
     phone.routes["/applications"] = () => reply(200, { status: "submitted" });
     phone.routes["/profile"] = () => reply(200, { ...STUDENT, counsellor: null });
+    phone.changes.editions = { applications: "second", profile: "second" };
     await jest.advanceTimersByTimeAsync(60_000);
     expect(list.result().data).toEqual({ status: "submitted" });
     expect((await phone.launch()).state().profile.counsellor).toBeNull();
@@ -199,6 +200,7 @@ describe("live changes", () => {
     ["an event", () => say({ type: "student_removed", student_id: STUDENT.id })],
     ["a 404", (list) => list.refetch()],
   ])("a student who was handed over is dropped by %s", async (_name, learn) => {
+    phone.changes.student_ids = [STUDENT.id, ROHAN.id];
     const app = await signedIn(MEERA);
     const { queryClient } = app.currentAccount();
     const [list, other] = [
@@ -227,7 +229,7 @@ describe("live changes", () => {
     queryClient.setQueryData(["documents", other], "Passport");
     await settle();
 
-    phone.routes["/deliveries"] = () => reply(200, { items: [{ student_id: other }] });
+    phone.changes.student_ids = [other];
     await phone.launch();
     await settle();
     say({ type: "ready" });
@@ -236,11 +238,26 @@ describe("live changes", () => {
     expect(onDevice()).toContain("Passport");
   });
 
-  test("the timer spares the destination guides, which are large and seldom change", async () => {
-    phone.routes["/destinations"] = jest.fn(() => reply(200, {}));
-    (await signedIn()).show(["destinations"], "/destinations");
+  test("what has not changed is fetched neither by the timer nor at the next start", async () => {
+    const fetches = () => phone.requests.filter(({ url }) => url === "/applications").length;
+    phone.changes.editions.applications = "first";
+    (await signedIn()).show(KEY, "/applications");
     await jest.advanceTimersByTimeAsync(120_000);
-    expect(phone.routes["/destinations"]).toHaveBeenCalledTimes(1);
+    (await phone.launch()).show(KEY, "/applications");
+    await settle();
+    expect(fetches()).toBe(1);
+  });
+
+  test("a change to what is not on screen is remembered through a restart", async () => {
+    (await signedIn()).show(KEY, "/applications");
+    await settle();
+    phone.changes.editions.applications = "second";
+    phone.routes["/applications"] = () => reply(200, { status: "submitted" });
+    await phone.launch();
+    await settle();
+    const list = (await phone.launch()).show(KEY, "/applications");
+    await settle();
+    expect(list.result().data).toEqual({ status: "submitted" });
   });
 });
 
