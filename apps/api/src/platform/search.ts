@@ -1,14 +1,10 @@
-import { withLatinDigits } from "@overseas/domain/eligibility/typed-number";
 import {
-  foldForSearch,
   IGNORED_IN_SEARCH,
   PLAIN_SPELLINGS,
   searchWords,
 } from "@overseas/domain/search/search-words";
 import { sql } from "drizzle-orm";
 import type { SQL, SQLWrapper } from "drizzle-orm";
-import { parsePhoneNumberFromString } from "libphonenumber-js";
-import type { CountryCode } from "libphonenumber-js";
 
 /** `foldForSearch`, from the same tables. Text of one byte a letter has no accent to take apart. */
 function folded(text: SQLWrapper): SQL {
@@ -27,16 +23,4 @@ export function textMatches(texts: SQLWrapper[], typed: string): SQL {
   if (patterns.length === 0) return sql`true`;
   const text = sql`concat_ws(' ', ${sql.join(texts, sql`, `)})`;
   return sql`${folded(text)} like all(array[${sql.join(patterns, sql`, `)}]::text[])`;
-}
-
-/** Whether a stored number is the one typed, read as the profile form reads it, or holds the digits typed. */
-export function phoneMatches(phone: SQLWrapper, typed: string, region: string): SQL {
-  const text = withLatinDigits(typed).replaceAll(/\p{Cf}/gu, "");
-  const whole = parsePhoneNumberFromString(text, region as CountryCode);
-  const digits = whole?.isValid()
-    ? whole.number.slice(1)
-    : foldForSearch(text)
-        .replaceAll(/\s/g, "")
-        .replace(/^0+(?=\d{4})/, "");
-  return /^\d{3,}$/.test(digits) ? sql`${phone} like ${`%${digits}%`}` : sql`false`;
 }
