@@ -1,5 +1,5 @@
 import { pdfFile, photoFile } from "@overseas/api/testing/sample-files";
-import { startApplication } from "@overseas/domain/applications/endpoints";
+import { discardApplication, startApplication } from "@overseas/domain/applications/endpoints";
 import { updateProfile } from "@overseas/domain/accounts/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { expect } from "@playwright/test";
@@ -11,7 +11,9 @@ import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
 import {
   bubbleOf,
+  chooseFromMenu,
   composerOf,
+  inboxRowOf,
   say,
   staffThreadPath,
   threadOf,
@@ -59,17 +61,17 @@ test("one message goes from Queued to Read across two browsers", async ({ people
   await goOnline(phone);
   await expect(bubble).toContainText("Sent");
 
-  const desk = await open(counsellor, "/staff/students", DESK);
+  const desk = await open(counsellor, "/staff/inbox", DESK);
   await expect(bubble).toContainText("Delivered");
-  const row = desk.getByRole("button").filter({ hasText: student.profile.full_name! });
-  await expect(row).toContainText("1 unread");
+  const row = inboxRowOf(desk, student);
+  await expect(row).toHaveAccessibleName(/1 unread/);
   await say(student, student, "Hello?");
-  await expect(row).toContainText("2 unread");
+  await expect(row).toHaveAccessibleName(/2 unread/);
 
-  await desk.goto(staffThreadPath(student));
+  await row.click();
   await expect(bubble).toContainText("Read");
-  await expect(row).not.toContainText("unread");
-  await bubble.getByRole("button", { name: /Details/ }).click();
+  await expect(row).not.toHaveAccessibleName(/unread/);
+  await chooseFromMenu(bubble, "Details");
   await expect(phone.getByRole("dialog").getByText(/^(Today|Yesterday), \d\d:\d\d$/)).toHaveCount(
     3,
   );
@@ -133,7 +135,7 @@ test("the composer grows, keeps its draft, and leaves Enter to an input method",
   await expect(send).toBeDisabled();
 });
 
-test("a link sets the subject without touching the draft, and its chip opens it", async ({
+test("a link sets the subject without touching the draft, and its chip opens it until it is discarded", async ({
   people,
   open,
 }) => {
@@ -146,7 +148,9 @@ test("a link sets the subject without touching the draft, and its chip opens it"
   await expect(page.getByRole("link", { name: "About Canada" })).toBeVisible();
   await composerOf(page).fill("When is the deadline?");
   await page.goto(`/messages?application_id=${id}`);
-  await expect(page.getByRole("link", { name: `About ${institute!.name}` })).toBeVisible();
+  await expect(
+    page.getByRole("link", { name: `About ${institute!.name} · MSc Data Science` }),
+  ).toBeVisible();
   await composerOf(page).press("Enter");
 
   const bubble = bubbleOf(page, "When is the deadline?");
@@ -154,6 +158,48 @@ test("a link sets the subject without touching the draft, and its chip opens it"
   await expect(page.getByRole("link", { name: /^About/ })).toHaveCount(1);
   await bubble.getByRole("link").click();
   await expect(page).toHaveURL(new RegExp(`/applications/${id}`));
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(bubble).toBeVisible();
+
+  await student.call(discardApplication, { params: { id } });
+  await expect(bubble).toContainText("MSc Data Science (discarded)");
+  await expect(bubble.getByRole("link")).toHaveCount(0);
+});
+
+test("pasted, dropped and chosen files stay in the draft, and go as a message each, in order", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const desk = await open(counsellor, staffThreadPath(student), DESK);
+  async function hand(file: File, by: "paste" | "drop") {
+    const given = { name: file.name, bytes: [...(await file.bytes())], by };
+    await composerOf(desk).evaluate((composer, { name, bytes, by: type }) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], name));
+      composer.dispatchEvent(
+        type === "paste"
+          ? new ClipboardEvent(type, { clipboardData: data, bubbles: true })
+          : new DragEvent(type, { dataTransfer: data, bubbles: true }),
+      );
+    }, given);
+    await expect(desk.getByRole("button", { name: `Remove ${file.name}` })).toBeVisible();
+  }
+  await hand(new File([await photoFile()], "screenshot.jpg"), "paste");
+  await hand(new File([pdfFile()], "form.pdf"), "drop");
+  await attach(desk, new File([pdfFile()], "checklist.pdf", { type: "application/pdf" }));
+
+  await desk.goto(`/staff/inbox/${student.id}`);
+  await expect(desk.getByRole("button", { name: /^Remove/ })).toHaveCount(3);
+  await write(desk, "Your papers");
+  await expect(bubbleOf(desk, "checklist.pdf")).toContainText("Sent");
+  expect(
+    (await threadOf(student)).items.map(({ body, attachment }) => [body, attachment?.name]),
+  ).toEqual([
+    ["Your papers", "screenshot.jpg"],
+    ["", "form.pdf"],
+    ["", "checklist.pdf"],
+  ]);
 });
 
 test("a refused message gives its reason with Retry and Discard, and a queued one can be cancelled", async ({
@@ -170,6 +216,7 @@ test("a refused message gives its reason with Retry and Discard, and a queued on
   await write(page, "Keep");
   await write(page, "Drop");
   await expect(bubbleOf(page, "Drop")).toContainText("FailedThat is too large to send.");
+  await expect(page.getByRole("tab", { name: /2 messages were not sent/ })).toBeVisible();
   await expectAccessible(page);
   await page.unrouteAll();
   await bubbleOf(page, "Drop").getByRole("button", { name: "Discard" }).click();
@@ -178,10 +225,7 @@ test("a refused message gives its reason with Retry and Discard, and a queued on
 
   await goOffline(page);
   await write(page, "Oops");
-  await bubbleOf(page, "Oops")
-    .getByRole("button", { name: /Details/ })
-    .click();
-  await page.getByRole("button", { name: "Cancel sending" }).click();
+  await chooseFromMenu(bubbleOf(page, "Oops"), "Cancel sending");
   await goOnline(page);
   await write(page, "Last");
   await expect(bubbleOf(page, "Last")).toContainText("Sent");

@@ -14,6 +14,8 @@ interface Options {
   thread: Thread;
   list: RefObject<List | null>;
   rows: ThreadRow[];
+  /** From the last scroll event. The list's own figure may be a place that it was too short to reach. */
+  offset: RefObject<number>;
   /** False until the list has found its place, and so can be measured. */
   isPlaced: boolean;
   /** False while the list is covered, hidden or in the background. */
@@ -35,14 +37,14 @@ interface Survey extends Pick<Looking, "topSeq"> {
 }
 
 /** A message is on screen when all its words are, or enough of them to fill half the list. */
-function survey(list: List, rows: ThreadRow[], hiddenBelow: number): Survey {
+function survey(list: List, rows: ThreadRow[], offset: number, hiddenBelow: number): Survey {
   const { height } = list.getWindowSize();
-  const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const top = offset - list.getFirstItemOffset();
   const bottom = top + height - hiddenBelow;
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const near = rows.slice(startIndex, endIndex + 1).flatMap((row, index) => {
-    const layout = list.getLayout(startIndex + index);
-    if (!layout || row.kind !== "message" || row.entry.seq === undefined) return [];
+  const near = rows.flatMap((row, index) => {
+    const layout = list.getLayout(index);
+    if (!layout || layout.y > top + height || layout.y + layout.height < top) return [];
+    if (row.kind !== "message" || row.entry.seq === undefined) return [];
     const [from, to] = [layout.y + BUBBLE_HEAD, layout.y + layout.height - BUBBLE_FOOT];
     const isWhole = from >= top && to <= bottom;
     const isShown = isWhole || Math.min(to, bottom) - Math.max(from, top) > height / 2;
@@ -59,6 +61,7 @@ export function useGaze({
   thread,
   list,
   rows,
+  offset,
   isPlaced,
   isAttended,
   hiddenBelow,
@@ -67,7 +70,10 @@ export function useGaze({
   const [topSeq, setTopSeq] = useState(0);
 
   function restGaze(): Survey | undefined {
-    const view = isPlaced && list.current ? survey(list.current, rows, hiddenBelow) : undefined;
+    const view =
+      isPlaced && list.current
+        ? survey(list.current, rows, offset.current, hiddenBelow)
+        : undefined;
     gaze.restOn(view && isAttended ? view.seqs : []);
     return view;
   }

@@ -65,6 +65,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     thread,
     list,
     rows,
+    offset: lastOffset,
     isPlaced,
     isAttended,
     hiddenBelow,
@@ -111,7 +112,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
     look();
     // A list that had nowhere to go made no scroll event, so its ends are measured here.
     const { height } = list.current.getWindowSize();
-    const above = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset();
+    const above = lastOffset.current - list.current.getFirstItemOffset();
     const below = list.current.getChildContainerDimensions().height - above - height;
     follow(following.current || below < NEAR_END);
     if (above < SCREENS_AHEAD * height) loadUnlessFailed("older");

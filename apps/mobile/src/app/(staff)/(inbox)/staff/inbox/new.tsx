@@ -1,0 +1,1 @@
+export { NewMessageScreen as default } from "@/features/inbox/new-message-screen";

@@ -1,0 +1,94 @@
+import type { ApiClient } from "@overseas/client/api-client";
+import type { ResponseOf } from "@overseas/domain/contract/endpoint";
+import { listThreads } from "@overseas/domain/messages/endpoints";
+import type { ThreadCounts, ThreadFilter } from "@overseas/domain/messages/thread-summary";
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useRoster } from "@/features/caseload/use-roster";
+import { inboxOf, messageOutbox } from "@/features/messages/message-engine";
+import { useOutboxItems } from "@/session/outbox-engine";
+import { useAccount } from "@/session/use-account";
+import { useIsOnline } from "@/ui/use-is-online";
+import { type InboxRow, inboxRows, type OnDevice, unreadOf } from "./inbox-rows";
+
+type Pages = InfiniteData<ResponseOf<typeof listThreads>>;
+
+/** More than the tallest window shows. */
+const PAGES_NEAR_TOP = 2;
+
+const inboxKeys = { list: (filter: ThreadFilter) => ["caseload", "threads", filter] as const };
+
+interface Inbox {
+  query: UseInfiniteQueryResult<Pages>;
+  rows: InboxRow[] | undefined;
+  counts: ThreadCounts | undefined;
+  /** Each message refetches every page that is loaded, so those left far behind are let go. */
+  dropFarPages: () => void;
+}
+
+function useThreads(api: ApiClient, filter: ThreadFilter): UseInfiniteQueryResult<Pages> {
+  return useInfiniteQuery({
+    queryKey: inboxKeys.list(filter),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.call(listThreads, { query: { filter, cursor }, signal }),
+    initialPageParam: "",
+    getNextPageParam: ({ next }) => next,
+  });
+}
+
+function useOnDevice(): OnDevice {
+  const account = useAccount();
+  const inbox = inboxOf(account);
+  const threads = useStore(inbox.store);
+  const drafts = useStore(inbox.drafts.store);
+  const queue = useOutboxItems(messageOutbox);
+  return useMemo(
+    () => ({ readerId: account.id, threads, drafts, queue }),
+    [account.id, threads, drafts, queue],
+  );
+}
+
+/** For the tab. It keeps the first page and the names stored, so that an Inbox never opened opens offline. */
+export function useToAnswerCount(): number | undefined {
+  useRoster({});
+  return useThreads(useAccount().api, "all").data?.pages[0]?.counts.unanswered;
+}
+
+export function useInbox(filter: ThreadFilter): Inbox {
+  const { api, queryClient } = useAccount();
+  const isOnline = useIsOnline();
+  const device = useOnDevice();
+  const all = useThreads(api, "all");
+  const query = useThreads(api, filter);
+  // The list of all is always kept current, so it stands in for a filter's own until that is too.
+  const standIn = query.isStale && all.dataUpdatedAt > query.dataUpdatedAt ? all.data : undefined;
+  const { data } = query;
+
+  const shown = useMemo(() => {
+    const pages = [...(standIn?.pages ?? []), ...(data?.pages ?? [])];
+    if (!pages[0]) return { rows: undefined, counts: undefined };
+    const { counts } = pages[0];
+    const summaries = pages.flatMap(({ items }) => items);
+    const readHere = summaries.filter((row) => row.unread > 0 && unreadOf(row, device) === 0);
+    const unread = counts.unread - new Set(readHere.map((row) => row.student_id)).size;
+    return {
+      rows: inboxRows({ summaries, isWhole: !pages.at(-1)?.next }, device, filter),
+      counts: { ...counts, unread: Math.max(0, unread) },
+    };
+  }, [standIn, data, device, filter]);
+
+  function dropFarPages(): void {
+    if (!data || data.pages.length <= PAGES_NEAR_TOP || !isOnline || query.isStale) return;
+    queryClient.setQueryData<Pages>(inboxKeys.list(filter), {
+      pages: data.pages.slice(0, PAGES_NEAR_TOP),
+      pageParams: data.pageParams.slice(0, PAGES_NEAR_TOP),
+    });
+  }
+
+  return { query, ...shown, dropFarPages };
+}
