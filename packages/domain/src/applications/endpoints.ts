@@ -1,19 +1,12 @@
 import { z } from "zod";
 import { wasField } from "../contract/edit.ts";
 import { endpoint, listOf } from "../contract/endpoint.ts";
-import {
-  calendarDateField,
-  idField,
-  idParams,
-  optionalText,
-  requiredId,
-  requiredText,
-} from "../contract/fields.ts";
+import { idField, idParams, optionalText, requiredId, requiredText } from "../contract/fields.ts";
 import { applicationSchema } from "./application.ts";
 import { MAX_APPLICATIONS, MAX_NOTE_LENGTH } from "./limits.ts";
 import { choiceSchema, newOfferSchema, offerTermsSchema } from "./offer.ts";
 import { STATUS_PATH, statusSchema } from "./status.ts";
-import { stepOwnerSchema, stepSchema, stepTextField } from "./step.ts";
+import { stepSchema, stepTextField } from "./step.ts";
 
 const instituteIdField = requiredId("Choose an institute");
 const courseField = requiredText(200, "Enter the course, such as MSc Data Science");
@@ -197,35 +190,6 @@ export const chaseStep = endpoint({
   summary: "Record that an open step was chased today, which restarts its wait",
   access: "counsellor",
   params: idParams,
-  response: applicationSchema,
-});
-
-export const setNextStep = endpoint({
-  method: "put",
-  path: "/applications/:id/next-step",
-  summary: "Set the words, owner and due date of the next step",
-  access: "counsellor",
-  params: idParams,
-  body: z.object({
-    id: clientIdField,
-    text: requiredText(200, "Say what happens next"),
-    owner: stepOwnerSchema,
-    due_on: calendarDateField.nullable(),
-  }),
-  response: applicationSchema,
-});
-
-export const finishNextStep = endpoint({
-  method: "post",
-  path: "/applications/:id/next-step/done",
-  summary: "A student hands their step back; a counsellor closes one set after the visa",
-  access: "signed_in",
-  params: idParams,
-  body: z.object({
-    id: clientIdField,
-    /** The words of the step that the caller saw; 409 if it has been replaced since. */
-    text: optionalText(200).optional(),
-  }),
   response: applicationSchema,
 });
 

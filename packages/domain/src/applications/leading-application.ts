@@ -1,12 +1,13 @@
 import { pendingChoice } from "./offer.ts";
 import type { Standing } from "./offer.ts";
 import { isFinal, STATUSES } from "./status.ts";
+import { isUnfinished } from "./step.ts";
 import type { Step } from "./step.ts";
 import { earliestFirst } from "./urgency.ts";
 
 interface Candidate extends Standing {
   updated_at: string;
-  next_step?: Pick<Step, "due_on"> | null;
+  steps: readonly Step[];
 }
 
 function progress({ status }: Standing): number {
@@ -17,12 +18,17 @@ function favour(application: Standing): number {
   return ["decline", null, "accept"].indexOf(pendingChoice(application));
 }
 
+function nearestDate({ steps }: Candidate): string | null {
+  const dates = steps.filter(isUnfinished).map(({ due_on }) => due_on);
+  return dates.sort(earliestFirst)[0] ?? null;
+}
+
 /** Furthest first and closed ones last. Among equals: the chosen offer, the nearest date, the latest change. */
 export function byProgress(a: Candidate, b: Candidate): number {
   return (
     progress(b) - progress(a) ||
     favour(b) - favour(a) ||
-    earliestFirst(a.next_step?.due_on ?? null, b.next_step?.due_on ?? null) ||
+    earliestFirst(nearestDate(a), nearestDate(b)) ||
     earliestFirst(b.updated_at, a.updated_at)
   );
 }

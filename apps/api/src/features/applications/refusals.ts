@@ -15,7 +15,7 @@ export function stale(): Refusal {
 }
 
 /** Names the open application, so that the app can go to it. */
-export function duplicateOf({ id }: { id: string }): Refusal {
+function duplicateOf({ id }: { id: string }): Refusal {
   const message = "There is already an open application for this course and intake";
   return Object.assign(conflict("duplicate", message), { detail: { application_id: id } });
 }

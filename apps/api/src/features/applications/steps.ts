@@ -58,14 +58,11 @@ async function recordStepChange(
 }
 
 function refuseWrongRole({ role }: Author, step: Step, { state, ...fields }: StepEdit): void {
-  if (role === "counsellor") {
-    if (state === "claimed" && step.state !== "claimed")
-      throw forbidden("Only the student can claim a step");
-  } else if (
-    step.owner !== "student" ||
-    Object.keys(fields).length > 0 ||
-    (state && !isUnfinished({ state }))
-  ) {
+  if (role === "counsellor" && state === "claimed" && step.state !== "claimed") {
+    throw forbidden("Only the student can claim a step");
+  }
+  const isClaimOrUndo = Object.keys(fields).length === 0 && state !== "done" && state !== "dropped";
+  if (role === "student" && !(step.owner === "student" && isClaimOrUndo)) {
     throw forbidden("You can only mark your own step as done, or undo that");
   }
 }
@@ -82,9 +79,11 @@ export function changeStep(
     const { state = step.state, ...fields } = edit;
     const fieldsNote = state === step.state ? note : null;
     // Only an unfinished step's fields change: so after a reopening, and before a finish.
-    if (isUnfinished({ state }))
+    if (isUnfinished({ state })) {
       setFields(revision, setState(revision, step, state, note), fields, fieldsNote);
-    else setState(revision, setFields(revision, step, fields, fieldsNote), state, note);
+    } else {
+      setState(revision, setFields(revision, step, fields, fieldsNote), state, note);
+    }
   });
 }
 
