@@ -118,3 +118,10 @@ test("a settled paper is asked for no more, and a retracted one is asked for aga
   ]);
   expect(buildChecklist({ ...sources, documents }).some(needsFixing)).toBe(false);
 });
+
+test("a paper that only one application wants is known to be for it", () => {
+  const askers = Object.fromEntries(
+    buildChecklist(sources).map(({ key, soleAsker }) => [key, soleAsker]),
+  );
+  expect([askers.cas, askers.medical]).toEqual(["uk", undefined]);
+});

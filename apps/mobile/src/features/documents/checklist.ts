@@ -22,7 +22,7 @@ interface Named {
 
 /** How much a paper that is not there yet is wanted. */
 export type Want = "missing" | "optional" | "later";
-type Wanted = Requirement & { want: Want };
+type Wanted = Requirement & { want: Want; soleAsker?: string };
 
 export type HeldEntry = Named & { state: Standing; document: Document; paper: Paper };
 
@@ -30,7 +30,8 @@ export type HeldEntry = Named & { state: Standing; document: Document; paper: Pa
 export type Entry =
   | HeldEntry
   | (Named & { state: QueuedDocument["state"]; queued: QueuedDocument; paper: Paper | undefined })
-  | (Named & { state: Want });
+  // `soleAsker` is the application that wants the paper, if only one does.
+  | (Named & { state: Want; soleAsker?: string });
 
 interface ChecklistSources {
   documents: readonly Document[];
@@ -55,10 +56,17 @@ function wantedPapers({ applications, guides, applicationId }: ChecklistSources)
   const asked = requiredBy(
     underWay.filter(({ status }) => !stepsAhead(status).includes("offer_accepted")),
   );
+  const wishes = underWay.map((application) => ({
+    id: application.id,
+    papers: requiredBy([application]),
+  }));
   return requiredBy(underWay).map((requirement): Wanted => {
-    const now = asked.find(({ key }) => key === requirement.key);
-    if (!now) return { ...requirement, want: "later" };
-    return { ...requirement, only_if: now.only_if, want: now.only_if ? "optional" : "missing" };
+    const isSame = ({ key }: Requirement): boolean => key === requirement.key;
+    const [first, second] = wishes.filter(({ papers }) => papers.some(isSame));
+    const listed = { ...requirement, soleAsker: second ? undefined : first?.id };
+    const now = asked.find(isSame);
+    if (!now) return { ...listed, want: "later" };
+    return { ...listed, only_if: now.only_if, want: now.only_if ? "optional" : "missing" };
   });
 }
 
@@ -128,10 +136,10 @@ export function buildChecklist(sources: ChecklistSources): Entry[] {
     (entry) => !applicationId || bearsOn(applicationId, entry),
   );
   const asked = wanted.flatMap((requirement): Entry[] => {
-    const { key, label, category, want } = requirement;
+    const { key, label, category, want, soleAsker } = requirement;
     const filled = held.filter((entry) => entry.requirement === requirement);
     if (filled.some(({ state }) => state !== "retracted")) return filled;
-    return [{ key, type: key, label, category, requirement, state: want }, ...filled];
+    return [{ key, type: key, label, category, requirement, soleAsker, state: want }, ...filled];
   });
   return [...asked, ...held.filter(({ requirement }) => !requirement)];
 }

@@ -49,9 +49,11 @@ export function useChecklist(studentId: string, wantedApplicationId?: string): C
 }
 
 /** The count on the student's Documents tab: rejections, uploads that failed, and changes not yet seen. */
-export function useDocumentsToFix(): number {
+export function useDocumentsBadge(): number {
   const toFix = useChecklist(useProfile().id).data?.entries.filter(needsFixing) ?? [];
   const unseen = useNotices().filter(({ kind }) => kind === "document");
   return new Set([...toFix.map(({ key }) => key), ...unseen.map(({ subject_id }) => subject_id)])
     .size;
 }
+
+export const useDocumentsToFix = useDocumentsBadge;

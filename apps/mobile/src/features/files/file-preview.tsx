@@ -54,5 +54,4 @@ export function FilePreview({ file, onOpen }: FilePreviewProps): ReactElement {
   );
 }
 
-// The row brings its own padding.
-const styles = StyleSheet.create({ preview: { marginBottom: -space.md } });
+const styles = StyleSheet.create({ preview: { gap: space.xs } });

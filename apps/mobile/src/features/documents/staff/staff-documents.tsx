@@ -41,11 +41,14 @@ function StudentPapers({ checklist }: { checklist: Checklist }): ReactElement {
 
   function renderEntry(entry: Entry): ReactElement {
     const { key, label } = entry;
+    const likelyFor = "soleAsker" in entry ? entry.soleAsker : undefined;
     return (
       <ChecklistLine
         entry={entry}
         applications={applications}
-        onOpen={() => ("document" in entry ? setOpenKey(key) : setTarget(addingTo(entry)))}
+        onOpen={() =>
+          "document" in entry ? setOpenKey(key) : setTarget(addingTo(entry, likelyFor))
+        }
         remedy={
           <Button
             compact
