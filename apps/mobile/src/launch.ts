@@ -10,12 +10,14 @@ import { fileCopiesEngine } from "@/features/files/file-copies-engine";
 import { messageEngine } from "@/features/messages/message-engine";
 import { pushEngine } from "@/features/notices/push-engine";
 import { unseenEngine } from "@/features/notices/unseen-engine";
+import { reminderEngine } from "@/features/reminders/reminder-engine";
 import { startSession, syncAccount } from "@/session/session";
 
 startCrashReports();
 const started = startSession([
   pushEngine,
   unseenEngine,
+  reminderEngine,
   messageEngine,
   documentOutbox,
   fileCopiesEngine,

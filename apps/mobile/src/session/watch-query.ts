@@ -1,5 +1,13 @@
-import { QueryObserver, type QueryObserverOptions } from "@tanstack/react-query";
-import type { Account } from "./account";
+import {
+  type DefaultError,
+  type InfiniteData,
+  InfiniteQueryObserver,
+  type InfiniteQueryObserverOptions,
+  type QueryClient,
+  type QueryKey,
+  QueryObserver,
+  type QueryObserverOptions,
+} from "@tanstack/react-query";
 
 export interface Watch {
   /** Keeps the data as fresh as a screen's, and calls back when it changes. Returns the function that stops it. */
@@ -13,17 +21,41 @@ interface QueryWatch<Data> extends Watch {
   refetch: () => Promise<unknown>;
 }
 
-/** What `useQuery` is to a screen, for an engine. */
-export function watchQuery<Data>(
-  { queryClient }: Account,
-  options: QueryObserverOptions<Data>,
-): QueryWatch<Data> {
-  const observer = new QueryObserver(queryClient, { ...options, notifyOnChangeProps: ["data"] });
+const DATA_ONLY = { notifyOnChangeProps: ["data" as const] };
+
+function watchOf<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  observer: Pick<QueryWatch<Data>, "subscribe" | "refetch">,
+): Omit<QueryWatch<Data>, "whenFresh"> {
   return {
     subscribe: (listener) => observer.subscribe(listener),
-    whenFresh: () => queryClient.fetchQuery(options),
-    data: () => queryClient.getQueryData<Data>(options.queryKey),
+    data: () => queryClient.getQueryData<Data>(queryKey),
     refetch: () => observer.refetch(),
+  };
+}
+
+/** What `useQuery` is to a screen, for an engine. */
+export function watchQuery<Data, Failure = DefaultError, Selected = Data>(
+  queryClient: QueryClient,
+  options: QueryObserverOptions<Data, Failure, Selected, Data>,
+): QueryWatch<Data> {
+  const observer = new QueryObserver(queryClient, { ...options, ...DATA_ONLY });
+  return {
+    ...watchOf<Data>(queryClient, options.queryKey, observer),
+    whenFresh: () => queryClient.fetchQuery(options),
+  };
+}
+
+/** The same for a list that comes in pages. */
+export function watchPages<Page, Key extends QueryKey, Cursor>(
+  queryClient: QueryClient,
+  options: InfiniteQueryObserverOptions<Page, DefaultError, InfiniteData<Page>, Key, Cursor>,
+): QueryWatch<InfiniteData<Page>> {
+  const observer = new InfiniteQueryObserver(queryClient, { ...options, ...DATA_ONLY });
+  return {
+    ...watchOf<InfiniteData<Page>>(queryClient, options.queryKey, observer),
+    whenFresh: () => queryClient.fetchInfiniteQuery(options),
   };
 }
 

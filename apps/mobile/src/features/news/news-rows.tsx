@@ -51,12 +51,8 @@ function subjectOf<Subject extends { id: string }>(
 }
 
 function ApplicationNews({ notice }: Props): ReactElement {
-  const student = useProfile();
-  const now = useNow();
-  const application = subjectOf(notice, useApplications(student.id).data);
-  return (
-    <WordedRow notice={notice} words={application && applicationWords(application, student, now)} />
-  );
+  const application = subjectOf(notice, useApplications(notice.student_id).data);
+  return <WordedRow notice={notice} words={application && applicationWords(application)} />;
 }
 
 function DocumentNews({ notice }: Props): ReactElement {

@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import type { Profile } from "@overseas/domain/accounts/profile";
 import type { Application } from "@overseas/domain/applications/application";
 import { isNewToStudent, standingMoves } from "@overseas/domain/applications/history";
 import type { Status } from "@overseas/domain/applications/status";
@@ -14,9 +13,9 @@ import IconMailOpened from "@tabler/icons-react-native/IconMailOpened";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import IconUser from "@tabler/icons-react-native/IconUser";
 import { standingName } from "@/features/applications/status-words";
-import { timelineEntries } from "@/features/applications/timeline/timeline-entries";
+import { eventWords } from "@/features/applications/timeline/event-words";
 import { batchStart, modeName } from "@/features/batches/batch-words";
-import { formatDate, formatMoment } from "@/ui/format-date";
+import { formatDate } from "@/ui/format-date";
 import type { IconSource } from "@/ui/icon";
 import type { Tone } from "@/ui/tokens";
 
@@ -48,19 +47,20 @@ function moveWords(application: Application): NewsWords {
 }
 
 /** A new status speaks for all the changes. Without one, the latest does. */
-export function applicationWords(
-  application: Application,
-  student: Profile,
-  now: Date,
-): NewsWords | undefined {
+export function applicationWords(application: Application): NewsWords | undefined {
   const { events, institute } = application;
   const arrival = standingMoves(events).at(-1) ?? events[0];
   if (arrival && isNewToStudent(application, arrival)) return moveWords(application);
 
-  const latest = timelineEntries(application, student, now).findLast(({ isNew }) => isNew);
+  const latest = events.findLast((event) => isNewToStudent(application, event));
   if (!latest) return undefined;
-  const subtitle = [institute.name, ...(latest.lines?.slice(0, 1) ?? [])].join(" · ");
-  return { title: latest.title, subtitle, icon: IconRoute, tone: "blue" };
+  const { title, lines = [] } = eventWords(latest, application, "student");
+  return {
+    title: `${title}: ${institute.name}`,
+    subtitle: lines[0],
+    icon: IconRoute,
+    tone: "blue",
+  };
 }
 
 export function documentWords(document: Document, name: string): NewsWords {

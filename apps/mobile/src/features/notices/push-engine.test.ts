@@ -85,6 +85,7 @@ test.each(["unasked", "denied"])(
     expect(phone.system.prompts).toBe(0);
     toast().dismiss.mockClear();
     await app.signOut();
+    await settle();
     expect(toast().dismiss).toHaveBeenCalledWith(id);
   },
 );
@@ -108,5 +109,6 @@ test("the token is local, and signing out clears what was shown", async () => {
   await push("visit");
   expect(phone.system.tray.size).toBe(1);
   await app.signOut();
+  await settle();
   expect(phone.system.tray.size).toBe(0);
 });

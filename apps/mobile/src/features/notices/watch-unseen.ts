@@ -41,8 +41,8 @@ async function loadUnread({ id, api, profile }: Account, signal: AbortSignal): P
 }
 
 export function watchUnseen(account: Account): UnseenWatch {
-  const notices = watchQuery(account, noticesQuery(account.api));
-  const unread = watchQuery(account, {
+  const notices = watchQuery(account.queryClient, noticesQuery(account.api));
+  const unread = watchQuery(account.queryClient, {
     queryKey: ["messages", "unread"],
     queryFn: ({ signal }) => loadUnread(account, signal),
   });

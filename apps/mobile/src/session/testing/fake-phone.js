@@ -48,6 +48,7 @@ export function fakePhone() {
     wake,
   };
   const profiles = new Map();
+  let isSuspended = false;
   const pairOf = (id) => ({
     access_token: id,
     refresh_token: `refresh ${id}`,
@@ -55,6 +56,7 @@ export function fakePhone() {
   });
 
   async function adapter({ url, data, headers }) {
+    if (isSuspended) await new Promise(() => {});
     if (phone.network === "down") throw new Error("Network Error");
     if (phone.network === "portal") return { status: 200, data: "<html>", headers: {} };
     const request = {
@@ -72,7 +74,7 @@ export function fakePhone() {
       "/auth/logout": () => reply(204),
       ...phone.routes,
     };
-    return routes[url.split("?")[0]](request);
+    return routes[url.split("?")[0]]?.(request) ?? refusal(503);
   }
 
   class FakeSocket {
@@ -88,7 +90,10 @@ export function fakePhone() {
 
   /** Kills the app, if it is running, and gives the next one fresh modules. */
   function reset(appState) {
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
+    isSuspended = false;
     jest.resetModules();
     globalThis.WebSocket = FakeSocket;
     phone.system.install(appState);
@@ -137,11 +142,11 @@ export function fakePhone() {
     reset("background");
     require("../../launch");
     const results = phone.system.runTasks().finally(() => {
-      // Unless someone has opened it, the app ends with its task, and so does any work not awaited.
-      if (require("react-native").AppState.currentState === "background") jest.clearAllTimers();
+      // Unless someone has opened it, the app is suspended, and work not awaited goes no further.
+      isSuspended = require("react-native").AppState.currentState === "background";
     });
     await jest.advanceTimersByTimeAsync(2000);
-    return Promise.race([results, "unfinished"]);
+    return Promise.race([results, Promise.resolve("unfinished")]);
   }
 
   function controls() {
