@@ -56,7 +56,7 @@ test("Acceptance 4: shortlist and application", async ({ people, open }) => {
   const name = await cards.first().getAttribute("aria-label");
   await button(page, `Start an application to ${name}`).click();
   await page.getByLabel("Course").fill("MSc Computing");
-  await page.getByLabel("Intake").fill("Next September");
+  await page.getByLabel("Intake").fill(`Sep ${new Date().getFullYear() + 1}`);
   await button(page, "Start the draft").click();
   await expect(page).toHaveURL(/\/applications\/[\w-]{36}/);
   expect((await student.call(listApplications)).items).toMatchObject([

@@ -103,6 +103,13 @@ test("saving again replaces the qualifications and results, and tells the counse
   expect(seen.items.map(({ outcome }) => outcome)).toEqual(DESTINATIONS.map(() => "borderline"));
 });
 
+test("saving the same answers again changes nothing", async () => {
+  const student = await server.student();
+  const first = await save(student);
+  server.setClock(new Date(Date.now() + 60_000));
+  expect(await save(student)).toEqual(first);
+});
+
 test("a read that finds nothing changed keeps the stored results", async () => {
   const student = await server.student();
   await save(student, {

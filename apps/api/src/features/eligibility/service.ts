@@ -129,6 +129,9 @@ export function storeQualification(
   const student_id = actor.id;
   return transact(platform, async (tx) => {
     const student = await requireStudent(tx, actor, student_id, { lock: true });
+    const stored = await findQualification(tx, student_id);
+    // A newer `updated_at` would tell the student that their shortlist is out of date.
+    if (stored && isDeepStrictEqual(stored, { ...stored, ...facts })) return stored;
     const values = { ...facts, updated_at: platform.now().toISOString() };
     const saved = onlyRow(
       await tx

@@ -1,11 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { formatRupees } from "@overseas/domain/money/format-money";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactElement, useState } from "react";
 import { useAskedDestination } from "@/features/destinations/use-asked-destination";
 import { EligibilityPrompt } from "@/features/eligibility/eligibility-prompt";
 import { FamilyBudgetSheet } from "@/features/eligibility/family-budget-sheet";
 import { summariseFacts } from "@/features/eligibility/wording";
+import { describeBudget } from "@/features/guides/prospect-wording";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { Chip } from "@/ui/chip";
@@ -65,12 +65,11 @@ export function WhereCanIGoScreen(): ReactElement {
 function BudgetChip({ budget }: { budget: number | null }): ReactElement {
   const { t } = useLingui();
   const [isEditing, setEditing] = useState(false);
-  const sum = budget === null ? undefined : formatRupees(budget);
   return (
     <>
       <Chip
-        selected={sum !== undefined}
-        label={sum ? t`Budget ${sum}` : t`Add a budget`}
+        selected={budget !== null}
+        label={budget === null ? t`Add a budget` : describeBudget(budget)}
         onPress={() => setEditing(true)}
       />
       {isEditing && <FamilyBudgetSheet budget={budget} onClose={() => setEditing(false)} />}

@@ -23,8 +23,17 @@ import { useCgpaDoubt } from "./use-doubts";
 import { asTyped, useQualificationForm } from "./use-qualification-form";
 import { shortLevelLabel, summariseFacts } from "./wording";
 
-/** Another score means another sitting, of which the saved date and sections say nothing. */
 const NEW_SITTING = { english_taken_on: null, english_lowest_section: null };
+
+/** Another score means another sitting, of which the saved date and sections say nothing. */
+function withSavedSitting(
+  tried: QualificationFacts,
+  saved: QualificationFacts,
+): QualificationFacts {
+  const { english_test, english_score, english_taken_on, english_lowest_section } = saved;
+  const isSame = tried.english_test === english_test && tried.english_score === english_score;
+  return isSame ? { ...tried, english_taken_on, english_lowest_section } : tried;
+}
 
 interface TrialPanelProps {
   saved: QualificationFacts;
@@ -85,7 +94,7 @@ export function TrialPanel({ saved, onClose, children }: TrialPanelProps): React
         tone={figures ? "blue" : "neutral"}
         text={figures ? t`If you had: ${figures}` : t`Complete the figures above to see results`}
       />
-      {facts && children(facts)}
+      {facts && children(withSavedSitting(facts, saved))}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { type CostKind, costOfParts } from "@overseas/domain/destinations/first-
 import type { Fact } from "@overseas/domain/destinations/guide";
 import { isDrawable, type Outlook, type Prospect } from "@overseas/domain/eligibility/prospects";
 import { SCORE_SCALES } from "@overseas/domain/eligibility/score-scale";
-import { summariseReasons } from "@overseas/domain/eligibility/word-reason";
+import { summariseReasons, wordCaution } from "@overseas/domain/eligibility/word-reason";
 import { formatRupees } from "@overseas/domain/money/format-money";
 import type { Range } from "@overseas/domain/money/range";
 import { describeCost, describeUnknown } from "@/features/destinations/cost-wording";
@@ -78,7 +78,10 @@ function outcomeFact(): ComparedFact {
         ? {
             value: outcomeLabel(assessment.outcome),
             tone: OUTCOME_LOOKS[assessment.outcome].tone,
-            notes: summariseReasons(assessment.reason_codes),
+            notes: [
+              ...summariseReasons(assessment.reason_codes),
+              ...assessment.cautions.map(wordCaution).map(({ brief }) => t`Caution: ${brief}`),
+            ],
           }
         : { value: t`Unknown`, notes: [] },
   };

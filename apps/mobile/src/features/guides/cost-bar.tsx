@@ -6,7 +6,7 @@ import { describeUnknown } from "@/features/destinations/cost-wording";
 import { Meter } from "@/ui/meter";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { describeStanding } from "./prospect-wording";
+import { describeBudget, describeStanding } from "./prospect-wording";
 import { MarkLegend, Scale, scaleEnd } from "./scale";
 
 /** A budget beyond this many times the dearest year is left off the scale, which it would squash. */
@@ -30,7 +30,7 @@ export function CostScale({ budget, max }: { budget: number | null; max: number 
     <View>
       <Stack row wrap spread gap="xxs">
         <Text variant="caption" color="muted">{t`First year, about`}</Text>
-        {budget !== null && budget <= max && <MarkLegend text={t`Budget`} />}
+        {budget !== null && budget <= max && <MarkLegend text={describeBudget(budget)} />}
       </Stack>
       <Scale max={max} />
     </View>

@@ -20,6 +20,11 @@ export function describeFirstYear({ cost }: Prospect): string {
   return t`Tuition ${sum}`;
 }
 
+export function describeBudget(budget: number): string {
+  const sum = formatRupees(budget);
+  return t`Budget ${sum}`;
+}
+
 /** Undefined without a budget, and while an unknown part leaves the answer open. */
 export function describeStanding(
   { cost, standing }: Prospect,

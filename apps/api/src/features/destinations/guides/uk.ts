@@ -56,7 +56,7 @@ export const uk: Guide = {
     basis: typicalAsOf("2026-11"),
     facts: [
       {
-        label: "UCAS date for 2027 entry",
+        label: "UCAS date for a bachelor's in 2027",
         value: "13 January 2027 for most courses",
         detail:
           "Oxford, Cambridge and medicine closed on 15 October 2026. Applications after 30 June 2027 go into Clearing.",
