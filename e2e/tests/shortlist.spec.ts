@@ -5,21 +5,12 @@ import { expect } from "@playwright/test";
 import { goOffline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
+import { GRADUATE, qualifiedPair } from "./qualified-pair.ts";
 
-const QUALIFICATION = {
-  education_level: "bachelors",
-  grade_pct: 72,
-  passing_year: 2025,
-  english_test: "IELTS",
-  english_score: 6.5,
-  gap_years: 1,
-  target_level: "PG",
-};
 const SEARCH = { destination: "uk", target_level: "PG", field: "CS", budget: 20_000 };
 
 async function checkedStudent(people, changes = {}) {
-  const { student } = await people.pair();
-  await student.call(saveQualification, { body: { ...QUALIFICATION, ...changes } });
+  const { student } = await qualifiedPair(people, changes);
   await student.call(checkEligibility);
   return student;
 }
@@ -96,7 +87,7 @@ test("no matches says what to do, and new qualifications offer an update", async
   await expect(page.getByText("No matches; widen budget or destinations")).toBeVisible();
   await expect(page.getByText("says not eligible")).toBeVisible();
 
-  await student.call(saveQualification, { body: { ...QUALIFICATION, target_level: "diploma" } });
+  await student.call(saveQualification, { body: { ...GRADUATE, target_level: "diploma" } });
   await button(page, "Update my matches").click();
   await expect(cardsOf(page).first()).toContainText("Diploma");
   await expect(button(page, "Update my matches")).toBeHidden();

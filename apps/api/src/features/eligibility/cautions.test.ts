@@ -3,26 +3,22 @@ import {
   saveQualification,
   tryEligibility,
 } from "@overseas/domain/eligibility/endpoints";
-import { expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { testServer } from "../../testing/test-server.ts";
+import { GRADUATE } from "./testing/graduate.ts";
 
 const server = await testServer();
-server.setClock(new Date("2027-01-07T06:00Z"));
-const student = await server.student();
-const GRADUATE = {
-  education_level: "bachelors",
-  grade_pct: 72,
-  passing_year: 2025,
-  english_test: "IELTS",
-  english_score: 6.5,
-  gap_years: 1,
-  target_level: "PG",
-};
+let student;
 const EVERYWHERE = "australia uk usa canada new_zealand uae europe ireland";
 const english = (english_test, english_score, english_lowest_section) => ({
   english_test,
   english_score,
   english_lowest_section,
+});
+
+beforeEach(async () => {
+  server.setClock("2027-01-07T06:00Z");
+  student = await server.student();
 });
 
 test.each([

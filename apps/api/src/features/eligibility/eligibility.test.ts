@@ -14,21 +14,13 @@ import { uk } from "../destinations/guides/uk.ts";
 import { replaceGuides } from "../destinations/service.ts";
 import { editedGuides } from "../destinations/tables.ts";
 import { eligibilityResults } from "./tables.ts";
+import { GRADUATE } from "./testing/graduate.ts";
 
 const server = await testServer();
 const { db } = server.platform;
-const graduate = {
-  education_level: "bachelors",
-  grade_pct: 72,
-  passing_year: 2025,
-  english_test: "IELTS",
-  english_score: 6.5,
-  gap_years: 1,
-  target_level: "PG",
-};
 
 const save = (student, changes = {}) =>
-  student.call(saveQualification, { body: { ...graduate, ...changes } });
+  student.call(saveQualification, { body: { ...GRADUATE, ...changes } });
 const storedFor = (student) =>
   db.select().from(eligibilityResults).where(eq(eligibilityResults.student_id, student.id));
 const asStored = ({ id, student_id, destination, outcome, reasons, computed_at }) => ({
@@ -52,7 +44,7 @@ afterEach(() => db.delete(editedGuides));
 test("the check lists all eight destinations with reasons, and stores them", async () => {
   const student = await server.student();
   expect(await save(student)).toMatchObject({
-    ...graduate,
+    ...GRADUATE,
     student_id: student.id,
     aptitude_test: "none",
     aptitude_score: null,
@@ -150,7 +142,7 @@ test("a trial judges other scores and saves nothing", async () => {
   const student = await server.student();
   await save(student);
   const before = await student.call(getEligibility);
-  const trial = await student.call(tryEligibility, { body: { ...graduate, english_score: 5.5 } });
+  const trial = await student.call(tryEligibility, { body: { ...GRADUATE, english_score: 5.5 } });
   expect(inUk(trial)).toMatchObject({
     outcome: "not_eligible",
     reasons: expect.arrayContaining(["IELTS below 6.5: you have 5.5"]),
@@ -162,7 +154,7 @@ test("numbers are read as typed, and a refused save names each field and changes
   const student = await server.student();
   const saved = await save(student, { grade_pct: "72,5 %", english_score: " 6.5 " });
   expect(saved).toMatchObject({ grade_pct: 72.5, english_score: 6.5 });
-  const body = { ...graduate, grade_pct: 101, english_score: 6.3, education_level: "diploma" };
+  const body = { ...GRADUATE, grade_pct: 101, english_score: 6.3, education_level: "diploma" };
   const { status, error } = await student.attempt(saveQualification, { body });
   expect(status).toBe(400);
   expect(Object.keys(error.fields)).toEqual(["grade_pct", "english_score", "target_level"]);

@@ -5,15 +5,8 @@ import {
   searchShortlist,
 } from "@overseas/domain/shortlist/endpoints";
 import type { AccessCase } from "../../testing/access-case.ts";
+import { GRADUATE } from "../eligibility/testing/graduate.ts";
 
-const QUALIFICATION = {
-  education_level: "bachelors",
-  grade_pct: 72,
-  passing_year: 2025,
-  english_test: "none",
-  gap_years: 0,
-  target_level: "PG",
-} as const;
 const SEARCH = { destination: "uk", target_level: "PG", budget: 20_000 } as const;
 
 export const accessCases: AccessCase[] = [
@@ -21,7 +14,7 @@ export const accessCases: AccessCase[] = [
     endpoint: searchShortlist,
     guards: "student",
     async arrange({ student }) {
-      await student.call(saveQualification, { body: QUALIFICATION });
+      await student.call(saveQualification, { body: GRADUATE });
       return { body: { ...SEARCH, student_id: student.id } };
     },
   },
@@ -35,7 +28,7 @@ export const accessCases: AccessCase[] = [
     guards: "student",
     async arrange({ cast, student }) {
       await cast.institute();
-      await student.call(saveQualification, { body: QUALIFICATION });
+      await student.call(saveQualification, { body: GRADUATE });
       const { items } = await student.call(searchShortlist, { body: SEARCH });
       return { params: { id: items[0]?.id }, body: { saved: true } };
     },

@@ -8,6 +8,7 @@ import { eq } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
 import { testServer } from "../../testing/test-server.ts";
 import { loadGuide } from "../destinations/service.ts";
+import { GRADUATE } from "../eligibility/testing/graduate.ts";
 import { institutes } from "../institutes/tables.ts";
 import { shortlistItems } from "./tables.ts";
 
@@ -24,17 +25,7 @@ const STATED = {
 
 async function qualifiedStudent(existing) {
   const student = existing ?? (await server.student());
-  await student.call(saveQualification, {
-    body: {
-      education_level: "bachelors",
-      grade_pct: 72,
-      passing_year: 2025,
-      english_test: "IELTS",
-      english_score: 6.5,
-      gap_years: 0,
-      target_level: "PG",
-    },
-  });
+  await student.call(saveQualification, { body: GRADUATE });
   return student;
 }
 const search = (student, changes = {}) =>

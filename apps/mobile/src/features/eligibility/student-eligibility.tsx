@@ -1,1 +1,0 @@
-export { StudentAdvice as StudentEligibility } from "@/features/advice/student-advice";
