@@ -1,9 +1,9 @@
 import type { LiveEvent } from "@overseas/domain/contract/live-event";
 
-/** Closes the sockets of one sign-in or, without `session_id`, of all the user's. */
+/** Closes the sockets of one sign-in. */
 interface SignedOut {
   type: "signed_out";
-  session_id?: string;
+  session_id: string;
 }
 export type BusEvent = LiveEvent | SignedOut;
 /** Profile ids. A null, such as the counsellor of a student who has none, is passed over. */

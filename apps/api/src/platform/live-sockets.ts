@@ -65,7 +65,7 @@ export function serveLiveSockets(
       if (event.type !== "signed_out") {
         gatherWrites(stream);
         if (admitted.has(socket)) send(socket, event);
-      } else if ((event.session_id ?? actor.session_id) === actor.session_id) {
+      } else if (event.session_id === actor.session_id) {
         socket.close(CLOSE_UNAUTHORISED);
       }
     });
