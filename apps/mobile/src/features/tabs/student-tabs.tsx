@@ -7,7 +7,7 @@ import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { hasNews } from "@/features/applications/has-news";
 import { useApplications } from "@/features/applications/use-applications";
-import { useDocumentsToFix } from "@/features/documents/use-checklist";
+import { useDocumentsBadge } from "@/features/documents/use-checklist";
 import { useEligibility } from "@/features/eligibility/use-eligibility";
 import { useFailedAlert, useUnreadMessages } from "@/features/messages/use-thread";
 import { useShortlist } from "@/features/shortlist/use-shortlist";
@@ -18,7 +18,7 @@ export function StudentTabs(): ReactElement {
   const { t } = useLingui();
   const { id } = useProfile();
   const news = useApplications(id).data?.filter(hasNews).length;
-  const toFix = useDocumentsToFix();
+  const toFix = useDocumentsBadge();
   const unread = useUnreadMessages();
   const unsent = useFailedAlert();
   // Loaded here, so that their screens open offline even if they were never visited.
