@@ -12,6 +12,7 @@ import { hasNews } from "./has-news";
 import { StatusLine } from "./status-line";
 import { choiceName, courseLine } from "./status-words";
 import { DueTag } from "./steps/due-tag";
+import { dueWords } from "./steps/step-words";
 import { useMoment } from "./use-moment";
 
 interface ApplicationRowProps extends Action {
@@ -24,9 +25,12 @@ export function ApplicationRow({ application, ...rest }: ApplicationRowProps): R
   const { t } = useLingui();
   const { role } = useProfile();
   const isStudent = role === "student";
-  const pressing = agendaOf([application], useMoment(), role).find(
-    ({ step }) => !isStudent || isAskedOfStudent(step, application),
-  );
+  const moment = useMoment();
+  const steps = agendaOf([application], moment, role)
+    .map(({ step }) => step)
+    .filter((step) => !isStudent || isAskedOfStudent(step, application));
+  const due = steps.find((step) => dueWords(step, moment.today));
+  const hasClaim = steps.some(({ state, kind }) => state === "claimed" && kind !== "reply");
   const choice = choiceName(application);
   const { name, destination } = application.institute;
   return (
@@ -40,9 +44,8 @@ export function ApplicationRow({ application, ...rest }: ApplicationRowProps): R
       <Stack row wrap spread gap="xs">
         <StatusLine application={application} />
         {choice ? <Tag label={choice} /> : null}
-        {pressing?.group === "to_confirm"
-          ? !choice && <Tag tone="blue" label={t`To confirm`} />
-          : pressing && <DueTag step={pressing.step} />}
+        {hasClaim && <Tag tone="blue" label={t`To confirm`} />}
+        {due && <DueTag step={due} />}
         {isStudent && hasNews(application) && <Tag tone="blue" label={t`New`} />}
       </Stack>
     </Row>

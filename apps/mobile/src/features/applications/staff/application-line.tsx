@@ -30,7 +30,11 @@ function whatIsNext(step: Step, application: Application): string {
 /** The step's date, or how long it has waited, or with no step the day of the last move. */
 function when(step: Step | undefined, { events }: Application, moment: Moment): string {
   if (step && !step.due_on) {
-    return plural(daysWaited(step, moment), { 0: "Since today", one: "# day", other: "# days" });
+    return plural(daysWaited(step, moment), {
+      0: "since today",
+      one: "for # day",
+      other: "for # days",
+    });
   }
   const day = step?.due_on ?? standingMoves(events).at(-1)?.at;
   return day ? formatDate(day) : "";
@@ -51,7 +55,10 @@ export function ApplicationLine({
   const colors = useColors();
   const moment = useMoment();
   const { institute } = application;
-  const step = agendaOf([application], moment, "counsellor")[0]?.step;
+  const steps = agendaOf([application], moment, "counsellor").map((item) => item.step);
+  // An undated claim must not hide a date that falls this week.
+  const due = steps.find((each) => dueWords(each, moment.today));
+  const step = due ?? steps[0];
   return (
     <Touchable
       aria-current={selected}
@@ -64,18 +71,18 @@ export function ApplicationLine({
           {institute.name}
         </Text>
       </Stack>
-      <Text variant="caption" color="muted" numberOfLines={2} style={styles.words}>
+      <Text variant="caption" color="muted" numberOfLines={2} style={styles.course}>
         {courseLine(application)}
       </Text>
       <View style={styles.status}>
         <StatusLine application={application} />
       </View>
-      <Text variant="caption" color="muted" numberOfLines={2} style={styles.words}>
+      <Text variant="caption" color="muted" numberOfLines={2} style={styles.next}>
         {step && whatIsNext(step, application)}
       </Text>
       <View style={styles.when}>
-        {step && dueWords(step, moment.today) ? (
-          <DueTag step={{ due_on: step.due_on, due_time: null }} />
+        {due ? (
+          <DueTag step={{ due_on: due.due_on, due_time: null }} />
         ) : (
           <Text variant="caption" color="muted">
             {when(step, application, moment)}
@@ -96,8 +103,9 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.sm,
     borderRadius: radius.tile,
   },
-  institute: { flex: 10 },
-  words: { flex: 7 },
+  institute: { flex: 15 },
+  course: { flex: 14 },
+  next: { flex: 10 },
   status: { minWidth: 176 },
   when: { minWidth: 96, alignItems: "flex-end" },
 });

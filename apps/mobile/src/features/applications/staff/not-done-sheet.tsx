@@ -1,22 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useLingui } from "@lingui/react/macro";
-import { MAX_NOTE_LENGTH } from "@overseas/domain/applications/limits";
-import { requiredText } from "@overseas/domain/contract/fields";
+import { editStep } from "@overseas/domain/applications/endpoints";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
 import { FormTextField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
 import { useStepChange } from "../steps/use-step-change";
 import type { StepSheetProps } from "./action-sheet-props";
 
-/** Hands a claimed step back to the student. */
+/** Hands a claimed step back to the student. The server insists on the reason. */
 export function NotDoneSheet({ step, onClose }: StepSheetProps): ReactElement {
   const { t } = useLingui();
   const form = useForm({
-    resolver: zodResolver(
-      z.object({ note: requiredText(MAX_NOTE_LENGTH, t`Say what is still missing`) }),
-    ),
+    resolver: zodResolver(editStep.body.pick({ note: true })),
     defaultValues: { note: "" },
   });
   const { setState } = useStepChange(step);

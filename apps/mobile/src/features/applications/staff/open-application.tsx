@@ -63,13 +63,16 @@ export function OpenApplication({
     variant: "secondary",
     disabled: offline,
     onPress: () => setSheet(wanted),
+    style: styles.action,
   });
   const isOpen = !isFinal(application.status);
   const { sheet: mainSheet, ...main } = mainAction(application);
 
   const offer = (
     <OfferCard application={application}>
-      {isOpen && <Button {...opens({ kind: "terms" })} variant="plain" label={t`Edit terms`} />}
+      {isOpen && (
+        <Button {...opens({ kind: "terms" })} variant="plain" style={null} label={t`Edit terms`} />
+      )}
       <letters.Link application={application} />
     </OfferCard>
   );
@@ -124,6 +127,8 @@ export function OpenApplication({
 
 const styles = StyleSheet.create({
   actions: { flexShrink: 1 },
+  // Where they wrap, each line is filled.
+  action: { flexGrow: 1 },
   columns: { alignItems: "flex-start" },
   record: { flex: 7 },
   offer: { flex: 5 },

@@ -7,15 +7,13 @@ import { type ReactElement, useState } from "react";
 import { EmptyState } from "@/ui/empty-state";
 import { firstName } from "@/ui/first-name";
 import { QueryView } from "@/ui/query-view";
-import { RowGroup } from "@/ui/row-group";
 import { Stack } from "@/ui/stack";
 import { useRoom } from "@/ui/use-room";
-import { ApplicationRow } from "../application-row";
 import { inOrderStarted } from "../in-order-started";
 import type { OfferLetters } from "../offers/offer-letters";
 import { useApplications } from "../use-applications";
 import { useMoment } from "../use-moment";
-import { ApplicationLine } from "./application-line";
+import { ApplicationRows } from "./application-rows";
 import { OpenApplication } from "./open-application";
 
 /** From this width an application takes one line, and its steps and offer sit side by side. */
@@ -56,23 +54,13 @@ export function StaffApplications({
   }
 
   const isDesk = room.width >= DESK_WIDTH;
-  const Line = isDesk ? ApplicationLine : ApplicationRow;
   return (
     <Stack onLayout={room.onLayout}>
       <QueryView query={query}>
         {() =>
           open ? (
             <>
-              <RowGroup>
-                {all.map((application) => (
-                  <Line
-                    key={application.id}
-                    application={application}
-                    selected={application === open}
-                    onPress={() => show(application.id)}
-                  />
-                ))}
-              </RowGroup>
+              <ApplicationRows all={all} openId={open.id} isDesk={isDesk} onShow={show} />
               <OpenApplication
                 key={open.id}
                 application={open}

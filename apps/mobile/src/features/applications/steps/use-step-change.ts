@@ -12,7 +12,7 @@ type State = Step["state"];
 interface StepChange {
   edit: (body: BodyOf<typeof editStep>) => Promise<Application>;
   /** Refused if the step is no longer in the state `from`, unless it has already reached `to`. */
-  setState: (from: State, to: State, note?: string) => Promise<void>;
+  setState: (from: State, to: State, note?: string | null) => Promise<void>;
 }
 
 export function useStepChange({ id, application_id }: Step): StepChange {

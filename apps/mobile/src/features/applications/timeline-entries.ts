@@ -1,1 +1,0 @@
-export { timelineEntries } from "./timeline/timeline-entries";
