@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import { editApplication, startApplication } from "@overseas/domain/applications/endpoints";
 import { intakeProblem } from "@overseas/domain/applications/intake";
@@ -28,9 +29,12 @@ export function comesWithOffer(status: Values["status"] = "draft"): boolean {
   return !stepsAhead(status).includes("offer_received");
 }
 
+/** What was typed into fields that the chosen status hides is neither judged nor sent. */
 function readValues({ status, offer, ...values }: TypedApplication): Values {
   if (status === "draft") return values;
-  return { ...values, status, offer: comesWithOffer(status) ? readOffer(offer) : undefined };
+  if (!comesWithOffer(status)) return { ...values, status };
+  const reply_by = status === "offer_received" ? offer.reply_by : null;
+  return { ...values, status, offer: readOffer({ ...offer, reply_by }) };
 }
 
 export interface ApplicationFormOptions {
@@ -86,9 +90,12 @@ export function useApplicationForm({
     applicationId: params.id,
     isIn: (stored) => holdsEdit(stored, body),
   }));
-  const saveEdit = useEdit(opening, (name) =>
-    name === "institute_id" ? editing?.institute.name : undefined,
-  );
+  const saveEdit = useEdit(opening, (name, value) => {
+    if (name !== "institute_id") return undefined;
+    return editing && value === editing.institute_id
+      ? editing.institute.name
+      : t`another institute`;
+  });
   const idFor = useClientId();
   const orTwin = useOrTwin();
 

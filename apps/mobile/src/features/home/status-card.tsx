@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { hasNews } from "@/features/applications/has-news";
 import { heldOffers, seasonTally } from "@/features/applications/offers/held-offers";
 import { StatusProgress } from "@/features/applications/status-progress";
-import { courseLine } from "@/features/applications/status-words";
+import { choiceName, courseLine } from "@/features/applications/status-words";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Divider } from "@/ui/divider";
@@ -29,6 +29,7 @@ export function StatusCard({ application, all }: StatusCardProps): ReactElement 
   const { t } = useLingui();
   const beside = !useIsCramped();
   const { id, institute } = application;
+  const choice = choiceName(application);
   return (
     <Card>
       <Touchable href={`/applications/${id}`} style={styles.link}>
@@ -42,6 +43,7 @@ export function StatusCard({ application, all }: StatusCardProps): ReactElement 
           </Stack>
         </Stack>
         <StatusProgress application={application}>
+          {choice ? <Tag label={choice} /> : null}
           {hasNews(application) && <Tag tone="blue" label={t`New`} />}
         </StatusProgress>
       </Touchable>

@@ -23,6 +23,8 @@ import { useDebounced } from "@/ui/use-debounced";
 import { AddInstituteForm } from "./add-institute-form";
 import { InstituteRow } from "./institute-row";
 
+const instituteKeys = { search: (filters: object) => ["institutes", filters] as const };
+
 /** Searches the catalogue. Staff can add an institute that it lacks. */
 export function InstitutePicker({
   onChoose,
@@ -40,7 +42,7 @@ export function InstitutePicker({
     destination: place === "all" ? undefined : place,
   };
   const query = useEndpointQuery(
-    ["institutes", filters],
+    instituteKeys.search(filters),
     listInstitutes,
     { query: filters },
     { placeholderData: keepPreviousData, gcTime: 60_000, meta: { persist: false } },

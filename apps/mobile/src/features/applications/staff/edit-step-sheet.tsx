@@ -15,7 +15,7 @@ import { ownerName } from "../steps/step-words";
 import { useStepChange } from "../steps/use-step-change";
 import { useMoment } from "../use-moment";
 import type { StepSheetProps } from "./action-sheet-props";
-import { StepFields, withoutLoneTime } from "./step-fields";
+import { StepFields } from "./step-fields";
 
 const formSchema = editStep.body
   .pick({ text: true, owner: true, due_on: true, due_time: true })
@@ -59,9 +59,7 @@ export function EditStepSheet({ application, step, onClose }: StepSheetProps): R
       saveLabel={t`Save the step`}
       onSave={async (values) => {
         const newDates = values.due_on === due_on ? [] : [values.due_on];
-        return (
-          (await confirmPastDates(newDates, moment)) && saveEdit(withoutLoneTime(values), edit)
-        );
+        return (await confirmPastDates(newDates, moment)) && saveEdit(values, edit);
       }}
       onClose={onClose}
     >

@@ -18,7 +18,7 @@ import { useApplicationChange } from "../use-application-change";
 import { useApplications } from "../use-applications";
 import { useMoment } from "../use-moment";
 import { newEventTrace } from "../write-traces";
-import { StepFields, withoutLoneTime } from "./step-fields";
+import { StepFields } from "./step-fields";
 
 interface NewStepSheetProps {
   studentId: string;
@@ -63,11 +63,10 @@ export function NewStepSheet({
       form={form}
       saveLabel={t`Add the step`}
       disabled={!application}
-      onSave={async (values) => {
-        if (!application || !(await confirmPastDates([values.due_on], moment))) return false;
+      onSave={async (step) => {
+        if (!application || !(await confirmPastDates([step.due_on], moment))) return false;
         const params = { id: application.id };
         const kind = isCondition && application.offer ? "condition" : "task";
-        const step = withoutLoneTime(values);
         await add.mutateAsync({ params, body: { ...step, kind, id: idFor([params, kind, step]) } });
         return toast.success(t`Step added`);
       }}

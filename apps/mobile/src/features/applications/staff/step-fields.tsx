@@ -9,18 +9,13 @@ import { useFormField } from "@/ui/use-form-field";
 import { ownerName } from "../steps/step-words";
 import { useClockNote } from "../steps/use-clock-note";
 
-export type StepValues = Pick<Step, "text" | "owner" | "due_on" | "due_time">;
-
-/** A time that was typed goes with its date when that is cleared. */
-export function withoutLoneTime<Values extends Partial<StepValues>>(values: Values): Values {
-  return values.due_on ? values : { ...values, due_time: null };
-}
+type StepValues = Pick<Step, "text" | "owner" | "due_on" | "due_time">;
 
 export function StepFields({ ownerIsFixed }: { ownerIsFixed?: boolean }): ReactElement {
   const { t } = useLingui();
   const { control } = useFormContext<StepValues>();
   const owner = useFormField({ control, name: "owner" });
-  const hasDate = Boolean(useWatch({ control, name: "due_on" }));
+  const isDated = useWatch({ control, name: ["due_on", "due_time"] }).some(Boolean);
   const clockNote = useClockNote();
   return (
     <>
@@ -43,7 +38,7 @@ export function StepFields({ ownerIsFixed }: { ownerIsFixed?: boolean }): ReactE
         hint={t`Optional. Give one only if it is real.`}
         optional
       />
-      {hasDate && (
+      {isDated && (
         <FormDateField
           control={control}
           name="due_time"
