@@ -32,9 +32,13 @@ export function OfferComparison({ offers }: { offers: ComparedOffer[] }): ReactE
 
   const facts = FACT_NAMES.map((name) => (
     <Stack key={name} gap="xs" role="group" aria-label={factLabel(name)} style={styles.band}>
-      <Text variant={inColumns ? "caption" : "subheading"} color={inColumns ? "muted" : "ink"}>
-        {factLabel(name)}
-      </Text>
+      {inColumns ? (
+        <Text variant="caption" color="muted">
+          {factLabel(name)}
+        </Text>
+      ) : (
+        <Heading>{factLabel(name)}</Heading>
+      )}
       <Each offers={offers}>
         {(offer) => <Fact fact={offer.facts[name]} leads={inColumns && name === "total"} />}
       </Each>

@@ -42,6 +42,7 @@ function whenWords(
 ): string | undefined {
   const date = dueDate(step);
   const isOurs = step.owner === "student" || step.owner === "counsellor";
+  if (date && step.state === "claimed") return t`due ${date}`;
   if (date) return isOurs ? t`by ${date}` : t`expected by ${date}`;
   if (agendaGroup(step, application, moment, role) !== "quiet") return undefined;
   return plural(daysWaited(step, moment), { one: "# day, no date", other: "# days, no date" });

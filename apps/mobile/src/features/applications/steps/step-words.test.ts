@@ -28,8 +28,8 @@ test.each([
   [
     { kind: "condition", state: "claimed", due_on: "2027-01-11" },
     null,
-    "Condition · Meera is checking · by Mon 11 Jan",
-    "Condition · Asha says it is done · by Mon 11 Jan",
+    "Condition · Meera is checking · due Mon 11 Jan",
+    "Condition · Asha says it is done · due Mon 11 Jan",
   ],
   [
     { kind: "reply", state: "claimed" },
