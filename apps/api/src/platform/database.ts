@@ -132,8 +132,3 @@ export function onlyRow<Row>(rows: readonly Row[]): Row {
   if (row === undefined) throw new Error("The statement returned no row");
   return row;
 }
-
-/** A LIKE pattern that finds `text` anywhere, wildcards and all. */
-export function containing(text: string): string {
-  return `%${text.replaceAll(/[\\%_]/g, String.raw`\$&`)}%`;
-}

@@ -96,7 +96,9 @@ export class LiveRelay {
     while (!this.#client) {
       await sleep(RECONNECT_MS);
       if (this.#isStopped) return;
-      await this.#connect().catch(() => {});
+      await this.#connect().catch((error: unknown) =>
+        this.#options.log.debug({ err: error }, "live relay could not reconnect"),
+      );
     }
     this.#options.log.info("live relay is back");
     this.#options.bus.deliver("everyone", RESYNC);

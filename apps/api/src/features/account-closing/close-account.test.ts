@@ -18,6 +18,7 @@ import { listStudents } from "@overseas/domain/caseload/endpoints";
 import { reviewDocument, uploadDocument } from "@overseas/domain/documents/endpoints";
 import { checkEligibility, saveQualification } from "@overseas/domain/eligibility/endpoints";
 import { sendMessage } from "@overseas/domain/messages/endpoints";
+import { addPrivateNote } from "@overseas/domain/notes/endpoints";
 import { searchShortlist } from "@overseas/domain/shortlist/endpoints";
 import { bookSlot } from "@overseas/domain/visits/endpoints";
 import { eq } from "drizzle-orm";
@@ -92,6 +93,7 @@ async function livedInStudent(counsellor, word, phone) {
       target_level: "PG",
     },
   });
+  await counsellor.call(addPrivateNote, { params: { id: student.id }, body: { text: word } });
   await student.call(checkEligibility);
   await student.call(searchShortlist, {
     body: { destination: "uk", target_level: "PG", field: word, budget: 20_000 },
