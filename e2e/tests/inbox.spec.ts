@@ -109,7 +109,7 @@ test("the keyboard alone answers one student and clears another's thanks", async
 
   await press("Escape", "ArrowDown", "Enter");
   await expect(bubbleOf(desk, "Thanks")).toBeVisible();
-  await expect(inboxRowOf(desk, grateful)).toHaveAccessibleName(/\d, waiting 1 min/);
+  await expect(inboxRowOf(desk, grateful)).toHaveAccessibleName(/Thanks waiting 1 min$/);
   await expectAccessible(desk);
   await press("Shift+Tab", "Shift+Tab");
   await expect(desk.getByRole("button", { name: "No reply needed" })).toBeFocused();

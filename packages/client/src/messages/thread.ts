@@ -1,23 +1,20 @@
 import type { Role } from "@overseas/domain/accounts/profile";
-import type { RequestOf, ResponseOf } from "@overseas/domain/contract/endpoint";
-import {
-  countUnread,
-  LARGEST_PAGE,
-  listMessages,
-  PAGE_SIZE,
-  raiseMarks,
-  sayTyping,
-} from "@overseas/domain/messages/endpoints";
+import { LARGEST_PAGE, PAGE_SIZE } from "@overseas/domain/messages/endpoints";
 import { type Message, sideOf } from "@overseas/domain/messages/message";
 import { mergeReceipts, type Receipts } from "@overseas/domain/messages/receipts";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { ApiClient } from "../api-client.ts";
-import { type ApiError, hasStatus, localFailure } from "../api-error.ts";
+import { type ApiError, localFailure } from "../api-error.ts";
 import type { Clock } from "../clock.ts";
 import { BackgroundTask } from "../background-task.ts";
 import { Gaze } from "./gaze.ts";
 import { HeldMessages } from "./held-messages.ts";
 import { risenMark } from "./read-mark.ts";
+import {
+  type Page,
+  type PageQuery,
+  ThreadRequests,
+  type ThreadRequestsOptions,
+} from "./thread-requests.ts";
 import { BLANK_THREAD, type SavedThread, type ThreadState } from "./thread-state.ts";
 import { TypingSignal } from "./typing-signal.ts";
 
@@ -26,17 +23,11 @@ const KEPT_MESSAGES = 2 * PAGE_SIZE;
 /** A longer hole is not filled at once: the thread restarts from its latest page. */
 const LONGEST_HOLE = 2 * LARGEST_PAGE;
 
-type Page = ResponseOf<typeof listMessages>;
-
-interface ThreadOptions {
-  studentId: string;
+interface ThreadOptions extends ThreadRequestsOptions {
   side: Role;
-  api: ApiClient;
   clock: Clock;
   /** Told of messages as they are first held. */
   onMessages: (messages: Message[]) => void;
-  /** The server says that this thread is not the caller's. */
-  onNotFound: () => void;
 }
 
 /** One thread as one device knows it. A screen subscribes to `store` and calls the methods. */
@@ -44,6 +35,7 @@ export class Thread {
   readonly store: StoreApi<ThreadState> = createStore(() => BLANK_THREAD);
   readonly typing: TypingSignal;
   private readonly options: ThreadOptions;
+  private readonly requests: ThreadRequests;
   private readonly catchingUp: BackgroundTask;
   private readonly marking: BackgroundTask;
   private held = new HeldMessages();
@@ -54,19 +46,18 @@ export class Thread {
   private screens = 0;
   /** The receipts are the server's, and not just the zeros that a thread starts with. */
   private isKnown = false;
-  /** The place to open at is still being fetched, and showing another would mark it read. */
+  /** The place to open at is still being fetched. */
   private isLanding = false;
-  /** Rises when everything is dropped, so that a reply from before brings nothing back. */
-  private resetCount = 0;
 
   constructor(options: ThreadOptions) {
-    const { api, clock, studentId } = options;
+    const { clock } = options;
     this.options = options;
+    this.requests = new ThreadRequests(options);
     this.catchingUp = new BackgroundTask(clock, () => this.fetchMissed());
     this.marking = new BackgroundTask(clock, () => this.sendReadMark());
     this.typing = new TypingSignal({
       clock,
-      announce: () => api.call(sayTyping, { params: { id: studentId } }),
+      announce: () => this.requests.sayTyping(),
       onChange: (isOtherTyping) => this.store.setState({ isOtherTyping }),
     });
   }
@@ -148,8 +139,9 @@ export class Thread {
   /** With no `seq`, it is the reader's own choice to call the whole thread read. */
   markRead(seq = this.lastSeq): void {
     if (seq <= this.readSeq) return;
+    const unread = Math.max(0, this.state.unread - this.countHeldUnread(seq));
     this.readHere = seq;
-    this.publish();
+    this.publish({ unread });
     this.marking.request();
   }
 
@@ -242,7 +234,7 @@ export class Thread {
 
   /** Drops everything. The thread can fill again if the student is handed back. */
   clear(status: "gone" | "loading"): void {
-    this.resetCount += 1;
+    this.requests.abandon();
     this.held = new HeldMessages();
     this.lastSeq = this.readHere = 0;
     this.seen.clear();
@@ -263,6 +255,11 @@ export class Thread {
 
   private isUnread(message: Message): boolean {
     return message.seq > this.readSeq && sideOf(message) !== this.options.side;
+  }
+
+  private countHeldUnread(through?: number): number {
+    return this.held.between(this.readSeq, through).filter((message) => this.isUnread(message))
+      .length;
   }
 
   private nextLanding(seq?: number): ThreadState["landing"] {
@@ -312,10 +309,7 @@ export class Thread {
   private publish(change: Partial<ThreadState> = {}): void {
     const { held, state, options, readSeq } = this;
     const { error, divider, unread: lastCount } = { ...state, ...change };
-    const unread =
-      this.isKnown && this.holdsAllUnread
-        ? held.between(readSeq).filter((message) => this.isUnread(message)).length
-        : lastCount;
+    const unread = this.isKnown && this.holdsAllUnread ? this.countHeldUnread() : lastCount;
     // The line follows the count until the reading starts, whichever reply or event brought it.
     const isMiscounted = divider?.after === readSeq && divider.count !== unread;
     const messages = held.window();
@@ -336,21 +330,9 @@ export class Thread {
     });
   }
 
-  private async ask<Answer>(
-    call: (api: ApiClient, params: { id: string }) => Promise<Answer>,
-  ): Promise<Answer> {
-    const { resetCount, options } = this;
-    const answer = await call(options.api, { id: options.studentId }).catch((error: unknown) => {
-      if (hasStatus(error, 404)) options.onNotFound();
-      throw error;
-    });
-    if (resetCount !== this.resetCount) throw localFailure("cancelled");
-    return answer;
-  }
-
-  private async fetch(query: RequestOf<typeof listMessages>["query"]): Promise<Page> {
+  private async fetch(query: PageQuery): Promise<Page> {
     const knownSeq = this.lastSeq;
-    const page = await this.ask((api, params) => api.call(listMessages, { params, query }));
+    const page = await this.requests.page(query);
     // A thread shrinks only when the server is restored from a backup, and then the server is right.
     if (page.last_seq < knownSeq) {
       this.clear("loading");
@@ -366,9 +348,7 @@ export class Thread {
   private async fetchMissed(): Promise<void> {
     try {
       await this.fillToEnd();
-      if (!this.holdsAllUnread) {
-        this.publish(await this.ask((api, params) => api.call(countUnread, { params })));
-      }
+      if (!this.holdsAllUnread) this.publish(await this.requests.countUnread());
       if (this.isLanding) await this.showFirstUnread();
       this.isLanding = false;
       this.publish({ error: undefined });
@@ -393,7 +373,6 @@ export class Thread {
 
   private async sendReadMark(): Promise<void> {
     if (this.readHere <= this.state.receipts[this.options.side].read_seq) return;
-    const body = { read_seq: this.readHere };
-    this.acceptReceipts(await this.ask((api, params) => api.call(raiseMarks, { params, body })));
+    this.acceptReceipts(await this.requests.raiseReadMark(this.readHere));
   }
 }

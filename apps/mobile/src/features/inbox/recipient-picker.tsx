@@ -4,7 +4,7 @@ import type { StudentLabel } from "@overseas/domain/caseload/student-label";
 import IconCircle from "@tabler/icons-react-native/IconCircle";
 import IconCircleCheckFilled from "@tabler/icons-react-native/IconCircleCheckFilled";
 import { type ReactElement, useState } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import { StudentFilters } from "@/features/caseload/student-filters";
 import { markedName, studentName } from "@/features/caseload/student-name";
 import { useRoster } from "@/features/caseload/use-roster";
@@ -43,20 +43,20 @@ export function RecipientPicker({ chosen, onChange }: RecipientPickerProps): Rea
   }
 
   function drawRow(student: StudentLabel, index: number): ReactElement {
-    const name = markedName(student);
     const isChosen = chosen.has(student.id);
     return (
       <Row
-        title={name}
-        aria-label={isChosen ? t`${name}, chosen` : name}
+        title={markedName(student)}
         tabIndex={index === 0 || Platform.OS !== "web" ? 0 : -1}
         leading={<Avatar name={studentName(student)} />}
         trailing={
-          <Icon
-            icon={isChosen ? IconCircleCheckFilled : IconCircle}
-            size={24}
-            color={isChosen ? "blue" : "outline"}
-          />
+          <View role="img" aria-label={isChosen ? t`chosen` : t`not chosen`}>
+            <Icon
+              icon={isChosen ? IconCircleCheckFilled : IconCircle}
+              size={24}
+              color={isChosen ? "blue" : "outline"}
+            />
+          </View>
         }
         onPress={() => toggle(student.id)}
       />

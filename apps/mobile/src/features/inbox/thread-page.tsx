@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { leadingApplication } from "@overseas/domain/applications/leading-application";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { standingName } from "@/features/applications/status-words";
 import { useApplications } from "@/features/applications/use-applications";
 import { studentName } from "@/features/caseload/student-name";
@@ -14,7 +15,9 @@ import { IconButton } from "@/ui/icon-button";
 import { dial } from "@/ui/open-link";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
-import { useIsCramped } from "@/ui/use-is-cramped";
+
+/** Below this width, in points of text, the header has no room for the institute. */
+const ROOM_FOR_INSTITUTE = 375;
 
 interface ThreadPageProps {
   studentId: string;
@@ -28,7 +31,7 @@ export function ThreadPage({
   focusRequests,
 }: ThreadPageProps): ReactElement {
   const { t } = useLingui();
-  const cramped = useIsCramped();
+  const { width, fontScale } = useWindowDimensions();
   const details = useStudent(studentId).data;
   // The roster names every student offline, also those whose page was never loaded.
   const label = useRoster({}).data?.find(({ id }) => id === studentId);
@@ -36,8 +39,11 @@ export function ThreadPage({
   const leading = leadingApplication(useApplications(studentId).data ?? []);
   const name = student ? studentName(student) : t`Student`;
   const phone = details?.phone;
-  const standing = leading && !cramped ? [standingName(leading), leading.institute.name] : [];
-  const facts = [label?.name_mark, ...standing];
+  const facts = [
+    label?.name_mark,
+    leading && standingName(leading),
+    width / fontScale >= ROOM_FOR_INSTITUTE && leading?.institute.name,
+  ];
 
   return (
     <Screen

@@ -1,4 +1,3 @@
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { format } from "date-fns/format";
@@ -18,6 +17,9 @@ import { type Action, Touchable } from "@/ui/touchable";
 import { useColors } from "@/ui/use-colors";
 import { useIsCramped } from "@/ui/use-is-cramped";
 import type { InboxRow } from "./inbox-rows";
+
+/** More than any row shows, and as much as a screen reader should have to hear. */
+const PREVIEW_LENGTH = 160;
 
 interface ThreadRowProps extends Action {
   row: InboxRow;
@@ -55,21 +57,14 @@ export function ThreadRow({
   const wait = waitingSince && formatElapsed(waitingSince, now);
   const author = look && (last?.formerName ?? t`You`);
   const prefix = draft ? t`Draft` : author;
-  const line = draft ?? last?.line ?? "";
-  const spoken = [
-    [name, mark].filter(Boolean).join(" "),
-    unread > 0 && plural(unread, { one: "# unread", other: "# unread" }),
-    wait && t`waiting ${wait}`,
-    [prefix, line.slice(0, 200)].filter(Boolean).join(": "),
-    age,
-    look && t(look.word),
-  ];
+  const line = (draft ?? last?.line)?.slice(0, PREVIEW_LENGTH);
+  // A wait as old as the last message is said once: by the age while it is unread, and then by the tag.
+  const isWaitShown = wait !== null && (unread === 0 || wait !== age);
 
   return (
     <Touchable
       {...control}
       testID="inbox-row"
-      aria-label={spoken.filter(Boolean).join(", ")}
       aria-current={selected}
       style={[styles.row, selected && { backgroundColor: colors.blueTint }]}
     >
@@ -81,7 +76,7 @@ export function ThreadRow({
             {mark ? <Text variant="caption" color="muted">{` ${mark}`}</Text> : null}
           </Text>
           <Text variant="caption" color="muted" style={styles.whole}>
-            {age}
+            {isWaitShown && wait === age ? "" : age}
           </Text>
         </Stack>
         <Stack row spread gap="sm" wrap={cramped} style={styles.second}>
@@ -98,9 +93,16 @@ export function ThreadRow({
                 {t(look.word)}
               </Text>
             )}
-            {/* Beside an unread count, a wait as old as the last message would say it twice. */}
-            {wait && (unread === 0 || wait !== age) ? <Tag tone="amber" label={wait} /> : null}
-            {unread > 0 && <Tag tone="blue" label={formatCount(unread)} />}
+            {isWaitShown && (
+              <View role="img" aria-label={t`waiting ${wait}`}>
+                <Tag tone="amber" label={wait} />
+              </View>
+            )}
+            {unread > 0 && (
+              <View role="img" aria-label={t`${unread} unread`}>
+                <Tag tone="blue" label={formatCount(unread)} />
+              </View>
+            )}
           </Stack>
         </Stack>
       </View>

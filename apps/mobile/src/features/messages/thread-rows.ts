@@ -105,8 +105,10 @@ export function threadRows(
   const unsent = (isDetached ? [] : queued)
     .filter((item) => !stored.some(({ id }) => id === item.id))
     .map((item) => queuedEntry(item, reader.id));
+  const isDividerHeld = divider && (messages[0]?.seq ?? 1) <= divider.after + 1;
   const firstUnread =
-    divider && stored.find(({ seq = 0, state }) => seq > divider.after && state === undefined);
+    isDividerHeld &&
+    stored.find(({ seq = 0, state }) => seq > divider.after && state === undefined);
 
   const rows: ThreadRow[] = [];
   // A window that starts mid-thread has no separator on top, which an older page would have to move.
