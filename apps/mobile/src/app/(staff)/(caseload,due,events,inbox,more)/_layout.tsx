@@ -8,6 +8,7 @@ export const unstable_settings = {
   caseload: { anchor: "staff/students/index" },
   due: { anchor: "staff/due" },
   events: { anchor: "staff/events" },
+  inbox: { anchor: "staff/inbox/index" },
   more: { anchor: "staff/more" },
 };
 
