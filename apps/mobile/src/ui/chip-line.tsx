@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ComponentRef, type ReactElement, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, type ViewProps } from "react-native";
 import { Stack } from "./stack";
 import { space } from "./tokens";
@@ -9,11 +9,25 @@ interface ChipLineProps extends Pick<ViewProps, "role" | "children"> {
   label: string;
   /** Wrap onto more lines instead of scrolling. Wide windows always do, for the mouse's sake. */
   wrap?: boolean;
+  /** The end to scroll to, for a chosen chip that may be out of sight. */
+  shownEnd?: "first" | "last";
 }
 
 /** Chips in a line that scrolls to the screen's edges. */
-export function ChipLine({ label, wrap, role = "group", children }: ChipLineProps): ReactElement {
+export function ChipLine({
+  label,
+  wrap,
+  shownEnd,
+  role = "group",
+  children,
+}: ChipLineProps): ReactElement {
   const wraps = useIsWide() || wrap;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (shownEnd === "first") scroller.current?.scrollTo({ x: 0 });
+    if (shownEnd === "last") scroller.current?.scrollToEnd();
+  }, [shownEnd]);
+
   const chips = (
     <Stack row wrap={wraps} gap="sm" role={role} aria-label={label}>
       {children}
@@ -22,6 +36,7 @@ export function ChipLine({ label, wrap, role = "group", children }: ChipLineProp
   if (wraps) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

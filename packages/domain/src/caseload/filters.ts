@@ -4,6 +4,7 @@ import { isFinal, statusSchema } from "../applications/status.ts";
 import { stepOwnerSchema, waitsOn } from "../applications/step.ts";
 import { optionalText, searchField } from "../contract/fields.ts";
 import { destinationSchema } from "../destinations/destination.ts";
+import { matchesPhone } from "../search/matches-phone.ts";
 import { matchesSearch } from "../search/search-words.ts";
 import type { AgendaItem } from "./agenda-item.ts";
 import type { ApplicationBrief } from "./application-brief.ts";
@@ -49,7 +50,7 @@ export function isOnAgenda(
 type Searched<A> = Contact & { applications: readonly A[] };
 
 function isFound(q: string | undefined, student: Contact, application?: ApplicationBrief): boolean {
-  if (!q) return true;
+  if (!q || matchesPhone(student.phone, q)) return true;
   const { institute, course, offer } = application ?? {};
   const { full_name, email, phone } = student;
   return matchesSearch(

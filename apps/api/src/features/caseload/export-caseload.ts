@@ -19,7 +19,6 @@ import { profiles } from "../profiles/tables.ts";
 import { loadCaseload } from "./load-caseload.ts";
 import type { TrackedStudent } from "./load-caseload.ts";
 import type { TrackedApplication } from "./load-seasons.ts";
-import { readSearch } from "./read-search.ts";
 import { byName } from "./student-names.ts";
 
 interface Line {
@@ -73,10 +72,9 @@ const COLUMNS: Record<string, (line: Line) => string | number | null | undefined
 export async function caseloadAsCsv(
   platform: Platform,
   actor: Actor,
-  typed: StudentFilter,
+  filter: StudentFilter,
 ): Promise<Response> {
   const { db } = platform;
-  const filter = readSearch(platform, typed);
   const moment = currentMoment(platform);
   const theirs = db
     .select({ id: applications.id })

@@ -168,6 +168,7 @@ test("search finds people, numbers, institutes, courses and references as they a
   finds["Neil D'Costa"].push(
     "\u202a+91 98221 40417\u202c",
     "098221 40417",
+    "0091 98221 40417",
     "+91 (0) 98221-40417",
     "९८२२१",
   );

@@ -24,7 +24,6 @@ import { loadCaseload } from "./load-caseload.ts";
 import type { TrackedStudent } from "./load-caseload.ts";
 import { briefOf } from "./load-seasons.ts";
 import { byName, labelOf } from "./student-names.ts";
-import { readSearch } from "./read-search.ts";
 import { sortedPage } from "./sorted-page.ts";
 import type { Order } from "./sorted-page.ts";
 
@@ -45,9 +44,8 @@ function summaryOf(student: TrackedStudent): StudentSummary {
 export async function pageOfStudents(
   platform: Platform,
   actor: Actor,
-  { cursor, ...typed }: ParsedRequestOf<typeof listStudents>["query"],
+  { cursor, ...filter }: ParsedRequestOf<typeof listStudents>["query"],
 ): Promise<ResponseOf<typeof listStudents>> {
-  const filter = readSearch(platform, typed);
   const caseload = await loadCaseload(platform, reachableBy(actor.id));
   const listed = caseload.filter((student) => isListed(student, filter));
   const { items, next } = sortedPage(listed, MOST_PRESSING_FIRST, cursor);
@@ -70,9 +68,8 @@ export async function pageOfStudents(
 export async function rosterOf(
   platform: Platform,
   actor: Actor,
-  typed: StudentFilter,
+  filter: StudentFilter,
 ): Promise<List<StudentLabel>> {
-  const filter = readSearch(platform, typed);
   const caseload = await loadCaseload(platform, reachableBy(actor.id));
   const listed = caseload.filter((student) => isListed(student, filter));
   return { items: listed.sort(byName).map(labelOf), next: null };

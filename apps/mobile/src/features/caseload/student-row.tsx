@@ -19,7 +19,7 @@ import { useColors } from "@/ui/use-colors";
 import { useIsCramped } from "@/ui/use-is-cramped";
 import { applicationToOpen, matchedApplication } from "./row-subject";
 import { dueTag, matchWords, pressingWords } from "./row-words";
-import { markedName, studentName } from "./student-name";
+import { studentName } from "./student-name";
 
 /** How a student is opened: on a page of their own, or beside the list. */
 export type StudentOpener = (link: { id: string; application_id?: string }) => Action;
@@ -52,14 +52,6 @@ export function StudentRow({
   const matched = matchedApplication(student, filter);
   const match = matched && matchWords(matched, filter);
   const due = dueTag(student, moment);
-  const spoken = [
-    markedName(student),
-    words,
-    due?.label,
-    unread > 0 && t`${unread} unread`,
-    pending > 0 && t`${pending} pending`,
-    match,
-  ];
   const caption = {
     variant: "caption",
     color: "muted",
@@ -69,7 +61,6 @@ export function StudentRow({
   return (
     <Touchable
       {...opener({ id, application_id: applicationToOpen(student, filter) })}
-      aria-label={spoken.filter(Boolean).join(", ")}
       aria-current={selected}
       tabIndex={isTabStop ? 0 : -1}
       style={[
@@ -95,8 +86,16 @@ export function StudentRow({
         )}
       </View>
       <Stack row wrap gap="xs" style={!cramped && styles.tags}>
-        {unread > 0 && <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />}
-        {pending > 0 && <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />}
+        {unread > 0 && (
+          <View role="img" aria-label={t`${unread} unread`}>
+            <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />
+          </View>
+        )}
+        {pending > 0 && (
+          <View role="img" aria-label={t`${pending} pending`}>
+            <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />
+          </View>
+        )}
         {due && <Tag {...due} />}
       </Stack>
     </Touchable>

@@ -26,7 +26,11 @@ export function StudentSections({ student, value, onChange }: StudentSectionsPro
     notes: { label: t`Private notes`, count: student.private_notes },
   };
   return (
-    <ChipLine role="tablist" label={t`Sections`}>
+    <ChipLine
+      role="tablist"
+      label={t`Sections`}
+      shownEnd={SECTIONS.indexOf(value) > SECTIONS.length / 2 ? "last" : "first"}
+    >
       {SECTIONS.map((name) => {
         const { label, count } = sections[name];
         return (
