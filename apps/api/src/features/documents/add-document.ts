@@ -14,6 +14,7 @@ import { conflict, notFound } from "../../platform/refusal.ts";
 import { transact } from "../../platform/transaction.ts";
 import { applications } from "../applications/tables.ts";
 import { notify } from "../notices/notify.ts";
+import { forgetSubject } from "../notices/settle-notices.ts";
 import { requireStudent, studentMeant } from "../profiles/student-access.ts";
 import { announceDocuments, loadDocuments, subjectOf } from "./document-access.ts";
 import type { Author } from "./document-access.ts";
@@ -111,6 +112,9 @@ export async function addDocument(
         .returning();
       if (!added) throw conflict("id_taken", "That id is already in use");
       announceDocuments(platform, tx, student);
+      // What was said of the version before is no longer news.
+      if (added.replaces_id)
+        await forgetSubject(platform, tx, { ...subjectOf(added), id: added.replaces_id });
       await notify(platform, tx, author, [subjectOf(added)]);
       return added;
     }),

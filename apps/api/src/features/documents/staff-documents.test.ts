@@ -49,6 +49,13 @@ describe("a document that staff add", () => {
     expect(await noticesOf(counsellor)).toEqual([]);
   });
 
+  test("takes the place of a rejected one in the student's notices too", async () => {
+    const { student, counsellor, add } = await pair();
+    const rejected = await review(counsellor, await upload(student), "Too blurred");
+    const { id } = await add({ replaces_id: rejected.id });
+    expect(await noticesOf(student)).toMatchObject([{ subject_id: id }]);
+  });
+
   test("needs its student named, and a student who names themselves gains nothing", async () => {
     const { student, counsellor } = await pair();
     expect((await tryUpload(counsellor)).error.fields).toHaveProperty("student_id");

@@ -55,5 +55,3 @@ export function useDocumentsBadge(): number {
   return new Set([...toFix.map(({ key }) => key), ...unseen.map(({ subject_id }) => subject_id)])
     .size;
 }
-
-export const useDocumentsToFix = useDocumentsBadge;
