@@ -26,7 +26,7 @@ const ORDINALS = [/\b(1st|first|one)\b/, /\b(2nd|second|two)\b/, /\b(3rd|third|t
 const TERM_MONTHS = [2, 7, 10, 11];
 const MAX_YEARS_AHEAD = 6;
 
-export interface IntakeReading {
+interface IntakeReading {
   /** One spelling for all the ways to write it: "Sep 2027", "Fall 2027", "Semester 1 2028". */
   label: string;
   year: number;
@@ -67,7 +67,7 @@ function readPeriod(text: string): Period | undefined {
 const YEARS = [/(?<!\d)(\d{4})(?:[/–-](?:20)?[2-9]\d)?(?!\d)/, /(?<!\d)(\d{2})(?!\d|.*\d{2})/];
 
 /** An intake as people write it: "Sep 2027", "09/2027", "Fall '27", "Semester 1 2028". Null if it is none. */
-export function readIntake(typed: string): IntakeReading | null {
+function readIntake(typed: string): IntakeReading | null {
   const text = ORDINALS.reduce(
     (words, ordinal, index) => words.replace(ordinal, String(index + 1)),
     typed.normalize("NFKC").toLowerCase(),

@@ -27,7 +27,7 @@ export function awaitsChoice(step: Step, application: Standing): boolean {
 }
 
 /** A declined offer asks nothing more of the student. Its reply stays, to tell the counsellor. */
-export function isSetAside(step: Step, application: Standing): boolean {
+function isSetAside(step: Step, application: Standing): boolean {
   return (
     pendingChoice(application) === "decline" &&
     isUnfinished(step) &&
