@@ -4,7 +4,7 @@ import { DESK, SMALL_PHONE } from "../harness/browser-options.ts";
 import { chooseFile } from "../harness/choose-file.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
-import { apply, button, entry, inDays, input, shown } from "./season-steps.ts";
+import { apply, button, entry, inDays, input, NEXT_YEAR, shown } from "./season-steps.ts";
 
 const offered = (pair, q, offer = {}) => apply(pair, { q, status: "offer_received", offer });
 
@@ -49,6 +49,23 @@ test("an offer's terms and letter reach the student as steps, and can be correct
   await button(desk, "Save the terms").click();
   await expect(entry(phone, "Offer terms changed")).toContainText("GBP 5,000, was GBP 4,000");
   await expect(card).toContainText("GBP 19,500");
+});
+
+test("a half-typed reply date is an error that comes into view, not a blank", async ({
+  people,
+  open,
+}) => {
+  const { counsellor, deskPath, stored } = await apply(await people.pair(), {
+    status: "submitted",
+  });
+  const desk = await open(counsellor, deskPath, SMALL_PHONE);
+  await button(desk, "Move status").click();
+  await input(desk, "Reply by").fill(`${NEXT_YEAR}-01-31`);
+  await input(desk, "Reply by").press("Backspace");
+  await input(desk, "Note").fill("Well done!");
+  await button(desk, "Move to Offer received").click();
+  await expect(shown(desk, "incomplete or does not exist")).toBeInViewport();
+  expect((await stored()).status).toBe("submitted");
 });
 
 test("the student chooses and declines, and the counsellor accepts one and keeps a spare", async ({

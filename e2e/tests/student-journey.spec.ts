@@ -75,7 +75,7 @@ test("a student goes from sign-up to visa granted, on a small phone and a bad co
   await test.step("starts an application from the shortlist", async () => {
     await follow("See matching institutes");
     await page.getByRole("combobox", { name: "Destination" }).selectOption("uk");
-    await field(page, "Yearly budget in GBP").fill("20,000");
+    await page.getByLabel("Yearly budget in GBP").fill("20,000");
     await press(page, "Find matches");
     await page
       .getByRole("button", { name: /^Start an application to/ })

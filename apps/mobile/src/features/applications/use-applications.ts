@@ -1,4 +1,5 @@
 import type { ApiClient } from "@overseas/client/api-client";
+import type { ApiError } from "@overseas/client/api-error";
 import type { Application } from "@overseas/domain/applications/application";
 import { getApplication, listApplications } from "@overseas/domain/applications/endpoints";
 import type { List } from "@overseas/domain/contract/endpoint";
@@ -18,7 +19,7 @@ function itemsOf({ items }: List<Application>): Application[] {
 export function applicationsQuery(
   api: ApiClient,
   studentId: string,
-): UseQueryOptions<List<Application>, Error, Application[]> {
+): UseQueryOptions<List<Application>, ApiError, Application[]> {
   return {
     queryKey: applicationKeys.list(studentId),
     queryFn: ({ signal }) =>
