@@ -15,5 +15,7 @@ export interface DateInputProps {
   /** What a phone shows while its picker is shut. */
   text: string;
   invalid: boolean;
+  /** Lets a form bring a browser's input into view, when what was typed there is no date. */
+  ref?: (input: unknown) => void;
   style: TextStyle;
 }

@@ -10,6 +10,7 @@ export function DateInput({
   max,
   label,
   invalid,
+  ref,
   style,
 }: DateInputProps): ReactElement {
   // The browser reports an impossible date as a blank, and from blank to blank is no change to it.
@@ -20,6 +21,7 @@ export function DateInput({
 
   return (
     <input
+      ref={ref}
       type={mode === "year" ? "number" : mode}
       aria-label={label}
       aria-invalid={invalid}

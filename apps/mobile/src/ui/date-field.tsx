@@ -9,7 +9,7 @@ import { IconButton } from "./icon-button";
 import { Stack } from "./stack";
 
 export interface DateFieldProps
-  extends FieldProps, Pick<DateInputProps, "value" | "onChange" | "min" | "max"> {
+  extends FieldProps, Pick<DateInputProps, "value" | "onChange" | "min" | "max" | "ref"> {
   mode?: DateInputProps["mode"];
   /** Adds a button that empties it, which a phone's picker cannot do. */
   optional?: boolean;

@@ -97,6 +97,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   return (
     <DateField
       {...rest}
+      ref={field.ref}
       value={Number.isNaN(field.value) ? UNREADABLE : String(field.value ?? "")}
       onChange={(text) => field.onChange(rest.mode === "year" ? readNumber(text) : text || null)}
       error={fieldState.error?.message}
