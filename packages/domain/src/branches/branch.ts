@@ -6,6 +6,8 @@ export const branchSchema = z.object({
   name: z.string(),
   address: z.string(),
   city: z.string(),
+  /** What else people call the place, such as Bangalore for Bengaluru. A search finds these too. */
+  other_names: z.array(z.string()),
   lat: z.number(),
   lng: z.number(),
   phone: z.string(),

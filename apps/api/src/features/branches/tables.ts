@@ -7,6 +7,7 @@ export const branches = pgTable("branches", {
   name: text().notNull(),
   address: text().notNull(),
   city: text().notNull(),
+  other_names: text().array().notNull().default([]),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   phone: text().notNull(),
