@@ -14,6 +14,7 @@ import { IconButton } from "@/ui/icon-button";
 import { LongList } from "@/ui/long-list";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
+import { Stack } from "@/ui/stack";
 import type { Action } from "@/ui/touchable";
 import { useNow } from "@/ui/use-now";
 import { useSteady } from "@/ui/use-steady";
@@ -44,6 +45,7 @@ export function ThreadList({ openId, opener }: ThreadListProps): ReactElement {
   const rows = useSteady(inbox.rows, `${filter} ${query.isPending}`);
   const roster = useRoster({}).data;
   const students = useMemo(() => new Map(roster?.map((entry) => [entry.id, entry])), [roster]);
+  const isEmpty = counts?.[filter] === 0;
   // The Tab key stops once in the list, and the arrow keys go on from there.
   const tabStop = rows?.find(({ studentId }) => studentId === openId) ?? rows?.[0];
 
@@ -62,13 +64,8 @@ export function ThreadList({ openId, opener }: ThreadListProps): ReactElement {
     );
   }
 
-  return (
-    <Screen
-      scroll={false}
-      title={t`Inbox`}
-      subtitle={counts && summaryOf(counts.unanswered)}
-      action={<IconButton icon={IconEdit} label={t`New message`} href="/staff/inbox/new" />}
-    >
+  const header = (
+    <Stack>
       <ChipGroup
         label={t`Show`}
         options={THREAD_FILTERS.map((value) => ({
@@ -78,46 +75,38 @@ export function ThreadList({ openId, opener }: ThreadListProps): ReactElement {
         value={filter}
         onChange={setFilter}
       />
-      <QueryView query={{ data: rows, error: query.error, refetch: query.refetch }}>
-        {(shown) => (
-          <LongList
-            key={filter}
-            testID="inbox"
-            query={query}
-            sections={[{ key: "threads", rows: shown }]}
-            keyOf={({ studentId }) => studentId}
-            renderRow={drawRow}
-            header={<NotificationPrompt />}
-            empty={
-              query.isFetching && counts?.[filter] ? undefined : (
-                <NoThreads filter={filter} count={counts?.[filter]} />
-              )
-            }
-            onBackAtTop={dropFarPages}
-          />
-        )}
-      </QueryView>
+      <NotificationPrompt />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t`Inbox`}
+      subtitle={counts && summaryOf(counts.unanswered)}
+      action={<IconButton icon={IconEdit} label={t`New message`} href="/staff/inbox/new" />}
+    >
+      <LongList
+        testID="inbox"
+        query={query}
+        header={header}
+        sections={[{ key: "threads", rows: rows ?? [] }]}
+        keyOf={({ studentId }) => studentId}
+        renderRow={drawRow}
+        empty={
+          <QueryView
+            query={{ data: isEmpty || undefined, error: query.error, refetch: query.refetch }}
+          >
+            {() => <NoThreads filter={filter} />}
+          </QueryView>
+        }
+        onBackAtTop={dropFarPages}
+      />
     </Screen>
   );
 }
 
-function NoThreads({
-  filter,
-  count,
-}: {
-  filter: ThreadFilter;
-  count: number | undefined;
-}): ReactElement {
-  if (count) {
-    return (
-      <EmptyState
-        icon={IconInbox}
-        tone="amber"
-        title={t`Not loaded yet`}
-        message={t`These will appear once you have a connection.`}
-      />
-    );
-  }
+function NoThreads({ filter }: { filter: ThreadFilter }): ReactElement {
   if (filter === "all") {
     return (
       <EmptyState

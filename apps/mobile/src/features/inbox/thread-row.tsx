@@ -71,7 +71,7 @@ export function ThreadRow({
       {!cramped && <Avatar name={name} />}
       <View style={styles.words}>
         <Stack row spread gap="sm" wrap={cramped}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {name}
             {mark ? <Text variant="caption" color="muted">{` ${mark}`}</Text> : null}
           </Text>
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   words: { flex: 1 },
+  name: { minWidth: 0 },
   second: { minHeight: space.xl },
   whole: { flexShrink: 0 },
 });

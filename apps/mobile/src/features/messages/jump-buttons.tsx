@@ -11,9 +11,9 @@ import { toast } from "sonner-native";
 import { Button } from "@/ui/button";
 import { errorMessage } from "@/ui/error-message";
 import { IconButton } from "@/ui/icon-button";
-import { size, space } from "@/ui/tokens";
+import { space } from "@/ui/tokens";
+import { useIsCramped } from "@/ui/use-is-cramped";
 
-export const JUMP_BUTTONS_HEIGHT = size.target + space.sm;
 /** Below this width, in points of text, Mark read is an icon. */
 const ROOM_FOR_WORDS = 375;
 
@@ -24,6 +24,8 @@ interface JumpButtonsProps {
   isUnreadAbove: boolean;
   isAtEnd: boolean;
   onShowLatest: () => void;
+  /** Told how much of the list's foot the buttons hide, which grows with the text. */
+  onCover: (height: number) => void;
 }
 
 /** Floats over a thread, on the side where there is more to read. */
@@ -33,16 +35,22 @@ export function JumpButtons({
   isUnreadAbove,
   isAtEnd,
   onShowLatest,
+  onCover,
 }: JumpButtonsProps): ReactElement {
   const { t } = useLingui();
   const { width, fontScale } = useWindowDimensions();
+  const cramped = useIsCramped();
   const markRead = (): void => thread.markRead();
   const unreadButtons = unread > 0 && (
     <View style={styles.centred}>
       <Button
         compact
         icon={isUnreadAbove ? IconArrowUp : IconArrowDown}
-        label={plural(unread, { one: "# new message", other: "# new messages" })}
+        label={
+          cramped
+            ? t`${unread} new`
+            : plural(unread, { one: "# new message", other: "# new messages" })
+        }
         onPress={() => thread.showFirstUnread().catch((error) => toast.error(errorMessage(error)))}
         style={styles.shrinks}
       />
@@ -57,7 +65,10 @@ export function JumpButtons({
     <>
       {isUnreadAbove && <View style={[styles.bar, styles.top]}>{unreadButtons}</View>}
       {!isAtEnd && (
-        <View style={[styles.bar, styles.bottom]}>
+        <View
+          onLayout={({ nativeEvent }) => onCover(nativeEvent.layout.height)}
+          style={[styles.bar, styles.bottom]}
+        >
           {!isUnreadAbove && unreadButtons}
           <IconButton
             icon={IconChevronsDown}
@@ -82,7 +93,7 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   top: { top: space.sm },
-  bottom: { bottom: space.sm },
+  bottom: { bottom: 0, paddingBottom: space.sm },
   centred: {
     flex: 1,
     flexDirection: "row",

@@ -3,7 +3,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { Thread } from "@overseas/client/messages/thread";
 import type { ThreadState } from "@overseas/client/messages/thread-state";
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useImperativeHandle } from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useState } from "react";
 import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 import { Button } from "@/ui/button";
 import { formatDay } from "@/ui/format-date";
@@ -37,7 +37,11 @@ interface MessageListProps {
 export function MessageList({ ref, context, menuId, ...reading }: MessageListProps): ReactElement {
   const colors = useColors();
   const { thread, state, rows } = reading;
-  const { list, listProps, topSeq, isAtEnd, seenThrough, goToEnd } = useReadingPosition(reading);
+  const [buttonsHeight, setButtonsHeight] = useState(0);
+  const { list, listProps, topSeq, isAtEnd, seenThrough, goToEnd } = useReadingPosition({
+    ...reading,
+    buttonsHeight,
+  });
   useImperativeHandle(ref, () => ({ showLatest, seenThrough }));
   const isAtStart = topSeq <= (state.messages[1]?.seq ?? 0);
   const isUnreadAbove = state.unread > 0 && firstUnreadSeq(rows, state.readSeq) < topSeq;
@@ -88,6 +92,7 @@ export function MessageList({ ref, context, menuId, ...reading }: MessageListPro
         isUnreadAbove={isUnreadAbove}
         isAtEnd={isAtEnd && !state.isDetached}
         onShowLatest={showLatest}
+        onCover={setButtonsHeight}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useLayoutEffect, useState } from "react";
 import type { ThreadRow } from "./thread-rows";
 
-/** The foot of a bubble holds its time, and no words. */
+/** At least this much of a bubble's foot holds its time, and no words. */
 export const BUBBLE_FOOT = 32;
 /** The padding above a bubble's first line. */
 const BUBBLE_HEAD = 8;

@@ -12,7 +12,6 @@ import {
 } from "react";
 import type { ScrollView } from "react-native";
 import { putRowsInReadingOrder } from "@/device/reading-order";
-import { JUMP_BUTTONS_HEIGHT } from "./jump-buttons";
 import type { ThreadRow } from "./thread-rows";
 import { BUBBLE_FOOT, useGaze } from "./use-gaze";
 
@@ -30,6 +29,8 @@ interface Options {
   state: ThreadState;
   rows: ThreadRow[];
   isAttended: boolean;
+  /** Of those that float over the foot of the list while it is not at its end. */
+  buttonsHeight: number;
 }
 
 interface ReadingPosition {
@@ -50,7 +51,13 @@ function startOf(rows: ThreadRow[], seq: number | undefined): number | undefined
 }
 
 /** Keeps a list at its end or wherever the reader took it, and reports what they have seen. */
-export function useReadingPosition({ thread, state, rows, isAttended }: Options): ReadingPosition {
+export function useReadingPosition({
+  thread,
+  state,
+  rows,
+  isAttended,
+  buttonsHeight,
+}: Options): ReadingPosition {
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const [start] = useState(() => startOf(rows, state.landing.seq));
   const [isAtEnd, setIsAtEnd] = useState(true);
@@ -60,7 +67,7 @@ export function useReadingPosition({ thread, state, rows, isAttended }: Options)
   const lastOffset = useRef(0);
   const lastHeight = useRef(Infinity);
   const isPlaced = phase !== "placing";
-  const hiddenBelow = isAtEnd ? 0 : JUMP_BUTTONS_HEIGHT;
+  const hiddenBelow = isAtEnd ? 0 : buttonsHeight;
   const { look, topSeq, seenThrough } = useGaze({
     thread,
     list,
