@@ -85,6 +85,7 @@ export function Screen({
         title={title}
         subtitle={subtitle}
         titleHref={titleHref}
+        fixed={!scroll}
         leading={backButton || leading}
         action={action}
         dense={dense}

@@ -15,6 +15,8 @@ interface TitleBarProps {
   leading?: ReactNode;
   action?: ReactNode;
   dense?: boolean;
+  /** It never scrolls away, so a long name must not take the screen. */
+  fixed?: boolean;
 }
 
 export function TitleBar({
@@ -24,6 +26,7 @@ export function TitleBar({
   leading,
   action,
   dense,
+  fixed,
 }: TitleBarProps): ReactElement {
   const cramped = useIsCramped();
   const beside = Boolean(leading) || dense;
@@ -37,7 +40,11 @@ export function TitleBar({
       <Stack row style={styles.header}>
         {leading}
         <Stack fill style={[styles.words, dense && !leading && styles.oneLine]}>
-          <Heading level={1} variant={beside || cramped ? "heading" : "title"}>
+          <Heading
+            level={1}
+            numberOfLines={fixed ? 2 : undefined}
+            variant={beside || cramped ? "heading" : "title"}
+          >
             {title}
           </Heading>
           {!cramped && caption}
