@@ -88,6 +88,10 @@ test("the student chooses and declines, and the counsellor accepts one and keeps
   const rows = button(desk, /^(Aldermoor|Hartsmere|Northfield)/);
   await button(desk, "Move status").click();
   await expect(desk.getByRole("checkbox", { name: /Aldermoor/ })).toBeChecked();
+  const spareBox = desk.getByRole("checkbox", { name: /Hartsmere/ });
+  await spareBox.press("Space");
+  await expect(button(desk, "Accept and withdraw 2")).toBeVisible();
+  await spareBox.click();
   await expectAccessible(desk);
   await button(desk, "Accept and withdraw 1").click();
   await expect(rows).toHaveText([/Withdrawn/, /Offer received/, /Offer accepted/]);

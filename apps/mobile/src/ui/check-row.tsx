@@ -1,7 +1,7 @@
 import IconSquare from "@tabler/icons-react-native/IconSquare";
 import IconSquareCheck from "@tabler/icons-react-native/IconSquareCheck";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Icon } from "./icon";
 import { Stack } from "./stack";
 import { Text } from "./text";
@@ -22,6 +22,12 @@ export function CheckRow({ title, subtitle, checked, onChange }: CheckRowProps):
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}
+      // On the web, Pressable answers to Space only if it is a button.
+      onKeyDown={(event) => {
+        if (Platform.OS !== "web" || event.nativeEvent.key !== " ") return;
+        event.preventDefault();
+        onChange(!checked);
+      }}
       style={styles.row}
     >
       <Icon
