@@ -9,7 +9,7 @@ import {
 import type { Status } from "@overseas/domain/applications/status";
 import { editBatch, enrol } from "@overseas/domain/batches/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
-import { raiseMarks, sendMessage } from "@overseas/domain/messages/endpoints";
+import { listMessages, raiseMarks, sendMessage } from "@overseas/domain/messages/endpoints";
 import { bookSlot, cancelVisit } from "@overseas/domain/visits/endpoints";
 import { expect, type Page } from "@playwright/test";
 import { DESK } from "../harness/browser-options.ts";
@@ -58,7 +58,7 @@ test("what happened while the app was closed is on Home, until it is seen on any
 
   const [page, other] = [await open(student, "/home"), await open(student, "/home")];
   const day = (date: string) => String(Number(date.slice(8)));
-  const offer = /^An offer from Northfield.*2\schanges/;
+  const offer = /^An offer from Northfield/;
   const session = new RegExp(`^Your session was cancelled.* ${day(later.date)}\\s`);
   const moved = new RegExp(`^Your IELTS batch has changed.* ${day(daysAhead(9))}\\s`);
   for (const name of [offer, session, moved]) await expect(row(page, name)).toBeVisible();
@@ -162,7 +162,7 @@ test("hidden tabs count what is unseen, and two of them raise one notification",
   for (const tab of tabs) await expect(tab).toHaveTitle(/^\(1\) /);
   expect(await raised()).toEqual(["Your application has an update"]);
 
-  const [speaker, silent] = (await titlesIn(first)).length > 0 ? [first, second] : [second, first];
+  const speaker = (await titlesIn(first)).length > 0 ? first : second;
   await speaker.evaluate("raised[0].onclick()");
   await setVisibility(speaker, "visible");
   await expect(speaker).toHaveURL(new RegExp(`/applications/${id}`));
@@ -172,4 +172,49 @@ test("hidden tabs count what is unseen, and two of them raise one notification",
   await write("Are you there?");
   for (const tab of tabs) await expect(tab).toHaveTitle(/^\(1\) /);
   expect(await raised()).toHaveLength(2);
+});
+
+test("permission is asked for with its reason, once there is something to hear of", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const page = await open(student, "/home", DESK);
+  await page.addInitScript(standInForDesktop);
+  await page.reload();
+  const question = page.getByText("Turn on notifications?");
+  await expect(page.getByText("Let's find where you can study")).toBeVisible();
+  await expect(question).toBeHidden();
+
+  await apply(student, counsellor, "submitted");
+  await expect(question).toBeVisible();
+  await page.getByRole("button", { name: "Not now" }).click();
+  await expect(question).toBeHidden();
+  await page.reload();
+  await expect(heading(page)).toBeVisible();
+  await expect(question).toBeHidden();
+  expect(await page.evaluate("Notification.permission")).toBe("default");
+
+  await page.evaluate(() => localStorage.setItem("permission", "denied"));
+  await page.goto("/profile");
+  await expect(page.getByText("Turned off on this device")).toBeVisible();
+});
+
+test("a phone's browser can write over plain HTTP, where it offers no ids or locks", async ({
+  people,
+  open,
+}) => {
+  const { student } = await people.pair();
+  const page = await open(student, "/messages");
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "isSecureContext", { value: false });
+    Reflect.deleteProperty(Crypto.prototype, "randomUUID");
+    Reflect.deleteProperty(Navigator.prototype, "locks");
+    Reflect.deleteProperty(Navigator.prototype, "serviceWorker");
+  });
+  await page.reload();
+  await page.getByRole("textbox", { name: "Message" }).fill("Sent from my phone");
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  const stored = () => student.call(listMessages, { params: { id: student.id }, query: {} });
+  await expect.poll(stored).toMatchObject({ items: [{ body: "Sent from my phone" }] });
 });

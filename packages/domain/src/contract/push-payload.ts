@@ -1,6 +1,6 @@
 import { NOTICE_KINDS } from "../notices/notice.ts";
 
-export const PUSH_KINDS = ["message", ...NOTICE_KINDS] as const;
+const PUSH_KINDS = ["message", ...NOTICE_KINDS] as const;
 export type PushKind = (typeof PUSH_KINDS)[number];
 
 /** Names a subject to open. It holds no text or decision, since a lock screen may show it. */

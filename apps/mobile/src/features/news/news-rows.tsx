@@ -38,6 +38,7 @@ function WordedRow({ notice, words }: Props & { words?: NewsWords | null }): Rea
       icon={IconBell}
       {...words}
       subtitle={words?.subtitle ?? when}
+      trailing={null}
       href={link.href as Href}
     />
   );

@@ -79,7 +79,7 @@ export function documentWords(document: Document, name: string): NewsWords {
 export function visitWords(visit: Visit | undefined, now: Date): NewsWords {
   return {
     title: t`Your session was cancelled`,
-    subtitle: visit && `${visit.institute.name} · ${formatDate(visit.date, now)}`,
+    subtitle: visit && `${visit.institute.name}\u00A0· ${formatDate(visit.date, now)}`,
     icon: IconCalendarX,
     tone: "red",
   };
@@ -92,7 +92,7 @@ export function batchWords(batch: Batch, now: Date): NewsWords {
   }
   return {
     title: t`Your ${exam} batch has changed`,
-    subtitle: [batchStart(batch, now), timing, modeName(mode)].join(" · "),
+    subtitle: [batchStart(batch, now), timing, modeName(mode)].join("\u00A0· "),
     icon: IconBook,
     tone: "amber",
   };

@@ -125,6 +125,15 @@ test("what was pushed, seen in the open app or muted is not raised", async () =>
   expect(raised()).toEqual([["Your application has an update", "/applications/7"]]);
 });
 
+test("a push that was seen at once does not hide its subject's next change", async () => {
+  phone.sockets.at(-1).say({ type: "push", payload: { kind: "application", id: "7" } });
+  await settle();
+  phone.system.setAppState("background");
+  leaveNotice("n2", "application", "7");
+  await Promise.all([phone.system.runTasks(), settle()]);
+  expect(raised()).toHaveLength(2);
+});
+
 test("a notification goes once its subject is seen on another device", async () => {
   leaveNotice("n1", "visit", "5");
   await phone.wake();

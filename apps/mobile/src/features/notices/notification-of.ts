@@ -23,7 +23,7 @@ export function notificationOf(
         title: t`A student has updated an application`,
         href: `${student}applications&application_id=${id}`,
       },
-      message: { title: t`New message from a student`, href: `${student}messages` },
+      message: { title: t`New message from a student`, href: `/staff/inbox/${student_id}` },
       document: { title: t`A document is waiting for review`, href: `${student}documents` },
       visit: { title: t`A visit has changed`, href: "/staff/events" },
       batch: { title: t`A batch has changed`, href: "/staff/events" },

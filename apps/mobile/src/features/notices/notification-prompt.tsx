@@ -5,9 +5,9 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
-import { Row } from "@/ui/row";
-import { RowGroup } from "@/ui/row-group";
+import { Card } from "@/ui/card";
 import { Stack } from "@/ui/stack";
+import { Text } from "@/ui/text";
 import { useNotificationAccess } from "./notification-access";
 import { reasonToAllow } from "./reason-to-allow";
 
@@ -31,23 +31,23 @@ export function NotificationPrompt(): ReactElement | null {
   }
 
   return (
-    <RowGroup>
-      <Row
-        icon={IconBell}
-        tone="blue"
-        title={t`Turn on notifications?`}
-        subtitle={reasonToAllow(role)}
-      >
-        <Stack row wrap gap="sm">
-          <Button
-            compact
-            variant="secondary"
-            label={t`Turn on`}
-            onPress={() => ask().then(putAway)}
-          />
-          <Button compact variant="plain" label={t`Not now`} onPress={putAway} />
-        </Stack>
-      </Row>
-    </RowGroup>
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="strong">{t`Turn on notifications?`}</Text>
+        <Text variant="caption" color="muted">
+          {reasonToAllow(role)}
+        </Text>
+      </Stack>
+      <Stack row wrap gap="sm">
+        <Button
+          compact
+          variant="secondary"
+          icon={IconBell}
+          label={t`Turn on`}
+          onPress={() => ask().then(putAway)}
+        />
+        <Button compact variant="plain" label={t`Not now`} onPress={putAway} />
+      </Stack>
+    </Card>
   );
 }

@@ -51,7 +51,7 @@ test.each([
     "staff",
     {
       application: "/staff/students/asha?section=applications&application_id=7",
-      message: "/staff/students/asha?section=messages",
+      message: "/staff/inbox/asha",
       document: "/staff/students/asha?section=documents",
     },
   ],

@@ -38,8 +38,9 @@ function rememberWhatWasShown(account: Account, unseen: UnseenWatch): Stop[] {
   return [
     localPushGateway(account).onReceive(({ kind, id }) => {
       if (kind === "message") mark([id]);
-      else pushed.add(id);
+      else if (!focusManager.isFocused()) pushed.add(id);
     }),
+    focusManager.subscribe(() => pushed.clear()),
     unseen.subscribe(() => {
       const shown = unseen
         .list()
