@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import { listMessages, sendMessage } from "@overseas/domain/messages/endpoints";
 import type { Locator, Page } from "@playwright/test";
 import type { Person } from "./people.ts";
@@ -38,8 +39,11 @@ export async function say(who: Person, student: Person, ...texts: string[]): Pro
   }
 }
 
-export function threadOf(student: Person): ReturnType<typeof student.call<typeof listMessages>> {
-  return student.call(listMessages, { params: { id: student.id }, query: {} });
+export function threadOf(
+  student: Person,
+  query: RequestOf<typeof listMessages>["query"] = {},
+): ReturnType<typeof student.call<typeof listMessages>> {
+  return student.call(listMessages, { params: { id: student.id }, query });
 }
 
 /** "Note 1", "Note 2" and so on. */
