@@ -5,9 +5,10 @@ import { compareOffers } from "./offer-facts";
 import { offersAsText } from "./offers-as-text";
 
 const { items, rates } = SAMPLE_DESTINATIONS;
-const { visa } = items[0];
+const guide = items.find(({ destination }) => destination === "uk");
+const { visa } = guide;
 const prices = {
-  guides: { uk: { ...items[0], visa: { ...visa, fee: { ...visa.fee, amount: 500 } } } },
+  guides: { uk: { ...guide, visa: { ...visa, fee: { ...visa.fee, amount: 500 } } } },
   rates: { ...rates, per_unit: { GBP: 100 } },
 };
 const compare = (...offers) => compareOffers(offers, prices, MOMENT);
