@@ -25,7 +25,9 @@ test("every start has open visits and batches at each branch, and a full batch",
     const { items: visits } = await student.call(listVisits);
     const { items: batches } = await student.call(listBatches);
 
-    expect(branchesOf(visits.filter((visit) => openSlots(visit).length > 0)).size).toBe(23);
+    expect(
+      branchesOf(visits.filter((visit) => openSlots(visit, platform.now()).length > 0)).size,
+    ).toBe(23);
     expect(branchesOf(batches.filter((batch) => batch.enrolled < batch.capacity)).size).toBe(23);
     expect(batches.some((batch) => batch.enrolled === batch.capacity)).toBe(true);
     if (daysLater === 0) expect([visits.length, batches.length]).toEqual([25, 28]);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { attendeeSchema, eventQuery, newEventFields } from "../branches/branch-event.ts";
+import { wasField } from "../contract/edit.ts";
 import { endpoint, listOf } from "../contract/endpoint.ts";
 import { idField, idParams, instantField } from "../contract/fields.ts";
 import { batchFields, batchSchema, examSchema } from "./batch.ts";
@@ -31,7 +32,7 @@ export const editBatch = endpoint({
   summary: "Change a batch; 409 for a capacity below its enrolment",
   access: "counsellor",
   params: idParams,
-  body: batchFields.partial(),
+  body: batchFields.partial().extend({ was: wasField }),
   response: batchSchema,
 });
 
@@ -70,7 +71,7 @@ export const enrol = endpoint({
 export const withdraw = endpoint({
   method: "delete",
   path: "/batches/:id/enrolment",
-  summary: "Give up a seat",
+  summary: "Give up a seat, or take a cancelled batch off the caller's own list",
   access: "student",
   params: idParams,
 });

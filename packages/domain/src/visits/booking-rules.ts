@@ -12,8 +12,15 @@ export function canCancel(startsAt: string, now: Date): boolean {
   return !isAfter(now, subHours(startsAt, CANCEL_NOTICE_HOURS));
 }
 
-export function openSlots({ status, slots }: Visit): Slot[] {
-  return status === "scheduled" ? slots.filter((slot) => !slot.taken && !slot.started) : [];
+// An answer may be hours old. What it closed stays closed, and the time closes the rest.
+
+export function openSlots({ status, slots }: Visit, now: Date): Slot[] {
+  if (status === "cancelled") return [];
+  return slots.filter((slot) => !slot.taken && !slot.started && !hasStarted(slot.starts_at, now));
+}
+
+export function canStillCancel(slot: Slot, now: Date): boolean {
+  return slot.can_cancel && canCancel(slot.starts_at, now);
 }
 
 export interface Session {

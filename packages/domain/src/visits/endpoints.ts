@@ -1,34 +1,15 @@
-import { z } from "zod";
 import { eventQuery, newEventFields } from "../branches/branch-event.ts";
+import { wasField } from "../contract/edit.ts";
 import { endpoint, listOf } from "../contract/endpoint.ts";
-import { calendarDateField, idParams, requiredId } from "../contract/fields.ts";
-import { slotSchema, visitSchema } from "./visit.ts";
-
-export const MAX_SLOTS = 100;
-
-const slotRequest = z.object({
-  /** Without an offset, it is read on the branch's clock. */
-  starts_at: z.iso.datetime({ offset: true, local: true, error: "Enter a date and time" }),
-  minutes: z
-    .int("Enter whole minutes, such as 20")
-    .min(5, "A slot lasts at least 5 minutes")
-    .max(240, "A slot lasts at most 240 minutes"),
-});
-export type SlotRequest = z.infer<typeof slotRequest>;
-
-export const visitFields = z.object({
-  institute_id: requiredId("Choose an institute"),
-  date: calendarDateField,
-  slots: z
-    .array(slotRequest, "Add at least one slot")
-    .min(1, "Add at least one slot")
-    .max(MAX_SLOTS, `A visit has at most ${MAX_SLOTS} slots`),
-});
+import { idParams } from "../contract/fields.ts";
+import { hoursFields } from "./slot-plan.ts";
+import { slotSchema, visitFields, visitSchema } from "./visit.ts";
 
 export const listVisits = endpoint({
   method: "get",
   path: "/visits",
-  summary: "Visits from today on, by date, with cancelled ones marked",
+  summary:
+    "Visits from today on, by date, with cancelled ones marked; with `mine`, only the caller's slots",
   access: "signed_in",
   query: eventQuery,
   response: listOf(visitSchema),
@@ -37,7 +18,8 @@ export const listVisits = endpoint({
 export const createVisit = endpoint({
   method: "post",
   path: "/visits",
-  summary: "Publish a visit at the caller's branch",
+  summary:
+    "Publish a visit at the caller's branch; 409 if the institute is already there at those times",
   access: "counsellor",
   body: visitFields.extend(newEventFields),
   response: visitSchema,
@@ -46,10 +28,11 @@ export const createVisit = endpoint({
 export const editVisit = endpoint({
   method: "patch",
   path: "/visits/:id",
-  summary: "Change a visit; 409 if that would drop or alter a booking",
+  summary:
+    "Change a visit, giving either `slots` or any of `start`, `end` and `minutes`; 409 if that would drop or alter a booking",
   access: "counsellor",
   params: idParams,
-  body: visitFields.partial(),
+  body: visitFields.extend(hoursFields).partial().extend({ was: wasField }),
   response: visitSchema,
 });
 
@@ -65,7 +48,8 @@ export const cancelVisit = endpoint({
 export const bookSlot = endpoint({
   method: "post",
   path: "/slots/:id/booking",
-  summary: "Book a slot; 409 if it is taken or past, or the caller holds another of the visit",
+  summary:
+    "Book a slot; 409 if it is taken or past, or the caller holds another of the visit or at that time",
   access: "student",
   params: idParams,
   response: slotSchema,

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { MAX_SLOTS, type SlotRequest, visitFields } from "./endpoints.ts";
-import type { Visit } from "./visit.ts";
+import { MAX_SLOTS, type Slot, type SlotRequest, visitFields } from "./visit.ts";
 
 /** How staff describe a visit's slots: back to back from `start` to `end`, on the branch's clock. */
 export interface SlotPlan {
@@ -33,20 +32,28 @@ export function planSlots({ date, start, end, minutes }: SlotPlan): SlotRequest[
 }
 
 /** The plan that spans a visit's slots, to start an edit from. */
-export function planOf({ date, slots }: Visit): SlotPlan {
+export function planOf({
+  date,
+  slots,
+}: {
+  date: string;
+  slots: Pick<Slot, "local_start" | "minutes">[];
+}): SlotPlan {
   const starts = slots.map(({ local_start }) => minuteOfDay(local_start.slice(11)));
   const minutes = slots.at(-1)?.minutes ?? 0;
   const end = Math.min(Math.max(...starts) + minutes, LAST_MINUTE);
   return { date, start: clockTime(Math.min(...starts)), end: clockTime(end), minutes };
 }
 
+export const hoursFields = {
+  start: z.iso.time("Enter when the first slot starts"),
+  end: z.iso.time("Enter when the last slot ends"),
+  minutes: visitFields.shape.slots.element.shape.minutes,
+};
+
 export const visitPlanSchema = visitFields
   .omit({ slots: true })
-  .extend({
-    start: z.iso.time("Enter when the first slot starts"),
-    end: z.iso.time("Enter when the last slot ends"),
-    minutes: visitFields.shape.slots.element.shape.minutes,
-  })
+  .extend(hoursFields)
   .superRefine(
     (plan, context) => {
       const { length } = planSlots(plan);

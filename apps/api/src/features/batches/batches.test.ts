@@ -7,6 +7,7 @@ import {
   listBatches,
   withdraw,
 } from "@overseas/domain/batches/endpoints";
+import { getChanges } from "@overseas/domain/changes/endpoints";
 import { addDays } from "date-fns/addDays";
 import { expect, test } from "vitest";
 import { daysAhead, sampleBatch } from "../../testing/sample-events.ts";
@@ -94,6 +95,35 @@ test("an edit cannot go below the enrolment or change the exam under it", async 
     ...body,
     enrolled: 2,
   });
+});
+
+test("new seats leave a colleague's new date alone, and a stale date is refused", async () => {
+  const { counsellor, batch, list, params } = await scene();
+  const edit = (body) => counsellor.attempt(editBatch, { params, body });
+  const was = { start_date: batch.start_date };
+  await edit({ start_date: daysAhead(20), was });
+  await edit({ capacity: 15, was: { capacity: 10 } });
+  expect(await edit({ start_date: daysAhead(30), timing: "Sundays", was })).toMatchObject({
+    status: 409,
+    error: { detail: { start_date: daysAhead(20) } },
+  });
+  expect(await list(counsellor)).toEqual([{ ...batch, start_date: daysAhead(20), capacity: 15 }]);
+});
+
+test("a student who removes a cancelled batch stays on the staff's list", async () => {
+  const { student, counsellor, list, params } = await scene();
+  await student.call(enrol, { params });
+  await counsellor.call(cancelBatch, { params });
+  const edition = async () => (await student.call(getChanges)).editions.batches;
+  const before = await edition();
+  await student.call(withdraw, { params });
+
+  expect(await list(student, { mine: "true" })).toEqual([]);
+  expect(await edition()).not.toBe(before);
+  expect((await student.attempt(withdraw, { params })).status).toBe(404);
+  expect((await counsellor.call(listAttendees, { params })).items).toEqual([
+    { full_name: "Asha Patil", phone: "+919876543210" },
+  ]);
 });
 
 test("staff learn the name and phone of someone else's student, and nothing more", async () => {

@@ -13,7 +13,7 @@ import { route } from "../../platform/route.ts";
 import { loadBatches } from "./load-batches.ts";
 import { callOffBatch, changeBatch, loadAttendees, publishBatch } from "./publishing.ts";
 import { freeSeats, leaveSeat, takeSeat } from "./seats.ts";
-import { batches } from "./tables.ts";
+import { batches, enrolments } from "./tables.ts";
 
 export const batchesFeature: Feature = {
   routes: [
@@ -33,5 +33,6 @@ export const batchesFeature: Feature = {
   onClose: freeSeats,
   watches: [
     { topics: ["batches"], rows: batches, where: sql`${batches.start_date} >= current_date - 100` },
+    { topics: ["batches"], rows: enrolments.student_id, role: "student" },
   ],
 };

@@ -1,7 +1,7 @@
 import type { Batch } from "@overseas/domain/batches/batch";
 import type { listBatches } from "@overseas/domain/batches/endpoints";
 import type { List, ParsedRequestOf } from "@overseas/domain/contract/endpoint";
-import { and, eq, getTableColumns, gte, isNotNull, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, isNotNull, not, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import { pageOf, readCursor } from "../../platform/cursor.ts";
 import { onlyRow } from "../../platform/database.ts";
@@ -26,7 +26,11 @@ function selectBatches(db: Db, actor: Actor, where: SQL | undefined): Promise<Ba
     .innerJoin(branches, eq(branches.id, batches.branch_id))
     .leftJoin(
       enrolments,
-      and(eq(enrolments.batch_id, batches.id), eq(enrolments.student_id, actor.id)),
+      and(
+        eq(enrolments.batch_id, batches.id),
+        eq(enrolments.student_id, actor.id),
+        not(enrolments.dismissed),
+      ),
     )
     .where(where)
     .orderBy(batches.start_date, batches.id)

@@ -7,6 +7,7 @@ import type { Db } from "../../platform/database.ts";
 import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { badFields, conflict, fieldConflict, notFound } from "../../platform/refusal.ts";
+import { refuseClash } from "../../platform/refuse-clash.ts";
 import type { Actor } from "../../platform/route.ts";
 import { transact } from "../../platform/transaction.ts";
 import type { Transaction } from "../../platform/transaction.ts";
@@ -71,11 +72,12 @@ export async function changeBatch(
   platform: Platform,
   actor: Actor,
   id: string,
-  changes: BodyOf<typeof editBatch>,
+  { was, ...changes }: BodyOf<typeof editBatch>,
 ): Promise<Batch> {
   await transact(platform, async (tx) => {
     const batch = await requireBatch(tx, actor, id);
     if (batch.status === "cancelled") throw conflict("batch_cancelled", "This batch was cancelled");
+    refuseClash(batch, was);
     const { capacity = batch.capacity, start_date = batch.start_date, exam = batch.exam } = changes;
     if (start_date !== batch.start_date) refusePastStart(platform, start_date);
     if (capacity < batch.enrolled) {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, not, sql } from "drizzle-orm";
 import type { SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { AccountHook } from "../../platform/feature.ts";
@@ -6,11 +6,20 @@ import { currentMoment } from "../../platform/moment.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { transact } from "../../platform/transaction.ts";
 import { announceEvent, announcePlace } from "../branch-events/branch-events.ts";
 import { requireStudent } from "../profiles/student-access.ts";
 import { batches, enrolments } from "./tables.ts";
 
 type BatchRow = typeof batches.$inferSelect;
+
+/** Queues behind the student's other writes, and holds off an edit or cancellation of the batch. */
+async function lockBatch(tx: Db, actor: Actor, id: string): Promise<BatchRow> {
+  await requireStudent(tx, actor, actor.id, { lock: true });
+  const [batch] = await tx.select().from(batches).where(eq(batches.id, id)).for("no key update");
+  if (!batch) throw notFound("batch");
+  return batch;
+}
 
 export async function takeSeat(
   platform: Platform,
@@ -19,9 +28,7 @@ export async function takeSeat(
 ): Promise<typeof enrolments.$inferSelect> {
   const { at, today } = currentMoment(platform);
   const taken = await platform.db.transaction(async (tx) => {
-    await requireStudent(tx, actor, actor.id, { lock: true });
-    const [batch] = await tx.select().from(batches).where(eq(batches.id, id)).for("no key update");
-    if (!batch) throw notFound("batch");
+    const batch = await lockBatch(tx, actor, id);
     if (batch.status === "cancelled") throw conflict("batch_cancelled", "This batch was cancelled");
     if (batch.start_date < today) throw conflict("batch_started", "This batch has already started");
 
@@ -76,16 +83,26 @@ async function announceFreedSeat(
   else await announcePlace(platform, "batches", studentId, branch_id);
 }
 
+/** A cancelled batch only leaves the student's own list, since staff may have yet to ring them. */
 export async function leaveSeat(platform: Platform, actor: Actor, id: string): Promise<void> {
-  const [batch] = await platform.db.transaction(async (tx) => {
-    await requireStudent(tx, actor, actor.id, { lock: true });
-    return removeEnrolments(
-      tx,
-      and(eq(enrolments.student_id, actor.id), eq(enrolments.batch_id, id)),
+  await transact(platform, async (tx) => {
+    const { status } = await lockBatch(tx, actor, id);
+    const own = and(
+      eq(enrolments.student_id, actor.id),
+      eq(enrolments.batch_id, id),
+      not(enrolments.dismissed),
     );
+    if ((await tx.$count(enrolments, own)) === 0) throw notFound("registration");
+    if (status === "cancelled") {
+      await tx.update(enrolments).set({ dismissed: true }).where(own);
+      tx.afterCommit(() =>
+        platform.bus.publish([actor.id], { type: "changed", topics: ["batches"] }),
+      );
+      return;
+    }
+    for (const batch of await removeEnrolments(tx, own))
+      tx.afterCommit(() => announceFreedSeat(platform, actor.id, batch));
   });
-  if (!batch) throw notFound("registration");
-  await announceFreedSeat(platform, actor.id, batch);
 }
 
 export const freeSeats: AccountHook = async (platform, tx, studentId) => {

@@ -1,7 +1,17 @@
 import { BATCH_MODES, EXAMS } from "@overseas/domain/batches/batch";
 import { EVENT_STATUSES } from "@overseas/domain/branches/branch-event";
 import { sql } from "drizzle-orm";
-import { check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant, isOneOf } from "../../platform/columns.ts";
 import { profiles } from "../profiles/tables.ts";
 import { branches } from "../branches/tables.ts";
@@ -43,6 +53,8 @@ export const enrolments = pgTable(
       .notNull()
       .references(() => profiles.id, { onDelete: "cascade" }),
     created_at: instant().notNull(),
+    /** The student has taken the cancelled batch off their own list. Staff still see them on it. */
+    dismissed: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex("batch_enrolments_once").on(table.student_id, table.batch_id),

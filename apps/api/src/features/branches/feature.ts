@@ -10,5 +10,5 @@ export const branchesFeature: Feature = {
       next: null,
     })),
   ],
-  watches: [{ topics: ["branches", "profile"], rows: branches }],
+  watches: [{ topics: ["branches", "profile", "visits", "sessions", "batches"], rows: branches }],
 };

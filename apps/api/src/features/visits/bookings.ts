@@ -7,9 +7,11 @@ import type { AccountHook } from "../../platform/feature.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { conflict, notFound } from "../../platform/refusal.ts";
 import type { Actor } from "../../platform/route.ts";
+import { transact } from "../../platform/transaction.ts";
 import { announcePlace } from "../branch-events/branch-events.ts";
 import { requireStudent } from "../profiles/student-access.ts";
-import { loadVisit } from "./load-visits.ts";
+import { bookedBy, loadVisit } from "./load-visits.ts";
+import { refuseDoubleBooking } from "./overlaps.ts";
 import { visits, visitSlots } from "./tables.ts";
 
 type SlotOfVisit = { slot: typeof visitSlots.$inferSelect; visit: typeof visits.$inferSelect };
@@ -27,9 +29,18 @@ async function lockSlot(tx: Db, actor: Actor, id: string): Promise<SlotOfVisit> 
   return found;
 }
 
+async function announceBooking(
+  platform: Platform,
+  studentId: string,
+  branchId: string,
+): Promise<void> {
+  platform.bus.publish([studentId], { type: "changed", topics: ["sessions"] });
+  await announcePlace(platform, "visits", studentId, branchId);
+}
+
 /** Booking one's own slot again succeeds, since the first answer may have been lost. */
 export async function takeSlot(platform: Platform, actor: Actor, id: string): Promise<Slot> {
-  const booked = await platform.db.transaction(async (tx) => {
+  const booked = await transact(platform, async (tx) => {
     const { slot, visit } = await lockSlot(tx, actor, id);
     if (visit.status === "cancelled") throw conflict("visit_cancelled", "This visit was cancelled");
     if (slot.student_id === actor.id) return visit;
@@ -40,6 +51,7 @@ export async function takeSlot(platform: Platform, actor: Actor, id: string): Pr
       and(eq(visitSlots.visit_id, visit.id), eq(visitSlots.student_id, actor.id)),
     );
     if (held > 0) throw conflict("already_booked", "You already have a slot at this visit");
+    await refuseDoubleBooking(tx, actor.id, id);
 
     const won = await tx
       .update(visitSlots)
@@ -47,15 +59,15 @@ export async function takeSlot(platform: Platform, actor: Actor, id: string): Pr
       .where(and(eq(visitSlots.id, id), isNull(visitSlots.student_id)))
       .returning({ id: visitSlots.id });
     if (won.length === 0) throw conflict("slot_taken", "Slot just taken");
+    tx.afterCommit(() => announceBooking(platform, actor.id, visit.branch_id));
     return visit;
   });
-  await announcePlace(platform, "visits", actor.id, booked.branch_id);
   const { slots } = await loadVisit(platform, actor, booked.id);
   return onlyRow(slots.filter((slot) => slot.id === id));
 }
 
 export async function leaveSlot(platform: Platform, actor: Actor, id: string): Promise<void> {
-  const branchId = await platform.db.transaction(async (tx) => {
+  await transact(platform, async (tx) => {
     const { slot, visit } = await lockSlot(tx, actor, id);
     if (slot.student_id !== actor.id) throw notFound("booking");
     if (!canCancel(slot.starts_at, platform.now())) {
@@ -65,17 +77,16 @@ export async function leaveSlot(platform: Platform, actor: Actor, id: string): P
       );
     }
     await tx.update(visitSlots).set({ student_id: null }).where(eq(visitSlots.id, id));
-    return visit.branch_id;
+    tx.afterCommit(() => announceBooking(platform, actor.id, visit.branch_id));
   });
-  await announcePlace(platform, "visits", actor.id, branchId);
 }
 
 export const freeSlots: AccountHook = async (platform, tx, studentId) => {
   const freed = await tx
     .update(visitSlots)
-    .set({ student_id: null })
+    .set({ student_id: null, cancelled_for: null })
     .from(visits)
-    .where(and(eq(visitSlots.student_id, studentId), eq(visits.id, visitSlots.visit_id)))
+    .where(and(bookedBy(studentId), eq(visits.id, visitSlots.visit_id)))
     .returning({ branch_id: visits.branch_id });
   for (const { branch_id } of freed)
     tx.afterCommit(() => announcePlace(platform, "visits", studentId, branch_id));

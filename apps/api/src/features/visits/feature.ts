@@ -9,12 +9,14 @@ import {
 import { sql } from "drizzle-orm";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
+import { profiles } from "../profiles/tables.ts";
 import { freeSlots, leaveSlot, takeSlot } from "./bookings.ts";
-import { loadVisits } from "./load-visits.ts";
+import { attendeeId, loadVisits } from "./load-visits.ts";
 import { callOffVisit, changeVisit, publishVisit } from "./publishing.ts";
 import { visits, visitSlots } from "./tables.ts";
 
 const isRecent = sql`${visits.date} >= current_date - 2`;
+const isRecentBooking = sql`${attendeeId} is not null and ${visitSlots.visit_id} in (select ${visits.id} from ${visits} where ${isRecent})`;
 
 export const visitsFeature: Feature = {
   routes: [
@@ -29,12 +31,15 @@ export const visitsFeature: Feature = {
   ],
   onClose: freeSlots,
   watches: [
-    { topics: ["sessions"], rows: visitSlots.student_id },
+    { topics: ["sessions"], rows: visitSlots.student_id, role: "student" },
+    { topics: ["sessions"], rows: visitSlots.cancelled_for, role: "student" },
     { topics: ["visits"], rows: visits, where: isRecent },
+    { topics: ["visits"], rows: visitSlots, where: isRecentBooking },
     {
       topics: ["visits"],
-      rows: visitSlots,
-      where: sql`${visitSlots.student_id} is not null and ${visitSlots.visit_id} in (select ${visits.id} from ${visits} where ${isRecent})`,
+      rows: profiles,
+      where: sql`${profiles.id} in (select ${attendeeId} from ${visitSlots} where ${isRecentBooking})`,
+      role: "counsellor",
     },
   ],
 };

@@ -1,7 +1,7 @@
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { hasStarted } from "@overseas/domain/visits/booking-rules";
-import type { createVisit, editVisit, SlotRequest } from "@overseas/domain/visits/endpoints";
-import type { Visit } from "@overseas/domain/visits/visit";
+import type { createVisit, editVisit } from "@overseas/domain/visits/endpoints";
+import type { SlotRequest, Visit } from "@overseas/domain/visits/visit";
 import { and, eq, inArray, isNotNull } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
@@ -12,7 +12,10 @@ import { notify } from "../notices/notify.ts";
 import { announceEvent, ownBranch } from "../branch-events/branch-events.ts";
 import { requireInstitute } from "../institutes/service.ts";
 import { loadVisit } from "./load-visits.ts";
+import { lockProgramme, refuseTwin, twinsOf } from "./overlaps.ts";
+import { readEdit } from "./read-edit.ts";
 import { localStart, readSchedule } from "./slot-times.ts";
+import type { Schedule } from "./slot-times.ts";
 import { visits, visitSlots } from "./tables.ts";
 
 /** Bookings hold the visit's row in share mode, so none lands in the middle of an edit. */
@@ -30,9 +33,18 @@ async function lockVisit(
   return visit;
 }
 
-async function addSlots(tx: Db, visit_id: string, slots: SlotRequest[], now: Date): Promise<void> {
+async function addSlots(
+  tx: Db,
+  visit_id: string,
+  { slots, listed_until }: Schedule,
+  now: Date,
+): Promise<void> {
   if (slots.some(({ starts_at }) => hasStarted(starts_at, now))) {
-    throw badFields({ date: "That date and time have already passed" });
+    throw badFields(
+      new Date(listed_until) <= now
+        ? { date: "That date has already passed" }
+        : { slots: "That time has already passed. Start later" },
+    );
   }
   if (slots.length > 0)
     await tx.insert(visitSlots).values(slots.map((slot) => ({ ...slot, visit_id })));
@@ -41,20 +53,26 @@ async function addSlots(tx: Db, visit_id: string, slots: SlotRequest[], now: Dat
 export async function publishVisit(
   platform: Platform,
   actor: Actor,
-  { id, branch_id, institute_id, date, slots: requested }: BodyOf<typeof createVisit>,
+  { id, branch_id, institute_id, date, slots }: BodyOf<typeof createVisit>,
 ): Promise<Visit> {
   const branch = await ownBranch(platform.db, actor, branch_id);
-  const { slots, listed_until } = readSchedule(date, requested, branch.time_zone);
+  const schedule = readSchedule(date, slots, branch.time_zone);
+  const { listed_until } = schedule;
   const visitId = id ?? crypto.randomUUID();
   await platform.db.transaction(async (tx) => {
+    await lockProgramme(tx, branch.id);
     await requireInstitute(tx, institute_id);
     const added = await tx
       .insert(visits)
       .values({ id: visitId, branch_id: branch.id, institute_id, date, listed_until })
       .onConflictDoNothing()
       .returning();
-    if (added.length > 0) await addSlots(tx, visitId, slots, platform.now());
-    else await lockVisit(tx, branch.id, visitId);
+    if (added.length === 0) {
+      await lockVisit(tx, branch.id, visitId);
+      return;
+    }
+    await addSlots(tx, visitId, schedule, platform.now());
+    await refuseTwin(tx, visitId);
   });
   announceEvent(platform, "visits");
   return loadVisit(platform, actor, visitId);
@@ -69,17 +87,19 @@ export async function changeVisit(
 ): Promise<Visit> {
   const branch = await ownBranch(platform.db, actor);
   await platform.db.transaction(async (tx) => {
+    await lockProgramme(tx, branch.id);
     const visit = await lockVisit(tx, branch.id, id);
     if (visit.status === "cancelled") throw conflict("visit_cancelled", "This visit was cancelled");
-    const { institute_id = visit.institute_id, date = visit.date } = changes;
-    await requireInstitute(tx, institute_id);
-
     const stored = await tx
       .select()
       .from(visitSlots)
       .where(eq(visitSlots.visit_id, id))
       .orderBy(visitSlots.starts_at);
-    const { slots, listed_until } = readSchedule(date, changes.slots ?? stored, branch.time_zone);
+    const edited = readEdit({ ...visit, slots: stored }, changes, branch.time_zone);
+    const { institute_id, date } = edited;
+    await requireInstitute(tx, institute_id);
+
+    const { slots, listed_until } = readSchedule(date, edited.slots, branch.time_zone);
     const isAmong = (others: SlotRequest[], { starts_at, minutes }: SlotRequest): boolean =>
       others.some((other) => other.starts_at === starts_at && other.minutes === minutes);
     const dropped = stored.filter((slot) => !isAmong(slots, slot));
@@ -95,19 +115,17 @@ export async function changeVisit(
       );
     }
 
+    const twins = await twinsOf(tx, id);
     await tx.delete(visitSlots).where(
       inArray(
         visitSlots.id,
         dropped.map((slot) => slot.id),
       ),
     );
-    await addSlots(
-      tx,
-      id,
-      slots.filter((slot) => !isAmong(stored, slot)),
-      platform.now(),
-    );
+    const added = slots.filter((slot) => !isAmong(stored, slot));
+    await addSlots(tx, id, { slots: added, listed_until }, platform.now());
     await tx.update(visits).set({ institute_id, date, listed_until }).where(eq(visits.id, id));
+    await refuseTwin(tx, id, twins);
   });
   announceEvent(platform, "visits");
   return loadVisit(platform, actor, id);
@@ -125,6 +143,7 @@ export async function callOffVisit(platform: Platform, actor: Actor, id: string)
       .returning({ student_id: visitSlots.cancelled_for });
     tx.afterCommit(() => announceEvent(platform, "visits"));
     const students = freed.flatMap(({ student_id }) => student_id ?? []);
+    tx.afterCommit(() => platform.bus.publish(students, { type: "changed", topics: ["sessions"] }));
     await notify(
       platform,
       tx,

@@ -1,5 +1,5 @@
 import { tz, tzOffset } from "@date-fns/tz";
-import type { SlotRequest } from "@overseas/domain/visits/endpoints";
+import type { SlotRequest } from "@overseas/domain/visits/visit";
 import { addMinutes } from "date-fns/addMinutes";
 import { endOfDay } from "date-fns/endOfDay";
 import { max } from "date-fns/max";
@@ -12,8 +12,18 @@ export function localStart(instant: string, timeZone: string): string {
   return addMinutes(at, tzOffset(timeZone, at)).toISOString().slice(0, 16);
 }
 
+function instantOf(written: string, timeZone: string): string {
+  return new Date(parseISO(written, { in: tz(timeZone) }).getTime()).toISOString();
+}
+
+/** Soonest first, with each start an instant in UTC. */
+export function inOrder(slots: readonly SlotRequest[], timeZone: string): SlotRequest[] {
+  return slots
+    .map(({ starts_at, minutes }) => ({ starts_at: instantOf(starts_at, timeZone), minutes }))
+    .toSorted((a, b) => Date.parse(a.starts_at) - Date.parse(b.starts_at));
+}
+
 export interface Schedule {
-  /** In order, with each start an instant in UTC. */
   slots: SlotRequest[];
   listed_until: string;
 }
@@ -24,18 +34,14 @@ export function readSchedule(
   requested: readonly SlotRequest[],
   timeZone: string,
 ): Schedule {
-  const onBranchClock = { in: tz(timeZone) };
-  const slots = requested
-    .map(({ starts_at: written, minutes }) => {
-      const starts_at = new Date(parseISO(written, onBranchClock).getTime()).toISOString();
-      // A caller in another zone may mean the date as they wrote it, or as the branch has it.
-      if (!written.startsWith(date) && !localStart(starts_at, timeZone).startsWith(date)) {
-        throw badFields({ slots: "Every slot must be on the visit's date" });
-      }
-      return { starts_at, minutes };
-    })
-    .toSorted((a, b) => Date.parse(a.starts_at) - Date.parse(b.starts_at));
+  // A caller in another zone may mean the date as they wrote it, or as the branch has it.
+  const isOnDate = ({ starts_at }: SlotRequest): boolean =>
+    starts_at.startsWith(date) ||
+    localStart(instantOf(starts_at, timeZone), timeZone).startsWith(date);
+  if (!requested.every(isOnDate))
+    throw badFields({ slots: "Every slot must be on the visit's date" });
 
+  const slots = inOrder(requested, timeZone);
   let lastEnd = new Date(0);
   for (const { starts_at, minutes } of slots) {
     if (new Date(starts_at) < lastEnd) throw badFields({ slots: "Slots must not overlap" });
@@ -43,6 +49,6 @@ export function readSchedule(
   }
   return {
     slots,
-    listed_until: max([lastEnd, endOfDay(parseISO(date, onBranchClock))]).toISOString(),
+    listed_until: max([lastEnd, endOfDay(parseISO(date, { in: tz(timeZone) }))]).toISOString(),
   };
 }
