@@ -1,21 +1,16 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { Batch } from "@overseas/domain/batches/batch";
-import { enrol, withdraw } from "@overseas/domain/batches/endpoints";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
-import { buzzSuccess } from "@/device/haptics";
 import { CancelledTag } from "@/features/branch-events/cancelled-tag";
-import { useEndpointMutation } from "@/session/use-endpoint-mutation";
-import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
-import { confirm } from "@/ui/confirm";
 import { Heading } from "@/ui/heading";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
 import { Text } from "@/ui/text";
 import { batchStart, modeName } from "./batch-words";
+import { RegisterButton, WithdrawButton } from "./seat-buttons";
 
 /** From this many seats down, the count turns amber. */
 const FEW_SEATS = 3;
@@ -30,60 +25,6 @@ function SeatsTag({ batch }: { batch: Batch }): ReactElement {
     <Tag
       tone={left <= FEW_SEATS ? "amber" : "green"}
       label={plural(left, { one: "# seat left", other: "# seats left" })}
-    />
-  );
-}
-
-function RegisterButton({ batch }: { batch: Batch }): ReactElement {
-  const { t } = useLingui();
-  const { id, exam } = batch;
-  const full = batch.enrolled >= batch.capacity;
-  const registering = useEndpointMutation(enrol, {
-    invalidates: ["batches"],
-    onSuccess() {
-      buzzSuccess();
-      toast.success(t`Registered for ${exam}. It is under My batches.`);
-    },
-    onError: ({ message }) => toast.error(message),
-  });
-  return (
-    <Button
-      compact
-      variant="secondary"
-      label={full ? t`Full` : t`Register interest`}
-      disabled={full}
-      // Stays busy after success, until the refetched list replaces the button.
-      busy={registering.isPending || registering.isSuccess}
-      onPress={() => registering.mutate({ params: { id } })}
-    />
-  );
-}
-
-function WithdrawButton({ batch: { id, exam, status } }: { batch: Batch }): ReactElement {
-  const { t } = useLingui();
-  const cancelled = status === "cancelled";
-  const withdrawing = useEndpointMutation(withdraw, {
-    invalidates: ["batches"],
-    onError: ({ message }) => toast.error(message),
-  });
-
-  async function askThenWithdraw(): Promise<void> {
-    const question = {
-      title: t`Give up your ${exam} seat?`,
-      confirmLabel: t`Give up seat`,
-      cancelLabel: t`Keep it`,
-      destructive: true,
-    };
-    if (cancelled || (await confirm(question))) withdrawing.mutate({ params: { id } });
-  }
-
-  return (
-    <Button
-      compact
-      variant="secondary"
-      label={cancelled ? t`Remove` : t`Withdraw`}
-      busy={withdrawing.isPending}
-      onPress={askThenWithdraw}
     />
   );
 }

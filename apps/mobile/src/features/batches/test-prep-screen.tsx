@@ -5,6 +5,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
 import { EventListView } from "@/features/branch-events/event-list-view";
+import { OwnEventsSection } from "@/features/branch-events/own-events-section";
+import { useEventList, useSaveUnfiltered } from "@/features/branch-events/use-event-list";
 import { useSeen } from "@/features/notices/use-seen";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
@@ -15,10 +17,11 @@ import { Section } from "@/ui/section";
 import { Stack } from "@/ui/stack";
 import { SelectField } from "@/ui/select-field";
 import { useNow } from "@/ui/use-now";
+import { useSteady } from "@/ui/use-steady";
 import { WrapItem } from "@/ui/wrap-item";
 import { BatchCard } from "./batch-card";
 import { modeName } from "./batch-words";
-import { useBatches } from "./use-batches";
+import { BATCHES, useMyBatches } from "./use-batches";
 
 export function TestPrepScreen(): ReactElement {
   const { t } = useLingui();
@@ -26,8 +29,10 @@ export function TestPrepScreen(): ReactElement {
   const exam = examSchema.safeParse(useLocalSearchParams().exam).data;
   const [branch_id, setBranch] = useState(useProfile().branch_id ?? undefined);
   const [mode, setMode] = useState<BatchMode>();
-  const mine = useBatches({ mine: "true" });
-  const batches = useBatches({ branch_id, exam, mode });
+  const mine = useMyBatches();
+  const myBatches = useSteady(mine.data) ?? [];
+  const batches = useEventList(BATCHES, { branch_id, exam, mode });
+  useSaveUnfiltered(BATCHES);
   useSeen({ kind: "batch" }, mine.isSuccess);
 
   const empty = (
@@ -47,15 +52,15 @@ export function TestPrepScreen(): ReactElement {
       subtitle={t`Batches for English and aptitude tests`}
       back="/more"
       offlineText={t`Offline · registering needs a connection`}
-      onRefresh={() => Promise.all([mine.refetch(), batches.refetch()])}
+      onRefresh={() => Promise.all([mine.refetch(), batches.query.refetch()])}
     >
-      {mine.data?.length ? (
-        <Section title={t`My batches`}>
-          {mine.data.map((batch) => (
-            <BatchCard key={batch.id} batch={batch} now={now} />
-          ))}
-        </Section>
-      ) : null}
+      <OwnEventsSection
+        title={t`My batches`}
+        query={mine}
+        cards={myBatches.map((batch) => (
+          <BatchCard key={batch.id} batch={batch} now={now} />
+        ))}
+      />
       <Section title={t`Upcoming batches`}>
         <ChipGroup
           label={t`Exam`}

@@ -1,12 +1,30 @@
 import type { Batch } from "@overseas/domain/batches/batch";
 import { listBatches } from "@overseas/domain/batches/endpoints";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
-import { type EventList, useEventList } from "@/features/branch-events/use-event-list";
-import { useApi } from "@/session/use-api";
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { EventKind } from "@/features/branch-events/use-event-list";
+import { useEndpointQuery } from "@/session/use-endpoint-query";
 
-export function useBatches(query: RequestOf<typeof listBatches>["query"]): EventList<Batch> {
-  const api = useApi();
-  return useEventList(["batches", query], (cursor, signal) =>
-    api.call(listBatches, { query: { ...query, cursor }, signal }),
+type BatchFilter = Omit<RequestOf<typeof listBatches>["query"], "mine" | "cursor">;
+
+export const batchKeys = {
+  mine: ["batches", "mine"] as const,
+  attendees: (batchId: string) => ["batches", "attendees", batchId] as const,
+};
+
+export const BATCHES: EventKind<Batch, BatchFilter> = {
+  topic: "batches",
+  dateOf: ({ start_date }) => start_date,
+  loadPage: (api, query, signal) => api.call(listBatches, { query, signal }),
+};
+
+export function useMyBatches(): UseQueryResult<Batch[]> {
+  return useEndpointQuery(
+    batchKeys.mine,
+    listBatches,
+    { query: { mine: "true" } },
+    { select: ({ items }) => items },
   );
 }
+
+export const useBatches: (query: { mine: "true" }) => UseQueryResult<Batch[]> = useMyBatches;

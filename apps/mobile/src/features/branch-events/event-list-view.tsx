@@ -11,15 +11,17 @@ interface EventListViewProps<Item> {
 }
 
 export function EventListView<Item>({
-  list,
+  list: { query, items: data },
   empty,
   children,
 }: EventListViewProps<Item>): ReactElement {
   const { t } = useLingui();
   return (
     <>
-      <QueryView query={list}>{(items) => (items.length > 0 ? children(items) : empty)}</QueryView>
-      <ShowMoreButton query={list} label={t`Show more`} sizeOf={(items) => items.length} />
+      <QueryView query={{ data, error: query.error, refetch: query.refetch }}>
+        {(items) => (items.length > 0 ? children(items) : empty)}
+      </QueryView>
+      <ShowMoreButton query={query} label={t`Show more`} sizeOf={(items) => items.length} />
     </>
   );
 }

@@ -2,15 +2,16 @@ import { useLingui } from "@lingui/react/macro";
 import type { Branch } from "@overseas/domain/branches/branch";
 import { directionsUrl } from "@overseas/domain/branches/directions-url";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
-import IconPhone from "@tabler/icons-react-native/IconPhone";
 import type { ReactElement } from "react";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
+import { formatPhone } from "@/ui/format-phone";
 import { Heading } from "@/ui/heading";
-import { dial, openLink } from "@/ui/open-link";
+import { openLink } from "@/ui/open-link";
 import { Stack } from "@/ui/stack";
 import { Tag } from "@/ui/tag";
 import { Text } from "@/ui/text";
+import { CallBranchButton } from "./call-branch-button";
 
 export function BranchCard({ branch, isHome }: { branch: Branch; isHome: boolean }): ReactElement {
   const { t } = useLingui();
@@ -27,18 +28,11 @@ export function BranchCard({ branch, isHome }: { branch: Branch; isHome: boolean
           {hours}
         </Text>
         <Text selectable variant="caption" color="muted">
-          {phone}
+          {formatPhone(phone)}
         </Text>
       </Stack>
       <Stack row wrap gap="sm">
-        <Button
-          compact
-          variant="secondary"
-          icon={IconPhone}
-          label={t`Call`}
-          aria-label={t`Call ${name}`}
-          onPress={() => dial(phone)}
-        />
+        <CallBranchButton name={name} phone={phone} />
         <Button
           compact
           variant="secondary"

@@ -1,31 +1,31 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { listBranches } from "@overseas/domain/branches/endpoints";
-import { matchesSearch } from "@overseas/domain/search/search-words";
+import { findBranches } from "@overseas/domain/branches/find-branches";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import { type ReactElement, useState } from "react";
-import { useEndpointQuery } from "@/session/use-endpoint-query";
 import { useProfile } from "@/session/use-profile";
 import { useSettings } from "@/session/use-settings";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
+import { formatPhone } from "@/ui/format-phone";
 import { dial } from "@/ui/open-link";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
 import { SearchBox } from "@/ui/search-box";
 import { Text } from "@/ui/text";
 import { BranchCard } from "./branch-card";
+import { useBranches } from "./use-branches";
 
 export function BranchesScreen(): ReactElement {
   const { t } = useLingui();
   const { role, branch_id } = useProfile();
   const settings = useSettings();
-  const query = useEndpointQuery(["branches"], listBranches);
+  const query = useBranches();
   const [search, setSearch] = useState("");
   // A line never breaks inside the number.
-  const tollFree = settings?.toll_free_number.replaceAll(" ", "\u00A0");
-  const count = query.data?.items.length;
+  const tollFree = settings && formatPhone(settings.toll_free_number).replaceAll(" ", "\u00A0");
+  const count = query.data?.length;
 
   return (
     <Screen
@@ -58,12 +58,10 @@ export function BranchesScreen(): ReactElement {
         >{t`These are sample branches, with numbers that ring nobody.`}</Text>
       ) : null}
       <QueryView query={query}>
-        {({ items }) => {
-          const found = items
-            .filter(({ name, address, city }) =>
-              matchesSearch(`${name} ${address} ${city}`, search),
-            )
-            .sort((a, b) => Number(b.id === branch_id) - Number(a.id === branch_id));
+        {(branches) => {
+          const found = findBranches(branches, search).sort(
+            (a, b) => Number(b.id === branch_id) - Number(a.id === branch_id),
+          );
           return found.length > 0 ? (
             found.map((branch) => (
               <BranchCard key={branch.id} branch={branch} isHome={branch.id === branch_id} />

@@ -1,9 +1,15 @@
 import { useLingui } from "@lingui/react/macro";
-import { CANCEL_NOTICE_HOURS, type Session } from "@overseas/domain/visits/booking-rules";
+import {
+  CANCEL_NOTICE_HOURS,
+  canStillCancel,
+  type Session,
+} from "@overseas/domain/visits/booking-rules";
 import { cancelBooking } from "@overseas/domain/visits/endpoints";
 import type { ReactElement } from "react";
 import { toast } from "sonner-native";
 import { CancelledTag } from "@/features/branch-events/cancelled-tag";
+import { toastUnlessGone } from "@/features/branch-events/toast-unless-gone";
+import { CallBranchButton } from "@/features/branches/call-branch-button";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
@@ -15,19 +21,25 @@ import { Text } from "@/ui/text";
 import { useIsCramped } from "@/ui/use-is-cramped";
 import { slotMoment } from "./slot-words";
 
-export function SessionCard({ session: { visit, slot } }: { session: Session }): ReactElement {
+interface SessionCardProps {
+  session: Session;
+  now: Date;
+}
+
+export function SessionCard({ session: { visit, slot }, now }: SessionCardProps): ReactElement {
   const { t } = useLingui();
   const beside = !useIsCramped();
   const cancelling = useEndpointMutation(cancelBooking, {
-    invalidates: ["visits"],
+    invalidates: ["sessions", "visits"],
     onSuccess: () => toast.success(t`Session cancelled`),
-    onError: ({ message }) => toast.error(message),
+    onError: toastUnlessGone,
   });
   const { institute, branch_name } = visit;
   const { name } = institute;
   const { minutes } = slot;
   const when = slotMoment(slot);
   const cancelled = visit.status === "cancelled";
+  const cancellable = canStillCancel(slot, now);
 
   async function askThenCancel(): Promise<void> {
     const agreed = await confirm({
@@ -59,20 +71,22 @@ export function SessionCard({ session: { visit, slot } }: { session: Session }):
           >{t`The branch called this visit off. You can book another below.`}</Text>
         </>
       )}
-      {slot.can_cancel && (
+      {cancellable && (
         <Button
           compact
           variant="secondary"
           label={t`Cancel session`}
-          busy={cancelling.isPending}
+          busy={cancelling.isPending || cancelling.isSuccess}
           onPress={askThenCancel}
         />
       )}
-      {!cancelled && !slot.can_cancel && (
-        <Text
-          variant="caption"
-          color="muted"
-        >{t`Cancelling closes ${CANCEL_NOTICE_HOURS} hours before the start. Call the branch if you cannot come.`}</Text>
+      {!cancelled && !cancellable && (
+        <>
+          <Text variant="caption" color="muted">
+            {t`This booking is final: cancelling closes ${CANCEL_NOTICE_HOURS} hours before the start. Call the branch if you cannot come.`}
+          </Text>
+          <CallBranchButton name={branch_name} phone={visit.branch_phone} />
+        </>
       )}
     </Card>
   );

@@ -1,26 +1,49 @@
+import type { ApiClient } from "@overseas/client/api-client";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import { type Session, sessionsOf } from "@overseas/domain/visits/booking-rules";
 import { listVisits } from "@overseas/domain/visits/endpoints";
 import type { Visit } from "@overseas/domain/visits/visit";
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { addMinutes } from "date-fns/addMinutes";
-import { type EventList, useEventList } from "@/features/branch-events/use-event-list";
+import type { EventKind } from "@/features/branch-events/use-event-list";
+import { useServerNow } from "@/session/server-clock";
 import { useApi } from "@/session/use-api";
 import { useProfile } from "@/session/use-profile";
-import { useNow } from "@/ui/use-now";
+import { useSteady } from "@/ui/use-steady";
 
-export function useVisits(query: RequestOf<typeof listVisits>["query"]): EventList<Visit> {
-  const api = useApi();
-  return useEventList(["visits", query], (cursor, signal) =>
-    api.call(listVisits, { query: { ...query, cursor }, signal }),
-  );
+type VisitFilter = Pick<RequestOf<typeof listVisits>["query"], "branch_id">;
+
+/** A topic apart from "visits", which changes whenever anyone books. */
+const sessionKeys = { mine: ["sessions"] as const };
+
+export const VISITS: EventKind<Visit, VisitFilter> = {
+  topic: "visits",
+  dateOf: ({ date }) => date,
+  loadPage: (api, query, signal) => api.call(listVisits, { query, signal }),
+};
+
+/** The visits that the student has booked, each with only their own slot. */
+export async function loadMyVisits(api: ApiClient, signal?: AbortSignal): Promise<Visit[]> {
+  const { items } = await api.call(listVisits, { query: { mine: "true" }, signal });
+  return items;
+}
+
+export function myVisitsQuery(api: ApiClient): UseQueryOptions<Visit[]> {
+  return { queryKey: sessionKeys.mine, queryFn: ({ signal }) => loadMyVisits(api, signal) };
+}
+
+export function useMyVisits(): UseQueryResult<Visit[]> {
+  return useQuery(myVisitsQuery(useApi()));
 }
 
 /** The student's sessions that are not over yet, soonest first. */
 export function useMySessions(): Session[] {
   const { id } = useProfile();
-  const now = useNow();
-  const { data = [] } = useVisits({ mine: "true" });
-  return sessionsOf(data, id).filter(({ slot }) => addMinutes(slot.starts_at, slot.minutes) > now);
+  const now = useServerNow();
+  const visits = useSteady(useMyVisits().data) ?? [];
+  return sessionsOf(visits, id).filter(
+    ({ slot }) => addMinutes(slot.starts_at, slot.minutes) > now,
+  );
 }
 
 /** For Home: the next session, after any sooner ones that the branch has cancelled. */
@@ -29,3 +52,5 @@ export function useNextSessions(): Session[] {
   const next = sessions.findIndex(({ visit }) => visit.status === "scheduled");
   return next === -1 ? sessions : sessions.slice(0, next + 1);
 }
+
+export const useVisits: (query: { mine: "true" }) => UseQueryResult<Visit[]> = useMyVisits;

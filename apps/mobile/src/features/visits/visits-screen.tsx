@@ -4,11 +4,13 @@ import { openSlots } from "@overseas/domain/visits/booking-rules";
 import type { Visit } from "@overseas/domain/visits/visit";
 import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
-import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { BranchFilter } from "@/features/branches/branch-filter";
 import { EventListView } from "@/features/branch-events/event-list-view";
+import { OwnEventsSection } from "@/features/branch-events/own-events-section";
+import { useEventList, useSaveUnfiltered } from "@/features/branch-events/use-event-list";
 import { useSeen } from "@/features/notices/use-seen";
+import { useServerNow } from "@/session/server-clock";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -19,14 +21,20 @@ import { Tag } from "@/ui/tag";
 import { BookingSheet } from "./booking-sheet";
 import { SessionCard } from "./session-card";
 import { slotTime } from "./slot-words";
-import { useMySessions, useVisits } from "./use-visits";
+import { useMySessions, useMyVisits, VISITS } from "./use-visits";
 import { VisitRow } from "./visit-row";
 
-function UpcomingVisit({ visit, onOpen }: { visit: Visit; onOpen: () => void }): ReactElement {
+interface UpcomingVisitProps {
+  visit: Visit;
+  now: Date;
+  onOpen: () => void;
+}
+
+function UpcomingVisit({ visit, now, onOpen }: UpcomingVisitProps): ReactElement {
   const { t } = useLingui();
   const { id } = useProfile();
   const held = visit.slots.find(({ student_id }) => student_id === id);
-  const free = openSlots(visit).length;
+  const free = openSlots(visit, now).length;
   if (held) {
     const time = slotTime(held);
     return (
@@ -43,13 +51,15 @@ function UpcomingVisit({ visit, onOpen }: { visit: Visit; onOpen: () => void }):
 
 export function VisitsScreen(): ReactElement {
   const { t } = useLingui();
-  const queryClient = useQueryClient();
+  const now = useServerNow();
   const [branch_id, setBranch] = useState(useProfile().branch_id ?? undefined);
   const [openId, setOpenId] = useState<string>();
+  const mine = useMyVisits();
   const sessions = useMySessions();
-  const visits = useVisits({ branch_id });
-  useSeen({ kind: "visit" }, visits.isSuccess);
-  const opened = visits.data?.find(({ id }) => id === openId);
+  const visits = useEventList(VISITS, { branch_id });
+  useSaveUnfiltered(VISITS);
+  useSeen({ kind: "visit" }, mine.isSuccess);
+  const opened = visits.items?.find(({ id }) => id === openId);
 
   return (
     <Screen
@@ -57,15 +67,15 @@ export function VisitsScreen(): ReactElement {
       subtitle={t`Meet a representative one-on-one`}
       back="/more"
       offlineText={t`Offline · booking needs a connection`}
-      onRefresh={() => queryClient.refetchQueries({ queryKey: ["visits"], type: "active" })}
+      onRefresh={() => Promise.all([mine.refetch(), visits.query.refetch()])}
     >
-      {sessions.length > 0 && (
-        <Section title={t`My sessions`}>
-          {sessions.map((session) => (
-            <SessionCard key={session.slot.id} session={session} />
-          ))}
-        </Section>
-      )}
+      <OwnEventsSection
+        title={t`My sessions`}
+        query={mine}
+        cards={sessions.map((session) => (
+          <SessionCard key={session.slot.id} session={session} now={now} />
+        ))}
+      />
       <Section title={t`Upcoming visits`}>
         <BranchFilter value={branch_id} onChange={setBranch} />
         <EventListView
@@ -86,13 +96,18 @@ export function VisitsScreen(): ReactElement {
           {(items) => (
             <RowGroup>
               {items.map((visit) => (
-                <UpcomingVisit key={visit.id} visit={visit} onOpen={() => setOpenId(visit.id)} />
+                <UpcomingVisit
+                  key={visit.id}
+                  visit={visit}
+                  now={now}
+                  onOpen={() => setOpenId(visit.id)}
+                />
               ))}
             </RowGroup>
           )}
         </EventListView>
       </Section>
-      {opened && <BookingSheet visit={opened} onClose={() => setOpenId(undefined)} />}
+      {opened && <BookingSheet visit={opened} now={now} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }

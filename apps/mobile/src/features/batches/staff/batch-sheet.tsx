@@ -4,6 +4,7 @@ import { cancelBatch, listAttendees } from "@overseas/domain/batches/endpoints";
 import { type ReactElement, useState } from "react";
 import { toast } from "sonner-native";
 import { batchStart, modeName } from "../batch-words";
+import { batchKeys } from "../use-batches";
 import { CancelledTag } from "@/features/branch-events/cancelled-tag";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
@@ -30,7 +31,7 @@ export function BatchSheet({
   const [editing, setEditing] = useState(false);
   const params = { id: batch.id };
   const attendees = useEndpointQuery(
-    ["batches", "attendees", batch.id],
+    batchKeys.attendees(batch.id),
     listAttendees,
     { params },
     { meta: { persist: false } },
@@ -68,7 +69,7 @@ export function BatchSheet({
               ))}
             </RowGroup>
           ) : (
-            <Text>{t`Nobody has registered.`}</Text>
+            <Text>{cancelled ? t`Nobody had registered.` : t`Nobody has registered.`}</Text>
           )
         }
       </QueryView>

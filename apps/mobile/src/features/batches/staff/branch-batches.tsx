@@ -6,9 +6,10 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { subMonths } from "date-fns/subMonths";
 import { type ReactElement, useState } from "react";
 import { batchStart, modeName } from "../batch-words";
-import { useBatches } from "../use-batches";
+import { BATCHES } from "../use-batches";
 import { CancelledTag } from "@/features/branch-events/cancelled-tag";
 import { EventListView } from "@/features/branch-events/event-list-view";
+import { useEventList } from "@/features/branch-events/use-event-list";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Row } from "@/ui/row";
@@ -24,10 +25,10 @@ export function BranchBatches({ branchId }: { branchId?: string }): ReactElement
   const now = useNow();
   // Batches that began lately are still running, and staff need their lists.
   const from = format(startOfMonth(subMonths(now, 2)), "yyyy-MM-dd");
-  const batches = useBatches({ branch_id: branchId, from });
+  const batches = useEventList(BATCHES, { branch_id: branchId, from });
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
-  const opened = batches.data?.find(({ id }) => id === openId);
+  const opened = batches.items?.find(({ id }) => id === openId);
 
   return (
     <Section
@@ -78,7 +79,7 @@ export function BranchBatches({ branchId }: { branchId?: string }): ReactElement
           </RowGroup>
         )}
       </EventListView>
-      {adding && <BatchFormSheet onClose={() => setAdding(false)} />}
+      {adding && <BatchFormSheet listed={batches.items} onClose={() => setAdding(false)} />}
       {opened && <BatchSheet batch={opened} onClose={() => setOpenId(undefined)} />}
     </Section>
   );

@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { Attendee } from "@overseas/domain/branches/branch-event";
 import IconPhone from "@tabler/icons-react-native/IconPhone";
 import type { ReactElement } from "react";
+import { formatPhone } from "@/ui/format-phone";
 import { IconButton } from "@/ui/icon-button";
 import { dial } from "@/ui/open-link";
 import { Row } from "@/ui/row";
@@ -20,7 +21,7 @@ export function AttendeeRow({
   return (
     <Row
       title={time ? `${time} · ${name}` : name}
-      subtitle={phone ?? undefined}
+      subtitle={phone ? formatPhone(phone) : undefined}
       trailing={
         phone ? (
           <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />

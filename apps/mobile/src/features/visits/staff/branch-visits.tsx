@@ -3,7 +3,8 @@ import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { type ReactElement, useState } from "react";
 import { EventListView } from "@/features/branch-events/event-list-view";
-import { useVisits } from "../use-visits";
+import { useEventList } from "@/features/branch-events/use-event-list";
+import { VISITS } from "../use-visits";
 import { VisitRow } from "../visit-row";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -15,10 +16,10 @@ import { VisitSheet } from "./visit-sheet";
 
 export function BranchVisits({ branchId }: { branchId?: string }): ReactElement {
   const { t } = useLingui();
-  const visits = useVisits({ branch_id: branchId });
+  const visits = useEventList(VISITS, { branch_id: branchId });
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
-  const opened = visits.data?.find(({ id }) => id === openId);
+  const opened = visits.items?.find(({ id }) => id === openId);
 
   return (
     <Section
@@ -59,7 +60,7 @@ export function BranchVisits({ branchId }: { branchId?: string }): ReactElement 
                       label={t`${booked} of ${total} booked`}
                     />
                   }
-                  onPress={visit.status === "scheduled" ? () => setOpenId(visit.id) : undefined}
+                  onPress={() => setOpenId(visit.id)}
                 />
               );
             })}

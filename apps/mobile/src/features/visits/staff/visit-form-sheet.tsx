@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { plural } from "@lingui/core/macro";
-import { useLingui } from "@lingui/react/macro";
+import { plural, t } from "@lingui/core/macro";
 import { createVisit, editVisit } from "@overseas/domain/visits/endpoints";
 import { planOf, planSlots, visitPlanSchema } from "@overseas/domain/visits/slot-plan";
 import type { Visit } from "@overseas/domain/visits/visit";
@@ -14,12 +13,19 @@ import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { ButtonField } from "@/ui/button-field";
 import { FormDateField, FormNumberField } from "@/ui/form-fields";
 import { FormSheet } from "@/ui/form-sheet";
+import { formatWeekday } from "@/ui/format-date";
+import { useEdit } from "@/ui/use-edit";
 import { useFormField } from "@/ui/use-form-field";
 import { Sheet } from "@/ui/sheet";
 
 type Plan = z.output<typeof visitPlanSchema>;
 
 const USUAL_PLAN = { start: "10:00", end: "13:00", minutes: 20 };
+
+function describe(name: string, value: unknown): string | undefined {
+  if (name === "institute_id") return t`another institute`;
+  return name === "date" ? formatWeekday(String(value)) : undefined;
+}
 
 /** Publishes a visit, or edits `visit`. */
 export function VisitFormSheet({
@@ -29,10 +35,10 @@ export function VisitFormSheet({
   visit?: Visit;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useLingui();
+  const opening = visit && { institute_id: visit.institute_id, ...planOf(visit) };
   const form = useForm<Plan>({
     resolver: zodResolver(visitPlanSchema),
-    defaultValues: visit ? { institute_id: visit.institute_id, ...planOf(visit) } : USUAL_PLAN,
+    defaultValues: opening ?? USUAL_PLAN,
   });
   const { control } = form;
   const institute = useFormField({ control, name: "institute_id" });
@@ -41,13 +47,21 @@ export function VisitFormSheet({
   const idFor = useClientId();
   const creating = useEndpointMutation(createVisit, { invalidates: ["visits"] });
   const editing = useEndpointMutation(editVisit, { invalidates: ["visits"] });
+  const edit = useEdit(opening, describe);
   const plan = visitPlanSchema.safeParse(useWatch({ control })).data;
   const count = plan ? planSlots(plan).length : 0;
 
   async function save(values: Plan): Promise<void> {
-    const body = { institute_id: values.institute_id, date: values.date, slots: planSlots(values) };
-    if (visit) await editing.mutateAsync({ params: { id: visit.id }, body });
-    else await creating.mutateAsync({ body: { ...body, id: idFor(body) } });
+    if (visit) {
+      await edit(values, (body) => editing.mutateAsync({ params: { id: visit.id }, body }));
+    } else {
+      const body = {
+        institute_id: values.institute_id,
+        date: values.date,
+        slots: planSlots(values),
+      };
+      await creating.mutateAsync({ body: { ...body, id: idFor(body) } });
+    }
     toast.success(visit ? t`Visit saved` : t`Visit published`);
   }
 
