@@ -49,7 +49,7 @@ test("a counsellor clears Due and their students by keyboard alone", async ({ pe
   await expect(shown(desk, "2 of 2 need you today")).toBeVisible();
   await tabTo(desk, button(desk, /^Ira Applicant/), 14);
   await press(desk, "ArrowDown");
-  await expect(button(desk, /^Dev Asker Awaits your reply.*1 unread/)).toBeFocused();
+  await expect(button(desk, /^Dev Asker 1 unread Awaits your reply/)).toBeFocused();
   await press(desk, "ArrowUp", "Enter");
   await tabTo(desk, button(desk, "Move status").first(), 14);
   await press(desk, "Enter");

@@ -30,7 +30,7 @@ export function TwoPanes({ list, vacant, children, paneRef }: TwoPanesProps): Re
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
-  list: { width: "31%", minWidth: 340, maxWidth: 480, borderEndWidth: 1 },
+  list: { width: "31%", minWidth: 400, maxWidth: 480, borderEndWidth: 1 },
   page: { flex: 1, outlineWidth: 0 },
   vacant: { alignItems: "center", justifyContent: "center", padding: space.xl },
 });

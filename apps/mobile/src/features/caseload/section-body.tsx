@@ -10,11 +10,11 @@ import { ThreadView } from "@/features/messages/thread-view";
 import { PrivateNotes } from "@/features/notes/private-notes";
 import { useSeen } from "@/features/notices/use-seen";
 import { space } from "@/ui/tokens";
-import { useIsWide } from "@/ui/use-is-wide";
 import { HandOverNotice } from "./hand-over-notice";
 import { StudentContact } from "./student-contact";
 import { studentName } from "./student-name";
 import type { SectionName } from "./student-sections";
+import { useIsDesk } from "./use-is-desk";
 import type { Student } from "./use-students";
 
 interface SectionBodyProps {
@@ -46,7 +46,7 @@ export function SectionBody({ student, section }: SectionBodyProps): ReactElemen
 
 function Applications({ student }: { student: Student }): ReactElement {
   const { application_id } = useLocalSearchParams<{ application_id?: string }>();
-  const isWide = useIsWide();
+  const isDesk = useIsDesk();
   const letters = useOfferLetters();
   useSeen({ kind: "application", student_id: student.id });
   return (
@@ -58,7 +58,7 @@ function Applications({ student }: { student: Student }): ReactElement {
         focusId={application_id}
         letters={letters}
       />
-      {!isWide && <AddApplicationButton studentId={student.id} />}
+      {!isDesk && <AddApplicationButton studentId={student.id} />}
     </>
   );
 }

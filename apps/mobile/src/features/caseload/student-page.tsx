@@ -15,6 +15,7 @@ import { dial } from "@/ui/open-link";
 import { QueryView } from "@/ui/query-view";
 import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
+import { useIsCramped } from "@/ui/use-is-cramped";
 import { useIsWide } from "@/ui/use-is-wide";
 import { useListFilter } from "./list-filter";
 import { NextStudentButton } from "./next-student-button";
@@ -22,6 +23,7 @@ import { dotted } from "./row-words";
 import { SectionBody } from "./section-body";
 import { studentName } from "./student-name";
 import { SECTIONS, StudentSections } from "./student-sections";
+import { useIsDesk } from "./use-is-desk";
 import { useStudent } from "./use-students";
 
 interface StudentPageProps {
@@ -34,6 +36,8 @@ interface StudentPageProps {
 export function StudentPage({ id, besideList, hasNext }: StudentPageProps): ReactElement {
   const { t } = useLingui();
   const isWide = useIsWide();
+  const isDesk = useIsDesk();
+  const cramped = useIsCramped();
   const params = useLocalSearchParams<{ section?: string }>();
   const { filter } = useListFilter();
   const facts = useStudentFacts(id);
@@ -43,11 +47,12 @@ export function StudentPage({ id, besideList, hasNext }: StudentPageProps): Reac
   const name = student ? studentName(student) : t`Student`;
   const phone = student?.phone;
   const isSearchable = student && section === "messages";
+  const hasRoomToCall = isWide || !(isSearchable || cramped);
 
   const actions = (
     <Stack row gap="sm">
       {isSearchable && <ThreadSearch key={id} studentId={id} otherName={name} />}
-      {phone && (isWide || !isSearchable) ? (
+      {phone && hasRoomToCall ? (
         <IconButton icon={IconPhone} label={t`Call ${name}`} onPress={() => dial(phone)} />
       ) : null}
       {hasNext && <NextStudentButton key={JSON.stringify(filter)} openId={id} filter={filter} />}
@@ -87,7 +92,7 @@ export function StudentPage({ id, besideList, hasNext }: StudentPageProps): Reac
                     }
                   />
                 </Stack>
-                {isWide && section === "applications" && (
+                {isDesk && section === "applications" && (
                   <AddApplicationButton key={id} studentId={id} />
                 )}
               </Stack>

@@ -48,9 +48,7 @@ export function StudentRow({
   const unread = useUnreadIn(student.id, student.unread_messages);
   const { id, name_mark, pending_documents: pending } = student;
 
-  const words = pressingWords(student, moment);
   const matched = matchedApplication(student, filter);
-  const match = matched && matchWords(matched, filter);
   const due = dueTag(student, moment);
   const caption = {
     variant: "caption",
@@ -63,55 +61,63 @@ export function StudentRow({
       {...opener({ id, application_id: applicationToOpen(student, filter) })}
       aria-current={selected}
       tabIndex={isTabStop ? 0 : -1}
-      style={[
-        styles.row,
-        !cramped && styles.oneLine,
-        selected && { backgroundColor: colors.blueTint },
-      ]}
+      style={[styles.row, selected && { backgroundColor: colors.blueTint }]}
     >
       {!cramped && <Avatar name={studentName(student)} />}
-      <View style={!cramped && styles.words}>
-        <Text variant="strong">
-          {studentName(student)}
-          {name_mark && <Text variant="caption" color="muted">{` ${name_mark}`}</Text>}
-        </Text>
-        <Text {...caption}>{words}</Text>
+      <View style={styles.words}>
+        <View style={styles.nameLine}>
+          <Text variant="strong">
+            {studentName(student)}
+            {name_mark && <Text variant="caption" color="muted">{` ${name_mark}`}</Text>}
+          </Text>
+          <Stack row wrap gap="xs" style={styles.tags}>
+            {unread > 0 && (
+              <View role="img" aria-label={t`${unread} unread`}>
+                <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />
+              </View>
+            )}
+            {pending > 0 && (
+              <View role="img" aria-label={t`${pending} pending`}>
+                <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />
+              </View>
+            )}
+            {due && <Tag {...due} />}
+          </Stack>
+        </View>
+        <Text {...caption}>{pressingWords(student, moment)}</Text>
         {matched && (
           <Stack row gap="xs">
             <Flag destination={matched.institute.destination} width={16} />
             <Text {...caption} color="ink">
-              {match}
+              {matchWords(matched, filter)}
             </Text>
           </Stack>
         )}
       </View>
-      <Stack row wrap gap="xs" style={!cramped && styles.tags}>
-        {unread > 0 && (
-          <View role="img" aria-label={t`${unread} unread`}>
-            <Tag icon={IconMessageCircle} tone="blue" label={formatCount(unread)} />
-          </View>
-        )}
-        {pending > 0 && (
-          <View role="img" aria-label={t`${pending} pending`}>
-            <Tag icon={IconFile} tone="amber" label={formatCount(pending)} />
-          </View>
-        )}
-        {due && <Tag {...due} />}
-      </Stack>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: size.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: size.control + space.xxs,
     paddingVertical: 6,
     paddingHorizontal: space.sm,
     marginHorizontal: -space.sm,
     borderRadius: radius.tile,
     outlineOffset: -2,
   },
-  oneLine: { flexDirection: "row", alignItems: "center" },
-  words: { flex: 1, marginStart: space.md, marginEnd: space.xs },
-  tags: { maxWidth: "42%", justifyContent: "flex-end" },
+  words: { flex: 1 },
+  // The tags share the name's line, which leaves the whole of the next to what presses.
+  nameLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.xs,
+  },
+  tags: { maxWidth: "100%" },
 });

@@ -9,6 +9,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useApi } from "@/session/use-api";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
 import { useSteady } from "@/ui/use-steady";
@@ -22,18 +23,20 @@ export function studentsIn(...lists: (StudentPages | undefined)[]): StudentSumma
   return rowsOf(lists, ({ id }) => id);
 }
 
+/** Every message changes the list, so a screen that is out of sight catches up only on its return. */
 export function useStudentPages(
   filter: StudentFilter,
   enabled = true,
 ): UseInfiniteQueryResult<StudentPages> {
   const api = useApi();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: caseloadKeys.list(filter),
     queryFn: ({ pageParam, signal }) =>
       api.call(listStudents, { query: { ...filter, cursor: pageParam }, signal }),
     initialPageParam: "",
     getNextPageParam: ({ next }) => next,
-    enabled,
+    enabled: enabled && isFocused,
     ...keepingOf(filter),
   });
 }

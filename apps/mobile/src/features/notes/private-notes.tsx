@@ -3,6 +3,7 @@ import type { PrivateNote } from "@overseas/domain/notes/private-note";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
 import { Icon } from "@/ui/icon";
@@ -33,8 +34,8 @@ export function PrivateNotes({ studentId }: { studentId: string }): ReactElement
             </EmptyState>
           ) : (
             <>
-              <Stack row>
-                <Stack row fill gap="sm">
+              <Stack row wrap>
+                <Stack row gap="sm" style={styles.whoSees}>
                   <Icon icon={IconLock} size={16} color="muted" />
                   <Text variant="caption" color="muted">
                     {whoSees}
@@ -65,3 +66,5 @@ export function PrivateNotes({ studentId }: { studentId: string }): ReactElement
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ whoSees: { flexGrow: 1, flexShrink: 1, flexBasis: 190 } });

@@ -32,9 +32,11 @@ function When({ item: { group, step }, words }: { item: AgendaItem; words: strin
   return (
     <Stack row wrap style={styles.whenParts}>
       {(group === "overdue" || group === "soon") && <DueTag step={step} />}
-      <Text variant="caption" color="muted">
-        {words}
-      </Text>
+      {words !== "" && (
+        <Text variant="caption" color="muted">
+          {words}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -52,7 +54,7 @@ export function DueTableRow({ item, moment, actions }: DueRowProps): ReactElemen
         <Text style={styles.name}>{markedName(student)}</Text>
         <Stack row gap="sm" style={styles.place}>
           <Flag destination={application.institute.destination} width={20} />
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {dotted(application.institute.name, application.intake)}
           </Text>
         </Stack>
@@ -68,7 +70,7 @@ export function DueTableRow({ item, moment, actions }: DueRowProps): ReactElemen
   );
 }
 
-/** For a phone: what and whose, and under that when, beside the buttons. */
+/** For narrower windows: what and whose, then when and the buttons, on one line if they fit. */
 export function DueRow({ item, moment, actions }: DueRowProps): ReactElement {
   const { t } = useLingui();
   const cramped = useIsCramped();
@@ -76,7 +78,7 @@ export function DueRow({ item, moment, actions }: DueRowProps): ReactElement {
   const words = dotted(whenWords(item, moment), step.owner === "counsellor" && t`your step`);
   return (
     <View style={styles.lines}>
-      <Touchable href={linkTo(item)} style={styles.link}>
+      <Touchable href={linkTo(item)} style={[styles.link, styles.half]}>
         {!cramped && <StepMark state={step.state} quiet={group === "quiet"} />}
         <View style={styles.words}>
           <Text variant="strong">{itemTitle(item)}</Text>
@@ -86,7 +88,7 @@ export function DueRow({ item, moment, actions }: DueRowProps): ReactElement {
           </Text>
         </View>
       </Touchable>
-      <Stack row wrap gap="xs" style={styles.foot}>
+      <Stack row wrap gap="xs" style={[styles.foot, styles.half]}>
         <View style={styles.timing}>
           <When item={item} words={words} />
         </View>
@@ -116,7 +118,8 @@ const styles = StyleSheet.create({
   when: { flex: 4.2, minWidth: 150 },
   // The widest pair of buttons.
   actions: { width: 236, alignItems: "flex-end" },
-  lines: { paddingVertical: 6 },
+  lines: { flexDirection: "row", flexWrap: "wrap", paddingVertical: 6 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
   words: { flex: 1 },
   foot: { justifyContent: "flex-end", paddingStart: space.xs },
   timing: { flexGrow: 1, maxWidth: "100%" },

@@ -42,9 +42,7 @@ function timing({ group, step }: AgendaItem, moment: Moment): string | undefined
   if (group === "to_confirm") {
     if (!step.due_on) return sinceWords(step.since, moment);
     const date = formatDate(step.due_on);
-    return step.kind === "reply"
-      ? t`Reply by ${date}`
-      : dotted(sinceWords(step.since, moment), t`due ${date}`);
+    return step.kind === "reply" ? t`Reply by ${date}` : t`Due ${date}`;
   }
   if (step.due_on) return dueDate(step);
   const days = daysWaited(step, moment);

@@ -11,6 +11,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useApi } from "@/session/use-api";
 import { useSteady } from "@/ui/use-steady";
 import { caseloadKeys } from "../caseload-keys";
@@ -56,11 +57,12 @@ function itemsIn(...lists: (InfiniteData<Page> | undefined)[]): AgendaItem[] {
 /** The agenda as it is shown. Until the server answers a filter, the saved one stands in, filtered here. */
 export function useAgenda(filter: AgendaFilter, showsLater: boolean): Agenda {
   const api = useApi();
+  const isFocused = useIsFocused();
   const saved = useInfiniteQuery(agendaQuery(api)).data;
   const query = useInfiniteQuery(agendaQuery(api, filter));
   const laterQuery = useInfiniteQuery({
     ...agendaQuery(api, filter, "later"),
-    enabled: showsLater,
+    enabled: showsLater && isFocused,
   });
   const view = JSON.stringify(filter);
   const pressing = useSteady(query.data, view);
