@@ -6,7 +6,7 @@ import type { Visit } from "@overseas/domain/visits/visit";
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { addMinutes } from "date-fns/addMinutes";
 import type { EventKind } from "@/features/branch-events/use-event-list";
-import { useServerNow } from "@/session/server-clock";
+import { useNow as useServerNow } from "@/ui/use-now";
 import { useApi } from "@/session/use-api";
 import { useProfile } from "@/session/use-profile";
 import { useSteady } from "@/ui/use-steady";
