@@ -3,12 +3,12 @@ import IconBell from "@tabler/icons-react-native/IconBell";
 import type { Href } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
 import { useApplications } from "@/features/applications/use-applications";
-import { useBatches } from "@/features/batches/use-batches";
+import { useMyBatches } from "@/features/batches/use-batches";
 import { useGuides } from "@/features/destinations/use-guides";
 import { labelFor, requirementsOf } from "@/features/documents/requirements";
 import { useChecklist } from "@/features/documents/use-checklist";
 import { notificationOf } from "@/features/notices/notification-of";
-import { useVisits } from "@/features/visits/use-visits";
+import { useMyVisits } from "@/features/visits/use-visits";
 import { useAccount } from "@/session/use-account";
 import { useProfile } from "@/session/use-profile";
 import { formatMoment } from "@/ui/format-date";
@@ -64,13 +64,13 @@ function DocumentNews({ notice }: Props): ReactElement {
 }
 
 function VisitNews({ notice }: Props): ReactElement {
-  const visit = subjectOf(notice, useVisits({ mine: "true" }).data);
+  const visit = subjectOf(notice, useMyVisits().data);
   return <WordedRow notice={notice} words={visitWords(visit, useNow())} />;
 }
 
 function BatchNews({ notice }: Props): ReactElement {
   const now = useNow();
-  const batch = subjectOf(notice, useBatches({ mine: "true" }).data);
+  const batch = subjectOf(notice, useMyBatches().data);
   return <WordedRow notice={notice} words={batch && batchWords(batch, now)} />;
 }
 

@@ -1,7 +1,7 @@
 import { sessionsOf } from "@overseas/domain/visits/booking-rules";
-import { listVisits } from "@overseas/domain/visits/endpoints";
 import { applicationsQuery } from "@/features/applications/use-applications";
 import { agendaQuery } from "@/features/caseload/due/use-agenda";
+import { myVisitsQuery } from "@/features/visits/use-visits";
 import type { Account } from "@/session/account";
 import { type Watch, watchAll, watchPages, watchQuery } from "@/session/watch-query";
 import type { Plans } from "./wanted-reminders";
@@ -12,21 +12,15 @@ interface PlansWatch extends Watch {
 
 function watchOwnPlans({ id, api, queryClient }: Account): PlansWatch {
   const applications = watchQuery(queryClient, applicationsQuery(api, id));
-  const visits = watchQuery(queryClient, {
-    queryKey: ["visits", "sessions"],
-    async queryFn({ signal }) {
-      const { items } = await api.call(listVisits, { query: { mine: "true" }, signal });
-      return sessionsOf(items, id);
-    },
-  });
+  const visits = watchQuery(queryClient, myVisitsQuery(api));
   return {
     ...watchAll([applications, visits]),
     data() {
-      const sessions = visits.data();
+      const booked = visits.data();
       const agenda = applications
         .data()
         ?.items.flatMap((application) => application.steps.map((step) => ({ step, application })));
-      return agenda && sessions && { agenda, sessions };
+      return agenda && booked && { agenda, sessions: sessionsOf(booked, id) };
     },
   };
 }
