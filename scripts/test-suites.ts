@@ -43,6 +43,7 @@ export const NEEDS = {
     met: () => Boolean(findProgram("weed")),
     advice: "put SeaweedFS's `weed` on PATH",
   },
+  nginx: { met: () => Boolean(findProgram("nginx")), advice: "put nginx on PATH" },
 };
 type Need = keyof typeof NEEDS;
 
@@ -91,7 +92,7 @@ export const SUITES: Suite[] = [
     name: "operations",
     package: "e2e",
     runner: playwright("operations"),
-    needs: ["postgres", "pg_dump", "seaweedfs"],
+    needs: ["postgres", "pg_dump", "seaweedfs", "nginx"],
     usesPostgres: true,
     prepare: buildWebApp,
   },

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { storeCode } from "@overseas/api/features/sign-in/one-time-codes";
 import { hashPassword } from "@overseas/api/features/sign-in/passwords";
 import { startBackgroundProcess } from "@overseas/api/testing/background-process";
-import { findProgram } from "@overseas/api/testing/find-program";
+import { requireProgram } from "@overseas/api/testing/find-program";
 import { freePort } from "@overseas/api/testing/free-port";
 import { startScratchPostgres } from "@overseas/api/testing/scratch-postgres";
 import { changeEmail, signUp, verifyPhone } from "@overseas/domain/accounts/endpoints";
@@ -58,8 +58,7 @@ test("PostgreSQL's log quotes nobody, whatever is taken or sent twice at once", 
 test("the manual's nginx block passes requests on, and logs no search when the server is down", async ({
   installation,
 }, { outputDir }) => {
-  const program = findProgram("nginx");
-  test.skip(!program, "nginx is not installed");
+  const program = requireProgram("nginx");
   const server = await installation.start("serve");
   const front = `127.0.0.1:${await freePort()}`;
   const block = blocksOf("deploying.md", "nginx")[0]!
@@ -74,7 +73,7 @@ test("the manual's nginx block passes requests on, and logs no search when the s
     join(outputDir, "nginx.conf"),
     `daemon off; pid nginx.pid; error_log stderr notice; events {} http { ${folders.join(" ")} ${block} }`,
   );
-  const nginx = await startBackgroundProcess([program!, "-p", outputDir, "-c", "nginx.conf"], {
+  const nginx = await startBackgroundProcess([program, "-p", outputDir, "-c", "nginx.conf"], {
     ready: /start worker process/,
   });
 
