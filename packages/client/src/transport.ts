@@ -18,6 +18,8 @@ export interface TransportOptions {
   adapter?: AxiosAdapter;
   clock?: Clock;
   onContact?: (contact: Contact) => void;
+  /** How far the server's clock is ahead of the device's, as each answer shows it, to a second or so. */
+  onClockLead?: (ms: number) => void;
 }
 
 export interface DownloadedFile {
@@ -40,11 +42,19 @@ export class Transport {
   readonly clock: Clock;
   private readonly http: AxiosInstance;
   private readonly onContact: TransportOptions["onContact"];
+  private readonly onClockLead: TransportOptions["onClockLead"];
 
-  constructor({ serverUrl, adapter, clock = systemClock, onContact }: TransportOptions) {
+  constructor({
+    serverUrl,
+    adapter,
+    clock = systemClock,
+    onContact,
+    onClockLead,
+  }: TransportOptions) {
     this.apiUrl = `${serverUrl.replace(/\/+$/, "")}/api`;
     this.clock = clock;
     this.onContact = onContact;
+    this.onClockLead = onClockLead;
     // No content type is set for the instance: on a phone a JSON one drops the file from a form.
     this.http = create({ baseURL: this.apiUrl, adapter, validateStatus: null });
   }
@@ -66,6 +76,8 @@ export class Transport {
     const json = options.asFile ? jsonIn(reply.data as ArrayBuffer) : reply.data;
     if (reply.status === 204 || (succeeded && typeof json === "object" && json !== null)) {
       this.onContact?.("answered");
+      const answeredAt = Date.parse(String(reply.headers.date));
+      if (answeredAt) this.onClockLead?.(answeredAt - this.clock.now());
       return reply.status === 204 ? undefined : json;
     }
     throw this.failureOf(reply, json);

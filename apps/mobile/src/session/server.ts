@@ -5,6 +5,7 @@ import { Transport } from "@overseas/client/transport";
 import { getHealth } from "@overseas/domain/contract/health";
 import { onlineManager } from "@tanstack/react-query";
 import { serverUrl } from "../device/server-url";
+import { noteClockLead } from "./server-clock";
 
 // The probe has a transport of its own, so that its result is counted once.
 const probeApi = createApiClient(new Transport({ serverUrl }));
@@ -19,6 +20,7 @@ export const reachability = new Reachability({
 export const transport = new Transport({
   serverUrl,
   onContact: (contact) => reachability.record(contact),
+  onClockLead: noteClockLead,
 });
 
 /** For the routes that need no sign-in. */
