@@ -32,7 +32,9 @@ test("the sheet has a row for each application that the filters leave, with its 
   });
 
   const { headers, body } = await counsellor.attempt(exportCaseload);
-  expect([...body.slice(0, 3)], "the mark by which Excel knows UTF-8").toEqual([0xef, 0xbb, 0xbf]);
+  expect(body.slice(0, 3), "the mark by which Excel knows UTF-8").toEqual(
+    Uint8Array.of(0xef, 0xbb, 0xbf),
+  );
   expect(headers.get("content-type")).toBe("text/csv; charset=utf-8");
   expect(headers.get("content-disposition")).toContain("caseload-2027-01-07.csv");
   expect(new TextDecoder().decode(body)).not.toContain("Kept back");

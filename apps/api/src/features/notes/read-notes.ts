@@ -12,6 +12,7 @@ import { profiles } from "../profiles/tables.ts";
 import { privateNotes } from "./tables.ts";
 
 const PAGE_SIZE = 30;
+/** Only instants as we write them, since PostgreSQL refuses the year 0 and the widest offsets. */
 const cursorKey = z.tuple([instantField.startsWith("2").endsWith("Z"), idField]);
 
 export function selectNotes(db: Db, which: SQL | undefined): Promise<PrivateNote[]> {

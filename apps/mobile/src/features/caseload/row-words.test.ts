@@ -55,9 +55,9 @@ test("Due tells a wait as a length, and says when a deposit hangs on a choice", 
     "Chased 3 days ago",
   );
   expect(when("week", { kind: "deposit", owner: "student", due_on: "2027-01-13" }, offer)).toMatch(
-    /^Wed 13.* · if chosen$/,
+    /^Wed\s13.* · if chosen$/,
   );
   expect(when("week", { kind: "reply", owner: "student", due_on: "2027-01-13" }, offer)).toMatch(
-    /^Wed 13.* · not seen$/,
+    /^Wed\s13.* · not seen$/,
   );
 });
