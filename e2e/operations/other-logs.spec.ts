@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
+import { userInfo } from "node:os";
 import { join } from "node:path";
 import { storeCode } from "@overseas/api/features/sign-in/one-time-codes";
 import { hashPassword } from "@overseas/api/features/sign-in/passwords";
@@ -71,11 +72,14 @@ test("the manual's nginx block passes requests on, and logs no search when the s
   await mkdir(outputDir, { recursive: true });
   await writeFile(
     join(outputDir, "nginx.conf"),
-    `daemon off; pid nginx.pid; error_log stderr notice; events {} http { ${folders.join(" ")} ${block} }`,
+    `daemon off; user ${userInfo().username}; pid nginx.pid; error_log stderr notice; events {} http { ${folders.join(" ")} ${block} }`,
   );
-  const nginx = await startBackgroundProcess([program, "-p", outputDir, "-c", "nginx.conf"], {
-    ready: /start worker process/,
-  });
+  const nginx = await startBackgroundProcess(
+    [program, "-p", outputDir, "-c", "nginx.conf", "-e", "stderr"],
+    {
+      ready: /start worker process/,
+    },
+  );
 
   const search = async () => (await fetch(`http://${front}/api/students?q=Asha`)).status;
   expect(await search()).toBe(401);
