@@ -234,3 +234,23 @@ test("a reminder is prefilled, becomes a step, and Back from its chip returns to
   await page.getByRole("button", { name: "Back" }).click();
   await expect(bubble).toBeVisible();
 });
+
+test("at a desk, Back from a chip returns to the thread beside the inbox", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const { id: application_id } = await applyTo(student, "uk");
+  for (const about of [{ application_id }, { destination: "canada" as const }]) {
+    const body = { id: randomUUID(), body: "What about this?", ...about };
+    await student.call(sendMessage, { params: { id: student.id }, body });
+  }
+  const desk = await open(counsellor, "/staff/inbox", DESK);
+  await inboxRowOf(desk, student).click();
+  for (const name of [/MEng/, "About Canada"]) {
+    await desk.getByRole("link", { name }).click();
+    await expect(composerOf(desk)).toBeHidden();
+    await desk.getByRole("button", { name: "Back", exact: true }).click();
+    await expect(composerOf(desk)).toBeVisible();
+  }
+});

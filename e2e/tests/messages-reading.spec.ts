@@ -103,6 +103,29 @@ test("a reply, a search result and a notification skip nothing, and the pill wal
   await expect(pill).toBeHidden();
 });
 
+for (const side of ["student", "counsellor"] as const) {
+  test(`a ${side}'s notification opens at the new message, not where the thread was left`, async ({
+    people,
+    open,
+  }) => {
+    const pair = await history(people, 40, 40);
+    const { student, counsellor } = pair;
+    const page = await open(
+      pair[side],
+      side === "student" ? "/messages" : `/staff/inbox/${student.id}`,
+    );
+    await expect(bubbleOf(page, "Note 40")).toBeInViewport();
+    await outlastGlance(page);
+    await wheel(page, -1500);
+    await expect(page.getByRole("button", { name: "Go to the latest message" })).toBeVisible();
+    await page.getByRole("tab", { name: /More/ }).click();
+    await say(side === "student" ? counsellor : student, student, "Urgent");
+    await page.getByRole("button", { name: "Open", exact: true }).click();
+    await expect(bubbleOf(page, "Urgent").filter({ visible: true })).toBeInViewport();
+    await expect.poll(async () => (await threadOf(student)).receipts[side].read_seq).toBe(41);
+  });
+}
+
 test("a message behind a sheet stays Delivered until it is uncovered", async ({ people, open }) => {
   const { student, counsellor } = await history(people, 1, 1);
   const page = await open(student, "/messages");

@@ -7,11 +7,10 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
-import { useStore } from "zustand";
+import { startTransition, useEffect, useMemo, useState } from "react";
 import { useRoster } from "@/features/caseload/use-roster";
 import { inboxOf, messageOutbox } from "@/features/messages/message-engine";
-import { useOutboxItems } from "@/session/outbox-engine";
+import type { Account } from "@/session/account";
 import { useAccount } from "@/session/use-account";
 import { useIsOnline } from "@/ui/use-is-online";
 import { type InboxRow, inboxRows, type OnDevice, unreadOf } from "./inbox-rows";
@@ -41,16 +40,30 @@ function useThreads(api: ApiClient, filter: ThreadFilter): UseInfiniteQueryResul
   });
 }
 
+function onDeviceOf(account: Account): OnDevice {
+  const { store, drafts } = inboxOf(account);
+  return {
+    readerId: account.id,
+    threads: store.getState(),
+    drafts: drafts.store.getState(),
+    queue: messageOutbox.of(account).items,
+  };
+}
+
+/** It changes with every keystroke of a draft, so the list follows in a transition and never slows the typing. */
 function useOnDevice(): OnDevice {
   const account = useAccount();
-  const inbox = inboxOf(account);
-  const threads = useStore(inbox.store);
-  const drafts = useStore(inbox.drafts.store);
-  const queue = useOutboxItems(messageOutbox);
-  return useMemo(
-    () => ({ readerId: account.id, threads, drafts, queue }),
-    [account.id, threads, drafts, queue],
-  );
+  const [device, setDevice] = useState(() => onDeviceOf(account));
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setDevice(onDeviceOf(account)));
+    const inbox = inboxOf(account);
+    const stops = [inbox, inbox.drafts, messageOutbox.of(account)].map(({ store }) =>
+      store.subscribe(follow),
+    );
+    follow();
+    return (): void => stops.forEach((stop) => stop());
+  }, [account]);
+  return device;
 }
 
 /** For the tab. It keeps the first page and the names stored, so that an Inbox never opened opens offline. */
