@@ -1,7 +1,7 @@
 import type { HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import { routePath } from "hono/route";
-import { authenticate } from "./features/sign-in/authenticate.ts";
+import { authenticate, recall } from "./features/sign-in/authenticate.ts";
 import { isOutage } from "./platform/is-outage.ts";
 import { openApiDocument } from "./platform/openapi-document.ts";
 import type { Platform } from "./platform/platform.ts";
@@ -16,7 +16,9 @@ export function createApp(platform: Platform): App {
   const app: App = new Hono();
   for (const route of routes) {
     const { method, path } = route.endpoint;
-    app.on(method, `/api${path}`, (http) => serveRoute(platform, authenticate, route, http));
+    app.on(method, `/api${path}`, (http) =>
+      serveRoute(platform, { authenticate, recall }, route, http),
+    );
   }
 
   let document: object | undefined;

@@ -30,9 +30,13 @@ function gatherWrites(stream: Duplex): void {
   process.nextTick(() => stream.uncork());
 }
 
+/** An event goes to its sockets one after another, and is written out once for them all. */
+let latest: { event: LiveEvent; frame: string } | undefined;
+
 function send(socket: WebSocket, event: LiveEvent): void {
+  if (latest?.event !== event) latest = { event, frame: JSON.stringify(event) };
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(event));
+  else socket.send(latest.frame);
 }
 
 /** Serves `/api/live`. Returns the function that closes every socket. */

@@ -4,15 +4,16 @@ import { z } from "zod";
 import { badFields, Refusal } from "./refusal.ts";
 
 const MAX_JSON_BYTES = 65_536;
+const utf8 = new TextDecoder();
 
 /** An empty body reads as `{}`, so that each missing field gets its own message. */
 export async function readJson(incoming: IncomingMessage): Promise<unknown> {
   try {
-    const text = await getRawBody(incoming, {
+    const bytes = await getRawBody(incoming, {
       length: incoming.headers["content-length"],
       limit: MAX_JSON_BYTES,
-      encoding: "utf8",
     });
+    const text = utf8.decode(bytes);
     return text === "" ? {} : JSON.parse(text);
   } catch (error) {
     if (error instanceof Error && "status" in error && error.status === 413) {

@@ -13,6 +13,11 @@ export interface Actor {
   session_id: string;
 }
 
+/** A caller whose sign-in may have ended since their last request. An `Actor` is one with nothing left to confirm. */
+export interface Claimant extends Pick<Actor, "id" | "role"> {
+  unconfirmed_session_id?: string;
+}
+
 export type Http = Context<{ Bindings: HttpBindings }>;
 
 export type RouteRequest<E extends Endpoint> = ParsedRequestOf<E> & {
@@ -25,6 +30,7 @@ export type RouteRequest<E extends Endpoint> = ParsedRequestOf<E> & {
 export interface Route {
   endpoint: Endpoint;
   handle: (platform: Platform, request: never) => unknown;
+  isExpress?: boolean;
 }
 
 type Answer<E extends Endpoint> = ResponseOf<E> | Response;
@@ -35,4 +41,19 @@ export function route<E extends Endpoint>(
   handle: (platform: Platform, request: RouteRequest<E>) => Answer<E> | Promise<Answer<E>>,
 ): Route {
   return { endpoint, handle };
+}
+
+/**
+ * For the few routes that are called most, which make one trip to the database in all.
+ * The handler must neither act nor answer before its own statement has confirmed the sign-in,
+ * and must take a write turn itself if it waits for a lock.
+ */
+export function expressRoute<E extends Endpoint>(
+  endpoint: E,
+  handle: (
+    platform: Platform,
+    request: Omit<RouteRequest<E>, "actor"> & { actor: Claimant },
+  ) => Promise<Answer<E>>,
+): Route {
+  return { endpoint, handle, isExpress: true };
 }

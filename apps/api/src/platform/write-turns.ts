@@ -19,11 +19,11 @@ const queuesByAccount = perPlatform(() => new Map<string, WriteQueue>());
  * Keeps one account's writes to a share of the database's connections. When one is
  * held up there, those behind it fail with it, so that none waits through a second deadline.
  */
-export async function takeWriteTurn(
+export async function takeWriteTurn<Result>(
   platform: Platform,
   accountId: string,
-  write: () => unknown,
-): Promise<unknown> {
+  write: () => Result | Promise<Result>,
+): Promise<Result> {
   const queues = queuesByAccount(platform);
   const queue = queues.get(accountId) ?? {
     limit: pLimit(Math.ceil(platform.config.DATABASE_POOL_SIZE * POOL_SHARE)),

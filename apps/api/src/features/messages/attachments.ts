@@ -7,7 +7,7 @@ import type { UploadedFile } from "../../platform/files/receive-upload.ts";
 import { sendFile } from "../../platform/files/send-file.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
-import type { Actor } from "../../platform/route.ts";
+import type { Actor, Claimant } from "../../platform/route.ts";
 import { requireStudent } from "../profiles/student-access.ts";
 import { addMessage } from "./send-message.ts";
 import type { NewMessage } from "./send-message.ts";
@@ -15,7 +15,7 @@ import { messages } from "./tables.ts";
 
 export async function addMessageWithFile(
   platform: Platform,
-  actor: Actor,
+  actor: Claimant,
   studentId: string,
   message: NewMessage,
   file: UploadedFile,

@@ -1,11 +1,11 @@
 import * as endpoints from "@overseas/domain/messages/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { notFound } from "../../platform/refusal.ts";
-import { route } from "../../platform/route.ts";
+import { expressRoute, route } from "../../platform/route.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { addMessageWithFile, sendAttachment } from "./attachments.ts";
 import { answerUpTo, readInbox } from "./inbox.ts";
-import { raiseMarksIn } from "./marks.ts";
+import { raiseMarks, raiseMarksIn } from "./marks.ts";
 import { findMessages, readPage, undeliveredTo, unreadIn } from "./read-messages.ts";
 import { addMessage } from "./send-message.ts";
 import { messages, threads } from "./tables.ts";
@@ -13,12 +13,12 @@ import { sendJson } from "../../platform/send-json.ts";
 
 export const messagesFeature: Feature = {
   routes: [
-    route(endpoints.sendMessage, (platform, { actor, params, body, file }) =>
+    expressRoute(endpoints.sendMessage, (platform, { actor, params, body, file }) =>
       file
         ? addMessageWithFile(platform, actor, params.id, body, file)
         : addMessage(platform, actor, params.id, body),
     ),
-    route(endpoints.listMessages, async (platform, request) =>
+    expressRoute(endpoints.listMessages, async (platform, request) =>
       sendJson(request.http, await readPage(platform, request.actor, request)),
     ),
     route(endpoints.searchMessages, (platform, request) =>
@@ -30,10 +30,10 @@ export const messagesFeature: Feature = {
     route(endpoints.getAttachment, (platform, request) =>
       sendAttachment(platform, request.actor, request),
     ),
-    route(endpoints.raiseMarks, async (platform, { actor, params, body }) => {
-      const [thread] = await raiseMarksIn(platform, actor, [{ student_id: params.id, ...body }]);
-      if (!thread) throw notFound("student");
-      return thread.receipts;
+    expressRoute(endpoints.raiseMarks, async (platform, { actor, params, body }) => {
+      const receipts = await raiseMarks(platform, actor, params.id, body);
+      if (!receipts) throw notFound("student");
+      return receipts;
     }),
     route(endpoints.listThreads, (platform, { actor, query }) => readInbox(platform, actor, query)),
     route(endpoints.markAnswered, (platform, { actor, params, body }) =>

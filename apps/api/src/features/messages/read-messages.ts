@@ -8,12 +8,13 @@ import { z } from "zod";
 import { pageOf, readCursor } from "../../platform/cursor.ts";
 import type { Platform } from "../../platform/platform.ts";
 import { notFound } from "../../platform/refusal.ts";
-import type { Actor } from "../../platform/route.ts";
+import type { Actor, Claimant } from "../../platform/route.ts";
 import { textMatches } from "../../platform/search.ts";
 import { requireStudent } from "../profiles/student-access.ts";
+import { gatheredStatement } from "./gathered-statement.ts";
 import { messages } from "./tables.ts";
 import {
-  FROM_OTHER_SIDE,
+  fromOtherSide,
   MESSAGE,
   ownMark,
   REACHABLE,
@@ -25,29 +26,37 @@ const SEARCH_PAGE_SIZE = 30;
 /** A cursor carries its direction, since a caller may pass it without the `after` that began the walk. */
 const FORWARD = "after-";
 
-/** Since seq has no gaps, a page is a range worked out from the counter, and needs no sort. */
-const PAGE = `
-  select concat(
-    '{"items":', array_to_json(array(
-      select m from (
-        select ${MESSAGE} from messages
-        where student_id = $2 and seq > run.top - $5 and seq <= run.top order by seq
-      ) m
-    )),
-    ',"next":', case
-      when $4 is null and run.top > $5 then concat('"', run.top - $5 + 1, '"')
-      when $4 is not null and run.top < t.last_seq then concat('"${FORWARD}', run.top, '"')
-      else 'null' end,
-    ',"last_seq":', coalesce(t.last_seq, 0), ',"receipts":', ${receiptsOf("t")}, '}'
-  ) as json
-  from profiles
-  left join threads t on t.student_id = profiles.id
-  cross join lateral (
-    select coalesce($4::int + $5::int, least($3::int - 1, coalesce(t.last_seq, 0))) as top
-  ) run
-  where profiles.id = $2 and ${REACHABLE}`;
+interface Bounds {
+  before?: number;
+  after?: number;
+}
 
-function boundOf(cursor: string): { before?: number; after?: number } {
+/** Since seq has no gaps, a page is a range worked out from the counter, and needs no sort. */
+const selectPage = gatheredStatement<Bounds & { size: number }, { json: string }>(
+  "message-pages",
+  { before: "int", after: "int", size: "int" },
+  (allowed) => `
+    select place, concat(
+      '{"items":', array_to_json(array(
+        select m from (
+          select ${MESSAGE} from messages
+          where student_id = asked.student_id and seq > run.top - size and seq <= run.top order by seq
+        ) m
+      )),
+      ',"next":', case
+        when after is null and run.top > size then concat('"', run.top - size + 1, '"')
+        when after is not null and run.top < t.last_seq then concat('"${FORWARD}', run.top, '"')
+        else 'null' end,
+      ',"last_seq":', coalesce(t.last_seq, 0), ',"receipts":', ${receiptsOf("t")}, '}'
+    ) as json
+    from ${allowed}
+    left join threads t on t.student_id = asked.student_id
+    cross join lateral (
+      select coalesce(after + size, least(before - 1, coalesce(t.last_seq, 0))) as top
+    ) run`,
+);
+
+function boundOf(cursor: string): Bounds {
   return cursor.startsWith(FORWARD)
     ? { after: Number(cursor.slice(FORWARD.length)) }
     : { before: Number(cursor) };
@@ -55,18 +64,14 @@ function boundOf(cursor: string): { before?: number; after?: number } {
 
 /** The answer as JSON text. The database writes it, which spares the one Node thread fifty rows' parsing. */
 export async function readPage(
-  { pool }: Platform,
-  actor: Actor,
-  { params, query }: ParsedRequestOf<typeof listMessages>,
+  platform: Platform,
+  actor: Claimant,
+  { params, query }: Pick<ParsedRequestOf<typeof listMessages>, "params" | "query">,
 ): Promise<string> {
-  const { before = null, after = null } = query.cursor ? boundOf(query.cursor) : query;
-  const { rows } = await pool.query<{ json: string }>({
-    name: "message-page",
-    text: PAGE,
-    values: [actor.id, params.id, before, after, query.limit],
-  });
-  if (!rows[0]) throw notFound("student");
-  return rows[0].json;
+  const { before, after } = query.cursor ? boundOf(query.cursor) : query;
+  const page = await selectPage(platform, actor, params.id, { before, after, size: query.limit });
+  if (!page) throw notFound("student");
+  return page.json;
 }
 
 export async function findMessages(
@@ -111,7 +116,7 @@ const UNDELIVERED = `
     from profiles join threads t on t.student_id = profiles.id
     where ${REACHABLE} and ($2::uuid is null or t.student_id >= $2) and (
       select true from messages m
-      where m.student_id = t.student_id and m.seq > ${ownMark("delivered_seq")} and ${FROM_OTHER_SIDE}
+      where m.student_id = t.student_id and m.seq > ${ownMark("delivered_seq")} and ${fromOtherSide()}
       limit 1
     )
   )

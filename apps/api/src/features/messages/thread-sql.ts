@@ -4,13 +4,18 @@ import { sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import { reachableBy } from "../profiles/student-access.ts";
 
-// Parts of this feature's prepared statements, in which `$1` is always the actor's id.
+// Parts of this feature's prepared statements, in which `$1` is the actor's id unless a part is told otherwise.
 
 /** The one access rule, as a condition on `profiles`. */
-export const REACHABLE = new PgDialect().sqlToQuery(reachableBy(sql.raw("$1::uuid"))).sql;
+export function reachableAs(actorId: string): string {
+  return new PgDialect().sqlToQuery(reachableBy(sql.raw(actorId))).sql;
+}
 
+export const REACHABLE = reachableAs("$1::uuid");
+
+/** A zone's name would be looked up again for each value. */
 export function inUtc(column: string): string {
-  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`;
+  return `to_char(${column} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`;
 }
 
 /** The `Quote` of the `messages` row `q`. */
@@ -57,9 +62,11 @@ export function receiptsOf(alias: string): string {
 }
 
 /** The actor's own mark in the `threads` row `t`. */
-export function ownMark(mark: "delivered_seq" | "read_seq"): string {
-  return `(case when t.student_id = $1 then t.student_${mark} else t.counsellor_${mark} end)`;
+export function ownMark(mark: "delivered_seq" | "read_seq", actorId = "$1"): string {
+  return `(case when t.student_id = ${actorId} then t.student_${mark} else t.counsellor_${mark} end)`;
 }
 
 /** True of a `messages` row `m` that the actor's side did not write. */
-export const FROM_OTHER_SIDE = "((m.sender_id = m.student_id) <> (m.student_id = $1))";
+export function fromOtherSide(actorId = "$1"): string {
+  return `((m.sender_id = m.student_id) <> (m.student_id = ${actorId}))`;
+}

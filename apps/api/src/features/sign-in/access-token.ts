@@ -1,6 +1,14 @@
 import { errors, jwtVerify, SignJWT } from "jose";
 import { perPlatform } from "../../platform/per-platform.ts";
 import type { Platform } from "../../platform/platform.ts";
+import type { Claimant } from "../../platform/route.ts";
+
+interface VerifiedToken {
+  sid: string;
+  exp: number;
+  /** Whose the sign-in was when the database last found it standing. */
+  claimant?: Claimant;
+}
 
 const signingKey = perPlatform(({ config }) =>
   crypto.subtle.importKey(
@@ -14,7 +22,7 @@ const signingKey = perPlatform(({ config }) =>
 
 const MOST_VERIFIED = 10_000;
 /** Checking a signature is a fifth of a short request. Whether the sign-in still stands is asked every time. */
-const verifiedTokens = perPlatform(() => new Map<string, { sid: string; exp: number }>());
+const verifiedTokens = perPlatform(() => new Map<string, VerifiedToken>());
 
 export async function signAccessToken(platform: Platform, sessionId: string): Promise<string> {
   const now = Math.floor(platform.now().getTime() / 1000);
@@ -25,25 +33,29 @@ export async function signAccessToken(platform: Platform, sessionId: string): Pr
     .sign(await signingKey(platform));
 }
 
-/** The sign-in that a token names, or null if the token is not ours or has expired. */
-export async function sessionIdOf(platform: Platform, token: string): Promise<string | null> {
+/** Null if the token is not ours or has expired. */
+export async function verifyToken(
+  platform: Platform,
+  token: string,
+): Promise<VerifiedToken | null> {
   const verified = verifiedTokens(platform);
   const known = verified.get(token);
-  if (known) return platform.now().getTime() < known.exp * 1000 ? known.sid : null;
+  if (known) return platform.now().getTime() < known.exp * 1000 ? known : null;
   try {
-    const { payload } = await jwtVerify<{ sid: string; exp: number }>(
-      token,
-      await signingKey(platform),
-      {
-        algorithms: ["HS256"],
-        currentDate: platform.now(),
-      },
-    );
+    const { payload } = await jwtVerify<VerifiedToken>(token, await signingKey(platform), {
+      algorithms: ["HS256"],
+      currentDate: platform.now(),
+    });
     if (verified.size >= MOST_VERIFIED) verified.clear();
     verified.set(token, payload);
-    return payload.sid;
+    return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;
   }
+}
+
+/** The sign-in that a good token names, whether or not it still stands. */
+export async function sessionIdOf(platform: Platform, token: string): Promise<string | undefined> {
+  return (await verifyToken(platform, token))?.sid;
 }

@@ -1,8 +1,17 @@
 import DataLoader from "dataloader";
 import { perPlatform } from "../../platform/per-platform.ts";
 import type { Platform } from "../../platform/platform.ts";
-import type { Actor } from "../../platform/route.ts";
-import { sessionIdOf } from "./access-token.ts";
+import { notSignedIn } from "../../platform/refusal.ts";
+import type { Actor, Claimant } from "../../platform/route.ts";
+import { verifyToken } from "./access-token.ts";
+
+/** The one rule of which sign-ins stand: each `s`, with its account `p`. */
+const STANDING = "sessions s join profiles p on p.id = s.profile_id and p.disabled_at is null";
+
+/** For a statement that confirms a `Claimant` itself. `sessionId` is the SQL for its `unconfirmed_session_id`. */
+export function isConfirmed(sessionId: string): string {
+  return `(${sessionId} is null or (select true from ${STANDING} where s.id = ${sessionId}))`;
+}
 
 /**
  * Every request asks the database, so that a sign-out counts at once on every
@@ -15,8 +24,7 @@ const actors = perPlatform(
         const { rows } = await pool.query<Actor>({
           name: "actors",
           text: `select p.id, p.role, p.branch_id, s.id as session_id
-                 from sessions s join profiles p on p.id = s.profile_id
-                 where s.id = any($1::uuid[]) and p.disabled_at is null`,
+                 from ${STANDING} where s.id = any($1::uuid[])`,
           values: [sessionIds],
         });
         const bySession = new Map(rows.map((actor) => [actor.session_id, actor]));
@@ -27,6 +35,26 @@ const actors = perPlatform(
 );
 
 export async function authenticate(platform: Platform, accessToken: string): Promise<Actor | null> {
-  const sessionId = await sessionIdOf(platform, accessToken);
-  return sessionId ? actors(platform).load(sessionId) : null;
+  const token = await verifyToken(platform, accessToken);
+  if (!token) return null;
+  const actor = await actors(platform).load(token.sid);
+  token.claimant = actor
+    ? { id: actor.id, role: actor.role, unconfirmed_session_id: token.sid }
+    : undefined;
+  return actor;
+}
+
+export async function recall(
+  platform: Platform,
+  accessToken: string,
+): Promise<Claimant | undefined> {
+  return (await verifyToken(platform, accessToken))?.claimant;
+}
+
+/** For an express route's rare answer that does not come from its own statement. */
+export async function confirm(
+  platform: Platform,
+  { unconfirmed_session_id: id }: Claimant,
+): Promise<void> {
+  if (id && !(await actors(platform).load(id))) throw notSignedIn();
 }

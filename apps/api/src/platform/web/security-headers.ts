@@ -10,10 +10,11 @@ const EVERY_ANSWER = [
   ["Strict-Transport-Security", "max-age=31536000"],
 ] as const;
 
-/** Nothing that the API returns is meant to run. */
+/** Nothing that the API returns is meant to run, or to rest in a browser's cache or a proxy's. */
 export const API_HEADERS: Headers = new Map([
   ...EVERY_ANSWER,
   ["Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'"],
+  ["Cache-Control", "no-store"],
 ]);
 
 /** The web app runs its own scripts alone, and talks only to this server and to Sentry. */
