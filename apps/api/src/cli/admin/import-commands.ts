@@ -1,10 +1,11 @@
-import { Argument } from "commander";
+import { Argument, InvalidArgumentError } from "commander";
 import type { Command } from "commander";
 import { stringify } from "csv-stringify/sync";
+import type { Columns } from "../../features/imports/columns.ts";
+import { someOf } from "../../features/imports/findings.ts";
 import { BRANCH_COLUMNS, importBranches } from "../../features/imports/import-branches.ts";
-import { importInstitutes } from "../../features/imports/import-institutes.ts";
-import { INSTITUTE_COLUMNS } from "../../features/imports/institute-columns.ts";
-import type { Columns } from "../../features/imports/read-table.ts";
+import { importInstitutes } from "../../features/imports/institutes/import-institutes.ts";
+import { INSTITUTE_COLUMNS } from "../../features/imports/institutes/institute-columns.ts";
 import type { ImportReport } from "../../features/imports/run-import.ts";
 import type { WithPlatform } from "./admin-task.ts";
 import { counted, printable } from "./print.ts";
@@ -21,6 +22,20 @@ interface ImportOptions {
   dryRun?: true;
   encoding: string;
   verbose?: true;
+  destination?: string;
+  city?: string;
+  sheet?: string[];
+  column?: [ours: string, theirs: string][];
+}
+
+function addSheet(name: string, earlier: string[] = []): string[] {
+  return [...earlier, name];
+}
+
+function addColumn(pair: string, earlier: ImportOptions["column"] = []): ImportOptions["column"] {
+  const [, ours, theirs = ""] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
+  if (!ours) throw new InvalidArgumentError('Write ours=theirs, such as name="Provider".');
+  return [...earlier, [ours, theirs]];
 }
 
 function abridged(label: string, lines: string[], verbose = false): string[] {
@@ -37,13 +52,19 @@ function describeChange({ name, changes }: ImportReport["changed"][number]): str
 }
 
 function printReport(kind: Kind, report: ImportReport, { dryRun, verbose }: ImportOptions): void {
-  const { added, changed, unchanged, errors, warnings } = report;
+  const { added, changed, unchanged, findings } = report;
+  const { errors, warnings, headings, skipped } = findings;
+  if (dryRun) for (const line of headings) console.log(`heading: ${printable(line)}`);
   for (const line of abridged("warning", warnings, verbose)) console.error(line);
   if (errors.length > 0) {
     const verdict = `Nothing was imported. Fix the ${counted(errors.length, "error")} and run it again.`;
     throw new Error([...abridged("error", errors, verbose), verdict].join("\n"));
   }
   for (const line of abridged("changed", changed.map(describeChange), verbose)) console.log(line);
+  for (const [reason, { rows, examples }] of skipped) {
+    const which = examples.size > 0 ? ` (${printable(someOf([...examples]))})` : "";
+    console.log(`skipped: ${counted(rows, "row")} ${reason}${which}`);
+  }
   console.log(`${kind}: ${added} added, ${changed.length} changed, ${unchanged} unchanged`);
   if (dryRun) console.log("This was a dry run: nothing was saved.");
 }
@@ -67,16 +88,23 @@ export function addImportCommands(program: Command, withPlatform: WithPlatform):
     .summary("add and update branches or institutes from CSV or XLSX")
     .description(
       "Add and update branches or institutes from a spreadsheet, all rows or none. A row is " +
-        "matched by its code, else by name, city and destination. Nothing is ever deleted.",
+        "matched by its code, else by name, city and destination. Rows of courses fold into their " +
+        "institutes. Nothing is ever deleted.",
     )
     .addArgument(kindArgument)
     .argument("<file>", 'CSV or XLSX; "overseas template" shows the columns')
-    .option("--dry-run", "check the file and say what would change")
+    .option("--dry-run", "show how each heading is read and what would change")
+    .option("--destination <country>", "for institutes whose country the file leaves out")
+    .option("--city <city>", "for rows whose city the file leaves out")
+    .option("--sheet <name>", "read this sheet of a workbook; may be repeated", addSheet)
+    .option("--column <ours=theirs>", "the file's heading for a column; may be repeated", addColumn)
     .option("--encoding <name>", "of a CSV file, such as windows-1252", "utf-8")
     .option("--verbose", `list every error, warning and change, not the first ${LINES_SHOWN}`)
     .action((kind: Kind, path: string, options: ImportOptions) =>
       withPlatform(async (platform) => {
-        const request = { path, encoding: options.encoding, dryRun: options.dryRun ?? false };
+        const { encoding, destination, city, sheet = [], column = [], dryRun = false } = options;
+        const supplied = { destination, city };
+        const request = { path, encoding, supplied, sheets: sheet, headings: column, dryRun };
         printReport(kind, await KINDS[kind].run(platform, request), options);
       }),
     );

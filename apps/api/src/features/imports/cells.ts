@@ -1,17 +1,21 @@
 import { requiredText } from "@overseas/domain/contract/fields";
 import { validate } from "../../platform/read-input.ts";
-import { unreadable } from "./read-sheets.ts";
-import type { Cell } from "./read-sheets.ts";
-import { lettersAndDigits } from "./read-table.ts";
+import { unreadable } from "./sheets/sheet.ts";
+import type { Cell } from "./sheets/sheet.ts";
 
 const UNKNOWN =
   /^([-–—?]*|#?n\.?\/?a\.?|null|nan|none|unknown|tb[acd]|not (known|stated|available))$/i;
 
-/** Lets a cell be empty, or say in the usual words that nobody knows. That is null, never zero. */
+/** Whether a cell is empty, or says in the usual words that nobody knows. */
+export function isUnknown(cell: Cell): boolean {
+  return UNKNOWN.test(String(cell));
+}
+
+/** Lets a cell be unknown. That is null, never zero. */
 export function orUnknown<Value>(
   read: (cell: Cell, heading: string) => Value,
 ): (cell: Cell, heading: string) => Value | null {
-  return (cell, heading) => (UNKNOWN.test(String(cell)) ? null : read(cell, heading));
+  return (cell, heading) => (isUnknown(cell) ? null : read(cell, heading));
 }
 
 /** Text on one line: `lineBreak` takes the place of each break within the cell. */
@@ -24,21 +28,9 @@ export function textUpTo(max: number, lineBreak = " "): (cell: Cell) => string {
     );
 }
 
-/** Reads one of a few values by any of the names that people give it. */
-export function oneOf<Value extends string>(
-  names: Record<Value, string[]>,
-  advice: string,
-): (cell: Cell) => Value {
-  const values = new Map(
-    (Object.keys(names) as Value[]).flatMap((value) =>
-      [value, ...names[value]].map((name) => [lettersAndDigits(name), value]),
-    ),
-  );
-  return (cell) => {
-    const value = values.get(lettersAndDigits(cell));
-    if (!value) throw unreadable(advice);
-    return value;
-  };
+export function split(cell: Cell, separator: RegExp): string[] {
+  const parts = String(cell).split(separator);
+  return [...new Set(parts.map((part) => part.trim()).filter(Boolean))];
 }
 
 const readCodeText = textUpTo(100);

@@ -2,13 +2,14 @@ import { readTypedNumber } from "@overseas/domain/eligibility/typed-number";
 import type { Platform } from "../../platform/platform.ts";
 import { readPhoneNumber } from "../profiles/phone-number.ts";
 import { branches } from "../branches/tables.ts";
-import { orUnknown, readCity, readCode, textUpTo } from "./cells.ts";
-import { unreadable } from "./read-sheets.ts";
-import type { Cell } from "./read-sheets.ts";
-import { lettersAndDigits } from "./read-table.ts";
-import type { Columns } from "./read-table.ts";
+import { orUnknown, readCity, readCode, split, textUpTo } from "./cells.ts";
+import { lettersAndDigits } from "./columns.ts";
+import type { Columns } from "./columns.ts";
+import { readRows } from "./read-rows.ts";
 import { runImport } from "./run-import.ts";
 import type { ImportReport, ImportRequest } from "./run-import.ts";
+import { unreadable } from "./sheets/sheet.ts";
+import type { Cell } from "./sheets/sheet.ts";
 
 const POLAR_CIRCLE = 66.5;
 /** 18.5204, 18.5204° N, or 18°31'13.4"N as Google Maps shows it. */
@@ -42,13 +43,15 @@ function readTimeZone(cell: Cell): string {
   throw unreadable("Give a time zone's name, such as Asia/Kolkata");
 }
 
+const readName = textUpTo(100);
+
 export const BRANCH_COLUMNS = {
   code: { headings: ["branch code", "branch id", "id"], example: "PUN", read: readCode },
   name: {
     headings: ["branch", "branch name", "office"],
     required: true,
     example: "Pune",
-    read: textUpTo(100),
+    read: readName,
   },
   address: {
     headings: ["branch address", "street address", "full address"],
@@ -77,6 +80,12 @@ export const BRANCH_COLUMNS = {
     read: textUpTo(200, ", "),
   },
   time_zone: { headings: ["tz"], example: "Asia/Kolkata", read: orUnknown(readTimeZone) },
+  other_names: {
+    headings: ["other name"],
+    likely: ["also known as", "aka", "aliases", "alias", "alternative names", "alternate names"],
+    example: "Poona",
+    read: orUnknown((cell) => split(cell, /[|;,/\n]/).map(readName)),
+  },
 } satisfies Columns;
 
 export function importBranches(platform: Platform, request: ImportRequest): Promise<ImportReport> {
@@ -90,15 +99,21 @@ export function importBranches(platform: Platform, request: ImportRequest): Prom
     {
       table: branches,
       columns: { ...BRANCH_COLUMNS, phone },
+      read: readRows<typeof BRANCH_COLUMNS>,
       nameKey: ({ name, city }) => `${lettersAndDigits(name)}|${lettersAndDigits(city)}`,
-      merge({ place, values: { code: _code, time_zone, ...values } }, stored, findings) {
+      merge(
+        { place, values: { code: _code, time_zone, other_names, ...values } },
+        stored,
+        findings,
+      ) {
         if (Math.abs(values.lat) > POLAR_CIRCLE) {
           findings.warn(place, "lat", `${values.lat} is near a pole. Are lat and lng swapped?`);
         }
         const kept = time_zone === undefined ? stored?.time_zone : time_zone;
-        return { ...values, time_zone: kept ?? TIME_ZONE };
+        const names = other_names === undefined ? stored?.other_names : other_names;
+        return { ...values, time_zone: kept ?? TIME_ZONE, other_names: names ?? [] };
       },
-      topics: ["branches", "profile", "visits", "batches"],
+      topics: ["branches", "profile", "visits", "sessions", "batches"],
     },
     request,
   );

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import type { Findings } from "./read-table.ts";
+import type { Findings } from "./findings.ts";
 
-interface Coded {
+export interface Coded {
   code?: string | null;
 }
 

@@ -5,11 +5,18 @@ import { sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
-import { unreadable } from "./read-sheets.ts";
-import { Findings, readTable } from "./read-table.ts";
-import type { Columns, Row, Values } from "./read-table.ts";
+import type { Columns } from "./columns.ts";
+import { Findings } from "./findings.ts";
+import { openTables } from "./open-tables.ts";
+import type { FileRequest } from "./open-tables.ts";
+import { checkSupplied } from "./read-rows.ts";
+import type { RowRules } from "./read-rows.ts";
 import { reconcile } from "./reconcile.ts";
-import type { NameKey } from "./reconcile.ts";
+import type { Coded, Incoming, NameKey } from "./reconcile.ts";
+import { unreadable } from "./sheets/sheet.ts";
+import type { Table } from "./table.ts";
+
+const RECORDS_PER_STATEMENT = 5000;
 
 interface StoredRecord {
   id: string;
@@ -18,13 +25,15 @@ interface StoredRecord {
 }
 
 /** What is particular to importing one table. */
-export interface Importer<C extends Columns, Stored extends StoredRecord> {
+export interface Importer<C extends Columns, Values extends Coded, Stored extends StoredRecord> {
   table: PgTable & { $inferSelect: Stored };
   columns: C;
-  nameKey: NameKey<Stored | Values<C>>;
+  /** One row for each record that the file describes. */
+  read: (tables: Table[], rules: RowRules<C>) => Promise<Incoming<Values>[]>;
+  nameKey: NameKey<Stored | Values>;
   /** The record as the row would leave it. What the file has no column for stays as stored. */
   merge: (
-    row: Row<C>,
+    row: Incoming<Values>,
     stored: Stored | undefined,
     findings: Findings,
   ) => Omit<Stored, "id" | "code">;
@@ -32,9 +41,7 @@ export interface Importer<C extends Columns, Stored extends StoredRecord> {
   topics: Topic[];
 }
 
-export interface ImportRequest {
-  path: string;
-  encoding: string;
+export interface ImportRequest extends FileRequest {
   dryRun: boolean;
 }
 
@@ -42,12 +49,11 @@ export interface ImportReport {
   added: number;
   changed: { name: string; changes: { column: string; from: unknown; to: unknown }[] }[];
   unchanged: number;
-  /** If there is one, nothing was written. */
-  errors: string[];
-  warnings: string[];
+  /** If they hold an error, nothing was written. */
+  findings: Findings;
 }
 
-/** One statement however many rows there are: they travel as a single JSON value. */
+/** The records travel as a single JSON value, which is far quicker than a parameter for each cell. */
 async function upsert(tx: Db, table: PgTable, records: StoredRecord[]): Promise<void> {
   const columns = Object.keys(records[0] ?? {}).map((name) => sql.identifier(name));
   const list = sql.join(columns, sql`, `);
@@ -58,16 +64,27 @@ async function upsert(tx: Db, table: PgTable, records: StoredRecord[]): Promise<
 }
 
 /** Adds and updates records from a file, all or none. It never deletes: applications point at them. */
-export async function runImport<C extends Columns, Stored extends StoredRecord>(
+export async function runImport<
+  C extends Columns,
+  Values extends Coded,
+  Stored extends StoredRecord,
+>(
   { db, bus }: Platform,
-  { table, columns, nameKey, merge, topics }: Importer<C, Stored>,
+  { table, columns, read, nameKey, merge, topics }: Importer<C, Values, Stored>,
   request: ImportRequest,
 ): Promise<ImportReport> {
+  const { supplied } = request;
+  checkSupplied(supplied, columns);
   const findings = new Findings();
-  const { errors, warnings } = findings;
-  const rows = await readTable(request, columns, findings);
-  if (rows.length + errors.length === 0) throw unreadable("There are no rows under the headings");
-  const report: ImportReport = { added: 0, changed: [], unchanged: 0, errors, warnings };
+  const { errors, skipped } = findings;
+  const rows = await read(await openTables(request, columns, findings), {
+    columns,
+    supplied,
+    findings,
+  });
+  if (rows.length + errors.length + skipped.size === 0)
+    throw unreadable("There are no rows under the headings");
+  const report: ImportReport = { added: 0, changed: [], unchanged: 0, findings };
 
   const wrote = await db.transaction(async (tx) => {
     // Other writers wait, so that what was matched still holds at the commit. Readers carry on.
@@ -86,7 +103,7 @@ export async function runImport<C extends Columns, Stored extends StoredRecord>(
       else report.unchanged += 1;
     }
     if (request.dryRun || errors.length > 0 || writes.length === 0) return false;
-    await upsert(tx, table, writes);
+    while (writes.length > 0) await upsert(tx, table, writes.splice(0, RECORDS_PER_STATEMENT));
     return true;
   });
   if (wrote) bus.publish("everyone", { type: "changed", topics });

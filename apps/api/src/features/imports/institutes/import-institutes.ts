@@ -1,16 +1,23 @@
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import { isImplausibleFee } from "@overseas/domain/institutes/fee";
 import { formatMoney } from "@overseas/domain/money/format-money";
-import type { Platform } from "../../platform/platform.ts";
-import { institutes } from "../institutes/tables.ts";
+import { convert } from "@overseas/domain/money/rates";
+import type { Rates } from "@overseas/domain/money/rates";
+import type { Platform } from "../../../platform/platform.ts";
+import { loadRates } from "../../destinations/rates.ts";
+import { institutes } from "../../institutes/tables.ts";
+import type { Findings } from "../findings.ts";
+import type { Incoming } from "../reconcile.ts";
+import { runImport } from "../run-import.ts";
+import type { ImportReport, ImportRequest } from "../run-import.ts";
+import { instituteKey } from "./described-institute.ts";
+import type { DescribedInstitute } from "./described-institute.ts";
 import { INSTITUTE_COLUMNS } from "./institute-columns.ts";
-import { lettersAndDigits } from "./read-table.ts";
-import type { Findings, Row } from "./read-table.ts";
-import { runImport } from "./run-import.ts";
-import type { ImportReport, ImportRequest } from "./run-import.ts";
+import { readInstitutes } from "./read-institutes.ts";
+import { currencyOf } from "./yearly-fee.ts";
 
 type Stored = typeof institutes.$inferSelect;
-type InstituteRow = Row<typeof INSTITUTE_COLUMNS>;
+type InstituteRow = Incoming<DescribedInstitute>;
 
 /** The file's value, even an unknown one, unless the file has no such column. */
 function stated<Value>(inFile: Value | null | undefined, stored: Value | undefined): Value | null {
@@ -21,35 +28,42 @@ function feeOf(
   { place, values }: InstituteRow,
   stored: Stored | undefined,
   findings: Findings,
+  rates: Rates,
 ): Pick<Stored, "tuition_per_year" | "currency"> {
-  const { tuition_per_year: fee, currency: inColumn, destination } = values;
+  const { fee, currency: inColumn, destination } = values;
   const local = DESTINATION_CURRENCIES[destination];
-  const usual = (inColumn === undefined && stored?.currency) || local;
-  const claims = [fee?.currencies, inColumn].filter((claim) => claim?.length);
-  const agreed = (claims[0] ?? [usual]).filter((code) => claims[1]?.includes(code) ?? true);
-  const currency = agreed.length === 1 ? agreed[0] : agreed.find((code) => code === usual);
+  const found = currencyOf(
+    fee?.currencies,
+    inColumn,
+    (inColumn === undefined && stored?.currency) || local,
+  );
+  const { currency = local } = found;
   const amount = stated(fee && fee.amount, stored?.tuition_per_year);
 
-  if (!currency) {
-    const cause =
-      agreed.length === 0
-        ? `the fee is written in ${claims[0]?.join(" or ")}, but this says ${claims[1]?.join(" or ")}`
-        : "$ could be several currencies here. Give the code, such as USD";
-    findings.error(place, "currency", cause);
+  if (found.currency === undefined) {
+    findings.error(place, "currency", found.cause);
   } else if (amount !== null && isImplausibleFee(amount, currency)) {
     const cause = `${formatMoney(amount, currency)} a year is implausible for ${values.name}`;
     findings.warn(place, "tuition_per_year", cause);
   } else if (amount !== null && currency !== local) {
-    const cause = `budgets there are in ${local}, so shortlists will not compare this ${currency} fee`;
-    findings.warn(place, "currency", cause);
+    const outcome =
+      convert(amount, currency, local, rates) === null
+        ? `not compare this ${currency} fee until "overseas rates set" gives its rate`
+        : `convert this ${currency} fee`;
+    findings.warn(
+      place,
+      "currency",
+      `budgets there are in ${local}, so shortlists will ${outcome}`,
+    );
   }
-  return { tuition_per_year: amount, currency: currency ?? local };
+  return { tuition_per_year: amount, currency };
 }
 
 function mergeInstitute(
   row: InstituteRow,
   stored: Stored | undefined,
   findings: Findings,
+  rates: Rates,
 ): Omit<Stored, "id" | "code"> {
   const { values } = row;
   const english = stated(values.min_english, stored?.min_english);
@@ -66,23 +80,24 @@ function mergeInstitute(
     fields: stated(values.fields, stored?.fields) ?? [],
     min_grade_pct: stated(values.min_grade_pct, stored?.min_grade_pct),
     min_english: Object.fromEntries(Object.entries(scores).filter(([, score]) => score !== null)),
-    ...feeOf(row, stored, findings),
+    ...feeOf(row, stored, findings, rates),
   };
 }
 
-export function importInstitutes(
+export async function importInstitutes(
   platform: Platform,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  return runImport(
+  const rates = await loadRates(platform.db);
+  return runImport<typeof INSTITUTE_COLUMNS, DescribedInstitute, Stored>(
     platform,
     {
       table: institutes,
       columns: INSTITUTE_COLUMNS,
-      nameKey: ({ name, city, destination }) =>
-        `${lettersAndDigits(name)}|${lettersAndDigits(city)}|${destination}`,
-      merge: mergeInstitute,
-      topics: ["institutes", "shortlist", "applications", "visits"],
+      read: (tables, rules) => readInstitutes(tables, rules, rates),
+      nameKey: instituteKey,
+      merge: (row, stored, findings) => mergeInstitute(row, stored, findings, rates),
+      topics: ["institutes", "shortlist", "applications", "visits", "sessions"],
     },
     request,
   );
