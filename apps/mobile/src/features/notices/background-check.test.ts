@@ -80,7 +80,7 @@ test("from cold, each new subject is raised once, with none of its content and n
   expect(raised()).toEqual([
     ["A document has been reviewed or added", "/documents"],
     ["Your application has an update", "/applications/7"],
-    ["New message from your counsellor", "/messages"],
+    ["New message from your counsellor", `/messages?message_id=${server.messages.at(-1).id}`],
   ]);
   expect(phone.sockets).toEqual([]);
 

@@ -12,7 +12,7 @@ export function notificationOf(
   const subjects = {
     student: {
       application: { title: t`Your application has an update`, href: `/applications/${id}` },
-      message: { title: t`New message from your counsellor`, href: "/messages" },
+      message: { title: t`New message from your counsellor`, href: `/messages?message_id=${id}` },
       document: { title: t`A document has been reviewed or added`, href: "/documents" },
       visit: { title: t`A visit that you booked has changed`, href: "/visits" },
       batch: { title: t`A batch that you joined has changed`, href: "/test-prep" },
@@ -23,7 +23,10 @@ export function notificationOf(
         title: t`A student has updated an application`,
         href: `${student}applications&application_id=${id}`,
       },
-      message: { title: t`New message from a student`, href: `/staff/inbox/${student_id}` },
+      message: {
+        title: t`New message from a student`,
+        href: `/staff/inbox/${student_id}?message_id=${id}`,
+      },
       document: { title: t`A document is waiting for review`, href: `${student}documents` },
       visit: { title: t`A visit has changed`, href: "/staff/events" },
       batch: { title: t`A batch has changed`, href: "/staff/events" },

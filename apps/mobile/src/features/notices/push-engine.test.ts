@@ -39,7 +39,7 @@ test.each([
     "student",
     {
       application: "/applications/7",
-      message: "/messages",
+      message: "/messages?message_id=7",
       document: "/documents",
       visit: "/visits",
       batch: "/test-prep",
@@ -51,7 +51,7 @@ test.each([
     "staff",
     {
       application: "/staff/students/asha?section=applications&application_id=7",
-      message: "/staff/inbox/asha",
+      message: "/staff/inbox/asha?message_id=7",
       document: "/staff/students/asha?section=documents",
     },
   ],
