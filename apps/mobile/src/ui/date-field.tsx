@@ -1,10 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { DateInput } from "@/device/date-input";
 import { type DateInputProps, UNREADABLE } from "@/device/date-input-props";
 import { Field, type FieldProps, useInputStyle } from "./field";
-import { formatDate } from "./format-date";
+import { formatDate, formatWeekday } from "./format-date";
 import { IconButton } from "./icon-button";
 import { Stack } from "./stack";
 
@@ -32,8 +33,10 @@ export function DateField({
     mode === "time"
       ? t`Give both the hour and the minute`
       : t`That date is incomplete or does not exist`;
+  // A browser orders day and month by its own language, so 11/01 may be taken for 1 November.
+  const note = isDate && Platform.OS === "web" ? formatWeekday(input.value) : hint;
   return (
-    <Field label={label} hint={hint} error={error && isUnreadable ? whenUnreadable : error}>
+    <Field label={label} hint={note} error={error && isUnreadable ? whenUnreadable : error}>
       <Stack row gap="xs">
         <Stack fill gap="xs">
           <DateInput
