@@ -13,6 +13,7 @@ export const TOPICS = [
   "notes",
   "notices",
   "messages",
+  "threads",
   "documents",
   "destinations",
   "eligibility",
