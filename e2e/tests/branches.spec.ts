@@ -19,7 +19,8 @@ test("Acceptance 10: directions to a branch", async ({ people, open }) => {
     opened.push(route.request().url());
     return route.fulfill({ body: "" });
   });
-  await page.getByRole("searchbox").fill(" kochi ");
+  await page.getByRole("searchbox").fill(" cochin branch ");
+  await expect(page.getByRole("group", { name: "Kochi" })).toContainText("+91 00000 00015");
   await page.getByRole("button", { name: /^Directions/ }).click();
   await expect
     .poll(() => opened)

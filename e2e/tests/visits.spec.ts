@@ -1,5 +1,5 @@
 import { daysAhead, sampleVisit } from "@overseas/api/testing/sample-events";
-import { bookSlot, cancelVisit } from "@overseas/domain/visits/endpoints";
+import { bookSlot, cancelVisit, editVisit } from "@overseas/domain/visits/endpoints";
 import type { Visit } from "@overseas/domain/visits/visit";
 import { expect, type Locator, type Page } from "@playwright/test";
 import { DESK } from "../harness/browser-options.ts";
@@ -8,7 +8,7 @@ import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
 
 // Branches are shared between tests, so each visit here has a date that no other has.
-const DATES = { race: 61, offline: 62, calledOff: 63, edited: 64 };
+const DATES = { race: 61, offline: 62, calledOff: 63, edited: 64, shared: 65, idle: 67 };
 
 function rowOf(page: Page, date: string): Locator {
   const day = new Date(date).toLocaleDateString("en-US", { timeZone: "UTC", day: "numeric" });
@@ -67,7 +67,10 @@ test("booking needs a connection, and a session can be cancelled", async ({ peop
   await expect(rowOf(page, visit.date)).toContainText("4 slots free");
 });
 
-test("a student sees at once that the branch called their visit off", async ({ people, open }) => {
+test("a visit that is called off says so at once, on every open screen and sheet", async ({
+  people,
+  open,
+}) => {
   const { student, counsellor } = await people.pair();
   const visit = await sampleVisit(counsellor, daysAhead(DATES.calledOff));
   await student.call(bookSlot, { params: { id: visit.slots[0]!.id } });
@@ -75,9 +78,19 @@ test("a student sees at once that the branch called their visit off", async ({ p
   const session = page.getByRole("group", { name: /^Session with/ });
   await expect(session).toContainText("10:00");
   await expectAccessible(page);
+  const choosing = await open(await people.student(counsellor), "/visits");
+  await chooseSlot(choosing, visit, "11:00");
+  const desk = await open(counsellor, "/staff/events", DESK);
+  await rowOf(desk, visit.date).click();
 
   await counsellor.call(cancelVisit, { params: { id: visit.id } });
   await expect(session).toContainText("The branch called this visit off");
+  await expect(choosing.getByRole("dialog")).toContainText("Cancelled");
+  await expect(desk.getByRole("dialog")).toContainText(
+    `Cancelled10:00 · ${student.profile.full_name}+91 98765 0`,
+  );
+  await expect(desk.getByRole("button", { name: "Edit" })).toBeHidden();
+  await expectAccessible(desk);
 });
 
 test("staff publish a visit, see who booked, and cannot edit a booking away", async ({
@@ -101,7 +114,13 @@ test("staff publish a visit, see who booked, and cannot edit a booking away", as
     .first()
     .click();
   await desk.getByLabel("Date", { exact: true }).fill(date);
+  await desk.getByLabel("Last slot ends").fill("22:30");
+  await desk.getByLabel("Minutes per slot").fill("5");
+  await desk.getByRole("button", { name: "Publish" }).click();
+  await expect(desk.getByText("That makes 150 slots")).toBeVisible();
   await desk.getByLabel("Last slot ends").fill("11:00");
+  await expect(desk.getByText("That makes 150 slots")).toBeHidden();
+  await desk.getByLabel("Minutes per slot").fill("20");
   await expect(desk.getByText("Makes 3 slots")).toBeVisible();
   await desk.getByRole("button", { name: "Publish" }).click();
   await expect(rowOf(desk, date)).toContainText("0 of 3 booked");
@@ -128,4 +147,54 @@ test("staff publish a visit, see who booked, and cannot edit a booking away", as
     .getByRole("button", { name: "Cancel visit" })
     .click();
   await expect(phone.getByRole("group", { name: /^Session with/ })).toContainText("Cancelled");
+});
+
+test("new hours keep a colleague's new date, and their new hours are shown first", async ({
+  people,
+  open,
+}) => {
+  const counsellor = await people.counsellor();
+  const { id, date } = await sampleVisit(counsellor, daysAhead(DATES.shared));
+  const desk = await open(counsellor, "/staff/events", DESK);
+  await rowOf(desk, date).click();
+  await desk.getByRole("button", { name: "Edit" }).click();
+  await desk.getByLabel("Last slot ends").fill("11:00");
+
+  const body = { date: daysAhead(DATES.shared + 1), end: "13:00" };
+  await counsellor.call(editVisit, { params: { id }, body });
+  await desk.getByRole("button", { name: "Save" }).click();
+  await expect(desk.getByText("This has just changed to “13:00”")).toBeVisible();
+  await desk.getByRole("button", { name: "Save" }).click();
+  await expect(desk.getByText("Free: 10:00, 10:30", { exact: true })).toBeVisible();
+  await desk.keyboard.press("Escape");
+  await expect(rowOf(desk, body.date)).toContainText("0 of 2 booked");
+});
+
+test("others' bookings cost nothing while Home shows, and are there on return", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const { date, slots } = await sampleVisit(counsellor, daysAhead(DATES.idle));
+  const rival = await people.student(counsellor);
+  await student.call(bookSlot, {
+    params: { id: (await sampleVisit(counsellor, daysAhead(DATES.idle + 1))).slots[0]!.id },
+  });
+  const page = await open(student, "/more");
+  await page.getByRole("link", { name: "University visits" }).click();
+  await expect(rowOf(page, date)).toContainText("4 slots free");
+  await page.getByText("Home", { exact: true }).click();
+  await expect(page.getByText(/^One-on-one · /)).toBeVisible();
+
+  const asked: string[] = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await rival.call(bookSlot, { params: { id: slots[0]!.id } });
+  // Reconnecting asks what has changed, as each minute does.
+  await goOffline(page);
+  await Promise.all([page.waitForResponse("**/api/changes*"), goOnline(page)]);
+  await page.waitForTimeout(500);
+  expect(asked).not.toContain("/api/visits");
+
+  await page.getByText("More", { exact: true }).last().click();
+  await expect(rowOf(page, date)).toContainText("3 slots free");
 });

@@ -2,6 +2,7 @@ import type { Batch } from "@overseas/domain/batches/batch";
 import { listBatches } from "@overseas/domain/batches/endpoints";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import type { EventKind } from "@/features/branch-events/use-event-list";
 import { useEndpointQuery } from "@/session/use-endpoint-query";
 
@@ -23,8 +24,6 @@ export function useMyBatches(): UseQueryResult<Batch[]> {
     batchKeys.mine,
     listBatches,
     { query: { mine: "true" } },
-    { select: ({ items }) => items },
+    { select: ({ items }) => items, subscribed: useIsFocused() },
   );
 }
-
-export const useBatches: (query: { mine: "true" }) => UseQueryResult<Batch[]> = useMyBatches;

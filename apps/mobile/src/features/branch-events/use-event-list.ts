@@ -9,6 +9,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useAccount } from "@/session/use-account";
 import { daysFromToday } from "@/ui/format-date";
@@ -76,7 +77,8 @@ export function useEventList<Item extends { id: string }, Filter extends EventFi
   const { api, queryClient } = useAccount();
   const isOnline = useIsOnline();
   const now = useNow();
-  const query = useInfiniteQuery(pagesQuery(api, kind, filter));
+  // Every booking anywhere outdates a list, so one that is out of sight waits until it is shown.
+  const query = useInfiniteQuery({ ...pagesQuery(api, kind, filter), subscribed: useIsFocused() });
   const loaded = useSteady(query.data, JSON.stringify(filter));
   if (loaded || isOnline) return { query, items: loaded };
 

@@ -6,7 +6,7 @@ import type { Visit } from "@overseas/domain/visits/visit";
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { addMinutes } from "date-fns/addMinutes";
 import type { EventKind } from "@/features/branch-events/use-event-list";
-import { useNow as useServerNow } from "@/ui/use-now";
+import { useServerNow } from "@/session/server-clock";
 import { useApi } from "@/session/use-api";
 import { useProfile } from "@/session/use-profile";
 import { useSteady } from "@/ui/use-steady";
@@ -52,5 +52,3 @@ export function useNextSessions(): Session[] {
   const next = sessions.findIndex(({ visit }) => visit.status === "scheduled");
   return next === -1 ? sessions : sessions.slice(0, next + 1);
 }
-
-export const useVisits: (query: { mine: "true" }) => UseQueryResult<Visit[]> = useMyVisits;

@@ -10,7 +10,7 @@ import { EventListView } from "@/features/branch-events/event-list-view";
 import { OwnEventsSection } from "@/features/branch-events/own-events-section";
 import { useEventList, useSaveUnfiltered } from "@/features/branch-events/use-event-list";
 import { useSeen } from "@/features/notices/use-seen";
-import { useNow as useServerNow } from "@/ui/use-now";
+import { useServerNow } from "@/session/server-clock";
 import { useProfile } from "@/session/use-profile";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from "react";
 import { toast } from "sonner-native";
 import { slotTime } from "../slot-words";
 import { CancelledTag } from "@/features/branch-events/cancelled-tag";
-import { useNow as useServerNow } from "@/ui/use-now";
+import { useServerNow } from "@/session/server-clock";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 import { formatWeekday } from "@/ui/format-date";
 import { RowGroup } from "@/ui/row-group";
