@@ -45,12 +45,15 @@ test("a blank in a query or a form means left out", async () => {
 test("an id of any UUID version is looked up, or kept", async () => {
   const id = "00000000-0000-0000-0000-000000000001";
   expect((await student.attempt(getApplication, { params: { id } })).status).toBe(404);
-  expect((await student.call(startApplication, { body: { ...draft, id } })).id).toBe(id);
+  expect(
+    (await student.call(startApplication, { body: { ...draft, id, course: "MSc Geology" } })).id,
+  ).toBe(id);
 });
 
 test("an id in upper case is the same id", async () => {
   await counsellor.call(updateProfile, { body: { branch_id: counsellor.branch_id.toUpperCase() } });
-  const params = { id: (await student.call(startApplication, { body: draft })).id };
+  const another = { ...draft, course: "MSc Hydrology" };
+  const params = { id: (await student.call(startApplication, { body: another })).id };
   await counsellor.call(moveApplication, {
     params,
     body: { from_status: "draft", to_status: "submitted" },

@@ -179,6 +179,26 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
     expect((await read()).last_seq).toBe(1);
   });
 
+  test.each(["send-messages", "raise-marks", "message-pages"])(
+    "%s finds every row by its key, though the tables are small",
+    async (name) => {
+      const { student, say, mark, read } = await conversation(server);
+      const express = vi.spyOn(platform.pool, "queryExpress");
+      onTestFinished(() => express.mockRestore());
+      await Promise.all([say(student), mark(student, {}), read()]);
+      const [{ text }] = express.mock.calls.find(([statement]) => statement.name === name);
+
+      await rowsOf("analyze");
+      const { rows } = await platform.pool.queryExpress({
+        text: `explain ${text}`,
+        values: ["[]"],
+      });
+      const plan = rows.map((row) => row["QUERY PLAN"]).join("\n");
+      expect(plan).toContain("Index Cond");
+      expect(plan).not.toMatch(/Seq Scan|Index (Only )?Scan.*\n(?! *Index Cond)/);
+    },
+  );
+
   test("a send that waits for a hand-over falls after it", async () => {
     const { student, counsellor, params, say } = await conversation(server);
     const [successor, socket] = [await server.counsellor(), await counsellor.listen()];

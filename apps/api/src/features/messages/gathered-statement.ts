@@ -32,11 +32,16 @@ export function gatheredStatement<Fields extends object, Row extends object>(
   write: (allowed: string) => string,
 ): ThreadStatement<Fields, Row> {
   const columns = Object.entries<string>(fieldTypes).map((column) => column.join(" "));
+  // The limit keeps the planner from walking every profile in search of those asked for.
   const text = write(`json_to_recordset($1::text::json) as asked(
       place int, student_id uuid, actor_id uuid, unconfirmed_session_id uuid, ${columns.join(", ")}
     )
-    join profiles on profiles.id = asked.student_id and ${reachableAs("asked.actor_id")}
-      and ${isConfirmed("asked.unconfirmed_session_id")}`);
+    cross join lateral (
+      select * from profiles
+      where id = asked.student_id and ${reachableAs("asked.actor_id")}
+        and ${isConfirmed("asked.unconfirmed_session_id")}
+      limit 1
+    ) profiles`);
 
   async function ask(query: Pool["query"], requests: ThreadRequest[]): Promise<Row[]> {
     const values = [JSON.stringify(requests.map((request, place) => ({ place, ...request })))];
