@@ -109,6 +109,8 @@ export const takeBackMove = endpoint({
     id: clientIdField,
     move_id: idField,
     reason: requiredText(MAX_NOTE_LENGTH, "Say why you are taking this move back"),
+    /** Those that were withdrawn with an acceptance and are to be open again, all or nothing. */
+    reopen_ids: z.array(idField).max(MAX_APPLICATIONS).optional(),
   }),
   response: applicationSchema,
 });

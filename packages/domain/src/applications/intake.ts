@@ -19,9 +19,12 @@ const SEASONS = new Map([
   ["summer", { name: "Summer", month: 5 }],
   ["fall", { name: "Fall", month: 9 }],
   ["autumn", { name: "Fall", month: 9 }],
+  ["michaelmas", { name: "Michaelmas", month: 10 }],
+  ["wintersemester", { name: "Wintersemester", month: 10 }],
+  ["sommersemester", { name: "Sommersemester", month: 4 }],
 ]);
 const TERM_NAMES = ["Semester", "Term", "Trimester", "Quarter", "Session"];
-const ORDINALS = [/\b(1st|first|one)\b/, /\b(2nd|second|two)\b/, /\b(3rd|third|three)\b/];
+const ORDINALS = [/\b(1st|first|one|i)\b/, /\b(2nd|second|two|ii)\b/, /\b(3rd|third|three|iii)\b/];
 /** The month in which each numbered term usually starts, where terms go by number. */
 const TERM_MONTHS = [2, 7, 10, 11];
 const MAX_YEARS_AHEAD = 6;

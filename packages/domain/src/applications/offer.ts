@@ -80,6 +80,16 @@ export function pendingChoice({ status, offer }: Standing): Choice | null {
   return status === "offer_received" ? (offer?.choice ?? null) : null;
 }
 
+/** The choice that this step puts before the counsellor, if it is the reply and they have yet to act. */
+export function choiceToConfirm(step: Step, application: Standing): Choice | null {
+  return step.kind === "reply" && step.state === "claimed" ? pendingChoice(application) : null;
+}
+
+/** The reply to a declined offer that the counsellor keeps as a spare. It is theirs now, with its date. */
+export function isSpareReply(step: Step, application: Standing): boolean {
+  return step.kind === "reply" && step.state === "open" && pendingChoice(application) === "decline";
+}
+
 interface WithSteps {
   steps: readonly Step[];
 }

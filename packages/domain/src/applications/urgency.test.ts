@@ -110,4 +110,9 @@ describe("an offer", () => {
       { group: "to_confirm", step: { kind: "reply" } },
     ]);
   });
+
+  test("once declined still tells the counsellor of a deposit that was reported paid", () => {
+    const paid = { ...deposit, state: "claimed" };
+    expect(agendaGroup(paid, offerWith("decline"), moment, "counsellor")).toBe("soon");
+  });
 });

@@ -26,13 +26,10 @@ export function awaitsChoice(step: Step, application: Standing): boolean {
   return step.kind === "deposit" && step.state === "open" && isUndecided(application);
 }
 
-/** A declined offer asks nothing more of the student. Its reply stays, to tell the counsellor. */
-function isSetAside(step: Step, application: Standing): boolean {
+/** A declined offer asks nothing more of the student. What they have claimed is still to be confirmed. */
+export function isSetAside(step: Step, application: Standing): boolean {
   return (
-    pendingChoice(application) === "decline" &&
-    isUnfinished(step) &&
-    step.owner === "student" &&
-    step.kind !== "reply"
+    step.owner === "student" && step.state === "open" && pendingChoice(application) === "decline"
   );
 }
 

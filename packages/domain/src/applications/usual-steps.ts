@@ -20,14 +20,26 @@ export const USUAL_STEPS: Partial<Record<Status, UsualStep>> = {
   visa_filed: { kind: "task", text: "A decision on the visa", owner: "visa_office" },
 };
 
-/** What comes of finishing a status's usual step by hand, so that the application stays on the Due list. */
-export const FOLLOWING_STEPS: Partial<Record<Status, UsualStep>> = {
-  offer_accepted: { kind: "task", text: "File the visa", owner: "counsellor" },
-};
+const FILE_THE_VISA: UsualStep = { kind: "task", text: "File the visa", owner: "counsellor" };
+
+interface AtStatus {
+  status: Status;
+  steps: readonly Step[];
+}
+
+/** The step that keeps an application on the Due list once `finished` is done or dropped by hand. */
+export function stepAfter({ status, steps }: AtStatus, finished: Step): UsualStep | undefined {
+  const own = steps.filter(({ usual_for }) => usual_for === status);
+  const last = status === "offer_accepted" ? FILE_THE_VISA : USUAL_STEPS[status];
+  // In the first release, a counsellor's own step took the place of the usual one.
+  if (own.length === 0) return last;
+  const leavesFiling = finished.usual_for === "offer_accepted" && finished.owner !== "counsellor";
+  return leavesFiling && !own.some(isUnfinished) ? last : undefined;
+}
 
 /** A move forward finishes the usual step of the status that it leaves. Closing drops every step. */
 export function settledBy(
-  { status, steps }: { status: Status; steps: readonly Step[] },
+  { status, steps }: AtStatus,
   to: Status,
 ): { steps: Step[]; state: "done" | "dropped" } {
   const unfinished = steps.filter(isUnfinished);

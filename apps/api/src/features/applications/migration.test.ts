@@ -11,6 +11,7 @@ import { createScratchDatabase, postgresUrl } from "../../testing/scratch-databa
 import { testConfig } from "../../testing/test-config.ts";
 import { loadApplication } from "./load-applications.ts";
 import { takeBack } from "./moves.ts";
+import { changeStep } from "./steps.ts";
 import { FirstFormatApplication } from "./testing/first-format-application.ts";
 import { unfinished } from "./testing/sample-case.ts";
 
@@ -95,6 +96,7 @@ const CASES = {
 };
 const story = oldOffer().claim().set(MARKSHEET).claim().move("withdrawn");
 const offerTakenBack = oldOffer().takeBack().move("refused");
+const replacedWait = old("submitted").set(MARKSHEET).claim();
 
 const scratch = postgresUrl ? await createScratchDatabase() : undefined;
 const config = testConfig({ DATABASE_URL: scratch?.url });
@@ -124,6 +126,7 @@ for (const statement of [
 for (const application of [
   story,
   offerTakenBack,
+  replacedWait,
   ...Object.values(CASES).map(([stored]) => stored),
 ]) {
   await insert("applications", [{ ...application.row, institute_id: institute }]);
@@ -166,4 +169,11 @@ test("the timeline keeps every line, and no invented date", async () => {
 test("an application has an offer if the move that brought one still stands", async () => {
   expect((await load(story)).offer).toMatchObject({ reference: null, choice: null });
   expect((await load(offerTakenBack)).offer).toBeNull();
+});
+
+test("an application whose usual step had been replaced gets it back once the other is done", async () => {
+  const { next_step } = await load(replacedWait);
+  const author = { id: counsellor, role: "counsellor" };
+  const confirmed = await changeStep(platform, author, next_step.id, { state: "done" });
+  expect(unfinished(confirmed)).toMatchObject([{ usual_for: "submitted", due_on: null }]);
 });

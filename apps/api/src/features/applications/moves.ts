@@ -1,9 +1,8 @@
 import type { Application, StatusEvent } from "@overseas/domain/applications/application";
 import type { moveApplication, takeBackMove } from "@overseas/domain/applications/endpoints";
-import { standingMoves } from "@overseas/domain/applications/history";
+import { standingMoves, withdrawalWith } from "@overseas/domain/applications/history";
 import { offerTerms } from "@overseas/domain/applications/offer";
 import { isFinal, movesFrom } from "@overseas/domain/applications/status";
-import { isUnfinished } from "@overseas/domain/applications/step";
 import { settledBy } from "@overseas/domain/applications/usual-steps";
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import type { Db } from "../../platform/database.ts";
@@ -17,6 +16,7 @@ import { Revision } from "./revision.ts";
 import type { Author } from "./revision.ts";
 
 type Move = BodyOf<typeof moveApplication>;
+type TakeBack = BodyOf<typeof takeBackMove>;
 
 /** Settles the steps that the move makes pointless, and brings those of the new status. */
 export async function applyMove(
@@ -36,23 +36,35 @@ export async function applyMove(
   }
 }
 
-async function withdrawOthers(tx: Db, accepted: Revision, ids: string[]): Promise<Revision[]> {
-  const { application, author, moment } = accepted;
-  if (ids.length > 0 && application.status !== "offer_accepted") {
-    throw badFields({ withdraw_ids: "Others can be withdrawn only while accepting an offer" });
-  }
-  if (ids.includes(application.id)) {
-    throw badFields({ withdraw_ids: "The offer that you accept cannot also be withdrawn" });
-  }
+/** Revisions of the same student's other applications, to commit with this one. */
+async function reviseOthers(
+  tx: Db,
+  { application, author, moment }: Revision,
+  ids: string[],
+  revise: (other: Revision) => Promise<void>,
+): Promise<Revision[]> {
   const revisions: Revision[] = [];
   for (const id of new Set(ids)) {
     const other = await loadApplication(tx, moment, application.student_id, id);
-    if (isFinal(other.status)) throw stale();
     const revision = new Revision(other, author, moment);
-    await applyMove(tx, revision, { to_status: "withdrawn" });
+    await revise(revision);
     revisions.push(revision);
   }
   return revisions;
+}
+
+function withdrawOthers(tx: Db, accepted: Revision, ids: string[]): Promise<Revision[]> {
+  const { id, status } = accepted.application;
+  if (ids.length > 0 && status !== "offer_accepted") {
+    throw badFields({ withdraw_ids: "Others can be withdrawn only while accepting an offer" });
+  }
+  if (ids.includes(id)) {
+    throw badFields({ withdraw_ids: "The offer that you accept cannot also be withdrawn" });
+  }
+  return reviseOthers(tx, accepted, ids, (other) => {
+    if (isFinal(other.application.status)) throw stale();
+    return applyMove(tx, other, { to_status: "withdrawn" });
+  });
 }
 
 export function moveStatus(
@@ -81,10 +93,9 @@ export function moveStatus(
 function dropWhatItBrought(revision: Revision, { to_status }: StatusEvent): void {
   const { application } = revision;
   const broughtOffer = to_status === "offer_received";
-  const brought = application.steps.filter((step) =>
-    broughtOffer
-      ? step.kind !== "task" && step.state !== "dropped"
-      : step.usual_for === to_status && isUnfinished(step),
+  const brought = application.steps.filter(
+    ({ state, kind, usual_for }) =>
+      state !== "dropped" && (broughtOffer ? kind !== "task" : usual_for === to_status),
   );
   for (const step of brought) revision.changeStep(step, revision.entering("dropped"));
   if (broughtOffer) application.offer = null;
@@ -100,25 +111,33 @@ function reopenWhatItSettled(revision: Revision, { detail }: StatusEvent): void 
   }
 }
 
+async function undoMove(
+  tx: Db,
+  revision: Revision,
+  move: StatusEvent | undefined,
+  { id, reason }: Pick<TakeBack, "id" | "reason">,
+): Promise<void> {
+  if (!move?.from_status) throw stale();
+  if (isFinal(move.to_status)) await refuseTwin(tx, revision.application, move.at);
+
+  dropWhatItBrought(revision, move);
+  reopenWhatItSettled(revision, move);
+  const detail = { undoes_id: move.id };
+  revision.record({ id, kind: "taken_back", to_status: move.from_status, note: reason, detail });
+}
+
 export function takeBack(
   platform: Platform,
   author: Author,
   id: string,
-  { id: eventId, move_id, reason }: BodyOf<typeof takeBackMove>,
+  { id: eventId, move_id, reason, reopen_ids }: TakeBack,
 ): Promise<Application> {
   return recordChange(platform, author, { id, eventId }, async (revision, tx) => {
     const move = standingMoves(revision.application.events).at(-1);
-    if (move?.id !== move_id || !move.from_status) throw stale();
-    if (isFinal(move.to_status)) await refuseTwin(tx, revision.application, move.at);
-
-    dropWhatItBrought(revision, move);
-    reopenWhatItSettled(revision, move);
-    revision.record({
-      id: eventId,
-      kind: "taken_back",
-      to_status: move.from_status,
-      note: reason,
-      detail: { undoes_id: move_id },
-    });
+    if (move?.id !== move_id) throw stale();
+    await undoMove(tx, revision, move, { id: eventId, reason });
+    return reviseOthers(tx, revision, reopen_ids ?? [], (other) =>
+      undoMove(tx, other, withdrawalWith(move, other.application), { reason }),
+    );
   });
 }

@@ -3,9 +3,11 @@ import {
   chooseOffer,
   editOffer,
   editStep,
+  listApplications,
   moveApplication,
   refileApplication,
 } from "@overseas/domain/applications/endpoints";
+import { holdersOfOffer } from "@overseas/domain/applications/history";
 import { conditionsOf, offerTerms, unmetBeforeVisa } from "@overseas/domain/applications/offer";
 import { STATUS_PATH } from "@overseas/domain/applications/status";
 import { describe, expect, test } from "vitest";
@@ -75,6 +77,16 @@ describe("terms", () => {
     expect(unfinished(waived).map(({ kind }) => kind)).not.toContain("deposit");
   });
 
+  test("leave a deposit with neither sum nor date alone when another term is corrected", async () => {
+    const { counsellor, params, application } = await sampleCase(server, "offer_received", {
+      offer: { deposit_by: TERMS.deposit_by },
+    });
+    const deposit = application.steps.at(-1);
+    await counsellor.call(editStep, { params: { id: deposit.id }, body: { due_on: null } });
+    const corrected = await counsellor.call(editOffer, { params, body: { reference: "NF-1" } });
+    expect(unfinished(corrected).at(-1).id).toBe(deposit.id);
+  });
+
   test("go when the move is taken back, met conditions too, and do not haunt the next offer", async () => {
     const { student, counsellor, application, params, move, takeBack } = await offerCase();
     await counsellor.call(editStep, {
@@ -133,6 +145,20 @@ describe("a choice", () => {
     },
   );
 
+  test("to decline keeps its reply date before a counsellor who holds the offer as a spare", async () => {
+    const { student, counsellor, params } = await offerCase();
+    const { next_step } = await student.call(chooseOffer, { params, body: { choice: "decline" } });
+    const reply = { id: next_step.id, due_on: TERMS.reply_by };
+    const body = { owner: "counsellor" };
+    expect(await counsellor.call(editStep, { params: { id: reply.id }, body })).toMatchObject({
+      offer: { choice: "decline" },
+      next_step: { ...reply, owner: "counsellor", state: "open" },
+    });
+    expect(await student.call(chooseOffer, { params, body: { choice: null } })).toMatchObject({
+      next_step: { ...reply, owner: "student", state: "open" },
+    });
+  });
+
   test("is cleared when the counsellor sends the reply back", async () => {
     const { student, counsellor, params } = await sampleCase(server, "offer_received");
     const { next_step } = await student.call(chooseOffer, { params, body: { choice: "accept" } });
@@ -156,6 +182,20 @@ describe("accepting one offer", () => {
       .toMatchObject([{ payload: pair.params }]);
   });
 
+  test("can be taken back with its withdrawals, whose dates return, but with no other", async () => {
+    const pair = await offerCase();
+    const earlier = await sampleCase(server, "withdrawn", { pair });
+    const ticked = await sampleCase(server, "offer_received", { pair, offer: OFFER });
+    await pair.move("offer_accepted", { withdraw_ids: [ticked.params.id] });
+    await expect(pair.takeBack([ticked.params.id, earlier.params.id])).rejects.toThrow("gave 409");
+    expect((await ticked.reload()).status).toBe("withdrawn");
+
+    await pair.takeBack([ticked.params.id]);
+    for (const { application, reload } of [pair, ticked]) {
+      expect(unfinished(await reload())).toEqual(unfinished(application));
+    }
+  });
+
   test("changes nothing if one of the others cannot be withdrawn", async () => {
     const pair = await offerCase();
     const { counsellor } = pair;
@@ -168,7 +208,7 @@ describe("accepting one offer", () => {
       [closed, "409"],
       [classmates, "404"],
       [pair, "400"],
-    ]) {
+    ] as const) {
       const withdraw_ids = [ticked.params.id, params.id];
       await expect(pair.move("offer_accepted", { withdraw_ids })).rejects.toThrow(`gave ${status}`);
     }
@@ -192,6 +232,8 @@ test("a refused visa is refiled once, linked, with its offer and what was paid a
     previous_application_id: params.id,
     offer: application.offer,
   });
+  const all = (await student.call(listApplications)).items;
+  expect(holdersOfOffer(refiled, all)).toEqual([refiled.id, params.id]);
   expect(refiled.events.map(({ to_status }) => to_status)).toEqual(STATUS_PATH.slice(0, 5));
   expect(unfinished(refiled)).toMatchObject([...OFFER.conditions, { owner: "visa_office" }]);
   expect(await counsellor.call(refileApplication, { params, body })).toEqual(refiled);

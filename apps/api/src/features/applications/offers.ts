@@ -38,12 +38,15 @@ function replyStep(revision: Revision): Step {
 
 /** A deposit is a step as soon as its sum or its date is known, unless the sum is nothing. */
 function matchDepositStep(revision: Revision, before: OfferTerms, terms: OfferTerms): void {
+  const { deposit, deposit_by: due_on } = terms;
   const step = offerStep(revision.application, "deposit");
-  const isAsked = terms.deposit === null ? terms.deposit_by !== null : terms.deposit > 0;
+  const hasChanged = deposit !== before.deposit || due_on !== before.deposit_by;
+  const isAsked = deposit === null ? due_on !== null : deposit > 0;
   const wasReworded = step && step.text !== depositWords(before);
-  const fields = { text: wasReworded ? step.text : depositWords(terms), due_on: terms.deposit_by };
-  if (step) revision.changeStep(step, isAsked ? fields : revision.entering("dropped"));
-  else if (isAsked && (terms.deposit !== before.deposit || terms.deposit_by)) {
+  const fields = { text: wasReworded ? step.text : depositWords(terms), due_on };
+  if (step) {
+    revision.changeStep(step, hasChanged && !isAsked ? revision.entering("dropped") : fields);
+  } else if (hasChanged && isAsked) {
     revision.addStep({ kind: "deposit", owner: "student", ...fields });
   }
 }
@@ -149,7 +152,8 @@ export function setChoice(
     }
     if (application.offer.choice === choice) return;
     application.offer = { ...application.offer, choice };
-    revision.changeStep(replyStep(revision), revision.entering(choice ? "claimed" : "open"));
+    const answered = revision.entering(choice ? "claimed" : "open");
+    revision.changeStep(replyStep(revision), { ...answered, owner: "student" });
     revision.record({ kind: "choice_changed", detail: { choice } });
   });
 }

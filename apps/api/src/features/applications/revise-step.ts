@@ -3,7 +3,7 @@ import type { editStep } from "@overseas/domain/applications/endpoints";
 import { MAX_CONDITIONS, MAX_UNFINISHED_STEPS } from "@overseas/domain/applications/limits";
 import { isUnfinished } from "@overseas/domain/applications/step";
 import type { Step } from "@overseas/domain/applications/step";
-import { FOLLOWING_STEPS } from "@overseas/domain/applications/usual-steps";
+import { stepAfter } from "@overseas/domain/applications/usual-steps";
 import { editBetween } from "@overseas/domain/contract/edit";
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { badFields, conflict } from "../../platform/refusal.ts";
@@ -70,12 +70,18 @@ export function addToTimeline(revision: Revision, step: Step): void {
   revision.record({ id: step.id, kind: "step_set", detail: { step: summary(step) } });
 }
 
-function addFollowingStep(revision: Revision, finished: Step): void {
-  const { status, steps } = revision.application;
-  const following = FOLLOWING_STEPS[status];
-  if (!following || following.owner === finished.owner) return;
-  if (steps.some((step) => step.usual_for === status && isUnfinished(step))) return;
-  addToTimeline(revision, revision.addStep({ ...following, usual_for: status }));
+function addStepAfter(revision: Revision, finished: Step): void {
+  const { application } = revision;
+  const next = stepAfter(application, finished);
+  if (next) addToTimeline(revision, revision.addStep({ ...next, usual_for: application.status }));
+}
+
+/** A reply that is asked of the student again has not been given. Returns what the timeline adds. */
+function undoChoice({ application }: Revision, step: Step): StatusEvent["detail"] {
+  const isAskedAgain = step.kind === "reply" && step.state === "open" && step.owner === "student";
+  if (!isAskedAgain || !application.offer?.choice) return {};
+  application.offer = { ...application.offer, choice: null };
+  return { choice: null };
 }
 
 export function setState(
@@ -93,14 +99,9 @@ export function setState(
   const returned_reason = kind === "step_returned" ? note : null;
   const changed = revision.changeStep(step, { ...revision.entering(state), returned_reason });
   if (!isUnfinished(step)) requirePlace(application, changed);
-  const detail: StatusEvent["detail"] = { step: summary(changed) };
-  // A reply that is open again has not been given.
-  if (step.kind === "reply" && state === "open" && application.offer?.choice) {
-    application.offer = { ...application.offer, choice: null };
-    detail.choice = null;
-  }
+  const detail = { step: summary(changed), ...undoChoice(revision, changed) };
   revision.record({ kind, note, detail });
-  if (state === "done" && step.usual_for) addFollowingStep(revision, step);
+  if (!isUnfinished(changed)) addStepAfter(revision, changed);
   return changed;
 }
 
@@ -115,11 +116,13 @@ export function setFields(
   if (!isUnfinished(step)) throw conflict("finished", "This step is finished. Reopen it first");
   refuseTimeWithoutDate({ due_on: step.due_on, ...changes });
 
-  // A new owner starts afresh, except that a student's choice stays with the counsellor.
-  const isChoice = step.kind === "reply" && step.state === "claimed";
-  const afresh = changes.owner && !isChoice ? revision.entering("open") : {};
+  const afresh = changes.owner && revision.entering("open");
   const changed = revision.changeStep(step, { ...changes, ...afresh });
-  const detail = { step: summary(changed), step_before: summary(step) };
+  const detail = {
+    step: summary(changed),
+    step_before: summary(step),
+    ...undoChoice(revision, changed),
+  };
   revision.record({ kind: "step_changed", note, detail });
   return changed;
 }

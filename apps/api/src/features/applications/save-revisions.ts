@@ -57,7 +57,8 @@ async function writeOffer(tx: Db, { before, application: { id, offer } }: Revisi
 
 async function write(tx: Db, revision: Revision): Promise<void> {
   const { before, application, newEvents } = revision;
-  if (!newEvents.every(fitsTimeline)) {
+  // What follows from the first event, such as the step that comes after a finished one, goes with it.
+  if (!newEvents.slice(0, 1).every(fitsTimeline)) {
     throw conflict("timeline_full", `A timeline holds at most ${MAX_EVENTS} entries`);
   }
   if (before.events.length === 0) await insertNew(tx, applications, [application]);

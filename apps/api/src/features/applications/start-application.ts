@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Application } from "@overseas/domain/applications/application";
 import type { refileApplication, startApplication } from "@overseas/domain/applications/endpoints";
-import { standingMoves } from "@overseas/domain/applications/history";
+import { hasRefusedVisa, standingMoves } from "@overseas/domain/applications/history";
 import { MAX_APPLICATIONS } from "@overseas/domain/applications/limits";
 import { offerStep, offerTerms } from "@overseas/domain/applications/offer";
-import { isFinal, isVisaRefusal, STATUS_PATH } from "@overseas/domain/applications/status";
-import type { Step } from "@overseas/domain/applications/step";
+import { isFinal, STATUS_PATH } from "@overseas/domain/applications/status";
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
 import { eq } from "drizzle-orm";
 import type { Db } from "../../platform/database.ts";
@@ -90,19 +89,14 @@ export async function enterApplication(
 }
 
 /** Gives the new application the refused one's offer, with its deposit and conditions as the refusal found them. */
-async function carryOffer(
-  tx: Db,
-  revision: Revision,
-  refused: Application,
-  dropped: Step[],
-): Promise<void> {
+async function carryOffer(tx: Db, revision: Revision, refused: Application): Promise<void> {
   await applyMove(tx, revision, { to_status: "offer_received", offer: offerTerms(refused) });
   const { application } = revision;
   // The deposit's own step comes along below, paid or not.
   const fresh = offerStep(application, "deposit");
   application.steps = application.steps.filter((step) => step !== fresh);
-  application.offer = refused.offer ?? application.offer;
 
+  const dropped = standingMoves(refused.events).at(-1)?.detail.settled ?? [];
   const carried = refused.steps
     .map((step) => dropped.find(({ id }) => id === step.id) ?? step)
     .filter(
@@ -120,8 +114,7 @@ export function refile(
   return transact(platform, async (tx) => {
     const student = await requireApplicant(tx, author, refusedId, { lock: true });
     const refused = await loadApplication(tx, currentMoment(platform), student.id, refusedId);
-    const refusal = standingMoves(refused.events).at(-1);
-    if (!refusal || !isVisaRefusal(refusal.from_status, refusal.to_status)) {
+    if (!hasRefusedVisa(refused)) {
       throw conflict("not_refused", "Only an application whose visa was refused can be refiled");
     }
 
@@ -135,7 +128,7 @@ export function refile(
     return create(platform, tx, { author, student }, choice, async (revision) => {
       if (choice.intake !== refused.intake) refuseBadIntake(choice.intake, revision.moment);
       await applyMove(tx, revision, { to_status: "submitted" });
-      await carryOffer(tx, revision, refused, refusal.detail.settled ?? []);
+      await carryOffer(tx, revision, refused);
       if (status === "visa_filed") await applyMove(tx, revision, { to_status: "offer_accepted" });
       await applyMove(tx, revision, { to_status: status, note });
     });

@@ -28,9 +28,9 @@ export async function sampleCase(
     const body = { from_status: (await reload()).status, to_status, ...rest };
     return counsellor.call(endpoints.moveApplication, { params, body });
   }
-  async function takeBack(): Promise<Application> {
+  async function takeBack(reopen_ids?: string[]): Promise<Application> {
     const move_id = standingMoves((await reload()).events).at(-1)!.id;
-    const body = { move_id, reason: "Wrong student" };
+    const body = { move_id, reason: "Wrong student", reopen_ids };
     return counsellor.call(endpoints.takeBackMove, { params, body });
   }
   async function addStep(
