@@ -1,9 +1,11 @@
 import { pdfFile } from "@overseas/api/testing/sample-files";
+import { chooseOffer } from "@overseas/domain/applications/endpoints";
 import { expect } from "@playwright/test";
 import { DESK, SMALL_PHONE } from "../harness/browser-options.ts";
 import { chooseFile } from "../harness/choose-file.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
+import { rowsOf } from "./caseload-fixture.ts";
 import { apply, button, entry, inDays, input, NEXT_YEAR, shown } from "./season-steps.ts";
 
 const offered = (pair, q, offer = {}) => apply(pair, { q, status: "offer_received", offer });
@@ -51,7 +53,7 @@ test("an offer's terms and letter reach the student as steps, and can be correct
   await expect(card).toContainText("GBP 19,500");
 });
 
-test("a half-typed reply date is an error that comes into view, not a blank", async ({
+test("a reply date is said back in words, and 31 February is an error that comes into view", async ({
   people,
   open,
 }) => {
@@ -60,8 +62,10 @@ test("a half-typed reply date is an error that comes into view, not a blank", as
   });
   const desk = await open(counsellor, deskPath, SMALL_PHONE);
   await button(desk, "Move status").click();
-  await input(desk, "Reply by").fill(`${NEXT_YEAR}-01-31`);
-  await input(desk, "Reply by").press("Backspace");
+  await input(desk, "Reply by").fill(`${NEXT_YEAR}-11-01`);
+  await expect(shown(desk, `1 Nov ${NEXT_YEAR}`)).toBeVisible();
+  // The test's browser puts the month first.
+  await input(desk, "Reply by").pressSequentially("0231");
   await input(desk, "Note").fill("Well done!");
   await button(desk, "Move to Offer received").click();
   await expect(shown(desk, "incomplete or does not exist")).toBeInViewport();
@@ -112,6 +116,47 @@ test("the student chooses and declines, and the counsellor accepts one and keeps
   // The spare offer does not hide the visa.
   await chosen.move("visa_granted");
   await expect(shown(phone, "Visa granted · 6 of 6")).toBeVisible();
+});
+
+test("a declined offer kept as a spare stays in Due with its date, and asks nothing of the student", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor, params, path } = await offered(await people.pair(), "Northfield", {
+    reply_by: inDays(1),
+    deposit: 3000,
+  });
+  await student.call(chooseOffer, { params, body: { choice: "decline" } });
+  const desk = await open(counsellor, "/staff/due", DESK);
+  const row = rowsOf(desk, "agenda", student.profile.full_name);
+  await button(row, "Keep as spare").click();
+  await expect(row).toContainText(/Tomorrow.*Move status/);
+
+  const phone = await open(student, path);
+  await expect(button(phone, /^Reply to the offer/)).toContainText("keeps it as a spare");
+  await expect(button(phone, /^Pay the/)).toBeHidden();
+});
+
+test("an acceptance is taken back with its withdrawals, and their dates return", async ({
+  people,
+  open,
+}) => {
+  const pair = await people.pair();
+  const accepted = await offered(pair, "Northfield");
+  await offered(pair, "Aldermoor", { reply_by: inDays(3) });
+  const desk = await open(pair.counsellor, accepted.deskPath, DESK);
+  const other = button(desk, /^Aldermoor/);
+  await button(desk, "Move status").click();
+  await desk.getByRole("checkbox", { name: /Aldermoor/ }).click();
+  await button(desk, "Accept and withdraw 1").click();
+  await expect(other).toContainText("Withdrawn");
+
+  await button(desk, "More actions").click();
+  await button(desk, "Take back last move").click();
+  await expect(desk.getByRole("checkbox", { name: /Reopen.*Aldermoor/ })).toBeChecked();
+  await input(desk, "Reason").fill("The wrong offer");
+  await button(desk, "Go back to Offer received").click();
+  await expect(other).toContainText(/Offer received.*In 3 days/);
 });
 
 test("five offers can be compared at 320 wide, and shared as text", async ({ people, open }) => {

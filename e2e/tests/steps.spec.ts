@@ -114,3 +114,22 @@ test("a step is re-dated without undoing a change to its words, and then dropped
   await expect(entry(desk, "Step dropped")).toBeVisible();
   expect((await stored()).steps.at(-1)).toMatchObject({ id, state: "dropped" });
 });
+
+test("a phone whose date is wrong still counts from the true day", async ({ people, open }) => {
+  const { student } = await withSteps(people, { text: "Pay the fee", due_on: inDays(1) });
+  const phone = await open(student, "/home");
+  await phone.clock.setSystemTime(inDays(-5));
+  await phone.reload();
+  await expect(toDo(phone)).toContainText("Pay the feeTomorrow");
+});
+
+test("of eleven applications, the one that a link opens has its row in view", async ({
+  people,
+  open,
+}) => {
+  const pair = await people.pair();
+  for (let count = 1; count <= 10; count++) await apply(pair, { course: `MSc ${count}` });
+  const { deskPath } = await apply(pair, { course: "MBA" });
+  const desk = await open(pair.counsellor, deskPath);
+  await expect(button(desk, /^Northfield.*MBA/)).toBeInViewport({ ratio: 1 });
+});

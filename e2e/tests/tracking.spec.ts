@@ -295,16 +295,28 @@ test("an application is entered at its status, and its refused visa is refiled w
   });
 });
 
-test("a long timeline shows its earlier entries when asked", async ({ people, open }) => {
+test("a long timeline is whole when first opened offline, and is fetched only once", async ({
+  people,
+  open,
+}) => {
   const { student, counsellor, params, path } = await apply(await people.pair());
-  for (let count = 1; count <= LISTED_EVENTS + 2; count++) {
-    await counsellor.call(addApplicationNote, { params, body: { note: `Remark ${count}.` } });
-  }
-  const phone = await open(student, path);
-  await expect(entry(phone, "Remark 3.")).toBeVisible();
-  await expect(entry(phone, "Remark 1.")).toBeHidden();
-  await button(phone, "Show 2 earlier entries").click();
-  await expect(entry(phone, "Remark 1.")).toBeVisible();
+  const remark = (note) => counsellor.call(addApplicationNote, { params, body: { note } });
+  for (let count = 1; count <= LISTED_EVENTS + 2; count++) await remark(`Remark ${count}.`);
+  const phone = await open(student, "/home", INSTALLED);
+  const isStored = (text) =>
+    phone.waitForFunction((words) => JSON.stringify(localStorage).includes(words), text);
+  await isStored("Remark 1.");
+
+  const asked: string[] = [];
+  phone.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await remark("The last word.");
+  await isStored("The last word.");
+  expect(asked).not.toContain(`/api${path}`);
+
+  await goOffline(phone);
+  await phone.goto(path);
+  await expect(entry(phone, "Remark")).toHaveCount(LISTED_EVENTS + 2);
+  await expect(entry(phone, "The last word.")).toBeVisible();
 });
 
 test("after a restart with no connection, an application and the offers show, read-only", async ({

@@ -27,7 +27,7 @@ export function newEventTrace({
 
 /** Whether each field that an edit changes already has its new value. */
 export function holdsEdit(current: object | undefined, edit: { was?: object } = {}): boolean {
-  return Object.keys(edit.was ?? {}).every((name) =>
-    isSameValue(Reflect.get(current ?? {}, name), Reflect.get(edit, name)),
-  );
+  return Object.entries(edit)
+    .filter(([name]) => Object.hasOwn(edit.was ?? {}, name))
+    .every(([name, value]) => isSameValue(Reflect.get(current ?? {}, name), value));
 }

@@ -1,7 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
-import type { Moment } from "@overseas/domain/applications/moment";
-import { pendingChoice } from "@overseas/domain/applications/offer";
-import { daysWaited } from "@overseas/domain/applications/urgency";
+import { daysSince, daysUntil, type Moment } from "@overseas/domain/applications/moment";
+import { choiceToConfirm } from "@overseas/domain/applications/offer";
+import { awaitsChoice, daysWaited } from "@overseas/domain/applications/urgency";
 import type { ApplicationBrief } from "@overseas/domain/caseload/application-brief";
 import type { StudentFilter } from "@overseas/domain/caseload/filters";
 import type { Wait } from "@overseas/domain/caseload/pressing";
@@ -33,9 +33,10 @@ function waitWords(wait: Wait, { pending_documents }: StudentSummary, { at }: Mo
 function stepWords({ group, step, application }: NamedStep, moment: Moment): string {
   const { text } = step;
   const institute = application.institute.name;
-  const choice = step.kind === "reply" && pendingChoice(application);
+  const choice = choiceToConfirm(step, application);
   if (choice) return choice === "accept" ? t`Chose ${institute}` : t`Declined ${institute}`;
   if (step.state === "claimed") return t`Confirm: ${text}`;
+  if (awaitsChoice(step, application)) return dotted(t`Deposit, if chosen`, institute);
   if (group === "quiet") {
     const wait = dayCount(daysWaited(step, moment));
     return dotted(t`Chase after ${wait}`, step.owner === "institute" ? institute : text);
@@ -49,12 +50,12 @@ export function dueTag(
   student: StudentSummary,
   { today }: Moment,
 ): { label: string; tone: Tone } | undefined {
-  const { group, step } = namedStep(student) ?? {};
+  const step = namedStep(student)?.step;
   if (!step?.due_on) return undefined;
-  const isNear = group === "overdue" || group === "soon";
-  const countdown = isNear && dueWords({ ...step, due_time: null }, today);
+  const days = daysUntil(step.due_on, { today });
+  const countdown = days <= 1 && dueWords({ ...step, due_time: null }, today);
   if (!countdown) return { label: formatDate(step.due_on), tone: "neutral" };
-  return { label: countdown, tone: group === "overdue" ? "red" : "amber" };
+  return { label: countdown, tone: days < 0 ? "red" : "amber" };
 }
 
 /** Where a student stands when nothing presses, by the application that has come furthest. */
@@ -69,7 +70,7 @@ function standingWords({ applications, pressing }: StudentSummary, moment: Momen
     status === "visa_filed" &&
     pressing?.group === "later" &&
     pressing.step.application_id === id &&
-    dayCount(daysWaited({ ...pressing.step, chased_at: null }, moment));
+    dayCount(daysSince(pressing.step.since, moment));
   return dotted(statusName(status), waited || institute.name);
 }
 

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { ApplicationSheet } from "@/features/applications/application-sheet";
 import { useApplications } from "@/features/applications/use-applications";
 import { useMoment } from "@/features/applications/use-moment";
+import { useChecklist } from "@/features/documents/use-checklist";
 import { useDocumentActionRows } from "@/features/documents/use-document-action-rows";
 import { DestinationCarousel } from "@/features/guides/destination-carousel";
 import { SinceYouWereHere } from "@/features/news/since-you-were-here";
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
   const steps = agendaOf(applications, moment, "student").filter(({ step, application }) =>
     isAskedOfStudent(step, application),
   );
+  const knowsDocuments = useChecklist(id).data !== undefined;
   const toDo = steps.length + documentRows.length;
   const leading = leadingApplication(applications);
 
@@ -66,7 +68,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       wide
       title={greeting(full_name, new Date(moment.at))}
-      subtitle={query.data && summary(toDo, leading)}
+      subtitle={query.data && knowsDocuments ? summary(toDo, leading) : undefined}
       onRefresh={query.refetch}
     >
       {toDo > 0 ? (

@@ -8,7 +8,7 @@ import { RowGroup } from "@/ui/row-group";
 import { Stack } from "@/ui/stack";
 import { ToDoStep } from "./to-do-step";
 
-/** Of the steps with no date this week, more than this many fold away. */
+/** Of the steps with no date this week, more than this many fold away. An unanswered offer never does. */
 const LATER_SHOWN = 4;
 
 type AskedStep = GroupedStep & { application: Application };
@@ -31,7 +31,9 @@ export function ToDoList({ steps, documentRows }: ToDoListProps): ReactElement |
   const [showsAll, setShowsAll] = useState(false);
   if (steps.length + documentRows.length === 0) return null;
   const later = steps.filter(({ group }) => group === "later");
-  const shown = showsAll ? later : later.slice(0, LATER_SHOWN);
+  const shown = later.filter(
+    ({ step }, place) => showsAll || place < LATER_SHOWN || step.kind === "reply",
+  );
   const folded = later.length - shown.length;
   return (
     <Stack gap="sm" role="group" aria-label={t`To do`}>

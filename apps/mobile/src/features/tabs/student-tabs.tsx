@@ -6,6 +6,7 @@ import IconMessageCircle from "@tabler/icons-react-native/IconMessageCircle";
 import IconRoute from "@tabler/icons-react-native/IconRoute";
 import type { ReactElement } from "react";
 import { hasNews } from "@/features/applications/has-news";
+import { useTimelinesAhead } from "@/features/applications/timeline/use-whole-timeline";
 import { useApplications } from "@/features/applications/use-applications";
 import { useDocumentsBadge } from "@/features/documents/use-checklist";
 import { useEligibility } from "@/features/eligibility/use-eligibility";
@@ -17,13 +18,15 @@ import { RoleTabs } from "@/ui/role-tabs";
 export function StudentTabs(): ReactElement {
   const { t } = useLingui();
   const { id } = useProfile();
-  const news = useApplications(id).data?.filter(hasNews).length;
+  const applications = useApplications(id).data;
+  const news = applications?.filter(hasNews).length;
   const toFix = useDocumentsBadge();
   const unread = useUnreadMessages();
   const unsent = useFailedAlert();
   // Loaded here, so that their screens open offline even if they were never visited.
   useEligibility();
   useShortlist(id);
+  useTimelinesAhead(applications);
   return (
     <RoleTabs
       tabs={[

@@ -39,7 +39,7 @@ export function ActionSheet({ sheet, all, letters, onFollowed, ...props }: Props
     case "terms":
       return <TermsSheet {...props} />;
     case "take_back":
-      return <TakeBackSheet {...props} />;
+      return <TakeBackSheet {...props} all={all} />;
     case "details":
       return <ApplicationSheet {...forStudent} editing={application} />;
     case "again":

@@ -1,9 +1,9 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import { standingMoves } from "@overseas/domain/applications/history";
-import type { Moment } from "@overseas/domain/applications/moment";
+import { daysSince, type Moment } from "@overseas/domain/applications/moment";
 import type { Step } from "@overseas/domain/applications/step";
-import { agendaOf, daysWaited } from "@overseas/domain/applications/urgency";
+import { agendaOf, awaitsChoice } from "@overseas/domain/applications/urgency";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Flag } from "@/ui/flag";
@@ -23,6 +23,7 @@ function whatIsNext(step: Step, application: Application): string {
   const { text, owner, state, usual_for } = step;
   const choice = step.kind === "reply" ? choiceName(application) : undefined;
   if (state === "claimed") return choice ?? t`Confirm: ${text}`;
+  if (awaitsChoice(step, application)) return t`Deposit, if chosen`;
   if (usual_for && owner === "institute") return t`With the institute`;
   return usual_for && owner === "visa_office" ? t`With the visa office` : text;
 }
@@ -30,7 +31,7 @@ function whatIsNext(step: Step, application: Application): string {
 /** The step's date, or how long it has waited, or with no step the day of the last move. */
 function when(step: Step | undefined, { events }: Application, moment: Moment): string {
   if (step && !step.due_on) {
-    return plural(daysWaited(step, moment), {
+    return plural(daysSince(step.since, moment), {
       0: "since today",
       one: "for # day",
       other: "for # days",
@@ -107,5 +108,5 @@ const styles = StyleSheet.create({
   course: { flex: 14 },
   next: { flex: 10 },
   status: { minWidth: 176 },
-  when: { minWidth: 96, alignItems: "flex-end" },
+  when: { minWidth: 104, alignItems: "flex-end" },
 });

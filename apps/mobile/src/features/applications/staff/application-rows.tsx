@@ -1,13 +1,13 @@
 import type { Application } from "@overseas/domain/applications/application";
-import type { ReactElement } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { ScrollView, type ScrollViewInstance } from "react-native";
 import { RowGroup } from "@/ui/row-group";
 import { radius } from "@/ui/tokens";
 import { ApplicationRow } from "../application-row";
 import { ApplicationLine } from "./application-line";
 
-/** More rows than this scroll among themselves, so that the open application starts on screen. */
-const ALWAYS_SHOWN = 6;
+/** More rows than this scroll among themselves, so that the open application starts on screen. The half says so. */
+const ROWS_IN_VIEW = 6.5;
 
 interface ApplicationRowsProps {
   all: Application[];
@@ -22,7 +22,19 @@ export function ApplicationRows({
   isDesk,
   onShow,
 }: ApplicationRowsProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const scroller = useRef<ScrollViewInstance>(null);
+  const [rowHeight, setRowHeight] = useState<number>();
+
+  // One that was opened from elsewhere, such as Due, is brought into view.
+  const seenId = useRef<string>(undefined);
+  const place = all.findIndex(({ id }) => id === openId);
+  useEffect(() => {
+    if (!rowHeight || seenId.current === openId) return;
+    seenId.current = openId;
+    const rowsAbove = Math.max(0, Math.ceil(place + 2 - ROWS_IN_VIEW));
+    scroller.current?.scrollTo({ y: rowsAbove * rowHeight, animated: false });
+  }, [openId, place, rowHeight]);
+
   const Line = isDesk ? ApplicationLine : ApplicationRow;
   const rows = (
     <RowGroup>
@@ -31,14 +43,23 @@ export function ApplicationRows({
           key={application.id}
           application={application}
           selected={application.id === openId}
-          onPress={() => onShow(application.id)}
+          onPress={() => {
+            seenId.current = application.id;
+            onShow(application.id);
+          }}
         />
       ))}
     </RowGroup>
   );
-  if (all.length <= ALWAYS_SHOWN) return rows;
+  if (all.length < ROWS_IN_VIEW + 1) return rows;
   return (
-    <ScrollView nestedScrollEnabled style={{ maxHeight: height / 2, borderRadius: radius.card }}>
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      persistentScrollbar
+      onContentSizeChange={(_, height) => setRowHeight(height / all.length)}
+      style={{ maxHeight: rowHeight && rowHeight * ROWS_IN_VIEW, borderRadius: radius.card }}
+    >
       {rows}
     </ScrollView>
   );

@@ -9,6 +9,7 @@ import { confirm } from "@/ui/confirm";
 import { errorMessage } from "@/ui/error-message";
 import { FormSheet } from "@/ui/form-sheet";
 import { formatWeekday } from "@/ui/format-date";
+import { Text } from "@/ui/text";
 import { useEdit } from "@/ui/use-edit";
 import { confirmPastDates } from "../steps/confirm-past-dates";
 import { ownerName } from "../steps/step-words";
@@ -34,7 +35,7 @@ export function EditStepSheet({ application, step, onClose }: StepSheetProps): R
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: opening });
   const saveEdit = useEdit(opening, describe);
   const { edit, setState } = useStepChange(step);
-  // The student's choice lands on the reply, so it stays theirs until the status moves.
+  // The student's choice lands on the reply, so only a choice or Keep as spare changes its owner.
   const isReply = step.kind === "reply";
 
   async function drop(): Promise<void> {
@@ -63,6 +64,11 @@ export function EditStepSheet({ application, step, onClose }: StepSheetProps): R
       }}
       onClose={onClose}
     >
+      {step.usual_for && (
+        <Text variant="caption" color="muted">
+          {t`The next move finishes this step. For another task, add a step of its own.`}
+        </Text>
+      )}
       <FormProvider {...form}>
         <StepFields ownerIsFixed={isReply} />
       </FormProvider>

@@ -23,6 +23,7 @@ import type { ActionSheetProps } from "./action-sheet-props";
 import { LetterField } from "./letter-field";
 import { typedMoveSchema } from "./move-form";
 import { useMove } from "./use-move";
+import { useWithdrawalTicks } from "./use-withdrawal-ticks";
 import { WithdrawOthers } from "./withdraw-others";
 
 interface MoveSheetProps extends ActionSheetProps {
@@ -92,10 +93,7 @@ export function MoveSheet({
   }, [hasChanged, errors.root, clearErrors]);
 
   const others = inOrderStarted(all).filter(({ id, status }) => id !== seen.id && !isFinal(status));
-  const [ticks, setTicks] = useState<string[]>();
-  const withdraw_ids = others
-    .filter((other) => ticks?.includes(other.id) ?? pendingChoice(other) === "decline")
-    .map(({ id }) => id);
+  const [withdraw_ids, setTicks] = useWithdrawalTicks(others);
   const canWithdraw = chosen === "offer_accepted" && others.length > 0;
 
   return (

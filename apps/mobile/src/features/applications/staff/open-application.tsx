@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { Application } from "@overseas/domain/applications/application";
-import { standingMoves } from "@overseas/domain/applications/history";
-import { isFinal, isVisaRefusal } from "@overseas/domain/applications/status";
+import { hasRefusedVisa } from "@overseas/domain/applications/history";
+import { isFinal } from "@overseas/domain/applications/status";
 import IconArrowRight from "@tabler/icons-react-native/IconArrowRight";
 import IconRepeat from "@tabler/icons-react-native/IconRepeat";
 import { type ComponentProps, type ReactElement, useState } from "react";
@@ -11,26 +11,28 @@ import { Heading } from "@/ui/heading";
 import type { IconSource } from "@/ui/icon";
 import { RowGroup } from "@/ui/row-group";
 import { Stack } from "@/ui/stack";
+import { Text } from "@/ui/text";
 import { useIsOnline } from "@/ui/use-is-online";
 import { WrapItem } from "@/ui/wrap-item";
 import { OfferCard } from "../offers/offer-card";
 import type { OfferLetters } from "../offers/offer-letters";
 import { otherTries, OtherTryRow } from "../other-tries";
+import { courseLine } from "../status-words";
 import { Timeline } from "../timeline/timeline";
 import { ActionSheet } from "./action-sheet";
 import { MoreActionsSheet } from "./more-actions-sheet";
 import type { SheetKind } from "./sheet-kind";
 import { StaffSteps } from "./staff-steps";
 
-function mainAction({ status, events }: Application): {
+function mainAction(application: Application): {
   sheet: SheetKind;
   label: string;
   icon: IconSource;
 } {
-  if (!isFinal(status)) {
+  if (!isFinal(application.status)) {
     return { sheet: { kind: "move" }, label: t`Move status`, icon: IconArrowRight };
   }
-  return isVisaRefusal(standingMoves(events).at(-1)?.from_status ?? null, status)
+  return hasRefusedVisa(application)
     ? { sheet: { kind: "refile" }, label: t`Refile the visa`, icon: IconRepeat }
     : { sheet: { kind: "again" }, label: t`Apply again`, icon: IconRepeat };
 }
@@ -66,6 +68,9 @@ export function OpenApplication({
     style: styles.action,
   });
   const isOpen = !isFinal(application.status);
+  const hasNamesake = all.some(
+    ({ id, institute_id }) => id !== application.id && institute_id === application.institute_id,
+  );
   const { sheet: mainSheet, ...main } = mainAction(application);
 
   const offer = (
@@ -82,6 +87,11 @@ export function OpenApplication({
       <Stack row wrap gap="sm">
         <WrapItem width={240}>
           <Heading>{application.institute.name}</Heading>
+          {hasNamesake && (
+            <Text variant="caption" color="muted">
+              {courseLine(application)}
+            </Text>
+          )}
         </WrapItem>
         <Stack row wrap gap="sm" style={styles.actions}>
           {isOpen && <Button {...opens({ kind: "add_step" })} label={t`Add a step`} />}

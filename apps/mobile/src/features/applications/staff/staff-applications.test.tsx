@@ -5,7 +5,7 @@ import {
   moveApplication,
 } from "@overseas/domain/applications/endpoints";
 import { sampleStep } from "@overseas/domain/applications/testing/sample-step";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { STUDENT } from "@/session/testing/samples";
 import {
@@ -15,6 +15,7 @@ import {
   withEvent,
 } from "../testing/sample-application";
 import { StaffApplications } from "./staff-applications";
+import { useWithdrawalTicks } from "./use-withdrawal-ticks";
 
 /** Opens the first application, and gathers the writes that are sent. */
 async function openPage(first, ...others) {
@@ -79,6 +80,22 @@ test("refusing an application withdraws none of the ticked others", async () => 
   await press("Move to Application refused");
   await waitFor(() => expect(writes).toHaveLength(1));
   expect(writes[0].body.withdraw_ids).toBeUndefined();
+});
+
+test("a tick for withdrawal lapses when the student chooses that offer", async () => {
+  const other = sampleOffer({});
+  const { result, rerender } = await renderHook(useWithdrawalTicks, { initialProps: [other] });
+  await act(() => result.current[1]([other.id]));
+  expect(result.current[0]).toEqual([other.id]);
+  await rerender([{ ...other, offer: { ...other.offer, choice: "accept" } }]);
+  expect(result.current[0]).toEqual([]);
+});
+
+test("a reply claimed without a choice is answered by a move, and cannot be confirmed away", async () => {
+  const reply = sampleStep({ kind: "reply", state: "claimed", usual_for: "offer_received" });
+  await openPage(sampleOffer({}, { steps: [reply] }));
+  expect(await screen.findAllByText("Move status")).toHaveLength(2);
+  expect(screen.queryByText("Confirm")).toBeNull();
 });
 
 test.each([

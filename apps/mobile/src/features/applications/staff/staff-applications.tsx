@@ -11,6 +11,7 @@ import { Stack } from "@/ui/stack";
 import { useRoom } from "@/ui/use-room";
 import { inOrderStarted } from "../in-order-started";
 import type { OfferLetters } from "../offers/offer-letters";
+import { useTimelinesAhead } from "../timeline/use-whole-timeline";
 import { useApplications } from "../use-applications";
 import { useMoment } from "../use-moment";
 import { ApplicationRows } from "./application-rows";
@@ -38,6 +39,7 @@ export function StaffApplications({
   const moment = useMoment();
   const room = useRoom();
   const query = useApplications(studentId);
+  useTimelinesAhead(query.data);
   const all = inOrderStarted(query.data ?? []);
 
   // The most pressing one opens first, and stays open once it has been dealt with.

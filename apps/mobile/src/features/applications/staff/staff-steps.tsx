@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
 import { isFinal } from "@overseas/domain/applications/status";
-import type { Step } from "@overseas/domain/applications/step";
+import { isUnfinished, type Step } from "@overseas/domain/applications/step";
 import { agendaGroup } from "@overseas/domain/applications/urgency";
 import type { ReactElement } from "react";
 import { RowGroup } from "@/ui/row-group";
@@ -37,7 +37,7 @@ export function StaffSteps({ application: latest, ...rest }: StaffStepsProps): R
   );
 }
 
-/** A claim has its own buttons, and a status's usual step is finished by the next move. */
+/** A claim has its own buttons, and a move finishes every usual step but the student's uploads. */
 function useTick(step: Step, { status }: Application): Tick | undefined {
   const { t } = useLingui();
   const { setState } = useStepChange(step);
@@ -46,7 +46,8 @@ function useTick(step: Step, { status }: Application): Tick | undefined {
   if (step.state === "done") {
     return { label: t`Reopen`, onPress: () => toastOutcome(reopen(), t`Reopened`) };
   }
-  if (step.state !== "open" || step.usual_for) return undefined;
+  const awaitsMove = step.usual_for && (step.kind === "reply" || step.owner !== "student");
+  if (step.state !== "open" || awaitsMove) return undefined;
   return {
     label: t`Mark as done`,
     onPress: () => toastOutcome(setState("open", "done"), t`Marked as done`, reopen),
@@ -71,7 +72,7 @@ function StaffStep({
       countsDown={group !== null}
       tick={tick}
       quiet={group === "quiet"}
-      onPress={group ? () => onOpen({ kind: "edit_step", step }) : undefined}
+      onPress={isUnfinished(step) ? () => onOpen({ kind: "edit_step", step }) : undefined}
     >
       {group && group !== "week" && group !== "later" && (
         <StepActions item={{ group, step, application, student }} onOpen={onOpen} />

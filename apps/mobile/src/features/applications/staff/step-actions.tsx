@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { chaseStep } from "@overseas/domain/applications/endpoints";
-import { pendingChoice, type Standing } from "@overseas/domain/applications/offer";
+import { choiceToConfirm, type Standing } from "@overseas/domain/applications/offer";
 import { awaitsChoice, type GroupedStep } from "@overseas/domain/applications/urgency";
 import type { ReactElement } from "react";
 import { Button } from "@/ui/button";
@@ -32,8 +32,10 @@ type ActionName =
   | "chase";
 
 function answersToClaim({ step, application }: Item): ActionName[] {
-  const choice = step.kind === "reply" ? pendingChoice(application) : null;
-  if (!choice) return ["not_done", "confirm"];
+  if (step.kind !== "reply") return ["not_done", "confirm"];
+  const choice = choiceToConfirm(step, application);
+  // Confirming would take an offer that is not yet accepted off the Due list.
+  if (!choice) return ["not_done", "move"];
   return choice === "accept" ? ["accept"] : ["keep", "withdraw"];
 }
 
@@ -68,7 +70,7 @@ export function StepActions({ item, onOpen }: StepActionsProps): ReactElement {
   const { step, student } = item;
   const applicationId = step.application_id;
   const offline = !useIsOnline();
-  const { setState } = useStepChange(step);
+  const { edit, setState } = useStepChange(step);
   const chase = useApplicationChange(chaseStep, () => ({
     applicationId,
     isIn: ({ steps }) =>
@@ -84,7 +86,14 @@ export function StepActions({ item, onOpen }: StepActionsProps): ReactElement {
   const actions: Record<ActionName, Action & { label: string }> = {
     accept: { label: t`Accept`, onPress: opens({ kind: "move", to: "offer_accepted" }) },
     withdraw: { label: t`Withdraw`, onPress: opens({ kind: "move", to: "withdrawn" }) },
-    keep: { label: t`Keep as spare`, onPress: finishes(t`Kept as a spare`) },
+    keep: {
+      label: t`Keep as spare`,
+      onPress: () =>
+        toastOutcome(
+          edit({ owner: "counsellor", was: { owner: step.owner, state: step.state } }),
+          t`Kept as a spare. The reply is now your step`,
+        ),
+    },
     not_done: { label: t`Not done`, onPress: opens({ kind: "not_done", step }) },
     confirm: { label: t`Confirm`, onPress: finishes(t`Confirmed`) },
     remind: {

@@ -1,7 +1,7 @@
 import type { Application } from "@overseas/domain/applications/application";
 import { daysSince, type Moment } from "@overseas/domain/applications/moment";
 import type { Step } from "@overseas/domain/applications/step";
-import { agendaOf, type Viewer } from "@overseas/domain/applications/urgency";
+import { agendaOf, isSetAside, type Viewer } from "@overseas/domain/applications/urgency";
 
 const DONE_STAYS_DAYS = 7;
 
@@ -20,6 +20,7 @@ export function shownSteps(application: Application, moment: Moment, viewer: Vie
   return [
     ...unfinished.filter((step) => !canWait(step)),
     ...unfinished.filter(canWait),
+    ...application.steps.filter((step) => viewer === "counsellor" && isSetAside(step, application)),
     ...application.steps.filter(
       (step) => step.state === "done" && staysOnceDone(step, application, moment),
     ),

@@ -1,11 +1,12 @@
 import { plural, t } from "@lingui/core/macro";
 import type { Moment } from "@overseas/domain/applications/moment";
-import { pendingChoice, type Standing } from "@overseas/domain/applications/offer";
+import { choiceToConfirm, isSpareReply, type Standing } from "@overseas/domain/applications/offer";
 import type { Step } from "@overseas/domain/applications/step";
 import {
   agendaGroup,
   awaitsChoice,
   daysWaited,
+  isSetAside,
   type Viewer,
 } from "@overseas/domain/applications/urgency";
 import { formatDate } from "@/ui/format-date";
@@ -18,7 +19,7 @@ export interface Reader {
 }
 
 function claimWords(step: Step, application: Standing, { role, otherName }: Reader): string {
-  const choice = step.kind === "reply" ? pendingChoice(application) : null;
+  const choice = choiceToConfirm(step, application);
   if (!choice) {
     return role === "student" ? t`${otherName} is checking` : t`${otherName} says it is done`;
   }
@@ -29,6 +30,10 @@ function claimWords(step: Step, application: Standing, { role, otherName }: Read
 function ownerWords(step: Step, application: Standing, { role, otherName }: Reader): string {
   if (awaitsChoice(step, application)) {
     return role === "student" ? t`You, if you choose it` : t`${otherName}, if they choose it`;
+  }
+  if (isSetAside(step, application)) return t`Not asked while the offer is declined`;
+  if (isSpareReply(step, application)) {
+    return role === "student" ? t`${otherName} keeps it as a spare` : t`You keep it as a spare`;
   }
   const isOther = step.owner === (role === "student" ? "counsellor" : "student");
   return isOther ? otherName : ownerName(step.owner, role);

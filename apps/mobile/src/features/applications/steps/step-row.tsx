@@ -64,7 +64,7 @@ export function StepRow({
         <Body {...action} style={[styles.body, tick && styles.besideTick]}>
           {!tick && mark}
           <View style={styles.words}>
-            <View style={styles.title}>
+            <View style={[styles.title, !children && styles.tagAtEnd]}>
               <Text variant="strong">{text}</Text>
               {countsDown && <DueTag step={step} />}
             </View>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: space.sm,
   },
+  tagAtEnd: { justifyContent: "space-between" },
 });

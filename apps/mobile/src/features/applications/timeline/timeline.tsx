@@ -1,26 +1,19 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import type { Application, StatusEvent } from "@overseas/domain/applications/application";
+import type { Application } from "@overseas/domain/applications/application";
 import { omittedEvents } from "@overseas/domain/applications/history";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useProfile } from "@/session/use-profile";
-import { Banner } from "@/ui/banner";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
-import { errorMessage } from "@/ui/error-message";
 import { Heading } from "@/ui/heading";
+import { Text } from "@/ui/text";
 import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
-import { useWholeApplication } from "../use-applications";
 import { Entry } from "./entry";
 import { timelineEntries } from "./timeline-entries";
-
-/** History is only added to, so two copies of it can simply be put together. */
-function merged(...copies: StatusEvent[][]): StatusEvent[] {
-  const bySeq = new Map(copies.flat().map((event) => [event.seq, event]));
-  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
-}
+import { useWholeTimeline } from "./use-whole-timeline";
 
 interface TimelineProps {
   application: Application;
@@ -31,23 +24,23 @@ interface TimelineProps {
 export function Timeline({ application: listed, studentName }: TimelineProps): ReactElement {
   const { t } = useLingui();
   const offline = !useIsOnline();
-  const whole = useWholeApplication(listed);
-  const application = { ...listed, events: merged(whole.data?.events ?? [], listed.events) };
+  const { application, query } = useWholeTimeline(listed);
   const entries = timelineEntries(application, useProfile(), useNow());
   const omitted = omittedEvents(application);
   return (
     <Card>
       <Heading>{t`Timeline`}</Heading>
       {omitted > 0 && (
-        <Button
-          compact
-          variant="secondary"
-          label={plural(omitted, { one: "Show # earlier entry", other: "Show # earlier entries" })}
-          disabled={offline}
-          onPress={() => whole.refetch()}
-        />
+        <Text variant="caption" color="muted">
+          {plural(omitted, {
+            one: "# earlier entry has not loaded yet.",
+            other: "# earlier entries have not loaded yet.",
+          })}
+        </Text>
       )}
-      {whole.isError && <Banner tone="red" text={errorMessage(whole.error)} />}
+      {omitted > 0 && query.isError && !offline && (
+        <Button compact variant="secondary" label={t`Try again`} onPress={() => query.refetch()} />
+      )}
       <View role="list" aria-label={t`Timeline`}>
         {entries.map((entry) => (
           <Entry

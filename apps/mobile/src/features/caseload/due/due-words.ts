@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { daysSince, type Moment } from "@overseas/domain/applications/moment";
-import { pendingChoice } from "@overseas/domain/applications/offer";
+import { choiceToConfirm, isSpareReply } from "@overseas/domain/applications/offer";
 import {
   type AgendaGroup,
   awaitsChoice,
@@ -24,7 +24,8 @@ export function groupName(group: AgendaGroup): string {
 }
 
 export function itemTitle({ step, application }: AgendaItem): string {
-  const choice = step.kind === "reply" && pendingChoice(application);
+  if (isSpareReply(step, application)) return t`Reply to the spare offer`;
+  const choice = choiceToConfirm(step, application);
   if (!choice) return step.text;
   return choice === "accept" ? t`Chose this offer` : t`Declined this offer`;
 }
