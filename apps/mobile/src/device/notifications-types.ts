@@ -5,6 +5,8 @@ export type NotificationAccess = "allowed" | "askable" | "refused" | "unavailabl
 export type NotificationLink = { account_id: string; href: string };
 
 export interface SystemNotification {
+  /** The same for all news of one thread or screen. */
+  subject: string;
   title: string;
   link: NotificationLink;
 }
@@ -15,9 +17,9 @@ export interface Notifications {
   askForAccess: () => Promise<NotificationAccess>;
   /** A page cannot open its browser's settings. */
   openSettings?: () => Promise<void>;
-  /** Replaces an earlier one with the same link. Resolves to false if the app must say it instead. */
+  /** Replaces an earlier one of the same subject. Resolves to false if the app must say it instead. */
   show: (notification: SystemNotification) => Promise<boolean>;
-  dismiss: (link: NotificationLink) => Promise<void>;
+  dismiss: (subject: string) => Promise<void>;
   dismissAll: () => Promise<void>;
   /** Includes the one that launched the app. Returns the function that stops listening. */
   onOpen: (listener: (link: Partial<NotificationLink>) => void) => () => void;

@@ -17,17 +17,17 @@ export const notifications: Notifications = {
   askForAccess: async () => accessOf(await System.requestPermissionsAsync()),
   openSettings,
 
-  async show({ title, link }) {
+  async show({ subject, title, link }) {
     if ((await notifications.access()) !== "allowed") return false;
     await System.scheduleNotificationAsync({
-      identifier: link.href,
+      identifier: subject,
       content: { title, data: link },
       trigger: null,
     });
     return true;
   },
 
-  dismiss: ({ href }) => System.dismissNotificationAsync(href),
+  dismiss: (subject) => System.dismissNotificationAsync(subject),
   dismissAll: () => System.dismissAllNotificationsAsync(),
 
   onOpen(listener) {

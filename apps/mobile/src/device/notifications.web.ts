@@ -41,25 +41,25 @@ export const notifications: Notifications = {
   access: async () => (isAvailable() ? ACCESS[Notification.permission] : "unavailable"),
   askForAccess: async () => ACCESS[await Notification.requestPermission()],
 
-  async show({ title, link }) {
+  async show({ subject, title, link }) {
     if (document.visibilityState === "visible") return false;
     if ((await notifications.access()) !== "allowed") return false;
     if (!(await takeTurn(link.account_id))) return true;
     // One that merely replaces another by its tag comes silently.
-    await notifications.dismiss(link);
-    const notification = new Notification(title, { tag: link.account_id + link.href });
+    await notifications.dismiss(subject);
+    const notification = new Notification(title, { tag: link.account_id + subject });
     notification.onclick = () => {
       window.focus();
       notification.close();
       for (const listener of listeners) listener(link);
     };
-    shown.set(link.href, notification);
+    shown.set(subject, notification);
     return true;
   },
 
-  async dismiss({ href }) {
-    shown.get(href)?.close();
-    shown.delete(href);
+  async dismiss(subject) {
+    shown.get(subject)?.close();
+    shown.delete(subject);
   },
 
   async dismissAll() {

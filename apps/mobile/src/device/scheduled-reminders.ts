@@ -2,7 +2,7 @@ import * as System from "expo-notifications";
 import { notifications } from "./notifications";
 import type { SystemNotification } from "./notifications-types";
 
-export interface Reminder extends SystemNotification {
+export interface Reminder extends Omit<SystemNotification, "subject"> {
   /** In milliseconds since 1970. */
   at: number;
 }

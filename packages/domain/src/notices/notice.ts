@@ -19,7 +19,7 @@ export const noticeSchema = z.object({
   /** The application, document, visit or batch; for `counsellor`, the student who has a new one. */
   subject_id: idField,
   student_id: idField,
-  /** The latest change. */
+  /** The latest change. The notices of one act share it. */
   at: instantField,
 });
 export type Notice = z.infer<typeof noticeSchema>;

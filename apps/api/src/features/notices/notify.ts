@@ -13,8 +13,8 @@ interface Change extends Subject {
   lines?: { first: number; last: number };
 }
 
-/** Those whom a transaction will push to. One act is one push, however much it changes. */
-const pushedTo = new WeakMap<Transaction, Set<string>>();
+/** One act is one push to each person, however much it changes. A closed app knows its notices by their instant. */
+const acts = new WeakMap<Transaction, { at: string; pushed: Set<string> }>();
 
 /**
  * The one way to tell someone of a change. It stores a notice of each subject in the caller's
@@ -29,6 +29,8 @@ export async function notify(
 ): Promise<void> {
   if (changes.length === 0) return;
   if (author?.role === "counsellor") await settleActedOn(platform, tx, changes);
+  const act = acts.get(tx) ?? { at: platform.now().toISOString(), pushed: new Set<string>() };
+  acts.set(tx, act);
   const stored = await tx
     .insert(notices)
     .values(
@@ -39,7 +41,7 @@ export async function notify(
         subject_id: id,
         first_seq: lines?.first,
         last_seq: lines?.last,
-        at: platform.now().toISOString(),
+        at: act.at,
       })),
     )
     .onConflictDoUpdate({
@@ -53,11 +55,9 @@ export async function notify(
       student_id: notices.student_id,
     });
 
-  const pushed = pushedTo.get(tx) ?? new Set();
-  pushedTo.set(tx, pushed);
   for (const { to, ...payload } of stored) {
-    if (!to || pushed.has(to)) continue;
-    pushed.add(to);
+    if (!to || act.pushed.has(to)) continue;
+    act.pushed.add(to);
     tx.afterCommit(() => {
       platform.bus.publish([to], { type: "changed", topics: ["notices"] });
       // Not awaited, so that a whole batch's preferences are read in one query.

@@ -22,9 +22,9 @@ function bump(topic) {
   phone.changes.editions[topic] = `${phone.changes.editions[topic]}+`;
 }
 
-function leaveNotice(id, kind, subject_id) {
+function leaveNotice(id, kind, subject_id, at = `the instant of ${id}`) {
   const others = server.notices.filter((notice) => notice.subject_id !== subject_id);
-  server.notices = [{ id, kind, subject_id, student_id: STUDENT.id }, ...others];
+  server.notices = [{ id, kind, subject_id, student_id: STUDENT.id, at }, ...others];
   bump("notices");
 }
 
@@ -89,6 +89,32 @@ test("from cold, each new subject is raised once, with none of its content and n
   leaveNotice("n4", "application", "7");
   await phone.wake();
   expect(raised().slice(3)).toEqual([["Your application has an update", "/applications/7"]]);
+});
+
+test("an act that changed several applications is raised once, by a check or by its push", async () => {
+  phone.system.setAppState("background");
+  for (const id of ["7", "8"]) leaveNotice(`m${id}`, "application", id, "a refile");
+  phone.sockets.at(-1).say({ type: "changed", topics: ["notices"] });
+  phone.sockets.at(-1).say({ type: "push", payload: { kind: "application", id: "7" } });
+  await settle();
+  await phone.wake();
+
+  for (const id of ["7", "8", "9"]) leaveNotice(`n${id}`, "application", id, "an acceptance");
+  await phone.wake();
+  await phone.wake();
+  expect(raised()).toEqual([
+    ["Your application has an update", "/applications/7"],
+    ["Your application has an update", "/home"],
+  ]);
+});
+
+test("a thread keeps one notification, and the reader's own message raises none", async () => {
+  for (const sender of [STUDENT.counsellor_id, STUDENT.id, STUDENT.counsellor_id]) {
+    storeMessage(sender, { body: "Hello" });
+    await phone.wake();
+  }
+  expect(raised()).toHaveLength(2);
+  expect(phone.system.tray.size).toBe(1);
 });
 
 test("messages are reported delivered and never read, and the outbox is sent", async () => {

@@ -3,13 +3,15 @@ import type { PushPayload } from "@overseas/domain/contract/push-payload";
 import type { SystemNotification } from "@/device/notifications-types";
 import type { Account } from "@/session/account";
 
+export const threadSubject = (studentId: string): string => `thread ${studentId}`;
+
 /** What a push says and where it leads. The words give nothing away, since a lock screen may show them. */
 export function notificationOf(
   account: Account,
   { kind, id, student_id }: PushPayload,
 ): SystemNotification {
   const student = `/staff/students/${student_id}?section=`;
-  const subjects = {
+  const words = {
     student: {
       application: { title: t`Your application has an update`, href: `/applications/${id}` },
       message: { title: t`New message from your counsellor`, href: `/messages?message_id=${id}` },
@@ -33,6 +35,7 @@ export function notificationOf(
       counsellor: { title: t`You have a new student`, href: `${student}applications` },
     },
   };
-  const { title, href } = subjects[account.profile().role][kind];
-  return { title, link: { account_id: account.id, href } };
+  const { title, href } = words[account.profile().role][kind];
+  const subject = kind === "message" ? threadSubject(student_id) : href;
+  return { subject, title, link: { account_id: account.id, href } };
 }

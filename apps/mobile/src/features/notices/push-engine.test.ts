@@ -101,6 +101,21 @@ test("a message raises nothing while its thread is in front", async () => {
   expect(phone.system.raised).toHaveLength(2);
 });
 
+test("a burst of messages leaves one notification, until the last of them is read", async () => {
+  await start();
+  const student_id = STUDENT.id;
+  const readTo = (read_seq) =>
+    say({ type: "receipts", student_id, receipts: { student: { read_seq } } });
+  for (const seq of [1, 2, 3]) {
+    await say({ type: "message", message: { seq, student_id, sender_id: STUDENT.counsellor_id } });
+    await say({ type: "push", payload: { kind: "message", id: `m${seq}`, student_id } });
+  }
+  await readTo(2);
+  expect(phone.system.tray.size).toBe(1);
+  await readTo(3);
+  expect(phone.system.tray.size).toBe(0);
+});
+
 test("the token is local, and signing out clears what was shown", async () => {
   await start({ push_token: null });
   expect(phone.requests.map(({ body }) => body.push_token)).toContainEqual(

@@ -13,20 +13,20 @@ function inTurn<Result>(edit: () => Promise<Result>): Promise<Result> {
   return edited;
 }
 
-const keyOf = (accountId: string): string => `told.${accountId}`;
+const storageKey = (accountId: string): string => `told.${accountId}`;
 
-/** Records that this device has shown these notices and messages. Answers with those that it had not before. */
-export function markTold(accountId: string, ids: readonly string[]): Promise<string[]> {
+/** Records that this device has shown this news. Answers with the keys that it had not before. */
+export function markTold(accountId: string, keys: readonly string[]): Promise<Set<string>> {
   return inTurn(async () => {
-    const told = (await readStored(AsyncStorage, keyOf(accountId), z.array(z.string()))) ?? [];
-    const untold = ids.filter((id) => !told.includes(id));
-    if (untold.length === 0) return [];
-    const latest = [...new Set([...ids, ...told])].slice(0, MOST_KEPT);
-    await AsyncStorage.setItem(keyOf(accountId), JSON.stringify(latest));
+    const told = (await readStored(AsyncStorage, storageKey(accountId), z.array(z.string()))) ?? [];
+    const untold = new Set(keys.filter((key) => !told.includes(key)));
+    if (untold.size === 0) return untold;
+    const latest = [...new Set([...keys, ...told])].slice(0, MOST_KEPT);
+    await AsyncStorage.setItem(storageKey(accountId), JSON.stringify(latest));
     return untold;
   });
 }
 
 export function forgetTold(accountId: string): Promise<void> {
-  return inTurn(() => AsyncStorage.removeItem(keyOf(accountId)));
+  return inTurn(() => AsyncStorage.removeItem(storageKey(accountId)));
 }

@@ -2,7 +2,6 @@ import { reportFailure } from "@overseas/client/report-failure";
 import { focusManager } from "@tanstack/react-query";
 import { backgroundChecks } from "@/device/background-checks";
 import { notifications } from "@/device/notifications";
-import type { NotificationLink } from "@/device/notifications-types";
 import { setTitleCount } from "@/device/page-title";
 import type { Account } from "@/session/account";
 import type { AccountEngine } from "@/session/account-engine";
@@ -32,9 +31,9 @@ function countInHiddenTab({ live }: Account, unseen: UnseenWatch): Stop[] {
 
 /** What was pushed, or was there to see while the app was in front, is not raised again by a later check. */
 function rememberWhatWasShown(account: Account, unseen: UnseenWatch): Stop[] {
-  /** A push names its subject, and the notice's own id follows with the refetch. */
+  /** A push names its subject, and the notice itself follows with the refetch. */
   const pushed = new Set<string>();
-  const mark = (ids: string[]): void => void markTold(account.id, ids).catch(reportFailure);
+  const mark = (keys: string[]): void => void markTold(account.id, keys).catch(reportFailure);
   return [
     localPushGateway(account).onReceive(({ kind, id }) => {
       if (kind === "message") mark([id]);
@@ -45,20 +44,20 @@ function rememberWhatWasShown(account: Account, unseen: UnseenWatch): Stop[] {
       const shown = unseen
         .list()
         .filter(({ payload }) => pushed.delete(payload.id) || focusManager.isFocused());
-      mark(shown.map(({ id }) => id));
+      mark(shown.flatMap(({ keys }) => keys));
     }),
   ];
 }
 
 /** Takes a notification down once its subject has been seen, on this device or another. */
 function dismissSettled(account: Account, unseen: UnseenWatch): Stop {
-  const links = (): NotificationLink[] =>
-    unseen.list().map(({ payload }) => notificationOf(account, payload).link);
-  let before = links();
+  const subjects = (): string[] =>
+    unseen.list().map(({ payload }) => notificationOf(account, payload).subject);
+  let before = subjects();
   return unseen.subscribe(() => {
-    const left = links();
-    const settled = before.filter(({ href }) => !left.some((link) => link.href === href));
-    for (const link of settled) notifications.dismiss(link).catch(reportFailure);
+    const left = subjects();
+    const settled = before.filter((subject) => !left.includes(subject));
+    for (const subject of settled) notifications.dismiss(subject).catch(reportFailure);
     before = left;
   });
 }
@@ -88,14 +87,19 @@ export const unseenEngine: AccountEngine = {
     const found = unseen.list();
     const untold = await markTold(
       account.id,
-      found.map(({ id }) => id),
+      found.flatMap(({ keys }) => keys),
     );
-    const { muted_pushes } = account.profile();
-    const fresh = found
-      .filter(({ id, payload }) => untold.includes(id) && !muted_pushes.includes(payload.kind))
-      .map(({ payload }) => notificationOf(account, payload));
+    const { role, muted_pushes } = account.profile();
     // Subjects that open the same screen, such as three documents, sound once.
-    const byScreen = new Map(fresh.map((notification) => [notification.link.href, notification]));
-    for (const notification of byScreen.values()) await notifications.show(notification);
+    const raised = new Set<string>();
+    for (const { keys, payload } of found) {
+      if (muted_pushes.includes(payload.kind) || !keys.every((key) => untold.delete(key))) continue;
+      const notification = notificationOf(account, payload);
+      // Nothing says which of an act's subjects matters most, and Home lists them all.
+      const isOfSeveral = found.filter((other) => other.keys[0] === keys[0]).length > 1;
+      if (isOfSeveral && role === "student") notification.link.href = "/home";
+      if (!raised.has(notification.subject)) await notifications.show(notification);
+      raised.add(notification.subject);
+    }
   },
 };
