@@ -1,6 +1,6 @@
 import { daysAhead, sampleBatch } from "@overseas/api/testing/sample-events";
 import { editBatch, enrol, listBatches } from "@overseas/domain/batches/endpoints";
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 import { INSTALLED } from "../harness/browser-options.ts";
 import { goOffline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
@@ -8,6 +8,16 @@ import { test } from "../harness/test.ts";
 
 /** Branches are shared between tests, so a batch is found by a timing that no other has. */
 const ownTiming = () => `Room ${crypto.randomUUID().slice(0, 8)}`;
+
+/** Both taps go to the same point, whatever is there by then. */
+async function doubleTap(button: Locator): Promise<void> {
+  const page = button.page();
+  await button.hover();
+  const { x, y } = (await button.boundingBox())!;
+  await page.mouse.click(x + 60, y + 22);
+  await page.waitForTimeout(200);
+  await page.mouse.click(x + 60, y + 22);
+}
 
 test("Acceptance 9: full batch", async ({ people, open }) => {
   const { student, counsellor } = await people.pair();
@@ -103,11 +113,7 @@ test("a second tap on Register interest takes no other seat, and a repeat is no 
   const buttonOf = (timing: string) =>
     page.getByRole("group", { name: timing }).getByRole("button");
 
-  await buttonOf(tapped!.timing).hover();
-  const { x, y } = (await buttonOf(tapped!.timing).boundingBox())!;
-  await page.mouse.click(x + 30, y + 20);
-  await page.waitForTimeout(200);
-  await page.mouse.click(x + 30, y + 20);
+  await doubleTap(buttonOf(tapped!.timing));
   await expect(buttonOf(tapped!.timing)).toHaveText("Withdraw");
   const { items } = await student.call(listBatches, { query: { mine: "true" } });
   expect(items.map(({ id }) => id)).toEqual([tapped!.id]);
@@ -119,6 +125,33 @@ test("a second tap on Register interest takes no other seat, and a repeat is no 
   await buttonOf(repeated!.timing).click();
   await expect(buttonOf(repeated!.timing)).toHaveText("Withdraw");
   expect(await page.getByText("already registered").count()).toBe(0);
+});
+
+test("a second tap on Give up seat takes no seat that lay under the question", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  for (const days of [1, 2, 3]) await sampleBatch(counsellor, { start_date: daysAhead(days) });
+  await student.call(enrol, { params: { id: (await sampleBatch(counsellor)).id } });
+  const page = await open(student, "/test-prep");
+  await expect(page.getByRole("button", { name: "Withdraw" })).toBeVisible();
+  const under = (await page
+    .getByRole("button", { name: "Register interest" })
+    .first()
+    .boundingBox())!;
+
+  await page.getByRole("button", { name: "Withdraw" }).click();
+  const giveUp = page.getByRole("button", { name: "Give up seat" });
+  await expectAccessible(page);
+  await giveUp.hover();
+  const { width, height } = page.viewportSize()!;
+  const gap = under.y - (await giveUp.boundingBox())!.y;
+  await page.setViewportSize({ width, height: Math.round(height + gap) });
+  await doubleTap(giveUp);
+
+  await expect(page.getByRole("heading", { name: "My batches" })).toBeHidden();
+  expect((await student.call(listBatches, { query: { mine: "true" } })).items).toEqual([]);
 });
 
 test("a new filter shows a skeleton while it hangs, and the saved list when offline", async ({
