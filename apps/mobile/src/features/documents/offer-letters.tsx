@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Application } from "@overseas/domain/applications/application";
+import { holdersOfOffer } from "@overseas/domain/applications/history";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import type { OfferLetters } from "@/features/applications/offers/offer-letters";
@@ -30,18 +31,16 @@ export function useOfferLetters(): OfferLetters {
   };
 }
 
-function LetterLink({
-  application: { id, student_id },
-}: {
-  application: Application;
-}): ReactElement | null {
+function LetterLink({ application }: { application: Application }): ReactElement | null {
   const { t } = useLingui();
+  const { id, student_id } = application;
   const isStaff = useProfile().role === "counsellor";
   const checklist = useChecklist(student_id).data;
   const [isAdding, setIsAdding] = useState(false);
   if (!checklist) return null;
+  const holders = holdersOfOffer(application, checklist.applications);
   const letters = checklist.entries.filter(
-    ({ type, application_id }) => isOfferLetter(type) && application_id === id,
+    ({ type, application_id }) => isOfferLetter(type) && holders.includes(application_id ?? ""),
   );
   const held = letters
     .filter((entry) => "document" in entry)
