@@ -31,6 +31,27 @@ async function pngWith(type, ...data) {
   return Buffer.concat([png.subarray(0, 33), chunk, png.subarray(33)]);
 }
 
+/** With an APP1 segment for each of `blocks`. */
+async function jpegWith(...blocks) {
+  const jpeg = await plain().jpeg().toBuffer();
+  const segments = blocks.map((block) => {
+    const segment = latin1(`\xFF\xE1..${block}`);
+    segment.writeUInt16BE(segment.length - 2, 2);
+    return segment;
+  });
+  return Buffer.concat([jpeg.subarray(0, 2), ...segments, jpeg.subarray(2)]);
+}
+
+/** An EXIF block whose only tag is a latitude, which claims to be `count` fractions long. */
+function exifWith(fractions, count = 3) {
+  const long = (value) => value.toString(16).padStart(8, "0");
+  const pointer = `0001 8825 0004 ${long(1)} ${long(26)} ${long(0)}`;
+  const gps = `0001 0002 0005 ${long(count)} ${long(44)} ${long(0)}`;
+  const hex = `4d4d002a ${long(8)} ${pointer} ${gps} ${fractions.map(long).join("")}`;
+  return `Exif\0\0${Buffer.from(hex.replaceAll(" ", ""), "hex").toString("latin1")}`;
+}
+const PUNE = [18, 1, 31, 1, 13, 1];
+
 test.each(["jpeg", "png"])(
   "a %s loses the position in its EXIF, and nothing else",
   async (format) => {
@@ -67,7 +88,10 @@ test.each([
       "<e:GPSLatitude>18,31.2N</e:GPSLatitude><e:GPSLongitude a='b'>73,51.4E</e:GPSLongitude>",
     ),
   ],
-  ["a drone's own names", xmp(`drone-dji:Latitude="+31.2" drone-dji:GpsLongtitude="+51.4"`)],
+  ["elements with no prefix", xmp("", `<GPSLatitude xmlns="exif">18,31.2N</GPSLatitude>`)],
+  ["a nested value", xmp("", "<e:GPSLatitude><rdf:value>18,31.2N</rdf:value></e:GPSLatitude>")],
+  ["a drone's own names", xmp(`drone-dji:LRFTargetLat="+31.2" drone-dji:GpsLongtitude="+51.4"`)],
+  ["another schema's names", xmp(`dwc:decimalLatitude="31.2" geo:Longitude="51.4"`)],
 ])("XMP loses a position written as %s, and keeps the rest", async (_form, text) => {
   for (const format of ["jpeg", "png"]) {
     const served = erased(await plain().withXmp(text).toFormat(format).toBuffer());
@@ -78,17 +102,22 @@ test.each([
   }
 });
 
-test("a coordinate that is cut between two segments of XMP goes too", async () => {
-  const segment = (part) => {
-    const bytes = latin1(`\xFF\xE1..http://ns.adobe.com/xmp/extension/\0${"0".repeat(40)}${part}`);
-    bytes.writeUInt16BE(bytes.length - 2, 2);
-    return bytes;
-  };
-  const jpeg = await plain().jpeg().toBuffer();
-  const parts = AS_ATTRIBUTES.split(/(?<=GPSLat)/).map(segment);
-  const served = erased(Buffer.concat([jpeg.subarray(0, 2), ...parts, jpeg.subarray(2)]));
+test("a position that is cut between two segments goes too", async () => {
+  const xmpParts = AS_ATTRIBUTES.split(/(?<=GPSLat)/).map(
+    (part) => `http://ns.adobe.com/xmp/extension/\0${"0".repeat(40)}${part}`,
+  );
+  const exif = exifWith(PUNE);
+  const picture = await jpegWith(exif.slice(0, 20), `Exif\0\0${exif.slice(20)}`, ...xmpParts);
+  const served = erased(picture);
   expect(served.toString("latin1")).not.toMatch(/31\.2|51\.4/);
-  expect(await uprightPixels(served)).toEqual(await uprightPixels(jpeg));
+  expect(served.toString("latin1")).not.toContain(exif.slice(-24));
+  expect(await uprightPixels(served)).toEqual(await uprightPixels(picture));
+});
+
+test("a position whose length is wrong takes none of the picture with it", async () => {
+  const picture = await jpegWith(exifWith(PUNE, 30));
+  expect(erased(picture)).not.toEqual(picture);
+  expect(await uprightPixels(erased(picture))).toEqual(await uprightPixels(picture));
 });
 
 test("a second picture and a video after a JPEG's end lose theirs", async () => {
@@ -121,6 +150,7 @@ test("a picture with no position stays byte for byte", async () => {
   for (const picture of [
     await described().jpeg().toBuffer(),
     await described().png().toBuffer(),
+    await jpegWith(exifWith([0, 0, 0, 0, 0, 0])),
     await pngWith("zTXt", latin1("Comment\0\0"), deflateSync("Scanned at the branch")),
   ]) {
     expect(erased(picture)).toEqual(picture);

@@ -4,15 +4,16 @@ import type { FileMime } from "@overseas/domain/files/file-rules";
 import { eraseExif } from "./erase-exif.ts";
 import { eraseText } from "./erase-text.ts";
 
-const EXTENDED_XMP = "http://ns.adobe.com/xmp/extension/\0";
-/** The segment's marker and length, its name, the whole text's digest and length, and this part's offset. */
-const EXTENDED_XMP_HEADER = 4 + EXTENDED_XMP.length + 32 + 4 + 4;
+/** A JPEG's segments from this type up hold metadata, and no part of the picture. */
+const FIRST_METADATA_TYPE = 0xe0;
+/** What starts each part of a block that is too long for one segment. XMP adds a digest, length and offset. */
+const PART_HEADER = /^(Exif..|http:\/\/ns\.adobe\.com\/xmp\/extension\/.{41})/s;
 
 const PNG_TEXTS = new Set(["tEXt", "zTXt", "iTXt"]);
 /** A private chunk that readers skip. */
 const PNG_BLANK = "voId";
 /** Far above real metadata, so that a small file cannot unpack to a great deal of work. */
-const PNG_LIMITS = { chunks: 1000, unpackedBytes: 16_777_216 };
+const LIMITS = { parts: 1000, unpackedBytes: 16_777_216 };
 
 /** Says whether there was a position. */
 function eraseIn(bytes: Buffer): boolean {
@@ -22,16 +23,21 @@ function eraseIn(bytes: Buffer): boolean {
   return crc32(bytes) !== before;
 }
 
-/** XMP that is too long for one segment is cut anywhere, even inside a coordinate. */
-function eraseInExtendedXmp(jpeg: Buffer): void {
-  const parts = [...jpegSegments(jpeg)]
-    .map(({ start, end }) => jpeg.subarray(start, end))
-    .filter((segment) => segment.toString("latin1", 4, 4 + EXTENDED_XMP.length) === EXTENDED_XMP)
-    .map((segment) => segment.subarray(EXTENDED_XMP_HEADER));
+/**
+ * The metadata is searched as one copy, since a long block is cut anywhere, even inside a
+ * coordinate, and so that no wrong length or offset in it can reach the picture.
+ */
+function eraseInJpeg(jpeg: Buffer): void {
+  const segments = jpegSegments(jpeg).take(LIMITS.parts).toArray();
+  const parts = segments
+    .filter(({ type }) => type >= FIRST_METADATA_TYPE)
+    .map(({ start, end }) => jpeg.subarray(start + 4, end))
+    .map((data) => data.subarray(PART_HEADER.exec(data.toString("latin1", 0, 80))?.[0].length));
   const whole = Buffer.concat(parts);
-  eraseText(whole);
+  eraseIn(whole);
   let at = 0;
   for (const part of parts) at += whole.copy(part, 0, at);
+  eraseIn(jpeg.subarray(segments.at(-1)?.end));
 }
 
 /** A PNG's text may be compressed, and ImageMagick writes whole EXIF and XMP blocks there in hex. */
@@ -50,7 +56,7 @@ function unpackText(type: string, data: Buffer, maxOutputLength: number): Buffer
 }
 
 function eraseInPng(png: Buffer): void {
-  let room = PNG_LIMITS.unpackedBytes;
+  let room = LIMITS.unpackedBytes;
   function hidesPosition(type: string, data: Buffer): boolean {
     if (/^[^\0]*gps(dest)?(latitude|longitude)/i.test(data.toString("latin1", 0, 80))) return true;
     try {
@@ -67,7 +73,7 @@ function eraseInPng(png: Buffer): void {
   const chunks = [...pngChunks(png)].filter(
     ({ type, end }) => type !== "IDAT" && end <= png.length,
   );
-  for (const { type, start, end } of chunks.slice(0, PNG_LIMITS.chunks)) {
+  for (const { type, start, end } of chunks.slice(0, LIMITS.parts)) {
     if (type === "IEND") eraseIn(png.subarray(end));
     const data = png.subarray(start + 8, end - 4);
     const wasErased = eraseIn(data);
@@ -81,11 +87,11 @@ function eraseInPng(png: Buffer): void {
 }
 
 /**
- * Blanks a picture's GPS position where it lies. Nothing moves and nothing is encoded again,
- * so the pixels, the orientation and every offset stay, which no library here can do for HEIC.
+ * Blanks a picture's GPS position where it lies, so the pixels, the orientation and every offset
+ * stay. Sharp would encode it again, and ExifTool needs Perl and skips appended pictures.
  */
 export function erasePosition(picture: Buffer, mime: FileMime): void {
-  if (mime === "image/png") return eraseInPng(picture);
-  if (mime === "image/jpeg") eraseInExtendedXmp(picture);
-  eraseIn(picture);
+  if (mime === "image/png") eraseInPng(picture);
+  else if (mime === "image/jpeg") eraseInJpeg(picture);
+  else eraseIn(picture);
 }
