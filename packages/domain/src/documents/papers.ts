@@ -30,17 +30,18 @@ export function papersOf(documents: readonly Document[]): Paper[] {
   });
 }
 
-/** The version to send to an institute: the newest with nothing wrong that is still unanswered. */
-export function usableVersion({ versions }: Paper): Document | undefined {
-  return versions.find(
+/** What can go to an institute: the verified version, then any newer one with no fault left unanswered. */
+export function usableVersions({ versions, verified }: Paper): Document[] {
+  const newest = versions.find(
     ({ status, settled_as, retracted_at }) =>
       !retracted_at && (status !== "rejected" || settled_as === "completed"),
   );
+  return [...new Set([verified, newest])].filter((version) => version !== undefined);
 }
 
 /** Whether it counts towards `MAX_DOCUMENTS`. A rejected paper holds a place for its new version. */
 export function takesAPlace(paper: Paper): boolean {
-  return usableVersion(paper) !== undefined || standingOf(paper.latest) === "rejected";
+  return usableVersions(paper).length > 0 || standingOf(paper.latest) === "rejected";
 }
 
 /** A type in words: `tb_test` as "Tb test", and a name that a person typed as it is. */

@@ -56,6 +56,18 @@ test("it holds each paper's usable version, named by student and type", async ()
   );
 });
 
+test("a verified version stays in it until the newer one is verified", async () => {
+  const { student, counsellor, unzip } = await pair();
+  const first = await review(counsellor, await upload(student));
+  const second = await upload(student, { replaces_id: first.id }, pdfFile(3000));
+  expect(await unzip()).toEqual({
+    "Asha Patil - Passport.pdf": await pdfFile().bytes(),
+    "Asha Patil - Passport 2 (unchecked).pdf": await pdfFile(3000).bytes(),
+  });
+  await review(counsellor, second);
+  expect(await unzip()).toEqual({ "Asha Patil - Passport.pdf": await pdfFile(3000).bytes() });
+});
+
 test("no name holds a path, repeats another or outgrows a file system", async () => {
   const { student, unzip } = await pair(`../${"आशा ".repeat(20)}`);
   const types = [

@@ -1,7 +1,7 @@
 import { addAbortSignal } from "node:stream";
 import type { PassThrough } from "node:stream";
 import type { Document } from "@overseas/domain/documents/document";
-import { papersOf, typeInWords, usableVersion } from "@overseas/domain/documents/papers";
+import { papersOf, typeInWords, usableVersions } from "@overseas/domain/documents/papers";
 import { cleanStem, EXTENSIONS } from "@overseas/domain/files/file-name";
 import { and, eq } from "drizzle-orm";
 import { ZipFile } from "yazl";
@@ -72,10 +72,7 @@ export async function zipDocuments(
   if (!student) throw notFound("student");
   const owner = cleanStem(student.name ?? "", MAX_PART_LENGTH) || "Student";
   const papers = papersOf(await loadDocuments(platform.db, studentId)).toReversed();
-  const entries = nameEntries(
-    owner,
-    papers.flatMap((paper) => usableVersion(paper) ?? []),
-  );
+  const entries = nameEntries(owner, papers.flatMap(usableVersions));
   // A store that is down is told as a 503, which can only be done before the first byte.
   if (entries[0]) (await openStored(platform, entries[0].key)).destroy();
   const label = { name: `${owner} - Documents.zip`, mime: "application/zip" };

@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { downloadDocuments } from "@overseas/domain/documents/endpoints";
-import { usableVersion } from "@overseas/domain/documents/papers";
+import { usableVersions } from "@overseas/domain/documents/papers";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { type ReactElement, useState } from "react";
 import { DownloadButton } from "@/features/files/download-button";
@@ -72,7 +72,7 @@ function StudentPapers({ checklist }: { checklist: Checklist }): ReactElement {
           label={t`Add a document`}
           onPress={() => setTarget(unnamed())}
         />
-        {held.some(({ paper }) => usableVersion(paper)) && (
+        {held.some(({ paper }) => usableVersions(paper).length > 0) && (
           <DownloadButton
             label={t`Download all`}
             download={(api) => api.download(downloadDocuments, { params: { id: studentId } })}
