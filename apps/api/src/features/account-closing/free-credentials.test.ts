@@ -9,10 +9,12 @@ import {
   updateProfile,
   verifyPhone,
 } from "@overseas/domain/accounts/endpoints";
+import { deleteDocument } from "@overseas/domain/documents/endpoints";
 import { sendMessage } from "@overseas/domain/messages/endpoints";
 import { addDays } from "date-fns/addDays";
 import { describe, expect, test } from "vitest";
 import { Caller } from "../../testing/caller.ts";
+import { upload } from "../../testing/document-steps.ts";
 import { startSmsGateway } from "../../testing/sms-gateway.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { openSession } from "../sign-in/sessions.ts";
@@ -37,12 +39,13 @@ async function phoneOnlyStudent() {
 }
 
 describe("a code takes a number back", () => {
-  test("from an empty account, which is closed though it had a counsellor", async () => {
+  test("from an empty account, which is closed though it had a counsellor and once a document", async () => {
     const { student, counsellor } = await server.pair();
     const mistake = await phoneOnlyStudent();
     await mistake.call(updateProfile, {
       body: { full_name: "Asha", branch_id: counsellor.branch_id },
     });
+    await mistake.call(deleteDocument, { params: { id: (await upload(mistake)).id } });
 
     expect((await claim(student, mistake.phone)).body.phone_verified).toBe(true);
     expect((await mistake.attempt(getProfile)).status).toBe(401);

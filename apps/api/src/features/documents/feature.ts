@@ -19,7 +19,7 @@ import { fileOf, loadDocuments, requireDocument } from "./document-access.ts";
 import { addFromMessage } from "./file-from-message.ts";
 import { retractAdded, withdrawDocument } from "./remove-document.ts";
 import { decideDocument, settleRejected } from "./review-document.ts";
-import { documents } from "./tables.ts";
+import { deletedDocuments, documents } from "./tables.ts";
 import { zipDocuments } from "./zip-documents.ts";
 
 export const documentsFeature: Feature = {
@@ -55,5 +55,6 @@ export const documentsFeature: Feature = {
     ),
   ],
   fileColumns: [documents.file_key],
+  incidentalTables: [deletedDocuments],
   watches: [{ topics: ["documents", "caseload"], rows: documents.student_id }],
 };
