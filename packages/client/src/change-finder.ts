@@ -43,6 +43,11 @@ export class ChangeFinder {
     this.asking.request();
   }
 
+  /** Says that these topics are stale, without asking for their editions. */
+  outdate(topics: Topic[]): void {
+    this.options.onStale(topics, this.checkpoint);
+  }
+
   /** Asks once, and waits until what was stale has been fetched. */
   async findAndWait(): Promise<void> {
     this.reasons.push("all");

@@ -102,6 +102,16 @@ test("a lost event is healed within a minute, and one that was heard is not fetc
   expect(catchUps.slice(2)).toEqual([["documents"], ["visits"]]);
 });
 
+test("news of a topic that nothing shows outdates it with no request", async () => {
+  const { live, sockets, catchUps, seen } = await connect();
+  const asked = seen.requests.length;
+  live.isInUse = () => false;
+  sockets[0].say({ type: "changed", topics: ["visits"] });
+  await pass(0);
+  expect(catchUps.at(-1)).toEqual(["visits"]);
+  expect(seen.requests).toHaveLength(asked);
+});
+
 test("what an event named survives a question that fails or hangs", async () => {
   const { live, sockets, catchUps, server } = await connect();
   server.answer = vi.fn().mockReturnValueOnce(refusal(503)).mockReturnValueOnce(never());

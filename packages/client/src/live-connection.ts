@@ -35,6 +35,8 @@ export interface LiveConnectionOptions {
  * event that names topics, and on a timer that heals a lost event.
  */
 export class LiveConnection {
+  /** Whether anything shows or waits on one of these topics. News of the others costs no request. */
+  isInUse: (topics: readonly Topic[]) => boolean = () => true;
   private readonly options: LiveConnectionOptions;
   private readonly clock: Clock;
   private readonly eventListeners = new Set<(event: LiveEvent) => void>();
@@ -164,7 +166,10 @@ export class LiveConnection {
     this.setDeadline(SILENCE_LIMIT_MS, () => void this.connect());
     this.tell(event);
     if (event.type === "ready" || event.type === "resync") this.catchUp();
-    if (event.type === "changed") this.recheck(event.topics);
+    if (event.type === "changed") {
+      if (this.isInUse(event.topics)) this.recheck(event.topics);
+      else this.changes.outdate(event.topics);
+    }
     if (event.type === "application") this.recheck(["applications", "caseload"]);
     if (event.type === "student_removed") this.recheck(["caseload"]);
   }

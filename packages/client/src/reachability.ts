@@ -4,7 +4,7 @@ import type { Contact } from "./transport.ts";
 
 const LONGEST_WAIT_MS = 10_000;
 /** The health route's answer is one packet, so a connection that takes this long is of no use. */
-const PROBE_MS = 6000;
+const PROBE_MS = 5000;
 
 export interface ReachabilityOptions {
   /** Calls the health route, and rejects unless our server answers. */

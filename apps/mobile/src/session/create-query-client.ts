@@ -1,16 +1,24 @@
 import type { ApiError } from "@overseas/client/api-error";
+import type { Topic } from "@overseas/domain/contract/live-event";
 import { QueryClient } from "@tanstack/react-query";
+import { retryFailedRefetches } from "./retry-failed-refetches";
 
 declare module "@tanstack/react-query" {
   interface Register {
     defaultError: ApiError;
-    /** `persist: false` keeps a query out of the stored cache. */
-    queryMeta: { persist?: boolean };
+    queryMeta: {
+      /** False keeps a query out of the stored cache. */
+      persist?: boolean;
+      /** False where no screen would offer Retry. */
+      showsError?: boolean;
+      /** A second topic that outdates it, besides the one that begins its key. */
+      alsoUnder?: Topic;
+    };
   }
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         // Nothing pauses while offline: trying is how the app learns that it is back.
@@ -27,4 +35,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
+  retryFailedRefetches(queryClient);
+  return queryClient;
 }

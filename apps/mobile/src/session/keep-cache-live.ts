@@ -1,9 +1,10 @@
-import { ApiError, hasStatus } from "@overseas/client/api-error";
+import { hasStatus } from "@overseas/client/api-error";
 import type { Checkpoint } from "@overseas/client/change-finder";
 import { idField } from "@overseas/domain/contract/fields";
 import type { Query, QueryClient } from "@tanstack/react-query";
 import type { Account } from "./account";
-import { refetchTopics } from "./refetch-topics";
+import { isUnder, refetchTopics } from "./refetch-topics";
+import { mayWorkNow } from "./retry-failed-refetches";
 
 const CHECKPOINT_KEY = ["checkpoint"] as const;
 
@@ -15,6 +16,7 @@ function isAbout(studentId: unknown): (query: Query) => boolean {
 function dropHidden(queryClient: QueryClient, studentId: unknown): void {
   queryClient.removeQueries({ type: "inactive", predicate: isAbout(studentId) });
   queryClient.removeQueries({ type: "inactive", queryKey: ["caseload"] });
+  queryClient.removeQueries({ type: "inactive", queryKey: ["threads"] });
 }
 
 function studentsInCache(queryClient: QueryClient): string[] {
@@ -27,10 +29,6 @@ function studentsInCache(queryClient: QueryClient): string[] {
 function forgetStudent(queryClient: QueryClient, studentId: string): void {
   dropHidden(queryClient, studentId);
   void queryClient.resetQueries({ predicate: isAbout(studentId) });
-}
-
-function mayWorkNow({ state: { error } }: Query): boolean {
-  return error instanceof ApiError && error.isTransient;
 }
 
 /**
@@ -56,6 +54,8 @@ export function keepCacheLive(account: Account): () => void {
   const stored = queryClient.getQueryData<Checkpoint>(CHECKPOINT_KEY);
   // The profile is stored apart from the cache, so it is always asked for.
   if (stored) live.resumeFrom({ ...stored, editions: { ...stored.editions, profile: undefined } });
+  live.isInUse = (topics) =>
+    queryClient.getQueryCache().findAll({ type: "active", predicate: isUnder(topics) }).length > 0;
   const stops = [
     live.holdStudents(() => studentsInCache(queryClient)),
     live.onEvent((event) => {

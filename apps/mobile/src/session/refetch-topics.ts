@@ -1,13 +1,18 @@
 import type { Topic } from "@overseas/domain/contract/live-event";
 import type { Query, QueryClient } from "@tanstack/react-query";
 
+export function isUnder(topics: readonly Topic[]): (query: Query) => boolean {
+  return ({ queryKey, meta }) =>
+    topics.some((topic) => topic === queryKey[0] || topic === meta?.alsoUnder);
+}
+
 /** Marks the topics stale, and refetches what is on screen. `onMarked` runs between the two. */
 export async function refetchTopics(
   queryClient: QueryClient,
   topics: readonly Topic[],
   onMarked?: () => void,
 ): Promise<void> {
-  const predicate = ({ queryKey }: Query): boolean => topics.includes(queryKey[0] as Topic);
+  const predicate = isUnder(topics);
   // An answer that is on its way may be from before the change, and would count as fresh.
   for (const query of queryClient.getQueryCache().findAll({ type: "inactive", predicate })) {
     if (query.state.fetchStatus === "fetching") {

@@ -6,7 +6,6 @@ import { publicApi } from "./server";
 
 type Settings = ResponseOf<typeof getSettings>;
 
-const RETRY_MS = 10_000;
 const startedAt = Date.now();
 
 export const settingsQuery: QueryObserverOptions<Settings> = {
@@ -14,7 +13,7 @@ export const settingsQuery: QueryObserverOptions<Settings> = {
   queryFn: () => publicApi.call(getSettings),
   // Asked for once at each launch.
   staleTime: ({ state }) => (state.dataUpdatedAt < startedAt ? 0 : Infinity),
-  refetchInterval: ({ state }) => state.status === "error" && RETRY_MS,
+  meta: { showsError: false },
 };
 
 /** Undefined only until the device has reached the server once. */
