@@ -13,6 +13,7 @@ import { KeyboardProvider } from "@/device/keyboard";
 import { ToastLayer } from "@/device/toast-layer";
 import { TopLayerHost } from "@/device/top-layer";
 import { ConfirmHost } from "./confirm";
+import { TapShield } from "./tap-shield";
 import { fonts, palettes, radius, size } from "./tokens";
 import { useColors } from "./use-colors";
 
@@ -59,6 +60,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
             <ThemeProvider value={navigationTheme}>
               <TopLayerHost>{children}</TopLayerHost>
             </ThemeProvider>
+            <TapShield />
             <ConfirmHost />
             <StatusBar style="auto" />
           </KeyboardProvider>
