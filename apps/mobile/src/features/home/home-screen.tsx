@@ -13,7 +13,7 @@ import { DestinationCarousel } from "@/features/guides/destination-carousel";
 import { SinceYouWereHere } from "@/features/news/since-you-were-here";
 import { NotificationPrompt } from "@/features/notices/notification-prompt";
 import { SessionRow } from "@/features/visits/session-row";
-import { useNextSessions } from "@/features/visits/use-visits";
+import { useMySessions } from "@/features/visits/use-visits";
 import { useProfile } from "@/session/use-profile";
 import { Columns } from "@/ui/columns";
 import { QueryView } from "@/ui/query-view";
@@ -38,7 +38,7 @@ export function HomeScreen(): ReactElement {
   const query = useApplications(id);
   const applications = useSteady(query.data) ?? [];
   const [isStarting, setStarting] = useState(false);
-  const session = useNextSessions().find(({ visit }) => visit.status === "scheduled");
+  const session = useMySessions().find(({ visit }) => visit.status === "scheduled");
   const documentRows = useDocumentActionRows();
   const steps = agendaOf(applications, moment, "student").filter(({ step, application }) =>
     isAskedOfStudent(step, application),
