@@ -10,6 +10,12 @@ test.each([
   ["20,00,000", "GBP", 15_723],
   ["20,000", "GBP", 20_000],
   ["1,00,000", "AED", 100_000],
+  ["10,00,000", "AED", 38_226],
+  ["2,50,000", "GBP", 1965],
+  ["about ₹20 lakh", "GBP", 15_723],
+  ["Upto 20L", "GBP", 15_723],
+  ["approx. 20 lakhs yearly", "GBP", 15_723],
+  ["₹2 mn max", "GBP", 15_723],
   ["£20,000", "AED", 97_248],
   ["$30,000", "AUD", 30_000],
   ["GBP 2,000,000", "GBP", 2_000_000],
@@ -22,8 +28,13 @@ test.each([
 
 test.each([
   ["2000000", "GBP", "Did you mean ₹20 lakh?"],
+  ["1000000", "AED", "Did you mean ₹10 lakh?"],
+  ["500000", "AED", "Did you mean ₹5 lakh?"],
+  ["400000", "AUD", "Did you mean ₹4 lakh?"],
+  ["20000 lakh", "GBP", "at most ₹10 crore"],
+  ["20 up to 25 lakh", "GBP", "one sum"],
   ["20", "GBP", "Only GBP 20 for a year?"],
-  ["40", "INR", "Only INR 40 for a year?"],
+  ["40", "INR", "Only ₹40 for a year?"],
   ["$20,000", "GBP", "Which dollar?"],
   ["CHF 20,000", "GBP", "no rate for CHF"],
   ["400 crore", "INR", "at most"],
@@ -33,6 +44,7 @@ test.each([
 
 test.each([
   ["20,000", "GBP", "AED", "97,248"],
+  ["100,000", "GBP", "AED", "AED 486,239"],
   ["$30,000", "USD", "AUD", "42,745"],
   ["20 lakh", "GBP", "AED", "20 lakh"],
   ["£20,000", "GBP", "AED", "£20,000"],

@@ -58,8 +58,8 @@ function withDigitsForWords(text: string): string {
 
 const SCALES = [
   { factor: CRORE, words: "crores?|cr|करोड़?|कोटी" },
-  { factor: 1_000_000, words: "million" },
-  { factor: LAKH, words: "la(?:kh|c|ck|k)s?|lpa|l|लाख" },
+  { factor: 1_000_000, words: "million|mn" },
+  { factor: LAKH, words: "la(?:kh|c|ck|k)s?|lkhs?|lpa|l|लाख" },
   { factor: 1000, words: "thousand|k|हज़?ार" },
 ];
 /** Digits, then one group for each scale. */
@@ -100,7 +100,8 @@ export interface TypedAmount {
   currencies: readonly string[];
 }
 
-const TRAILING_WORDS = /(\s*(\/[-=]|only|(\/|per|\ba)\s*(year|yr|annum)|(?<![a-z])p\.?a\.?))+$/;
+const TRAILING_WORDS =
+  /(\s*(\/[-=]|only|yearly|annually|(\/|per|\ba)\s*(year|yr|annum)|(?<![a-z])p\.?a\.?))+$/;
 
 /** A sum of money as people write it: "£18,500", "18.500,00 €", "20k", "Rs 20 lakh". Null if it is not one sum. */
 export function readAmount(typed: number | string): TypedAmount | null {

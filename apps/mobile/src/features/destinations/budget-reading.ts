@@ -1,8 +1,7 @@
 import { t } from "@lingui/core/macro";
-import { readBudget } from "@overseas/domain/money/budget";
+import { readBudget, statedSum } from "@overseas/domain/money/budget";
 import { formatMoney, formatRupees } from "@overseas/domain/money/format-money";
 import { HOME_CURRENCY, inRupees, type Rates } from "@overseas/domain/money/rates";
-import { readAmount } from "@overseas/domain/money/typed-amount";
 import { describeRates } from "./cost-wording";
 
 /** How a budget that is being typed will be read, with any conversion. Undefined until it is a sum. */
@@ -20,6 +19,6 @@ export function describeBudgetReading(
     const local = formatMoney(worth, currency);
     return t`Read as ${local}, about ${rupees}. ${smallPrint}`;
   }
-  const isForeign = readAmount(typed)?.currencies.some((each) => each !== HOME_CURRENCY);
+  const isForeign = statedSum(typed)?.currencies.some((each) => each !== HOME_CURRENCY);
   return isForeign ? t`Read as ${rupees}. ${smallPrint}` : t`Read as ${rupees}.`;
 }
