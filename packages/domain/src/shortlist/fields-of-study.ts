@@ -46,14 +46,21 @@ const AREAS = [
     "economics",
     "law, llb, llm, legal",
     "politics, political science, international relations, public policy",
-    "sociology, social work",
-    "history, literature, philosophy",
+    "sociology",
+    "social work",
+    "history",
+    "literature",
+    "philosophy",
   ],
   [
     "arts, creative arts, fine arts, performing arts, visual arts",
-    "design, fashion, animation, ux",
+    "design",
+    "fashion, fashion design",
+    "animation",
+    "ux, ux design",
     "media, film, journalism, mass communication",
-    "music, theatre, drama",
+    "music",
+    "theatre, drama",
   ],
   [
     "hospitality, hotel management, hospitality management",
@@ -70,11 +77,15 @@ interface Subject {
   isWholeArea: boolean;
 }
 
+/** Before a subject, as in "B.Tech CSE", it names only the degree. Alone, it means engineering. */
+const ENGINEERING_DEGREE = /^\s*[bm] ?(tech|eng)\b(?=.*\p{L})/u;
+
 /** Lower-case singular words between single spaces, so that "I.T." is "it" and "Maths" is "math". */
 function spaced(text: string): string {
   const words = text
     .toLowerCase()
     .replaceAll(/[.'’]/g, "")
+    .replace(ENGINEERING_DEGREE, "")
     .replaceAll(/[&/,+]/g, " and ")
     .match(/[\p{L}\p{M}\p{N}]+/gu);
   return ` ${(words ?? []).map((word) => word.replace(/(.{3})s$/, "$1")).join(" ")} `;
