@@ -84,6 +84,8 @@ const intakeSchema = z
     months_ahead: range(z.int().min(1).max(18)).nullable(),
     /** The last day to apply in one year's round. Other years go by the month. */
     closes_on: calendarDateField.optional(),
+    /** The last day of one year's round on which only some courses still take applications. */
+    late_until: calendarDateField.optional(),
     note: proseField,
   })
   .refine(

@@ -39,3 +39,22 @@ test("the longest lead time still finds an intake in every month", () => {
     expect(intakeOutlook([early], new Date(2027, month)).inTime).toBeDefined();
   }
 });
+
+test.each([
+  ["2027-01-31", "2027-05"],
+  ["2027-02-01", undefined],
+  ["2027-04-01", "2028-05"],
+])("on %s the intake with no season to ask about is %s", (day, starts) => {
+  expect(on(day, [may, july]).sooner).toEqual(starts && { starts, until: null });
+});
+
+test.each([
+  ["2027-03-31", undefined],
+  ["2027-04-01", "2027-07"],
+  ["2027-05-20", "2027-07"],
+  ["2027-05-21", undefined],
+  ["2028-04-01", undefined],
+])("on %s the intake that takes late applications is %s", (day, starts) => {
+  const until = "2027-05-20";
+  expect(on(day, [{ ...july, late_until: until }]).sooner).toEqual(starts && { starts, until });
+});

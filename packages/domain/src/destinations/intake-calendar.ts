@@ -36,6 +36,22 @@ export interface IntakeOutlook {
   next: DatedIntake | undefined;
   /** The first whose time to apply has not passed. */
   inTime: DatedIntake | undefined;
+  /** One before that, to which some courses may still admit: `until` a known day, or by their own dates. */
+  sooner: { starts: string; until: string | null } | undefined;
+}
+
+/** An intake with no season is worth asking about from `earliest` on. */
+function soonerAmong(
+  passedOver: DatedIntake[],
+  today: string,
+  earliest: string,
+): IntakeOutlook["sooner"] {
+  for (const { intake, starts, window } of passedOver) {
+    const until = intake.late_until;
+    if (until && today <= until && until < starts) return { starts, until };
+    if (!window && starts >= earliest) return { starts, until: null };
+  }
+  return undefined;
 }
 
 /** Where a student stands on `today`, by its local date. */
@@ -50,8 +66,9 @@ export function intakeOutlook(intakes: Intake[], today: Date): IntakeOutlook {
       .filter(({ month }) => month === (start % 12) + 1)
       .map((intake) => dated(intake, start, day)),
   );
-  return {
-    next: upcoming[0],
-    inTime: upcoming.find(({ window }) => window !== null && window.state !== "closed"),
-  };
+  const inTime = upcoming.find(({ window }) => window !== null && window.state !== "closed");
+  const passedOver = upcoming.filter(({ starts }) => inTime && starts < inTime.starts);
+  const leadTime = inTime?.intake.months_ahead?.low ?? 0;
+  const sooner = soonerAmong(passedOver, day, monthName(now + leadTime));
+  return { next: upcoming[0], inTime, sooner };
 }

@@ -9,7 +9,7 @@ import type { QualificationFacts } from "./qualification.ts";
 import type { Reason } from "./reason.ts";
 import { describeRemedies, findRemedies } from "./remedies.ts";
 import type { Threshold } from "./thresholds.ts";
-import { wordCaution, wordReason } from "./word-reason.ts";
+import { wordReason } from "./word-reason.ts";
 
 function stricterCountries(facts: QualificationFacts, { stricter = [] }: Threshold): Reason[] {
   const { grade_pct: grade, target_level: level } = facts;
@@ -50,10 +50,7 @@ export function assess(facts: QualificationFacts, guide: EntryRules, today: Date
     reason_codes,
     criteria: { grade: worded(grade), english: worded(english), gap: worded(gap) },
     notes: countries.map(wordReason),
-    cautions: findCautions(facts, guide, today).map((caution) => ({
-      ...caution,
-      text: wordCaution(caution).text,
-    })),
+    cautions: findCautions(facts, guide, today),
     remedies,
     advice: outcome === "eligible" ? null : describeRemedies(remedies),
   };

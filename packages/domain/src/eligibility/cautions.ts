@@ -3,12 +3,14 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import type { Guide } from "../destinations/guide.ts";
 import { intakeOutlook, intakesAt } from "../destinations/intake-calendar.ts";
+import type { Assessment } from "./assessment.ts";
 import { ieltsEquivalent, toeflOutOf120 } from "./concordance.ts";
 import type { EnglishScore } from "./concordance.ts";
 import { englishScoreOf } from "./qualification.ts";
 import type { QualificationFacts } from "./qualification.ts";
 import type { Caution } from "./reason.ts";
 import { sectionAsTotal } from "./section-score.ts";
+import { wordCaution } from "./word-reason.ts";
 
 const SCORE_LASTS_YEARS = 2;
 
@@ -63,8 +65,12 @@ const higherScore: Finder = (facts, { entry }) => {
   return { code: "higher_score", ...english, asked: asked.score, band };
 };
 
-export function findCautions(facts: QualificationFacts, guide: EntryRules, today: Date): Caution[] {
-  return [lapsingScore, lowSection, manyBacklogs, higherScore].flatMap(
-    (find) => find(facts, guide, today) ?? [],
-  );
+export function findCautions(
+  facts: QualificationFacts,
+  guide: EntryRules,
+  today: Date,
+): Assessment["cautions"] {
+  return [lapsingScore, lowSection, manyBacklogs, higherScore]
+    .flatMap((find) => find(facts, guide, today) ?? [])
+    .map((caution) => ({ ...caution, text: wordCaution(caution).text }));
 }

@@ -2,16 +2,22 @@ import { budgetStanding, firstYearCost } from "../destinations/first-year-cost.t
 import type { BudgetStanding, FirstYearCost } from "../destinations/first-year-cost.ts";
 import type { Guide } from "../destinations/guide.ts";
 import { intakeOutlook, intakesAt } from "../destinations/intake-calendar.ts";
-import type { DatedIntake } from "../destinations/intake-calendar.ts";
+import type { DatedIntake, IntakeOutlook } from "../destinations/intake-calendar.ts";
 import type { Rates } from "../money/rates.ts";
 import type { Assessment } from "./assessment.ts";
+import { findCautions } from "./cautions.ts";
+import type { QualificationFacts } from "./qualification.ts";
 import type { TargetLevel } from "./target-level.ts";
+
+const FEES_HOLD_FOR_YEARS = 2;
 
 /** Who is asking, and when. */
 export interface Outlook {
   level: TargetLevel;
   /** Empty for a reader with no qualifications at this level. */
   assessments: Assessment[];
+  /** What the assessments were made from. */
+  facts: QualificationFacts | null;
   /** The family's, in rupees, for the whole first year. */
   budget: number | null;
   rates: Rates;
@@ -23,21 +29,30 @@ export interface Prospect {
   guide: Guide;
   assessment: Assessment | undefined;
   cost: FirstYearCost;
+  /** The year that the tuition is of, if fees will have risen since. */
+  oldFeesOf: number | undefined;
   /** Undefined without a budget. */
   standing: BudgetStanding | undefined;
   /** The next that can still be reached. */
   intake: DatedIntake | undefined;
+  sooner: IntakeOutlook["sooner"];
 }
 
 export function prospectOf(guide: Guide, outlook: Outlook): Prospect {
-  const { level, assessments, budget, rates, today } = outlook;
+  const { level, assessments, facts, budget, rates, today } = outlook;
   const cost = firstYearCost(guide, rates, { level });
+  const feesOf = Number(guide.costs.tuition[level]?.basis.date.slice(0, "YYYY".length));
+  const { inTime, sooner } = intakeOutlook(intakesAt(guide, level), today);
+  const kept = assessments.find(({ destination }) => destination === guide.destination);
   return {
     guide,
-    assessment: assessments.find(({ destination }) => destination === guide.destination),
+    // A result is kept until its figures change, but a score lapses and intakes close meanwhile.
+    assessment: kept && facts ? { ...kept, cautions: findCautions(facts, guide, today) } : kept,
     cost,
+    oldFeesOf: today.getFullYear() - feesOf > FEES_HOLD_FOR_YEARS ? feesOf : undefined,
     standing: budget === null ? undefined : budgetStanding(cost, budget),
-    intake: intakeOutlook(intakesAt(guide, level), today).inTime,
+    intake: inTime,
+    sooner,
   };
 }
 

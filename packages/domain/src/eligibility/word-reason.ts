@@ -72,18 +72,19 @@ function wordMet(reason: Reason): string | undefined {
   return `${named(reason)} meets ${asked}${isToeflBand(reason) ? ", by estimate" : ""}`;
 }
 
-const UNMET = new Set<Reason["code"]>([
-  "grade_below",
-  "english_below",
-  "no_english_test",
-  "gap_over",
-]);
+/** A shortfall, cut to a few words. Undefined for any other reason. */
+function wordUnmet(reason: Reason): string | undefined {
+  if (reason.code === "grade_below") return `Grade below ${reason.minimum}%`;
+  if (reason.code === "english_below") return `IELTS below ${reason.minimum.toFixed(1)}`;
+  if (reason.code === "gap_over") return `Study gap over ${reason.limit} years`;
+  return reason.code === "no_english_test" ? "No English test yet" : undefined;
+}
 
-/** The reasons to keep in view: each shortfall whole or, with none, one line of what was met. */
-export function summariseReasons(reasons: Reason[]): string[] {
-  const unmet = reasons.filter(({ code }) => UNMET.has(code));
-  if (unmet.length > 0) return unmet.map(wordReason);
-  return [reasons.flatMap((reason) => wordMet(reason) ?? []).join(" · ")];
+/** The line of reasons to keep in view: what was met, a single shortfall whole, or several in brief. */
+export function summariseReasons(reasons: Reason[]): string {
+  const unmet = reasons.filter(wordUnmet);
+  if (unmet.length === 0) return reasons.flatMap((reason) => wordMet(reason) ?? []).join(" · ");
+  return unmet.map(unmet.length === 1 ? wordReason : wordUnmet).join(" · ");
 }
 
 /** A caution as a sentence, and as a few words for a list. */

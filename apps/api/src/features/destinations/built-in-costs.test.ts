@@ -4,9 +4,10 @@ import {
   isLowest,
 } from "@overseas/domain/destinations/first-year-cost";
 import { intakeOutlook, intakesAt } from "@overseas/domain/destinations/intake-calendar";
-import { rankProspects } from "@overseas/domain/eligibility/prospects";
+import { prospectOf, rankProspects } from "@overseas/domain/eligibility/prospects";
 import { formatRupees } from "@overseas/domain/money/format-money";
 import { describe, expect, test } from "vitest";
+import { GRADUATE } from "../eligibility/testing/graduate.ts";
 import { BUILT_IN_GUIDES } from "./guides/built-in-guides.ts";
 import { BUILT_IN_QUOTES } from "./rates.ts";
 
@@ -118,4 +119,53 @@ test.each([
     starts,
     window: { closes },
   });
+});
+
+const prospectOn = (day, destination, level, more = {}) =>
+  prospectOf(BUILT_IN_GUIDES[destination], {
+    level,
+    assessments: [],
+    facts: null,
+    budget: null,
+    rates,
+    today: new Date(`${day}T12:00`),
+    ...more,
+  });
+
+test.each([
+  ["uk", "UG", "2027-01-13", undefined],
+  ["uk", "UG", "2027-01-14", { starts: "2027-09", until: "2027-06-30" }],
+  ["uk", "PG", "2027-07-01", { starts: "2028-01", until: null }],
+  ["uk", "diploma", "2027-07-01", undefined],
+  ["usa", "PG", "2027-01-07", undefined],
+  ["usa", "PG", "2027-03-01", { starts: "2028-01", until: null }],
+  ["europe", "PG", "2027-01-07", undefined],
+  ["europe", "PG", "2027-04-01", { starts: "2027-10", until: "2027-07-15" }],
+])("%s %s on %s may start sooner: %j", (destination, level, day, sooner) => {
+  expect(prospectOn(day, destination, level).sooner).toEqual(sooner);
+});
+
+test("only tuition that is years old says so", () => {
+  const years = [
+    ["australia", "PG"],
+    ["usa", "UG"],
+    ["usa", "PG"],
+    ["uk", "diploma"],
+  ].map(([destination, level]) => prospectOn("2027-01-07", destination, level).oldFeesOf);
+  expect(years).toEqual([2023, 2023, undefined, undefined]);
+});
+
+test("a result that was kept warns of a lapsing score once its intake has closed", () => {
+  const kept = {
+    assessments: [{ destination: "uk", outcome: "eligible", cautions: [] }],
+    facts: {
+      ...GRADUATE,
+      english_taken_on: "2026-02-01",
+      english_lowest_section: null,
+      backlogs: null,
+    },
+  };
+  const cautionsOn = (day) => prospectOn(day, "uk", "PG", kept).assessment.cautions;
+  expect(cautionsOn("2027-06-30")).toEqual([]);
+  expect(cautionsOn("2027-07-01")).toMatchObject([{ code: "test_expiry", intake: "2028-09" }]);
 });

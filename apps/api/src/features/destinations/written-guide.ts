@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import { guideSchema } from "@overseas/domain/destinations/guide";
-import type { Fact, Guide, Sum } from "@overseas/domain/destinations/guide";
+import type { Fact, Guide, Intake, Sum } from "@overseas/domain/destinations/guide";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { z } from "zod";
 import { BUILT_IN_GUIDES } from "./guides/built-in-guides.ts";
+import { asNumber } from "./worded-sum.ts";
 
 const { shape } = guideSchema;
 
@@ -15,82 +18,77 @@ export const writtenGuideSchema = guideSchema.extend({
 });
 export type WrittenGuide = z.infer<typeof writtenGuideSchema>;
 
-type Amounts = Pick<Exclude<Sum, Fact>, "amount" | "except_in">;
-
-const NUMBER = /(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d\d?)?/g;
-
-/** How the first guides worded their sums after the currency, with # for each number. */
-const WORDINGS: [RegExp, (first: number, second: number) => Amounts][] = [
-  [/^(from )?#( a year| per year)?$/i, (amount) => ({ amount })],
-  [/^#,? plus # for [a-z]+$/i, (fee, extra) => ({ amount: fee + extra })],
-  [/^#,? or # for multiple entry$/i, (amount) => ({ amount })],
-  [
-    /^#,? or # in London$/i,
-    (amount, inLondon) => ({ amount, except_in: [{ places: ["London"], amount: inLondon }] }),
-  ],
-  [
-    /^# to (about )?# a month, by country$/i,
-    (low, high) => ({ amount: { low: Math.round(low * 12), high: Math.round(high * 12) } }),
-  ],
-];
-
-/** A sum in words as a number, with the words kept. Any other wording stays unknown, and is never guessed at. */
-function asNumber(sum: Sum, currency: string): Sum {
-  if ("amount" in sum || !sum.value.includes(currency)) return sum;
-  const { value, detail, ...rest } = sum;
-  const pattern = value
-    .replaceAll(`${currency} `, "")
-    .replace(/ for (9|12) months$/, "")
-    .replace(NUMBER, "#");
-  const read = WORDINGS.find(([wording]) => wording.test(pattern))?.[1];
-  if (!read) return sum;
-  const [first = 0, second = 0] = (value.match(NUMBER) ?? []).map((digits) =>
-    Number(digits.replaceAll(",", "")),
+/** Whether one of the operator's facts has all these words, however they have phrased it. */
+function states(facts: Fact[], ...words: (string | number)[]): boolean {
+  return facts.some(({ label, value, detail = "" }) =>
+    words.every((word) => new RegExp(`\\b${word}`, "i").test(`${label} ${value} ${detail}`)),
   );
-  const words = [pattern !== "#" && `${value}.`, detail].filter(Boolean).join(" ");
-  return { ...rest, ...read(first, second), ...(words && { detail: words }) };
 }
 
-function stillStates(written: { facts: Fact[] }, builtIn: { facts: Fact[] }): boolean {
-  return builtIn.facts.every(({ value }) => written.facts.some((fact) => fact.value === value));
+/** An intake without any exact day that the operator's facts no longer give. */
+function withStatedDays({ closes_on, late_until, ...intake }: Intake, facts: Fact[]): Intake {
+  const isStated = (day?: string): boolean =>
+    day !== undefined && states(facts, format(parseISO(day), "d'(st|nd|rd|th)?' MMM"));
+  return {
+    ...intake,
+    ...(isStated(closes_on) && { closes_on }),
+    ...(isStated(late_until) && { late_until }),
+  };
 }
 
-function hasSameSeasons(...calendars: WrittenGuide["intakes"][]): boolean {
-  const [first, second] = calendars.map(({ starts }) =>
-    starts.map(({ month, months_ahead }) => [month, months_ahead]),
-  );
-  return isDeepStrictEqual(first, second);
+/**
+ * The operator's one calendar, for a level that the built-in guide dates apart. An intake
+ * that they changed keeps their words, and takes the level's season unless theirs closes first.
+ */
+function calendarAtLevel(
+  written: WrittenGuide["intakes"],
+  usual: Intake[],
+  atLevel: Intake[],
+): Intake[] {
+  return written.starts.flatMap((intake) => {
+    const found = atLevel.find(({ month }) => month === intake.month);
+    const dated = found && withStatedDays(found, written.facts);
+    if (usual.some((each) => isDeepStrictEqual(each, intake))) return dated ?? [];
+    const closesFirst = (intake.months_ahead?.low ?? 0) > (dated?.months_ahead?.low ?? 0);
+    return !dated || closesFirst ? intake : { ...dated, main: intake.main, note: intake.note };
+  });
 }
 
-/** The first guides listed the government's health fee among the visa's facts. */
+const HEALTH_FEE = /surcharge|\b[IN]HS\b|health (fee|charge)/i;
+
+/** The first guides listed the government's health fee among the visa's facts, or added it to the visa fee. */
 function withHealthFee(visa: WrittenGuide["visa"], builtIn: Sum | null): Guide["visa"] {
   if (visa.health_fee !== undefined) return { ...visa, health_fee: visa.health_fee };
-  const listed = builtIn && visa.facts.find(({ label }) => /surcharge|\bIHS\b/i.test(label));
+  if ("value" in visa.fee && HEALTH_FEE.test(visa.fee.value)) return { ...visa, health_fee: null };
+  const listed = builtIn && visa.facts.find(({ label }) => HEALTH_FEE.test(label));
   const facts = visa.facts.filter((fact) => fact !== listed);
   return { ...visa, facts, health_fee: listed ?? builtIn };
 }
 
 /**
  * A written guide in today's shape. What it lacks comes from the built-in guide,
- * except a date or a score that the operator's own facts may contradict.
+ * except a date or a score that the operator's own facts no longer give.
  */
 export function completeGuide(written: WrittenGuide): Guide {
   const { destination, intakes, entry, costs } = written;
   const builtIn = BUILT_IN_GUIDES[destination];
   const currency = DESTINATION_CURRENCIES[destination];
   const visa = withHealthFee(written.visa, builtIn.visa.health_fee);
-  const calendars =
-    stillStates(intakes, builtIn.intakes) && hasSameSeasons(intakes, builtIn.intakes)
-      ? builtIn.intakes.by_level
-      : {};
-  const higher_scores = stillStates(entry, builtIn.entry)
-    ? builtIn.entry.typical.higher_scores
-    : [];
+  const calendars = Object.entries(builtIn.intakes.by_level).map(
+    ([level, atLevel]) =>
+      [level, calendarAtLevel(intakes, builtIn.intakes.starts, atLevel)] as const,
+  );
+  const higher_scores = builtIn.entry.typical.higher_scores.filter(({ test, score }) =>
+    states(entry.facts, test, score),
+  );
   return {
     ...written,
-    intakes: { ...intakes, by_level: intakes.by_level ?? calendars },
+    intakes: { ...intakes, by_level: intakes.by_level ?? Object.fromEntries(calendars) },
     entry: { ...entry, typical: entry.typical ?? { ...builtIn.entry.typical, higher_scores } },
-    costs: { ...costs, living_funds: asNumber(costs.living_funds, currency) },
+    costs: {
+      ...costs,
+      living_funds: asNumber(costs.living_funds, currency, builtIn.costs.living_funds),
+    },
     visa: {
       ...visa,
       fee: asNumber(visa.fee, currency),

@@ -6,10 +6,11 @@ import { SAMPLE_FACTS, sampleEligibility } from "@/features/eligibility/testing/
 import { renderSignedIn } from "@/session/testing/render-signed-in";
 import { WhereCanIGoScreen } from "./where-can-i-go-screen";
 
-async function open() {
+async function open({ unanswered } = {}) {
   const called = new Set();
   const answer = (endpoint, { body }) => {
     called.add(endpoint);
+    if (endpoint === unanswered) return new Promise(() => {});
     if (endpoint === listDestinations) return SAMPLE_DESTINATIONS;
     return sampleEligibility(body ?? { ...SAMPLE_FACTS, backlogs: 6 }, 1_400_000);
   };
@@ -47,4 +48,11 @@ test("a trial shows results only for the figures on screen, and saves nothing", 
   await fireEvent.press(screen.getByLabelText("Back to my scores"));
   expect(await screen.findByText("8 borderline")).toBeOnTheScreen();
   expect(called).toEqual(new Set([listDestinations, getEligibility, tryEligibility]));
+});
+
+test("a trial needs no answer from the server, and puts several shortfalls on one line", async () => {
+  await open({ unanswered: tryEligibility });
+  await press("Try other scores");
+  await type("Grade percentage", "58");
+  expect(await screen.findAllByText("Grade below 60% · IELTS below 6.5")).toHaveLength(8);
 });

@@ -6,7 +6,7 @@ import IconChevronUp from "@tabler/icons-react-native/IconChevronUp";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGuideLinks } from "@/features/destinations/use-guide-links";
-import { describeIntake } from "@/features/destinations/wording";
+import { closesThisMonth, describeIntake, describeSooner } from "@/features/destinations/wording";
 import { BriefReasons, FullReasons } from "@/features/eligibility/assessment-reasons";
 import { AskCounsellorButton, TestPrepButton } from "@/features/eligibility/next-moves";
 import { OutcomeTag } from "@/features/eligibility/outcome-tag";
@@ -23,6 +23,8 @@ import { space } from "@/ui/tokens";
 import { Touchable } from "@/ui/touchable";
 import { Well } from "@/ui/well";
 
+const PRESSING = { variant: "captionStrong", color: "amber" } as const;
+
 interface ProspectRowProps {
   studentId: string;
   prospect: Prospect;
@@ -34,7 +36,7 @@ interface ProspectRowProps {
 /** Shut, it gives the three answers and a line of reasons. Open, it explains them and leads on. */
 export function ProspectRow({ studentId, prospect, outlook, max }: ProspectRowProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const { guide, assessment, intake, standing } = prospect;
+  const { guide, assessment, intake, sooner, standing } = prospect;
   const name = DESTINATION_NAMES[guide.destination];
   return (
     <View role="group" aria-label={name}>
@@ -52,8 +54,11 @@ export function ProspectRow({ studentId, prospect, outlook, max }: ProspectRowPr
           <Text variant="captionStrong" style={styles.cost}>
             {describeFirstYear(prospect)}
           </Text>
-          <Text variant="caption">{describeIntake(intake, outlook.today)}</Text>
+          <Text variant="caption" {...(closesThisMonth(intake, outlook.today) && PRESSING)}>
+            {describeIntake(intake, outlook.today)}
+          </Text>
         </Stack>
+        {sooner && <Text variant="caption">{describeSooner(sooner)}</Text>}
         {/* A tick inside the bar says "partly" by itself. */}
         {(open || standing !== "partly") && (
           <CostNotes prospect={prospect} budget={outlook.budget} />

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { assess } from "@overseas/domain/eligibility/assess";
 import {
   BAND_MARGIN,
   GRADE_MARGIN,
@@ -12,7 +13,6 @@ import { TrialPanel } from "@/features/eligibility/trial-panel";
 import { useTrial } from "@/features/eligibility/use-trial";
 import { costSmallPrint, outcomeSmallPrint } from "@/features/guides/prospect-wording";
 import { Chip } from "@/ui/chip";
-import { QueryView } from "@/ui/query-view";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { ProspectList, type ProspectListProps } from "./prospect-list";
@@ -66,12 +66,15 @@ export function Prospects({ facts, before, after, ...list }: ProspectsProps): Re
   );
 }
 
+/** The server's answer stands. Until it comes, and offline, the same rule runs on the stored guides. */
 function TriedProspects({ facts, outlook, ...list }: Answered): ReactElement {
+  const assessments =
+    useTrial(facts).data ??
+    Object.values(list.guides).map((guide) => assess(facts, guide, outlook.today));
   return (
-    <QueryView query={useTrial(facts)}>
-      {(assessments) => (
-        <ProspectList {...list} outlook={{ ...outlook, level: facts.target_level, assessments }} />
-      )}
-    </QueryView>
+    <ProspectList
+      {...list}
+      outlook={{ ...outlook, level: facts.target_level, assessments, facts }}
+    />
   );
 }

@@ -24,6 +24,6 @@ export function useAnswers(studentId: string): AnswersQuery {
   const { qualification: facts, items: assessments, budget } = eligibility.data;
   if (!facts) return { ...state, data: null };
   const { guides, rates } = content.data;
-  const outlook = { level: facts.target_level, assessments, budget, rates, today };
+  const outlook = { level: facts.target_level, assessments, facts, budget, rates, today };
   return { ...state, data: { studentId, facts, guides, outlook } };
 }

@@ -1,6 +1,10 @@
 import { t } from "@lingui/core/macro";
 import type { Basis, Guide } from "@overseas/domain/destinations/guide";
-import { type DatedIntake, intakesAt } from "@overseas/domain/destinations/intake-calendar";
+import {
+  type DatedIntake,
+  type IntakeOutlook,
+  intakesAt,
+} from "@overseas/domain/destinations/intake-calendar";
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -42,6 +46,18 @@ export function describeIntake(dated: DatedIntake | undefined, today: Date): str
   const closes = formatPeriod(dated.window.closes).replace(` ${today.getFullYear()}`, "");
   const starts = formatPeriod(dated.starts);
   return t`Apply by ${closes} for ${starts}`;
+}
+
+export function describeSooner(sooner: IntakeOutlook["sooner"]): string | undefined {
+  if (!sooner) return undefined;
+  const starts = formatPeriod(sooner.starts);
+  if (!sooner.until) return t`Or ask about ${starts}, whose dates vary`;
+  const until = formatPeriod(sooner.until);
+  return t`For ${starts}, some courses stay open until ${until}`;
+}
+
+export function closesThisMonth(dated: DatedIntake | undefined, today: Date): boolean {
+  return dated?.window?.closes.startsWith(format(today, "yyyy-MM")) ?? false;
 }
 
 export function whenToApply(dated: DatedIntake | undefined): string {

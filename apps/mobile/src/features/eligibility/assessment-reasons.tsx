@@ -25,16 +25,14 @@ function CautionLine({ text }: { text: string }): ReactElement {
   );
 }
 
-/** The line or two of reasons that stay in view, and the names of any cautions. */
+/** The line of reasons that stays in view, and the names of any cautions. */
 export function BriefReasons({ assessment }: { assessment: Assessment }): ReactElement {
   const cautions = assessment.cautions.map((caution) => wordCaution(caution).brief);
   return (
     <>
-      {summariseReasons(assessment.reason_codes).map((line) => (
-        <Text key={line} variant="caption" color="muted">
-          {line}
-        </Text>
-      ))}
+      <Text variant="caption" color="muted">
+        {summariseReasons(assessment.reason_codes)}
+      </Text>
       {cautions.length > 0 && <CautionLine text={cautions.join(" · ")} />}
     </>
   );

@@ -3,7 +3,7 @@ import { isDrawable } from "@overseas/domain/eligibility/prospects";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { formatPeriod, whenToApply } from "@/features/destinations/wording";
+import { describeSooner, formatPeriod, whenToApply } from "@/features/destinations/wording";
 import { BriefReasons } from "@/features/eligibility/assessment-reasons";
 import { OutcomeTag } from "@/features/eligibility/outcome-tag";
 import { levelLabel, summariseFacts } from "@/features/eligibility/wording";
@@ -48,7 +48,7 @@ interface AnswerCardProps extends GuideView {
 /** The three answers for this reader. Each opens the section that explains it. */
 export function AnswerCard({ prospect, outlook, reader, onOpen }: AnswerCardProps): ReactElement {
   const { t } = useLingui();
-  const { guide, assessment, intake, cost } = prospect;
+  const { guide, assessment, intake, sooner, cost } = prospect;
   const { level, budget } = outlook;
   const facts = assessment && reader.eligibility?.qualification;
   const { min_grade_pct, min_ielts } = guide.entry.thresholds[level];
@@ -95,6 +95,7 @@ export function AnswerCard({ prospect, outlook, reader, onOpen }: AnswerCardProp
         <Text variant="caption" color="muted">
           {whenToApply(intake)}
         </Text>
+        {sooner && <Text variant="caption">{describeSooner(sooner)}</Text>}
       </Answer>
     </RowGroup>
   );

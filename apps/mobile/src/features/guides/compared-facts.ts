@@ -6,13 +6,18 @@ import { SCORE_SCALES } from "@overseas/domain/eligibility/score-scale";
 import { summariseReasons, wordCaution } from "@overseas/domain/eligibility/word-reason";
 import { formatRupees } from "@overseas/domain/money/format-money";
 import type { Range } from "@overseas/domain/money/range";
-import { describeCost, describeUnknown } from "@/features/destinations/cost-wording";
-import { describeBasis, formatPeriod, whenToApply } from "@/features/destinations/wording";
+import { describeCost } from "@/features/destinations/cost-wording";
+import {
+  describeBasis,
+  describeSooner,
+  formatPeriod,
+  whenToApply,
+} from "@/features/destinations/wording";
 import { OUTCOME_LOOKS } from "@/features/eligibility/outcome-looks";
 import { outcomeLabel } from "@/features/eligibility/wording";
 import type { Tone } from "@/ui/tokens";
 import { costScaleEnd } from "./cost-bar";
-import { costLine, describeFirstYear, describeStanding } from "./prospect-wording";
+import { costCaveats, costLine, describeFirstYear, describeStanding } from "./prospect-wording";
 import { scaleEnd } from "./scale";
 
 /** One destination's answer to a fact. */
@@ -60,7 +65,7 @@ function moneyFacts(prospects: Prospect[], { level, budget }: Outlook): Compared
       },
       cellOf: (prospect) => ({
         value: describeFirstYear(prospect),
-        notes: [describeStanding(prospect, budget), describeUnknown(prospect.cost)],
+        notes: [describeStanding(prospect, budget), ...costCaveats(prospect)],
         bar: isDrawable(prospect.cost) ? prospect.cost.known : undefined,
       }),
     },
@@ -79,7 +84,7 @@ function outcomeFact(): ComparedFact {
             value: outcomeLabel(assessment.outcome),
             tone: OUTCOME_LOOKS[assessment.outcome].tone,
             notes: [
-              ...summariseReasons(assessment.reason_codes),
+              summariseReasons(assessment.reason_codes),
               ...assessment.cautions.map(wordCaution).map(({ brief }) => t`Caution: ${brief}`),
             ],
           }
@@ -133,9 +138,9 @@ export function comparedFacts(prospects: Prospect[], outlook: Outlook): Compared
     ...moneyFacts(prospects, outlook),
     {
       label: t`Next intake in reach`,
-      cellOf: ({ intake }) => ({
+      cellOf: ({ intake, sooner }) => ({
         value: intake ? formatPeriod(intake.starts) : t`Unknown`,
-        notes: [whenToApply(intake)],
+        notes: [whenToApply(intake), describeSooner(sooner)],
       }),
     },
     ...entryFacts(outlook),

@@ -2,11 +2,10 @@ import { useLingui } from "@lingui/react/macro";
 import { isDrawable, type Prospect } from "@overseas/domain/eligibility/prospects";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { describeUnknown } from "@/features/destinations/cost-wording";
 import { Meter } from "@/ui/meter";
 import { Stack } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { describeBudget, describeStanding } from "./prospect-wording";
+import { costCaveats, describeBudget, describeStanding } from "./prospect-wording";
 import { MarkLegend, Scale, scaleEnd } from "./scale";
 
 /** A budget beyond this many times the dearest year is left off the scale, which it would squash. */
@@ -63,7 +62,6 @@ const STANDING_COLORS = {
 /** How the cost stands against the budget, and what it leaves out. */
 export function CostNotes({ prospect, budget }: CostProps): ReactElement {
   const standing = describeStanding(prospect, budget);
-  const unknown = describeUnknown(prospect.cost);
   return (
     <>
       {prospect.standing && standing ? (
@@ -71,11 +69,11 @@ export function CostNotes({ prospect, budget }: CostProps): ReactElement {
           {standing}
         </Text>
       ) : null}
-      {unknown ? (
-        <Text variant="caption" color="muted">
-          {unknown}
+      {costCaveats(prospect).map((caveat) => (
+        <Text key={caveat} variant="caption" color="muted">
+          {caveat}
         </Text>
-      ) : null}
+      ))}
     </>
   );
 }

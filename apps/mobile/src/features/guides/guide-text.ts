@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { Outlook, Prospect } from "@overseas/domain/eligibility/prospects";
 import { summariseReasons } from "@overseas/domain/eligibility/word-reason";
 import { formatRupees } from "@overseas/domain/money/format-money";
-import { describeIntake } from "@/features/destinations/wording";
+import { describeIntake, describeSooner } from "@/features/destinations/wording";
 import { levelLabel, outcomeLabel } from "@/features/eligibility/wording";
 import { costLine, costSmallPrint, describeMoney, outcomeSmallPrint } from "./prospect-wording";
 
@@ -21,15 +21,23 @@ export function budgetLine({ budget }: Outlook): string | undefined {
   return t`Budget for the first year: ${sum}`;
 }
 
-export function answerLines(prospect: Prospect, { budget, today }: Outlook): string[] {
-  const { assessment, intake } = prospect;
+export function answerLines(
+  prospect: Prospect,
+  { budget, today }: Outlook,
+): (string | undefined)[] {
+  const { assessment, intake, sooner } = prospect;
   const gettingIn = assessment
     ? [
-        `${outcomeLabel(assessment.outcome)}. ${summariseReasons(assessment.reason_codes).join(". ")}`,
+        `${outcomeLabel(assessment.outcome)}. ${summariseReasons(assessment.reason_codes)}`,
         ...assessment.cautions.map(({ text }) => t`Caution: ${text}`),
       ]
     : [];
-  return [...gettingIn, describeMoney(prospect, budget), describeIntake(intake, today)];
+  return [
+    ...gettingIn,
+    describeMoney(prospect, budget),
+    describeIntake(intake, today),
+    describeSooner(sooner),
+  ];
 }
 
 export function guideText(prospect: Prospect, outlook: Outlook): string {

@@ -6,6 +6,7 @@ import IconCalendarEvent from "@tabler/icons-react-native/IconCalendarEvent";
 import type { ReactElement } from "react";
 import {
   describeBasis,
+  describeSooner,
   formatPeriod,
   monthName,
   whenToApply,
@@ -27,7 +28,7 @@ interface IntakesCardProps {
 export function IntakesCard({ guide, level, today }: IntakesCardProps): ReactElement {
   const { intakes } = guide;
   const starts = intakesAt(guide, level);
-  const { next, inTime } = intakeOutlook(starts, today);
+  const { next, inTime, sooner } = intakeOutlook(starts, today);
   const upcoming = [
     { label: t`Next intake`, dated: next },
     { label: t`In good time for`, dated: inTime === next ? undefined : inTime },
@@ -49,6 +50,7 @@ export function IntakesCard({ guide, level, today }: IntakesCardProps): ReactEle
             </Well>
           ),
       )}
+      {sooner && <Text variant="caption">{describeSooner(sooner)}</Text>}
       <Stack gap="xs">
         {starts.map(({ month, note }) => (
           <Text key={month} variant="caption" color="muted">

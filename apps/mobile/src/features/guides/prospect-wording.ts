@@ -5,19 +5,27 @@ import { isDrawable, type Outlook, type Prospect } from "@overseas/domain/eligib
 import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { formatMoney, formatRupees } from "@overseas/domain/money/format-money";
 import {
-  describeCost,
   describeExtras,
   describeRates,
   describeUnknown,
 } from "@/features/destinations/cost-wording";
 
-/** "₹32–71 lakh", or "Tuition ₹19–58 lakh" where living costs are unknown. Say the unknown parts beside it. */
+/** "₹32–71 lakh" or, lacking a large part, a sum that says what it is. Put `costCaveats` beside it. */
 export function describeFirstYear({ cost }: Prospect): string {
+  const known = formatRupees(cost.known);
+  if (isDrawable(cost)) return known;
   const tuition = cost.parts.find(({ kind }) => kind === "tuition")?.rupees;
-  if (isDrawable(cost)) return formatRupees(cost.known);
-  if (!tuition) return describeCost(cost);
+  if (!tuition) return cost.unknown.includes("living") ? t`Cost unknown` : t`${known} + tuition`;
   const sum = formatRupees(tuition);
   return t`Tuition ${sum}`;
+}
+
+/** Each way in which a first year will cost more than its figure. */
+export function costCaveats({ cost, oldFeesOf }: Prospect): string[] {
+  const year = oldFeesOf?.toString();
+  return [describeUnknown(cost), year && t`At fees of ${year}: expect more`].filter(
+    (caveat) => caveat !== undefined,
+  );
 }
 
 export function describeBudget(budget: number): string {
@@ -43,11 +51,7 @@ export function describeStanding(
 /** The cost with all that qualifies it, in one line for plain text. */
 export function describeMoney(prospect: Prospect, budget: number | null): string {
   const cost = describeFirstYear(prospect);
-  return [
-    t`First year: ${cost}`,
-    describeStanding(prospect, budget),
-    describeUnknown(prospect.cost),
-  ]
+  return [t`First year: ${cost}`, describeStanding(prospect, budget), ...costCaveats(prospect)]
     .filter(Boolean)
     .join(". ");
 }

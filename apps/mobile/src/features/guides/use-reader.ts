@@ -33,6 +33,7 @@ export function useReader(): Reader {
   const situation = {
     level,
     assessments: eligibility && level === ownLevel ? eligibility.items : [],
+    facts: eligibility?.qualification ?? null,
     budget: eligibility?.budget ?? null,
     today: useNow(),
   };

@@ -23,7 +23,7 @@ export const europe: Guide = {
   changes: [
     {
       label: "France: living funds",
-      value: "Raised from EUR 615 to 877.50 a month",
+      value: "Raised from EUR 615 to EUR 877.50 a month",
       basis: ruleFrom("2026-08-01"),
     },
     {
@@ -50,6 +50,14 @@ export const europe: Guide = {
         note: "Most countries. Some courses begin in October.",
       },
       { month: 2, main: false, months_ahead: { low: 6, high: 10 }, note: "A smaller intake." },
+      {
+        month: 10,
+        main: false,
+        months_ahead: null,
+        late_until: "2027-07-15",
+        note: "Germany's winter semester.",
+      },
+      { month: 4, main: false, months_ahead: null, note: "Germany's summer semester." },
     ],
     by_level: {},
     basis: TYPICAL,
@@ -174,7 +182,7 @@ export const europe: Guide = {
           label: "Tuition",
           value: "None at most public universities",
           detail:
-            "Baden-Württemberg charges EUR 1,500 a semester. TU Munich charges EUR 2,300 to EUR 6,800 from winter 2027/28.",
+            "Baden-Württemberg charges EUR 1,500 a semester. TU Munich charges EUR 2,300 to 6,800 a semester from winter 2027/28.",
           basis: ruleAsOf("2026-11"),
         },
         {

@@ -56,7 +56,7 @@ export const ireland: Guide = {
       UG: {
         per_year: { low: 12_000, high: 30_000 },
         detail:
-          "A bachelor's starts near EUR 12,000 at the cheaper colleges and 16,000 at universities. Medicine costs more.",
+          "A bachelor's starts near EUR 12,000 at the cheaper colleges and EUR 16,000 at universities. Medicine costs more.",
         basis: TYPICAL,
       },
       PG: { per_year: { low: 14_000, high: 31_780 }, basis: typicalAsOf("2026") },

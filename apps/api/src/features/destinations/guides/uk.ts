@@ -1,7 +1,24 @@
-import type { Guide } from "@overseas/domain/destinations/guide";
+import type { Guide, Intake } from "@overseas/domain/destinations/guide";
 import { REVIEWED_ON, ruleAsOf, ruleFrom, TYPICAL, typicalAsOf } from "./basis.ts";
 import { common } from "./common-documents.ts";
 import { TYPICAL_ASKS } from "./typical-asks.ts";
+
+/** The visa's London takes in every borough, and these are where an address may not say so. */
+const LONDON = [
+  "London",
+  "Greenwich",
+  "Hendon",
+  "Kingston upon Thames",
+  "Roehampton",
+  "Twickenham",
+  "Uxbridge",
+];
+const SEPTEMBER: Intake = {
+  month: 9,
+  main: true,
+  months_ahead: { low: 3, high: 11 },
+  note: "Nearly every course; some begin in October.",
+};
 
 export const uk: Guide = {
   destination: "uk",
@@ -29,12 +46,7 @@ export const uk: Guide = {
   popular_courses: ["Management", "Data science", "Computing", "Finance", "Engineering", "Law"],
   intakes: {
     starts: [
-      {
-        month: 9,
-        main: true,
-        months_ahead: { low: 3, high: 11 },
-        note: "Nearly every course; some begin in October.",
-      },
+      SEPTEMBER,
       {
         month: 1,
         main: false,
@@ -45,13 +57,14 @@ export const uk: Guide = {
     by_level: {
       UG: [
         {
-          month: 9,
-          main: true,
+          ...SEPTEMBER,
           months_ahead: { low: 8, high: 11 },
           closes_on: "2027-01-13",
+          late_until: "2027-06-30",
           note: "Nearly every course; some begin in October. You apply through UCAS.",
         },
       ],
+      diploma: [SEPTEMBER],
     },
     basis: typicalAsOf("2026-11"),
     facts: [
@@ -103,7 +116,7 @@ export const uk: Guide = {
     living_funds: {
       label: "Living funds to show",
       amount: 10_827,
-      except_in: [{ places: ["London"], amount: 14_130 }],
+      except_in: [{ places: LONDON, amount: 14_130 }],
       detail:
         "That is nine months at GBP 1,203, or GBP 1,570 in London. Add any tuition that you have not paid.",
       basis: ruleFrom("2026-11-30"),
