@@ -19,6 +19,8 @@ export const studentSummarySchema = profileSchema
     ...studentLabelSchema.shape,
     pending_documents: z.number(),
     unread_messages: z.number(),
+    /** The counsellor's read mark, above which those were counted. */
+    read_seq: z.number(),
     private_notes: z.number(),
     /** A message of theirs is unanswered, whether or not it has been read. */
     awaiting_reply: z.boolean(),

@@ -54,6 +54,7 @@ export async function loadCaseload(
         private_notes: db.$count(privateNotes, eq(privateNotes.student_id, profiles.id)),
         pending_documents: pending.count,
         unread_messages: sql.raw(unreadCount("counsellor", "threads")).mapWith(Number),
+        read_seq: sql<number>`coalesce(${threads.counsellor_read_seq}, 0)`,
         asked_at: sql.raw(unansweredSince("threads")).mapWith(profiles.created_at),
         uploaded_at: pending.since,
         handed_over_at: profiles.handed_over_at,

@@ -45,7 +45,7 @@ export function StudentRow({
   const { t } = useLingui();
   const colors = useColors();
   const cramped = useIsCramped();
-  const unread = useUnreadIn(student.id, student.unread_messages);
+  const unread = useUnreadIn(student);
   const { id, name_mark, pending_documents: pending } = student;
 
   const matched = matchedApplication(student, filter);

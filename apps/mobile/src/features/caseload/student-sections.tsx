@@ -17,7 +17,7 @@ interface StudentSectionsProps {
 
 export function StudentSections({ student, value, onChange }: StudentSectionsProps): ReactElement {
   const { t } = useLingui();
-  const unread = useUnreadIn(student.id, student.unread_messages);
+  const unread = useUnreadIn(student);
   const sections: Record<SectionName, { label: string; count?: number }> = {
     applications: { label: t`Applications`, count: student.applications.length },
     messages: { label: t`Messages`, count: unread },

@@ -1,6 +1,7 @@
 import { plural } from "@lingui/core/macro";
 import { stillUnread } from "@overseas/client/messages/read-mark";
 import type { Thread } from "@overseas/client/messages/thread";
+import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import { useStore } from "zustand";
 import { useAccount } from "@/session/use-account";
 import { inboxOf, messageOutbox } from "./message-engine";
@@ -14,10 +15,10 @@ export function useUnreadMessages(): number {
   return useStore(useThread(useAccount().id).store, ({ unread }) => unread);
 }
 
-/** A counsellor's count as the server gave it, less what the server has yet to hear was read here. */
-export function useUnreadIn(studentId: string, counted: number): number {
-  return useStore(inboxOf(useAccount()).store, ({ [studentId]: thread }) =>
-    thread ? stillUnread(thread, counted, thread.receipts.counsellor.read_seq) : counted,
+/** A counsellor's count as the server gave it, less what has been read since. */
+export function useUnreadIn({ id, unread_messages, read_seq }: StudentSummary): number {
+  return useStore(inboxOf(useAccount()).store, ({ [id]: thread }) =>
+    thread ? stillUnread(thread, unread_messages, read_seq) : unread_messages,
   );
 }
 
