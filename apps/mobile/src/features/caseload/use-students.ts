@@ -1,10 +1,14 @@
+import type { ApiClient } from "@overseas/client/api-client";
+import type { ApiError } from "@overseas/client/api-error";
 import { getStudent, listStudents } from "@overseas/domain/caseload/endpoints";
 import { isListed, type StudentFilter } from "@overseas/domain/caseload/filters";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
 import type { ResponseOf } from "@overseas/domain/contract/endpoint";
 import {
   type InfiniteData,
+  type QueryKey,
   useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   useQueryClient,
   type UseQueryResult,
@@ -16,11 +20,26 @@ import { useSteady } from "@/ui/use-steady";
 import { caseloadKeys } from "./caseload-keys";
 import { keepingOf, rowsOf } from "./paged-list";
 
-export type StudentPages = InfiniteData<ResponseOf<typeof listStudents>>;
+type Page = ResponseOf<typeof listStudents>;
+export type StudentPages = InfiniteData<Page>;
 export type Student = ResponseOf<typeof getStudent>;
 
 export function studentsIn(...lists: (StudentPages | undefined)[]): StudentSummary[] {
   return rowsOf(lists, ({ id }) => id);
+}
+
+function studentsQuery(
+  api: ApiClient,
+  filter: StudentFilter,
+): UseInfiniteQueryOptions<Page, ApiError, StudentPages, QueryKey, string> {
+  return {
+    queryKey: caseloadKeys.list(filter),
+    queryFn: ({ pageParam, signal }) =>
+      api.call(listStudents, { query: { ...filter, cursor: pageParam }, signal }),
+    initialPageParam: "",
+    getNextPageParam: ({ next }) => next,
+    ...keepingOf(filter),
+  };
 }
 
 /** Every message changes the list, so a screen that is out of sight catches up only on its return. */
@@ -28,17 +47,13 @@ export function useStudentPages(
   filter: StudentFilter,
   enabled = true,
 ): UseInfiniteQueryResult<StudentPages> {
-  const api = useApi();
   const isFocused = useIsFocused();
-  return useInfiniteQuery({
-    queryKey: caseloadKeys.list(filter),
-    queryFn: ({ pageParam, signal }) =>
-      api.call(listStudents, { query: { ...filter, cursor: pageParam }, signal }),
-    initialPageParam: "",
-    getNextPageParam: ({ next }) => next,
-    enabled: enabled && isFocused,
-    ...keepingOf(filter),
-  });
+  return useInfiniteQuery({ ...studentsQuery(useApi(), filter), enabled: enabled && isFocused });
+}
+
+/** Fetches the list if no copy is saved, so that it opens offline whichever tab came first. */
+export function useStudentsAhead(): void {
+  useInfiniteQuery({ ...studentsQuery(useApi(), {}), enabled: ({ state }) => !state.data });
 }
 
 interface StudentList {

@@ -23,9 +23,9 @@ test("Lowest goes by the cost after a scholarship", () => {
 test.each([
   ["no tuition", {}],
   ["a currency with no rate", { currency: "CHF", tuition: 1000 }],
-])("an offer with %s says so, and neither it nor its rival is Lowest", (_, terms) => {
+])("an offer with %s has no total, and neither it nor its rival is Lowest", (_, terms) => {
   const [partial, whole] = totals(terms, { tuition: 21_000 });
-  expect(partial).toMatchObject({ value: expect.stringContaining("unknown"), tag: undefined });
+  expect(partial).toEqual({ value: "Unknown" });
   expect(whole.tag).toBeUndefined();
 });
 

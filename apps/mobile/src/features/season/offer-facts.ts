@@ -67,6 +67,16 @@ function sumFact(amount: number | Range, currency: string, rates: Rates): OfferF
   return rupees ? { value: formatRupees(rupees), note: stated } : { value: stated };
 }
 
+function totalFact(cost: FirstYearCost, all: FirstYearCost[]): OfferFact {
+  // A sum without its largest part would look like a bargain beside the others.
+  if (cost.unknown.includes("tuition")) return { value: t`Unknown` };
+  return {
+    value: describeCost(cost),
+    note: describeUnknown(cost),
+    tag: isLowest(cost, all) ? t`Lowest` : undefined,
+  };
+}
+
 function tuitionFact({ parts }: FirstYearCost, rates: Rates): OfferFact {
   const tuition = parts.find(({ kind }) => kind === "tuition");
   return tuition?.amount
@@ -122,11 +132,7 @@ export function compareOffers(
     return {
       application,
       facts: {
-        total: {
-          value: describeCost(cost),
-          note: describeUnknown(cost),
-          tag: isLowest(cost, costs) ? t`Lowest` : undefined,
-        },
+        total: totalFact(cost, costs),
         tuition: tuitionFact(cost, rates),
         living: { value: describeCost(living) },
         length: { value: months ? courseLength(months) : t`Not given` },

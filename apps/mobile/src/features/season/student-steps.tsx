@@ -1,4 +1,5 @@
 import type { Application } from "@overseas/domain/applications/application";
+import { isSpareReply } from "@overseas/domain/applications/offer";
 import type { Step } from "@overseas/domain/applications/step";
 import { awaitsChoice } from "@overseas/domain/applications/urgency";
 import { type ReactElement, useState } from "react";
@@ -46,6 +47,7 @@ function StudentStep({
   // The sheet has done its job once the step is in another state.
   const [openedAt, setOpenedAt] = useState<string>();
   const close = (): void => setOpenedAt(undefined);
+  const isUnchosen = awaitsChoice(step, application) || isSpareReply(step, application);
   const hasAction = claim !== undefined || step.kind === "reply";
   return (
     <>
@@ -54,7 +56,7 @@ function StudentStep({
         caption={caption}
         tick={claim}
         onPress={hasAction ? () => setOpenedAt(step.since) : undefined}
-        countsDown={step.state === "open" && !awaitsChoice(step, application)}
+        countsDown={step.state === "open" && !isUnchosen}
       />
       <Sheet open={openedAt === step.since} title={step.text} subtitle={caption} onClose={close}>
         {claim ? (

@@ -6,6 +6,7 @@ import IconInbox from "@tabler/icons-react-native/IconInbox";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import type { ReactElement } from "react";
 import { useDueCount } from "@/features/caseload/due/use-agenda";
+import { useStudentsAhead } from "@/features/caseload/use-students";
 import { ListFilterProvider } from "@/features/caseload/list-filter";
 import { useGuides } from "@/features/destinations/use-guides";
 import { useToAnswerCount } from "@/features/inbox/use-inbox";
@@ -17,6 +18,7 @@ export function StaffTabs(): ReactElement {
   const due = useDueCount();
   // So that a guide first opened offline is there.
   useGuides();
+  useStudentsAhead();
   const toAnswer = useToAnswerCount();
   const unsent = useFailedAlert();
   return (

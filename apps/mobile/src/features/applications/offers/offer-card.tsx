@@ -86,17 +86,19 @@ function Sums({ offer }: { offer: Offer }): ReactElement {
 
   return (
     <>
-      <Term
-        label={termLabel("tuition")}
-        value={tuition === null ? t`Not given` : formatMoney(tuition, currency)}
-      />
+      {(tuition === null || tuition !== toPay) && (
+        <Term
+          label={termLabel("tuition")}
+          value={tuition === null ? t`Not given` : formatMoney(tuition, currency)}
+        />
+      )}
       {scholarship ? (
         <Term label={t`Scholarship`} value={`− ${formatMoney(scholarship, currency)}`} />
       ) : null}
       {toPay !== null && (
         <Term
           strong
-          label={t`To pay a year`}
+          label={scholarship ? t`To pay a year` : termLabel("tuition")}
           value={formatMoney(toPay, currency)}
           note={aboutRupees(toPay)}
         />

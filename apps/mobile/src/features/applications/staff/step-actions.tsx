@@ -45,7 +45,8 @@ function actionsFor(item: Item): ActionName[] {
   const finish = step.usual_for === application.status ? "move" : "done";
   const main = step.owner === "student" ? "remind" : finish;
   if (group === "quiet") return [main, "chase"];
-  return group === "overdue" ? [main, "redate"] : [main];
+  const needsDate = group === "overdue" || (step.kind === "reply" && !step.due_on);
+  return needsDate ? [main, "redate"] : [main];
 }
 
 function reminder({ group, step, application }: Item): string {
@@ -79,8 +80,8 @@ export function StepActions({ item, onOpen }: StepActionsProps): ReactElement {
 
   const opens = (sheet: SheetKind) => (): void =>
     onOpen({ ...sheet, studentId: student.id, applicationId });
-  const finishes = (success: string) => (): Promise<void> =>
-    toastOutcome(setState(step.state, "done"), success);
+  const finish = (): Promise<void> => setState(step.state, "done");
+  const reopen = (): Promise<void> => setState("done", "open");
   const draft = encodeURIComponent(reminder(item));
 
   const actions: Record<ActionName, Action & { label: string }> = {
@@ -95,14 +96,17 @@ export function StepActions({ item, onOpen }: StepActionsProps): ReactElement {
         ),
     },
     not_done: { label: t`Not done`, onPress: opens({ kind: "not_done", step }) },
-    confirm: { label: t`Confirm`, onPress: finishes(t`Confirmed`) },
+    confirm: { label: t`Confirm`, onPress: () => toastOutcome(finish(), t`Confirmed`) },
     remind: {
       label: t`Remind`,
       href: `/staff/students/${student.id}?section=messages&application_id=${applicationId}&draft=${draft}`,
     },
     move: { label: t`Move status`, onPress: opens({ kind: "move" }) },
-    done: { label: t`Done`, onPress: finishes(t`Marked as done`) },
-    redate: { label: t`New date`, onPress: opens({ kind: "edit_step", step }) },
+    done: { label: t`Done`, onPress: () => toastOutcome(finish(), t`Marked as done`, reopen) },
+    redate: {
+      label: step.due_on ? t`New date` : t`Add a date`,
+      onPress: opens({ kind: "edit_step", step }),
+    },
     chase: {
       label: t`Chased today`,
       onPress: () =>

@@ -30,7 +30,7 @@ function linkTo({ student, application }: AgendaItem): Href {
 
 function When({ item: { group, step }, words }: { item: AgendaItem; words: string }): ReactElement {
   return (
-    <Stack row wrap style={styles.whenParts}>
+    <Stack row wrap gap="xs">
       {(group === "overdue" || group === "soon") && <DueTag step={step} />}
       {words !== "" && (
         <Text variant="caption" color="muted">
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     outlineOffset: -2,
   },
-  whenParts: { columnGap: space.sm, rowGap: 0 },
   tableRow: { paddingVertical: 3 },
   cells: { flex: 1 },
   title: { flex: 7 },
