@@ -45,10 +45,3 @@ export function useMySessions(): Session[] {
     ({ slot }) => addMinutes(slot.starts_at, slot.minutes) > now,
   );
 }
-
-/** For Home: the next session, after any sooner ones that the branch has cancelled. */
-export function useNextSessions(): Session[] {
-  const sessions = useMySessions();
-  const next = sessions.findIndex(({ visit }) => visit.status === "scheduled");
-  return next === -1 ? sessions : sessions.slice(0, next + 1);
-}
