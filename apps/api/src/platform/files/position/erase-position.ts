@@ -28,7 +28,7 @@ function eraseIn(bytes: Buffer): boolean {
  * coordinate, and so that no wrong length or offset in it can reach the picture.
  */
 function eraseInJpeg(jpeg: Buffer): void {
-  const segments = jpegSegments(jpeg).take(LIMITS.parts).toArray();
+  const segments = [...jpegSegments(jpeg)].slice(0, LIMITS.parts);
   const parts = segments
     .filter(({ type }) => type >= FIRST_METADATA_TYPE)
     .map(({ start, end }) => jpeg.subarray(start + 4, end))

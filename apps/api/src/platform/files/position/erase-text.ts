@@ -21,7 +21,10 @@ const MAX_PROPERTIES = 1000;
 
 /** Writes spaces over a position given as text, which leaves XMP well formed. */
 export function eraseText(bytes: Buffer): void {
-  const properties = bytes.toString("latin1").matchAll(PROPERTY).take(MAX_PROPERTIES).toArray();
+  const properties: RegExpExecArray[] = [];
+  for (const property of bytes.toString("latin1").matchAll(PROPERTY)) {
+    if (properties.push(property) === MAX_PROPERTIES) break;
+  }
   if (!properties.some(([text]) => COORDINATE.test(text))) return;
   for (const { 0: text, index } of properties) bytes.fill(" ", index, index + text.length);
 }
