@@ -1,12 +1,15 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
 import { delimiter, join } from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
 import manifest from "../package.json" with { type: "json" };
 import { ROOT, step } from "./command.ts";
 import { whenChanged } from "./when-changed.ts";
 
 const PNPM_HOME = ".tools/pnpm";
 const WEB_EXPORT = "apps/mobile/dist/web";
+const COMPRESSIBLE = /\.(js|css|ttf|svg)$/;
 
 /** Installs the pinned pnpm and, with it, the workspace. Later commands find both on PATH. */
 export async function install(): Promise<void> {
@@ -48,24 +51,20 @@ export async function buildWebApp(): Promise<void> {
     },
     async () => {
       await step("Building the web app", ["pnpm", "--filter", "@overseas/mobile", "export:web"]);
-      compressWebApp();
+      const folder = join(ROOT, WEB_EXPORT);
+      const files = readdirSync(folder, { recursive: true, encoding: "utf8" });
+      await Promise.all(
+        files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(join(folder, file))),
+      );
     },
   );
 }
 
 /** Compressing once, here, saves the server from doing it for every visitor. */
-function compressWebApp(): void {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const file of readdirSync(join(ROOT, WEB_EXPORT), {
-    recursive: true,
-    withFileTypes: true,
-  })) {
-    if (!file.isFile() || !/\.(js|css|ttf|svg)$/.test(file.name)) continue;
-    const path = join(file.parentPath, file.name);
-    const bytes = readFileSync(path);
-    writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }));
-    writeFileSync(`${path}.gz`, gzipSync(bytes));
-  }
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
 /** Node does not run TypeScript from inside node_modules, so the installed command is a bundle. */

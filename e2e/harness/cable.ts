@@ -6,10 +6,12 @@ import { type AddressInfo, connect, createServer, type Socket } from "node:net";
  * offline switch leaves open WebSockets and service workers connected.
  */
 export class Cable {
+  /** In both directions: headers, bodies and socket frames. */
+  bytesCarried = 0;
   readonly #sockets = new Set<Socket>();
   readonly #target: URL;
   readonly #entry = createServer({ noDelay: true }, (socket) => this.#carry(socket));
-  #isPlugged = true;
+  #state: "plugged" | "unplugged" | "hung" = "plugged";
 
   private constructor(target: string) {
     this.#target = new URL(target);
@@ -30,7 +32,7 @@ export class Cable {
   }
 
   unplug(): void {
-    this.#isPlugged = false;
+    this.#state = "unplugged";
     for (const socket of this.#sockets) socket.destroy();
   }
 
@@ -39,8 +41,14 @@ export class Cable {
     for (const socket of this.#sockets) socket.unpipe().pause();
   }
 
+  /** The same for new connections too, as on one bar of signal. */
+  hang(): void {
+    this.#state = "hung";
+    this.silence();
+  }
+
   plugIn(): void {
-    this.#isPlugged = true;
+    this.#state = "plugged";
   }
 
   close(): void {
@@ -49,7 +57,7 @@ export class Cable {
   }
 
   #carry(near: Socket): void {
-    if (!this.#isPlugged) return void near.destroy();
+    if (this.#state === "unplugged") return void near.destroy();
     const { hostname: host, port } = this.#target;
     const far = connect({ host, port: Number(port), noDelay: true });
     for (const [from, to] of [
@@ -58,7 +66,8 @@ export class Cable {
     ] as const) {
       this.#sockets.add(from);
       from.on("error", () => to.destroy()).on("close", () => this.#sockets.delete(from));
-      from.pipe(to);
+      if (this.#state === "hung") continue;
+      from.on("data", ({ length }) => (this.bytesCarried += length)).pipe(to);
     }
   }
 }

@@ -66,6 +66,10 @@ async function signIn(page: Page, { email, password }: Credentials): Promise<voi
   }, profile);
 }
 
+export function cableOf(page: Page): Cable {
+  return cables.get(page.context())!;
+}
+
 /** Airplane mode: requests fail, the live socket drops, and the browser says that it is offline. */
 export async function goOffline(page: Page): Promise<void> {
   const context = page.context();
@@ -73,10 +77,10 @@ export async function goOffline(page: Page): Promise<void> {
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   }
   await context.setOffline(true);
-  cables.get(context)!.unplug();
+  cableOf(page).unplug();
 }
 
 export async function goOnline(page: Page): Promise<void> {
-  cables.get(page.context())!.plugIn();
+  cableOf(page).plugIn();
   await page.context().setOffline(false);
 }

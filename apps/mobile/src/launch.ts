@@ -5,21 +5,11 @@ import "@/device/random-uuid";
 import "@/ui/activate-english";
 import { backgroundChecks } from "@/device/background-checks";
 import { startCrashReports } from "@/device/crash-reports";
-import { documentOutbox } from "@/features/documents/document-outbox";
-import { fileCopiesEngine } from "@/features/files/file-copies-engine";
-import { messageEngine } from "@/features/messages/message-engine";
-import { pushEngine } from "@/features/notices/push-engine";
-import { unseenEngine } from "@/features/notices/unseen-engine";
-import { reminderEngine } from "@/features/reminders/reminder-engine";
 import { startSession, syncAccount } from "@/session/session";
+import { loadSignedInCode } from "@/startup/load-signed-in-code";
 
 startCrashReports();
-const started = startSession([
-  pushEngine,
-  unseenEngine,
-  reminderEngine,
-  messageEngine,
-  documentOutbox,
-  fileCopiesEngine,
-]);
+const started = startSession(loadSignedInCode);
+// With nobody signed in, a browser fetches it while they type.
+void started.then(loadSignedInCode);
 backgroundChecks.define(() => started.then(syncAccount));

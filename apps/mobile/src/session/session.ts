@@ -24,6 +24,7 @@ import { watchDevice } from "./watch-device";
 
 type Ending = SignInRefusal | "signed_out";
 
+let loadEngines: () => Promise<AccountEngine[]>;
 let engines: AccountEngine[] = [];
 let open: OpenAccount | undefined;
 /** The last account's erasure, which the next sign-in must not overtake. */
@@ -32,8 +33,8 @@ let pendingDeletion: Promise<unknown> = Promise.resolve();
 let leaving: Promise<void> = Promise.resolve();
 
 /** Runs once, at launch, and opens the remembered account if there is one. */
-export async function startSession(accountEngines: AccountEngine[]): Promise<void> {
-  engines = accountEngines;
+export async function startSession(load: typeof loadEngines): Promise<void> {
+  loadEngines = load;
   if (backgroundChecks.isHeadless()) focusManager.setFocused(false);
   watchDevice();
   onlineManager.subscribe((isOnline) => isOnline && void finishSignOuts());
@@ -77,6 +78,7 @@ export async function otherAccounts(): Promise<Profile[]> {
 
 /** Opens an account whose sign-in is already stored on this device. */
 export async function enter(profile: Profile, accessToken?: string): Promise<void> {
+  engines = await loadEngines();
   const opened = await openAccount({
     profile,
     accessToken,

@@ -68,8 +68,13 @@ export const size = {
   wideWindow: 900,
 } as const;
 
+/** A browser draws in the stand-ins until the font has come. A phone takes one name only. */
+function family(name: string, standIns: string): string {
+  return process.env.EXPO_OS === "web" ? `${name}, ${standIns}` : name;
+}
+
 export const fonts = {
-  serif: "DMSerifDisplay_400Regular",
-  mono: "DMMono_400Regular",
-  monoMedium: "DMMono_500Medium",
+  serif: family("DMSerifDisplay_400Regular", "Georgia, serif"),
+  mono: family("DMMono_400Regular", "monospace"),
+  monoMedium: family("DMMono_500Medium", "monospace"),
 } as const;

@@ -4,7 +4,7 @@ import { DMMono_500Medium } from "@expo-google-fonts/dm-mono/500Medium";
 import { DMSerifDisplay_400Regular } from "@expo-google-fonts/dm-serif-display/400Regular";
 import { i18n } from "@lingui/core";
 import { I18nProvider } from "@lingui/react";
-import { useFonts } from "expo-font";
+import { FontDisplay, useFonts } from "expo-font";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
@@ -17,16 +17,18 @@ import { TapShield } from "./tap-shield";
 import { fonts, palettes, radius, size } from "./tokens";
 import { useColors } from "./use-colors";
 
+const FONT_FILES = {
+  DMMono_400Regular: { uri: DMMono_400Regular, display: FontDisplay.SWAP },
+  DMMono_500Medium: { uri: DMMono_500Medium, display: FontDisplay.SWAP },
+  DMSerifDisplay_400Regular: { uri: DMSerifDisplay_400Regular, display: FontDisplay.SWAP },
+};
+
 /** Everything that the kit needs around it. On the web, the router's own safe area is always zero. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
   const colors = useColors();
-  const [loaded, failure] = useFonts({
-    DMMono_400Regular,
-    DMMono_500Medium,
-    DMSerifDisplay_400Regular,
-  });
-  // Without its fonts the app still works, in the system's.
-  if (!loaded && !failure) return null;
+  const [loaded, failure] = useFonts(FONT_FILES);
+  // Without its fonts the app still works, in the system's. A browser swaps them in as they come.
+  if (!loaded && !failure && process.env.EXPO_OS !== "web") return null;
 
   const navigationTheme = {
     ...DefaultTheme,

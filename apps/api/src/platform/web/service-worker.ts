@@ -1,22 +1,29 @@
-import { createHash } from "node:crypto";
-
 /**
  * The source of a service worker that keeps the app's own files, so that a
- * browser can open it with no connection. It never touches the API: the app
- * stores its data itself, per account.
+ * browser opens it without waiting for the network. It never touches the API:
+ * the app stores its data itself, per account.
  *
- * The page comes from the network when that answers in time, so a new release
- * shows at once. Its text names the release's bundles, so it also names the cache.
+ * A release is kept whole or not at all. Its page is known by holding `release`, so
+ * neither a proxy's page nor that of another release can take its place.
  */
-export function serviceWorkerSource(page: string, files: string[]): string {
-  const release = createHash("sha256").update(page).update(files.join()).digest("hex");
+export function serviceWorkerSource(release: string, files: string[]): string {
   return `
-const CACHE = "app-shell-${release.slice(0, 16)}";
+const RELEASE = "${release}";
+const CACHE = "app-shell-" + RELEASE;
 const FILES = ${JSON.stringify(files)};
-const PAGE_TIMEOUT_MS = 4000;
+
+async function download(path) {
+  const answer = await fetch(path);
+  const isOurs = path === "/"
+    ? (await answer.clone().text()).includes(RELEASE)
+    : !answer.headers.get("Content-Type")?.startsWith("text/html");
+  if (!answer.ok || !isOurs) throw new Error("Something else answered for " + path);
+  return answer;
+}
 
 async function keepFiles() {
-  await (await caches.open(CACHE)).addAll(["/", ...FILES]);
+  const cache = await caches.open(CACHE);
+  await Promise.all(["/", ...FILES].map(async (path) => cache.put(path, await download(path))));
   await self.skipWaiting();
 }
 
@@ -25,28 +32,30 @@ async function dropOlderReleases() {
   await self.clients.claim();
 }
 
-async function openPage(request) {
-  const timeout = new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
-  const fresh = fetch(request);
-  const answer = await Promise.race([fresh, timeout]).catch(() => undefined);
-  if (answer && answer.status < 500) return answer;
-  return (await caches.match("/", { ignoreVary: true })) ?? fresh;
-}
-
-async function openFile(request) {
-  return (await caches.match(request, { ignoreVary: true, ignoreSearch: true })) ?? fetch(request);
+async function open(path, request) {
+  return (await caches.match(path, { cacheName: CACHE, ignoreVary: true })) ?? fetch(request);
 }
 
 self.addEventListener("install", (event) => event.waitUntil(keepFiles()));
 self.addEventListener("activate", (event) => event.waitUntil(dropOlderReleases()));
 self.addEventListener("fetch", (event) => {
-  const { origin, pathname } = new URL(event.request.url);
-  if (origin !== self.location.origin || pathname.startsWith("/api/")) return;
-  if (FILES.includes(pathname)) event.respondWith(openFile(event.request));
-  else if (event.request.mode === "navigate") event.respondWith(openPage(event.request));
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (origin !== self.location.origin || pathname.startsWith("/api/") || request.method !== "GET") return;
+  if (FILES.includes(pathname)) event.respondWith(open(pathname, request));
+  else if (request.mode === "navigate") event.respondWith(open("/", request));
 });
 `;
 }
 
-/** Browsers offer service workers over HTTPS and on loopback only; elsewhere the app runs without. */
-export const REGISTRATION_SOURCE = `addEventListener("load", () => navigator.serviceWorker?.register("/sw.js").catch(() => {}));`;
+/**
+ * Browsers offer service workers over HTTPS and on loopback only; elsewhere the app runs without.
+ * A new release replaces a page that nobody has touched yet, and otherwise waits for the next visit.
+ */
+export const REGISTRATION_SOURCE = `{
+  const workers = navigator.serviceWorker;
+  let mayReload = Boolean(workers?.controller);
+  for (const touch of ["pointerdown", "keydown", "input"]) addEventListener(touch, () => (mayReload = false), true);
+  workers?.addEventListener("controllerchange", () => mayReload && location.reload());
+  addEventListener("load", () => workers?.register("/sw.js").catch(() => {}));
+}`;

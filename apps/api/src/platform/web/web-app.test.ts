@@ -45,3 +45,8 @@ test("without a build, the answer says how to make one", async () => {
   const response = await webApp(join(root, "missing")).request("/");
   expect(await response.text()).toContain("npm start");
 });
+
+test("a service worker that the browser has is not sent again", async () => {
+  const headers = { "if-none-match": (await app.request("/sw.js")).headers.get("etag") };
+  expect((await app.request("/sw.js", { headers })).status).toBe(304);
+});

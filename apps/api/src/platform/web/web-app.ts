@@ -1,7 +1,9 @@
+import { hash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join, relative, sep } from "node:path";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
+import { etag } from "hono/etag";
 import { REGISTRATION_SOURCE, serviceWorkerSource } from "./service-worker.ts";
 
 const REGISTRATION_PATH = "/register-sw.js";
@@ -16,14 +18,18 @@ export function webApp(root: string): Hono {
   const pagePath = join(root, "index.html");
   if (!existsSync(pagePath)) return app.get("*", (c) => c.text(NOT_BUILT, 404));
 
-  const page = readFileSync(pagePath, "utf8").replace(
-    "</body>",
-    `<script src="${REGISTRATION_PATH}" defer></script></body>`,
-  );
+  const exported = readFileSync(pagePath, "utf8");
   const files = filesIn(root);
-  const worker = serviceWorkerSource(page, [REGISTRATION_PATH, ...files]);
+  const release = hash("sha1", [exported, REGISTRATION_SOURCE, ...files].join());
+  const page = exported.replace(
+    "</body>",
+    `<script src="${REGISTRATION_PATH}" data-release="${release}" defer></script></body>`,
+  );
+  const worker = serviceWorkerSource(release, [REGISTRATION_PATH, ...files]);
   const sendFile = serveStatic({ root, precompressed: true });
 
+  // Browsers ask for it at every visit.
+  app.use("/sw.js", etag());
   return app.get("*", async (c, next) => {
     const { path } = c.req;
     const isFile = files.includes(path);

@@ -125,7 +125,7 @@ export function fakePhone() {
   /** Starts a session with these engines alone. */
   async function launch(engines = []) {
     reset("active");
-    await require("../session").startSession(engines);
+    await require("../session").startSession(async () => engines);
     return controls();
   }
 
