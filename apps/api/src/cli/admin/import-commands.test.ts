@@ -182,6 +182,13 @@ describe("importing again", () => {
     expect((await importInstitutes(edited)).out).toContain("0 added, 0 changed, 3 unchanged");
   });
 
+  test("finds every record of a list that takes several batches", async () => {
+    const rows = Array.from({ length: 2001 }, (_, index) => `College ${index},York,UK`);
+    const list = ["name,city,country", ...rows].join("\n");
+    await importInstitutes(list);
+    expect((await importInstitutes(list)).out).toContain("0 added, 0 changed, 2001 unchanged");
+  });
+
   test("keeps what the file has no column for, and forgets what it leaves empty", async () => {
     await importInstitutes(CLEAN);
     await importInstitutes("name,city,country,grade,TOEFL\nNorthfield University,leeds,UK,,88");

@@ -296,6 +296,7 @@ describe.each([
     ["Fee;International fee", "9000;18000", 18_000],
     ["Fee (Home);Fee (Non-EU)", "9000;18000", 18_000],
     ["annualTuitionFee", "£18,000 per year", 18_000],
+    ["Fee", "1.8e+04", 18_000],
     ["Total tuition;Duration", "27000;1 year, 6 months", 18_000],
     ["Fee;Duration (years)", "54,000 total;3", 18_000],
     ["Annual fee;Duration (weeks)", "18000;104", 18_000],

@@ -3,7 +3,6 @@ import type { Platform } from "../../platform/platform.ts";
 import { readPhoneNumber } from "../profiles/phone-number.ts";
 import { branches } from "../branches/tables.ts";
 import { orUnknown, readCity, readCode, split, textUpTo } from "./cells.ts";
-import { lettersAndDigits } from "./columns.ts";
 import type { Columns } from "./columns.ts";
 import { readRows } from "./read-rows.ts";
 import { runImport } from "./run-import.ts";
@@ -100,7 +99,7 @@ export function importBranches(platform: Platform, request: ImportRequest): Prom
       table: branches,
       columns: { ...BRANCH_COLUMNS, phone },
       read: readRows<typeof BRANCH_COLUMNS>,
-      nameKey: ({ name, city }) => `${lettersAndDigits(name)}|${lettersAndDigits(city)}`,
+      knownBy: ["name", "city"],
       merge(
         { place, values: { code: _code, time_zone, other_names, ...values } },
         stored,

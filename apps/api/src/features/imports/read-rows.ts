@@ -5,6 +5,7 @@ import type { Columns, Values } from "./columns.ts";
 import { DOUBTFUL, quoted } from "./findings.ts";
 import type { Findings, Skip } from "./findings.ts";
 import type { FileRequest } from "./open-tables.ts";
+import { checkLimit } from "./sheets/limits.ts";
 import { tidy, unreadable } from "./sheets/sheet.ts";
 import type { Cell } from "./sheets/sheet.ts";
 import type { Entry, Table } from "./table.ts";
@@ -150,7 +151,7 @@ export async function readRows<C extends Columns>(
   for (const { table, sources } of completeAmong(picked, rules)) {
     for await (const entry of table.entries()) {
       const row = readRow([entry], sources, rules);
-      if (row) rows.push(row);
+      if (row) checkLimit(rows.push(row), "records");
     }
   }
   return rows;

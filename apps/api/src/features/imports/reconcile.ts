@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { lettersAndDigits } from "./columns.ts";
 import type { Findings } from "./findings.ts";
 
 export interface Coded {
@@ -11,14 +12,18 @@ export interface Incoming<Values extends Coded> {
 }
 
 /** What a record is known by when it has no code. */
-export type NameKey<Values> = (values: Values) => string;
+type NameKey = (record: object) => string;
+
+export function nameKeyOf(columns: string[]): NameKey {
+  return (record) => columns.map((key) => lettersAndDigits(record[key as keyof object])).join("|");
+}
 
 const codeKey = ({ code }: Coded): string | undefined => code?.toLowerCase();
 
 /** Drops a row that repeats another exactly, and refuses two that differ yet claim one record. */
 function withoutRepeats<Values extends Coded>(
   rows: Incoming<Values>[],
-  nameKey: NameKey<Values>,
+  nameKey: NameKey,
   findings: Findings,
 ): Incoming<Values>[] {
   const firstByCode = new Map<string, Incoming<Values>>();
@@ -53,7 +58,7 @@ function withoutRepeats<Values extends Coded>(
 export function reconcile<Stored extends Coded, Values extends Coded>(
   rows: Incoming<Values>[],
   records: Stored[],
-  nameKey: NameKey<Stored | Values>,
+  nameKey: NameKey,
   findings: Findings,
 ): (Incoming<Values> & { stored: Stored | undefined })[] {
   const byCode = new Map(records.filter(codeKey).map((record) => [codeKey(record), record]));
@@ -70,7 +75,10 @@ export function reconcile<Stored extends Coded, Values extends Coded>(
     const uncoded = namesakes.findIndex(({ code }) => !code);
     if (uncoded >= 0) return { place, values, stored: namesakes.splice(uncoded, 1)[0] };
 
-    const codes = namesakes.map(({ code }) => `"${code}"`).join(" and ");
+    const codes = namesakes
+      .map(({ code }) => `"${code}"`)
+      .sort()
+      .join(" and ");
     if (values.code && namesakes.length > 0) {
       findings.warn(place, "code", `added as new, though ${codes} has the same name and city`);
     } else if (namesakes.length > 1) {

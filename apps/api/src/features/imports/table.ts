@@ -2,11 +2,8 @@ import { SURENESS } from "./columns.ts";
 import type { FindMeaning, Heading } from "./columns.ts";
 import { quoted } from "./findings.ts";
 import type { Findings } from "./findings.ts";
-import { unreadable } from "./sheets/sheet.ts";
+import { checkLimit } from "./sheets/limits.ts";
 import type { Cell, Line, Sheet } from "./sheets/sheet.ts";
-
-/** Over all of a file's sheets. Australia's whole register has 77,000. */
-const MAX_ROWS = 200_000;
 
 /** The position of a column that the sheet's name stands for. */
 const IN_TITLE = -1;
@@ -113,10 +110,7 @@ export class Table {
     for await (const { number, cells } of this.#sheet.lines()) {
       if (number <= this.#header.number) continue;
       if (header.every(([position, text]) => cells.get(position) === text)) continue;
-      if ((this.#file.rowsRead += 1) > MAX_ROWS) {
-        const limit = MAX_ROWS.toLocaleString("en-GB");
-        throw unreadable(`The file has over ${limit} rows. Split it, and import each part`);
-      }
+      checkLimit((this.#file.rowsRead += 1), "rows");
 
       const [stray, ...others] = [...cells].filter(([position]) => position > lastPosition);
       if (stray) {

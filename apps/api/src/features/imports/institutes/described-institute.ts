@@ -1,6 +1,5 @@
 import type { Institute } from "@overseas/domain/institutes/institute";
 import type { TypedAmount } from "@overseas/domain/money/typed-amount";
-import { lettersAndDigits } from "../columns.ts";
 import type { Row } from "../read-rows.ts";
 import type { INSTITUTE_COLUMNS } from "./institute-columns.ts";
 
@@ -18,10 +17,4 @@ type Figure =
 export type DescribedInstitute = Pick<Institute, "name" | "city" | "destination"> &
   Partial<Pick<ListRow["values"], Figure>> & { fee: TypedAmount | null | undefined };
 
-export function instituteKey({
-  name,
-  city,
-  destination,
-}: Pick<Institute, "name" | "city" | "destination">): string {
-  return `${lettersAndDigits(name)}|${lettersAndDigits(city)}|${destination}`;
-}
+export const KNOWN_BY = ["name", "city", "destination"];

@@ -70,6 +70,8 @@ const PERIOD_NOTE =
   /[\s/(]*(?:in |for the |per |an? )?\b(?:total|(?:full|whole|entire)(?: course| program(?:me)?)?|(?:academic |first )?year(?:ly)?|annual(?:ly)?)\)?$/i;
 
 function readSum(cell: Cell): TypedAmount {
+  // Programs that export data sets write 100000 as 1e+05.
+  if (/^\d(\.\d+)?e\+0?\d$/i.test(String(cell))) return readSum(Number(cell));
   const text = String(cell).replace(PERIOD_NOTE, "");
   if (/^((tuition[ -])?free|no (tuition( fees?)?|fees?))$/i.test(text))
     return { amount: 0, currencies: [] };

@@ -1,7 +1,7 @@
 import { DESTINATION_CURRENCIES } from "@overseas/domain/destinations/destination";
 import { scaleOf } from "@overseas/domain/eligibility/score-scale";
 import type { EnglishTest } from "@overseas/domain/eligibility/score-scale";
-import { TARGET_LEVELS } from "@overseas/domain/eligibility/target-level";
+import type { TargetLevel } from "@overseas/domain/eligibility/target-level";
 import { hundredths } from "@overseas/domain/eligibility/typed-number";
 import { isImplausibleFee } from "@overseas/domain/institutes/fee";
 import { formatMoney } from "@overseas/domain/money/format-money";
@@ -9,15 +9,18 @@ import { convert } from "@overseas/domain/money/rates";
 import type { Rates } from "@overseas/domain/money/rates";
 import { lettersAndDigits } from "../columns.ts";
 import type { Findings } from "../findings.ts";
+import { nameKeyOf } from "../reconcile.ts";
 import type { Incoming } from "../reconcile.ts";
-import { instituteKey } from "./described-institute.ts";
+import { checkLimit } from "../sheets/limits.ts";
+import { KNOWN_BY } from "./described-institute.ts";
 import type { DescribedInstitute, ListRow } from "./described-institute.ts";
-import { levelsOfCourse } from "./levels.ts";
+import { levelsOfCourse, targetsAmong } from "./levels.ts";
 import { subjectsOf } from "./subjects.ts";
 import { currencyOf, yearlyFee } from "./yearly-fee.ts";
 
 type Stated<Value> = Value | null | undefined;
 type Some<Value> = [Value, ...Value[]];
+type Identity = Pick<DescribedInstitute, "code" | "name" | "city" | "destination">;
 
 interface Sum {
   amount: number;
@@ -82,65 +85,74 @@ function medianFee(fees: Some<Sum>): DescribedInstitute["fee"] {
     : { amount: Math.round(median(fees.map(({ amount }) => amount))), currencies };
 }
 
-function fold(rows: Some<ListRow>, rates: Rates, findings: Findings): DescribedInstitute {
-  const { code, name, city, destination } = rows[0].values;
-  const courses = rows.map(({ values }) => values);
-  const score = (test: EnglishTest, column: `min_${Lowercase<EnglishTest>}`): Stated<number> =>
-    summary(
-      courses.map(
-        ({ [column]: own, min_english: all }) =>
-          own ?? (all === undefined ? own : (all?.[test] ?? null)),
-      ),
-      // Lists write 0 for a test that a course does not take.
-      (scores) =>
-        scores.some(Boolean) ? median(scores.filter(Boolean), (each) => scaleOf(test, each)) : null,
-    );
-  const levels = courses.map(({ levels: stated, course }) => {
-    const found = levelsOfCourse(stated ?? [], course ?? "");
-    return found.length > 0 ? found : stated;
-  });
-  const subjects = courses.map(({ fields, course }) =>
-    course ? [...(fields ?? []), ...subjectsOf(course)] : fields?.flatMap(subjectsOf),
-  );
+/** All that is kept of a row until the rest of its institute's have been read. */
+interface Course extends Record<EnglishTest | "grade", Stated<number>> {
+  city: string;
+  levels: Stated<TargetLevel[]>;
+  subjects: Stated<string[]>;
+  fee: Stated<Sum>;
+}
+
+function courseIn(row: ListRow, rates: Rates, findings: Findings): Course {
+  const { city, course, levels, fields, min_english, ...values } = row.values;
+  const score = (test: EnglishTest, own: Stated<number>): Stated<number> =>
+    // Lists write 0 for a test that a course does not take.
+    own === undefined && min_english === undefined ? undefined : own || min_english?.[test] || null;
+  const found = levelsOfCourse(levels ?? [], course ?? "");
+  return {
+    city,
+    levels: found.length > 0 ? found : levels,
+    subjects: course ? (fields ?? []).concat(subjectsOf(course)) : fields?.flatMap(subjectsOf),
+    grade: values.min_grade_pct,
+    IELTS: score("IELTS", values.min_ielts),
+    TOEFL: score("TOEFL", values.min_toefl),
+    PTE: score("PTE", values.min_pte),
+    fee: feeOf(row, rates, findings),
+  };
+}
+
+function fold({ code, name, city, destination }: Identity, courses: Course[]): DescribedInstitute {
+  const all = <Key extends keyof Course>(key: Key): Course[Key][] =>
+    courses.map((course) => course[key]);
+  const score = (test: EnglishTest): Stated<number> =>
+    summary(all(test), (scores) => median(scores, (each) => scaleOf(test, each)));
   return {
     code,
     name,
     destination,
-    city: commonestFirst(courses.map((course) => course.city))[0] ?? city,
-    levels: summary(levels, (lists) =>
-      TARGET_LEVELS.filter((level) => lists.some((list) => list.includes(level))),
-    ),
-    fields: summary(subjects, (lists) => commonestFirst(lists.flat())),
-    min_grade_pct: summary(
-      courses.map(({ min_grade_pct }) => min_grade_pct),
-      (grades) => hundredths(median(grades)) / 100,
-    ),
-    min_ielts: score("IELTS", "min_ielts"),
-    min_toefl: score("TOEFL", "min_toefl"),
-    min_pte: score("PTE", "min_pte"),
-    fee: summary(
-      rows.map((row) => feeOf(row, rates, findings)),
-      medianFee,
-    ),
+    city: commonestFirst(all("city"))[0] ?? city,
+    levels: summary(all("levels"), (lists) => targetsAmong(lists.flat())),
+    fields: summary(all("subjects"), (lists) => commonestFirst(lists.flat())),
+    min_grade_pct: summary(all("grade"), (grades) => hundredths(median(grades)) / 100),
+    min_ielts: score("IELTS"),
+    min_toefl: score("TOEFL"),
+    min_pte: score("PTE"),
+    fee: summary(all("fee"), medianFee),
   };
 }
 
-export function byInstitute(rows: ListRow[]): Some<ListRow>[] {
-  const groups = Map.groupBy(
-    rows,
-    ({ values }) => values.code?.toLowerCase() ?? instituteKey(values),
-  );
-  return [...groups.values()] as Some<ListRow>[];
+/** The same for all of one institute's courses. */
+export function foldKey({ values }: ListRow): string {
+  return values.code?.toLowerCase() ?? nameKeyOf(KNOWN_BY)(values);
 }
 
 /** One institute for all its courses, with their levels and subjects, and their median fee and minimums. */
 export function foldCourses(
-  rows: ListRow[],
+  rows: Iterable<ListRow>,
   rates: Rates,
   findings: Findings,
 ): Incoming<DescribedInstitute>[] {
-  return byInstitute(rows).map((courses) => ({
-    place: courses[0].place,
-    values: fold(courses, rates, findings),
+  const groups = new Map<string, Identity & { place: string; courses: Course[] }>();
+  for (const row of rows) {
+    const { code, name, city, destination } = row.values;
+    const [key, course] = [foldKey(row), courseIn(row, rates, findings)];
+    const group = groups.get(key);
+    if (group) group.courses.push(course);
+    else groups.set(key, { code, name, city, destination, place: row.place, courses: [course] });
+    checkLimit(groups.size, "records");
+  }
+  return Array.from(groups.values(), (group) => ({
+    place: group.place,
+    values: fold(group, group.courses),
   }));
 }

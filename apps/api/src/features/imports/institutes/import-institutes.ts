@@ -10,7 +10,7 @@ import type { Findings } from "../findings.ts";
 import type { Incoming } from "../reconcile.ts";
 import { runImport } from "../run-import.ts";
 import type { ImportReport, ImportRequest } from "../run-import.ts";
-import { instituteKey } from "./described-institute.ts";
+import { KNOWN_BY } from "./described-institute.ts";
 import type { DescribedInstitute } from "./described-institute.ts";
 import { INSTITUTE_COLUMNS } from "./institute-columns.ts";
 import { readInstitutes } from "./read-institutes.ts";
@@ -95,7 +95,7 @@ export async function importInstitutes(
       table: institutes,
       columns: INSTITUTE_COLUMNS,
       read: (tables, rules) => readInstitutes(tables, rules, rates),
-      nameKey: instituteKey,
+      knownBy: KNOWN_BY,
       merge: (row, stored, findings) => mergeInstitute(row, stored, findings, rates),
       topics: ["institutes", "shortlist", "applications", "visits", "sessions"],
     },

@@ -53,6 +53,7 @@ const LEVELS: [Level, RegExp][] = [
 /** Without the marks in "Ph.D." and "Master's", and with each award that holds a separator as one word. */
 function plain(cell: Cell): string {
   return String(cell)
+    .normalize("NFKC")
     .replaceAll(/[.'’]/g, "")
     .replaceAll("_", " ")
     .replace(IS_DOCTORATE, "PhD")
@@ -69,7 +70,7 @@ function levelsIn(cell: Cell): (Level | undefined)[] {
   return parts.map((part) => levelIn(part, LEVELS));
 }
 
-function targetsAmong(levels: (Level | undefined)[]): TargetLevel[] {
+export function targetsAmong(levels: (Level | undefined)[]): TargetLevel[] {
   return TARGET_LEVELS.filter((level) => levels.includes(level));
 }
 

@@ -8,10 +8,11 @@ import type { Cell } from "../sheets/sheet.ts";
 import type { Table } from "../table.ts";
 import { isCountryTitle, isOtherCountry } from "./countries.ts";
 import type { DescribedInstitute, ListRow } from "./described-institute.ts";
-import { byInstitute, foldCourses } from "./fold-courses.ts";
+import { foldCourses, foldKey } from "./fold-courses.ts";
 import { COURSE_COLUMNS } from "./institute-columns.ts";
 import type { INSTITUTE_COLUMNS } from "./institute-columns.ts";
 import { joinSheets, leadingTables } from "./join-sheets.ts";
+import type { Joined } from "./join-sheets.ts";
 import { skipForLevel } from "./levels.ts";
 import { yearlyFee } from "./yearly-fee.ts";
 
@@ -30,17 +31,20 @@ function whyCourseSkipped(cellIn: (key: string) => Cell): Skip | undefined {
   if (ENDED.test(String(cellIn("status"))) || YES.test(String(cellIn("expired")))) {
     return { reason: "for expired courses" };
   }
-  const lacking = ["name", "destination", "city"].find((key) => isUnknown(cellIn(key)));
-  const example = String(cellIn("name"));
-  return whySkipped(cellIn) ?? (lacking ? { reason: `with no ${lacking}`, example } : undefined);
+  const lacking = ["destination", "city"].find((key) => isUnknown(cellIn(key)));
+  const reason = `with no ${lacking}, which --${lacking} would give`;
+  return whySkipped(cellIn) ?? (lacking ? { reason, example: String(cellIn("name")) } : undefined);
 }
 
 /** One course among thousands must not stop the rest, so no cell is an error here. */
-async function readCourses(tables: Table[], rules: Rules): Promise<ListRow[]> {
+function* coursesIn(sheets: Joined[], rules: Rules): Generator<ListRow> {
   const lenient = { ...rules, whySkipped: whyCourseSkipped, isLenient: true };
-  return completeAmong(await joinSheets(tables, rules), rules).flatMap(({ rows, sources }) =>
-    rows.flatMap((entries) => readRow(entries, sources, lenient) ?? []),
-  );
+  for (const { rows, sources } of completeAmong(sheets, rules)) {
+    for (const entries of rows) {
+      const row = readRow(entries, sources, lenient);
+      if (row) yield row;
+    }
+  }
 }
 
 /** With no heading to say so: each row has one level at most, and an institute's rows differ in what they teach. */
@@ -48,9 +52,9 @@ function areCourses(rows: ListRow[]): boolean {
   const taught = ({ values }: ListRow): string => JSON.stringify([values.levels, values.fields]);
   return (
     rows.every(({ values }) => (values.levels?.length ?? 0) <= 1) &&
-    byInstitute(rows).some(
+    [...Map.groupBy(rows, foldKey).values()].some(
       (group) =>
-        group.every(({ values }) => values.name === group[0].values.name) &&
+        group.every(({ values }) => values.name === group[0]?.values.name) &&
         new Set(group.map(taught)).size > 1,
     )
   );
@@ -65,7 +69,7 @@ export async function readInstitutes(
   const { findings } = rules;
   for (const table of tables) table.readTitleAs("destination", isCountryTitle);
   if (leadingTables(tables).length > 0)
-    return foldCourses(await readCourses(tables, rules), rates, findings);
+    return foldCourses(coursesIn(await joinSheets(tables, rules), rules), rates, findings);
 
   for (const { headings } of tables)
     for (const key of Object.keys(COURSE_COLUMNS)) headings.delete(key);

@@ -1,4 +1,6 @@
+import { createReadStream } from "node:fs";
 import { Readable } from "node:stream";
+import { ReadableStream, TextDecoderStream } from "node:stream/web";
 import { CsvError, parse } from "csv-parse";
 import type { Info } from "csv-parse";
 import { tidy, topOf, unreadable } from "./sheet.ts";
@@ -9,9 +11,10 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** How well the best of these lines would do as the headings. */
 export type RateLines = (lines: Line[]) => number;
 
-function decode(bytes: Buffer, encoding: string): string {
+async function* textOf(path: string, encoding: string): AsyncGenerator<string> {
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoderStream(encoding, { fatal: true });
+    yield* ReadableStream.from(createReadStream(path)).pipeThrough(decoder);
   } catch {
     throw unreadable(
       `The file is not ${encoding} text. Save it as "CSV UTF-8" or .xlsx, or name its encoding: ` +
@@ -20,12 +23,11 @@ function decode(bytes: Buffer, encoding: string): string {
   }
 }
 
-/** Given the whole text at once, the parser would hold every row. */
-function* piecesOf(text: string): Generator<string> {
-  for (const [piece] of text.matchAll(/.{1,16000}/gsu)) yield piece;
-}
-
-async function* linesOf(text: string, delimiter: string, isTrial = false): AsyncGenerator<Line> {
+async function* linesOf(
+  text: AsyncIterable<string>,
+  delimiter: string,
+  isTrial = false,
+): AsyncGenerator<Line> {
   const parser = parse({
     delimiter,
     info: true,
@@ -36,9 +38,8 @@ async function* linesOf(text: string, delimiter: string, isTrial = false): Async
     skip_empty_lines: true,
     skip_records_with_error: isTrial,
   });
-  const rows: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(piecesOf(text)).pipe(
-    parser,
-  );
+  const source = Readable.from(text).on("error", (error) => parser.destroy(error));
+  const rows: AsyncIterable<{ record: string[]; info: Info }> = source.pipe(parser);
   try {
     for await (const { record, info } of rows) {
       const cells = new Map([...record.map(tidy).entries()].filter(([, cell]) => cell !== ""));
@@ -48,16 +49,17 @@ async function* linesOf(text: string, delimiter: string, isTrial = false): Async
     if (!(error instanceof CsvError)) throw error;
     const { records, empty_lines } = parser.info;
     throw unreadable(`Row ${records + empty_lines + 1}: a quotation mark (") is out of place`);
+  } finally {
+    source.destroy();
   }
 }
 
 /** The delimiter is the one that reveals the headings, which no title or comma-laden list can confuse. */
-export async function openCsv(bytes: Buffer, encoding: string, rate: RateLines): Promise<Sheet> {
-  const text = decode(bytes, encoding);
+export async function openCsv(path: string, encoding: string, rate: RateLines): Promise<Sheet> {
   let best = { delimiter: ",", rating: 0 };
   for (const delimiter of DELIMITERS) {
-    const rating = rate(await topOf(linesOf(text, delimiter, true)));
+    const rating = rate(await topOf(linesOf(textOf(path, encoding), delimiter, true)));
     if (rating > best.rating) best = { delimiter, rating };
   }
-  return { lines: () => linesOf(text, best.delimiter) };
+  return { lines: () => linesOf(textOf(path, encoding), best.delimiter) };
 }

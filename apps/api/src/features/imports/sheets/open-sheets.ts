@@ -1,11 +1,13 @@
-import { readFile, stat } from "node:fs/promises";
+import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
+import { buffer } from "node:stream/consumers";
 import { openCsv } from "./csv.ts";
 import type { RateLines } from "./csv.ts";
+import { checkLimit } from "./limits.ts";
 import { unreadable } from "./sheet.ts";
 import type { Sheet } from "./sheet.ts";
 import { openWorkbook } from "./workbook.ts";
 
-const MAX_MEGABYTES = 50;
 /** A ZIP archive's, and that of an old or locked Excel file. */
 const WORKBOOK_SIGNATURES = ["504b0304", "d0cf11e0"];
 
@@ -16,11 +18,9 @@ export async function openSheets(
   rate: RateLines,
 ): Promise<Sheet[]> {
   const found = await stat(path).catch(() => undefined);
-  if (!found || found.isDirectory()) throw unreadable(`There is no file at ${path}`);
-  if (found.size > MAX_MEGABYTES * 1e6) {
-    throw unreadable(`The file is over ${MAX_MEGABYTES} MB. Split it, and import each part`);
-  }
-  const bytes = await readFile(path);
-  if (WORKBOOK_SIGNATURES.includes(bytes.toString("hex", 0, 4))) return openWorkbook(bytes);
-  return [await openCsv(bytes, encoding, rate)];
+  if (!found?.isFile()) throw unreadable(`There is no file at ${path}`);
+  checkLimit(found.size / 1e6, "MB");
+  const signature = (await buffer(createReadStream(path, { end: 3 }))).toString("hex");
+  if (WORKBOOK_SIGNATURES.includes(signature)) return openWorkbook(path);
+  return [await openCsv(path, encoding, rate)];
 }

@@ -1,10 +1,7 @@
 import { Parser } from "htmlparser2";
-import { fromBufferPromise } from "yauzl";
-import type { Entry, ZipFile } from "yauzl";
+import { openPromise } from "yauzl";
+import { checkLimit } from "./limits.ts";
 import { unreadable } from "./sheet.ts";
-
-/** Australia's whole register of courses unpacks to 40 MB. */
-const MAX_UNPACKED_MEGABYTES = 150;
 
 /** Hears of each element by its name, without any namespace prefix. */
 export interface Listener {
@@ -42,34 +39,33 @@ function parserFor({ open, close }: Listener): Parser {
   );
 }
 
-async function entriesOf(zip: ZipFile): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  for await (const entry of zip.eachEntry()) entries.push(entry);
-  return entries;
+/** A stated size can lie, but yauzl stops unpacking a file as soon as it outgrows it. */
+async function unpackedSize(archive: string): Promise<number> {
+  let size = 0;
+  for await (const entry of (await openPromise(archive)).eachEntry())
+    size += entry.uncompressedSize;
+  return size;
 }
 
-export async function openParts(bytes: Buffer): Promise<Parts> {
-  const zip = await fromBufferPromise(bytes).catch(refuseWorkbook);
-  const entries = await entriesOf(zip).catch(refuseWorkbook);
-  // A stated size can lie, but yauzl stops unpacking a file as soon as it outgrows it.
-  const size = entries.reduce((sum, { uncompressedSize }) => sum + uncompressedSize, 0);
-  if (size > MAX_UNPACKED_MEGABYTES * 1e6) {
-    throw unreadable(
-      `The workbook unpacks to over ${MAX_UNPACKED_MEGABYTES} MB. Split it, and import each part`,
-    );
+async function* textOf(archive: string, path: string): AsyncGenerator<string> {
+  try {
+    const zip = await openPromise(archive);
+    for await (const entry of zip.eachEntry()) {
+      if (entry.fileName.toLowerCase() !== path.toLowerCase()) continue;
+      yield* (await zip.openReadStreamPromise(entry)).setEncoding("utf8");
+    }
+  } catch {
+    refuseWorkbook();
   }
+}
 
+export async function openParts(archive: string): Promise<Parts> {
+  checkLimit((await unpackedSize(archive).catch(refuseWorkbook)) / 1e6, "MB unpacked");
   const stream: Parts["stream"] = async function* (path, listener, found) {
-    const entry = entries.find(({ fileName }) => fileName.toLowerCase() === path.toLowerCase());
-    if (!entry) return;
     const parser = parserFor(listener);
-    try {
-      for await (const piece of (await zip.openReadStreamPromise(entry)).setEncoding("utf8")) {
-        parser.write(piece as string);
-        yield* found.splice(0);
-      }
-    } catch {
-      refuseWorkbook();
+    for await (const piece of textOf(archive, path)) {
+      parser.write(piece);
+      yield* found.splice(0);
     }
   };
   return { stream, read: (path, listener) => stream(path, listener, []).next() };

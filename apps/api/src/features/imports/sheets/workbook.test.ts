@@ -1,3 +1,6 @@
+import { mkdtempDisposable, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { strToU8, zipSync } from "fflate";
 import { expect, test } from "vitest";
 import { topOf } from "./sheet.ts";
@@ -22,7 +25,10 @@ function stating(size, bytes) {
 }
 
 async function linesIn(bytes) {
-  const [sheet] = await openWorkbook(bytes);
+  await using folder = await mkdtempDisposable(join(tmpdir(), "overseas-workbook-"));
+  const path = join(folder.path, "list.xlsx");
+  await writeFile(path, bytes);
+  const [sheet] = await openWorkbook(path);
   return (await topOf(sheet.lines())).map(({ number, cells }) => [
     number,
     Object.fromEntries(cells),
@@ -57,9 +63,7 @@ test("a cell in the last row and column is one cell", async () => {
 });
 
 test("a workbook that unpacks to too much is refused before it is unpacked", async () => {
-  await expect(openWorkbook(stating(151e6, workbook("")))).rejects.toThrow(
-    "unpacks to over 150 MB",
-  );
+  await expect(linesIn(stating(121e6, workbook("")))).rejects.toThrow("over 120 MB unpacked");
 });
 
 test("a workbook that understates its size is refused", async () => {

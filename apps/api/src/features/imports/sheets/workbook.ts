@@ -33,7 +33,9 @@ class Runs {
   #runs: string[] = [];
 
   hear(name: string, text: string): void {
-    if (name === "t" || name === "v") this.#runs.push(text);
+    if (name === "v") this.#runs.push(text);
+    // A copy, since a slice of the XML would keep all the rest of it in memory.
+    if (name === "t") this.#runs.push(Buffer.from(text).toString());
     if (name === "rPh") this.#runs.pop();
   }
 
@@ -110,8 +112,8 @@ function linesOf(parts: Parts, path: string, lookups: Lookups): AsyncGenerator<L
   return parts.stream(path, listener, ready);
 }
 
-export async function openWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  const parts = await openParts(bytes);
+export async function openWorkbook(archive: string): Promise<Sheet[]> {
+  const parts = await openParts(archive);
   const paths = await readPaths(parts);
   const lookups = {
     strings: await readStrings(parts, paths.get("sharedStrings")),
