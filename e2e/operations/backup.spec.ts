@@ -92,3 +92,15 @@ test("a deleted student's files are in no later backup, and the earlier ones go 
   expect(await backupsWithTheirFiles()).toEqual([]);
   expect(await readdir(outputDir)).toHaveLength(2);
 });
+
+test("a backup works before the first upload, and when the files are on another disk", async ({
+  installation,
+}, { outputDir }) => {
+  const server = await installation.start("serve");
+  await shell(installation, outputDir, BACK_UP);
+
+  await shell(installation, installation.dataDir, "mv files disk && ln -s disk files");
+  const student = await writeCaseHistory(await installation.cast(server));
+  await shell(installation, outputDir, BACK_UP);
+  expect(await shell(installation, outputDir, "find . -type f")).toContain(student.id);
+});

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { awaitsReview } from "../features/administration/restore.ts";
 import { readRealConfig } from "../platform/config.ts";
 import { readDemoMark } from "../platform/demo-mark.ts";
+import { storeFailure } from "../platform/files/stored-file.ts";
 import { openPlatform } from "../platform/platform.ts";
 import { connect } from "./connect.ts";
 import { dataFolder } from "./data-folder.ts";
@@ -26,6 +27,8 @@ export const serveCommand: Command = new Command("serve")
         'This database was restored from a backup. Check "overseas staff list", disable whoever has left since, then run "overseas restore confirm".',
       );
     }
+    // Left to the server, since the other commands may run as root. It serves even if this fails.
+    await platform.files.create?.().catch((error: unknown) => storeFailure(platform, error));
     // Loaded only now, so that the administration commands start without the whole server.
     const { serveUntilStopped } = await import("./serve-until-stopped.ts");
     await serveUntilStopped(platform, (url) => {

@@ -4,6 +4,8 @@ import { dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { FileStore } from "./file-store.ts";
 
+const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+
 /** A new name survives a power cut only once its directory is synced, which Windows does not offer. */
 async function syncDirectory(path: string): Promise<void> {
   if (process.platform === "win32") return;
@@ -18,9 +20,10 @@ async function syncDirectory(path: string): Promise<void> {
 /** Files under `root`, readable by the server's user alone. */
 export function diskStore(root: string): FileStore {
   return {
+    create: () => mkdir(root, PRIVATE_FOLDER),
     async put(key, read) {
       const path = join(root, key);
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await mkdir(dirname(path), PRIVATE_FOLDER);
       await pipeline(read(), createWriteStream(path, { mode: 0o600, flush: true }));
       await Promise.all([dirname(path), root].map(syncDirectory));
     },

@@ -7,6 +7,8 @@ import { s3Store } from "./s3-store.ts";
 
 /** Holds bytes under keys of the form `<folder>/<name>`. A key is written once and never changed. */
 export interface FileStore {
+  /** Makes an empty store where there is none, so that it can be backed up before the first upload. */
+  create?: () => Promise<unknown>;
   /** Resolves once the bytes would survive a power cut. `read` is called afresh for each try. */
   put: (key: string, read: () => Readable, sizeBytes: number) => Promise<void>;
   get: (key: string) => Promise<Readable | undefined>;
