@@ -5,6 +5,7 @@ import {
   pdfFile,
   photoFile,
 } from "@overseas/api/testing/sample-files";
+import { changePassword, deleteAccount } from "@overseas/domain/accounts/endpoints";
 import { startApplication } from "@overseas/domain/applications/endpoints";
 import { getDocumentFile } from "@overseas/domain/documents/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
@@ -240,15 +241,19 @@ test("an application brings its visa papers, and leads to them", async ({ people
   expect((await documentsOf(student))[0]).toMatchObject({ type: "tb_test", application_id: id });
 });
 
-test("signing out leaves no queued file in the browser", async ({ people, open }) => {
-  const { student } = await people.pair();
-  const page = await open(student, "/documents");
+async function withQueuedFile(open, person, path = "/documents") {
+  const page = await open(person, path);
   await page.route("**/api/documents", (route) => route.abort());
   await row(page, "Passport Not added").click();
   await chooseFile(page, pdfFile());
   await button(page, "Upload").click();
   await expect.poll(() => keptFileCount(page)).toBe(1);
+  return page;
+}
 
+test("signing out leaves no queued file in the browser", async ({ people, open }) => {
+  const { student } = await people.pair();
+  const page = await withQueuedFile(open, student);
   await page.goto("/profile");
   await button(page, "Sign out").click();
   await page
@@ -256,4 +261,29 @@ test("signing out leaves no queued file in the browser", async ({ people, open }
     .getByRole("button", { name: /sign out/i })
     .click();
   await expect.poll(() => keptFileCount(page)).toBe(0);
+});
+
+test("a deleted account's queued files leave every device, and an ended sign-in's stay", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  const signedOut = await withQueuedFile(open, student);
+  const passwords = { current_password: student.password, new_password: student.password };
+  await student.call(changePassword, { body: passwords });
+  const [live, closed] = [await withQueuedFile(open, student), await withQueuedFile(open, student)];
+  await closed.goto("/api/health");
+  const desk = await withQueuedFile(open, counsellor, reviewDesk(student));
+
+  await student.call(deleteAccount);
+  await expect.poll(() => keptFileCount(desk)).toBe(0);
+  await closed.goto("/documents");
+  for (const [page, kept] of [
+    [live, 0],
+    [closed, 0],
+    [signedOut, 1],
+  ]) {
+    await expect(button(page, "Sign in")).toBeVisible();
+    await expect.poll(() => keptFileCount(page)).toBe(kept);
+  }
 });
