@@ -27,8 +27,11 @@ test("a counsellor works through the queue without leaving the viewer", async ({
   await expectAccessible(desk);
 
   await button(viewer, "Next").click();
+  // The viewer moves on, so a lost reply must not be answered with "try again".
+  await desk.route("**/review", (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(viewer, "Verify").click();
   await button(desk, "Verify document").click();
+  await expect(desk.getByText("Passport photos verified")).toBeVisible();
   await expect(viewer).toContainText(/transcripts2 of 2/);
   await button(viewer, "Reject").click();
   await button(desk, "A page is missing").dblclick();
@@ -55,6 +58,8 @@ test("a settled rejection asks nothing more, and the papers download as one", as
   const phone = await open(student, "/documents");
   await expect(button(phone, "Re-upload Passport")).toBeVisible();
   const desk = await open(counsellor, reviewDesk(student), DESK);
+  await upload(student);
+  await expect(desk.getByText("is rejected (A page is missing). If this one")).toBeVisible();
   await button(desk, "Settle Passport").click();
   await button(desk, "The rest has arrived").click();
   await expectAccessible(desk);

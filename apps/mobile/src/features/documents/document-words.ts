@@ -9,7 +9,7 @@ import IconUpload from "@tabler/icons-react-native/IconUpload";
 import IconX from "@tabler/icons-react-native/IconX";
 import type { IconSource } from "@/ui/icon";
 import type { Tone } from "@/ui/tokens";
-import { countIn, type Entry, isRenewal, type Want } from "./checklist";
+import { countIn, type Entry, type HeldEntry, isRenewal, type Want } from "./checklist";
 
 export function categoryName(category: DocumentCategory): string {
   return { academic: t`Academic`, identity: t`Identity`, visa: t`Visa` }[category];
@@ -37,6 +37,23 @@ export function stateTag(state: Exclude<Entry["state"], Want>): StateTag {
     retracted: { label: t`Retracted`, tone: "neutral", icon: IconArrowBackUp },
   };
   return tags[state];
+}
+
+/** What a pending file follows, for whoever reviews it. */
+export function backgroundOf(
+  { document, paper, label }: HeldEntry,
+  entries: readonly Entry[],
+): string | undefined {
+  const previous = paper.versions.find(({ id }) => id === document.replaces_id);
+  if (previous) {
+    const reason = previous.reject_reason;
+    return reason ? t`Replaces one that was rejected: ${reason}` : t`Replaces a verified one.`;
+  }
+  const rejected = entries.find((other) => other.state === "rejected" && other.label === label);
+  const reason = rejected && "document" in rejected && rejected.document.reject_reason;
+  return reason
+    ? t`Another file of this paper is rejected (${reason}). If this one completes it, settle that rejection.`
+    : undefined;
 }
 
 /** "4 verified · 1 rejected · 2 to add" */

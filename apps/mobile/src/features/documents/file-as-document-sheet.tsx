@@ -78,7 +78,11 @@ function ConfirmFiling({
   const { t } = useLingui();
   const isStaff = useProfile().role === "counsellor";
   const form = useDocumentForm(target);
-  const filing = useDocumentChange(fileFromMessage);
+  const filing = useDocumentChange(
+    fileFromMessage,
+    checklist.studentId,
+    ({ id }, { body }) => id === body.id,
+  );
   const idFor = useClientId();
   const { entry } = target;
   const [isNewVersion, setIsNewVersion] = useState(entry?.state === "rejected");

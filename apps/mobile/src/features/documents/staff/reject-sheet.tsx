@@ -21,7 +21,11 @@ export function RejectSheet({
   onClose,
 }: RejectSheetProps): ReactElement {
   const { t } = useLingui();
-  const review = useDocumentChange(reviewDocument);
+  const review = useDocumentChange(
+    reviewDocument,
+    document.student_id,
+    ({ id, status }) => id === document.id && status === "rejected",
+  );
   const form = useForm({
     resolver: zodResolver(reviewDocument.body),
     defaultValues: { status: "rejected", reject_reason: "" },

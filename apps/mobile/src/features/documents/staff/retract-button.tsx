@@ -11,7 +11,11 @@ import { useDocumentChange } from "../use-document-change";
 
 export function RetractButton({ entry: { document, label } }: { entry: HeldEntry }): ReactElement {
   const { t } = useLingui();
-  const retraction = useDocumentChange(retractDocument);
+  const retraction = useDocumentChange(
+    retractDocument,
+    document.student_id,
+    ({ id, retracted_at }) => id === document.id && retracted_at !== null,
+  );
 
   async function retract(): Promise<void> {
     const isSure = await confirm({

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Application } from "@overseas/domain/applications/application";
 import { reviewDocument } from "@overseas/domain/documents/endpoints";
 import IconArrowRight from "@tabler/icons-react-native/IconArrowRight";
 import IconCheck from "@tabler/icons-react-native/IconCheck";
@@ -18,12 +17,13 @@ import { useIsOnline } from "@/ui/use-is-online";
 import { useNow } from "@/ui/use-now";
 import { Well } from "@/ui/well";
 import type { HeldEntry } from "../checklist";
-import { categoryName } from "../document-words";
+import { backgroundOf, categoryName } from "../document-words";
+import type { Checklist } from "../use-checklist";
 import { useDocumentChange } from "../use-document-change";
 
 interface ReviewPanelProps {
   entry: HeldEntry;
-  applications: Application[];
+  checklist: Checklist;
   /** Where it stands in the queue. */
   place?: string;
   onReject: () => void;
@@ -35,7 +35,7 @@ interface ReviewPanelProps {
 /** The verdicts on a pending document, with what was wrong with the version before it. */
 export function ReviewPanel({
   entry,
-  applications,
+  checklist: { entries, applications },
   place,
   onReject,
   onNext,
@@ -44,10 +44,13 @@ export function ReviewPanel({
   const { t } = useLingui();
   const now = useNow();
   const isOffline = !useIsOnline();
-  const review = useDocumentChange(reviewDocument);
-  const { document, paper, label, category } = entry;
-  const previous = paper.versions.find(({ id }) => id === document.replaces_id);
-  const reason = previous?.reject_reason;
+  const { document, label, category } = entry;
+  const review = useDocumentChange(
+    reviewDocument,
+    document.student_id,
+    ({ id, status }) => id === document.id && status === "verified",
+  );
+  const background = backgroundOf(entry, entries);
   const waited = formatElapsed(document.uploaded_at, now);
   const application = applications.find(({ id }) => id === document.application_id);
   const facts = [
@@ -77,11 +80,9 @@ export function ReviewPanel({
           {facts.filter(Boolean).join(" · ")}
         </Text>
       </Stack>
-      {previous && (
+      {background && (
         <Well>
-          <Text variant="caption">
-            {reason ? t`Replaces one that was rejected: ${reason}` : t`Replaces a verified one.`}
-          </Text>
+          <Text variant="caption">{background}</Text>
         </Well>
       )}
       {children}

@@ -22,12 +22,9 @@ function isPending(entry: Entry): entry is HeldEntry {
 }
 
 /** The pending documents. The viewer goes on to the next as each is decided, and closes after the last. */
-export function ReviewQueue({
-  checklist: { entries, applications },
-}: {
-  checklist: Checklist;
-}): ReactElement {
+export function ReviewQueue({ checklist }: { checklist: Checklist }): ReactElement {
   const { t } = useLingui();
+  const { entries } = checklist;
   const [rejecting, setRejecting] = useState<HeldEntry>();
   const [opened, setOpened] = useState<HeldEntry>();
   const queue = entries.filter(isPending).sort(longestWaitFirst);
@@ -43,11 +40,7 @@ export function ReviewQueue({
         <Section title={t`To review`}>
           {queue.map((entry) => (
             <Card key={entry.key} tone="amber" aria-label={entry.label}>
-              <ReviewPanel
-                entry={entry}
-                applications={applications}
-                onReject={() => setRejecting(entry)}
-              >
+              <ReviewPanel entry={entry} checklist={checklist} onReject={() => setRejecting(entry)}>
                 <FilePreview file={documentFile(entry.document)} onOpen={() => setOpened(entry)} />
               </ReviewPanel>
             </Card>
@@ -68,7 +61,7 @@ export function ReviewQueue({
           aside={
             <ReviewPanel
               entry={viewed}
-              applications={applications}
+              checklist={checklist}
               place={t`${place} of ${count}`}
               onReject={() => setRejecting(viewed)}
               onNext={count > 1 ? () => setOpened(queue[place % count]) : undefined}

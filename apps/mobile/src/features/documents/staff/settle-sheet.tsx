@@ -23,7 +23,11 @@ export function SettleSheet({
   onClose,
 }: SettleSheetProps): ReactElement {
   const { t } = useLingui();
-  const settling = useDocumentChange(settleRejection);
+  const settling = useDocumentChange(
+    settleRejection,
+    document.student_id,
+    ({ id, settled_as }, { body }) => id === document.id && settled_as === body?.settled_as,
+  );
   const form = useForm({ resolver: zodResolver(settleRejection.body) });
   const chosen = useWatch({ control: form.control, name: "settled_as" });
   const effects = {
