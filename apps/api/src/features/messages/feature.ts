@@ -53,5 +53,5 @@ export const messagesFeature: Feature = {
     })),
   ],
   fileColumns: [messages.attachment_key],
-  watches: [{ topics: ["messages", "caseload"], rows: threads.student_id }],
+  watches: [{ topics: ["messages", "threads"], rows: threads.student_id }],
 };
