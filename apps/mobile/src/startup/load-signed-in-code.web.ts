@@ -1,12 +1,11 @@
 import { backoffMs } from "@overseas/client/backoff";
 import { systemClock } from "@overseas/client/clock";
-import { loadPhoneParser } from "@/device/phone-parser.web";
 import type { AccountEngine } from "@/session/account-engine";
 
 const LONGEST_WAIT_MS = 15_000;
 
-// Naming the routes that come before Home puts them in the first script, so Sign in waits for no second.
-require.context("../app", true, /^\.\/(_layout|index|finish-sign-up|\(auth\)\/.*)\.tsx$/);
+// Naming the routes that need no account puts them in the first script, so Sign in waits for no second.
+require.context("../app", true, /^\.\/(_layout|index|\(auth\)\/.*)\.tsx$/);
 
 let loading: Promise<AccountEngine[]> | undefined;
 
@@ -23,8 +22,7 @@ async function isOutdated(): Promise<boolean> {
 async function download(): Promise<AccountEngine[]> {
   for (let failures = 0; ; failures += 1) {
     try {
-      const [{ ENGINES }] = await Promise.all([import("./engines"), loadPhoneParser()]);
-      return ENGINES;
+      return (await import("./engines")).ENGINES;
     } catch {
       const wait = backoffMs(failures, LONGEST_WAIT_MS, systemClock);
       await new Promise((resolve) => setTimeout(resolve, wait));
