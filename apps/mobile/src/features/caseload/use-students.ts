@@ -39,6 +39,7 @@ function studentsQuery(
     initialPageParam: "",
     getNextPageParam: ({ next }) => next,
     ...keepingOf(filter),
+    meta: { ...keepingOf(filter).meta, alsoUnder: "threads" },
   };
 }
 
@@ -88,6 +89,7 @@ export function useStudent(id: string): UseQueryResult<Student> {
     getStudent,
     { params: { id } },
     {
+      meta: { alsoUnder: "threads" },
       initialData: fromLists,
       initialDataUpdatedAt: 0,
       staleTime: ({ state }) => (state.dataUpdatedAt === 0 ? 0 : Infinity),

@@ -16,7 +16,11 @@ export function useUnreadMessages(): number {
 }
 
 /** A counsellor's count as the server gave it, less what has been read since. */
-export function useUnreadIn({ id, unread_messages, read_seq }: StudentSummary): number {
+export function useUnreadIn({
+  id,
+  unread_messages,
+  read_seq,
+}: Pick<StudentSummary, "id" | "unread_messages" | "read_seq">): number {
   return useStore(inboxOf(useAccount()).store, ({ [id]: thread }) =>
     thread ? stillUnread(thread, unread_messages, read_seq) : unread_messages,
   );
