@@ -65,7 +65,8 @@ test.each(["23505", "55P03"])(
     const { run, settle, started, outcomes } = byHand();
     await run("a1", "b1");
     await settle("a1+b1", code);
-    await settle("b1 alone");
+    await settle("a1", code);
+    await settle("b1");
     await run("a2", "b2", "c1");
     expect(started().slice(-2)).toEqual(["a2 alone", "b2+c1"]);
 

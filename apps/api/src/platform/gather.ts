@@ -11,7 +11,7 @@ export interface Gathering<Item, Result> {
   keyOf: (item: Item) => string;
   /** Gives each item's result in its place, or fails having done nothing. It must not wait long for a lock. */
   together: (items: Item[]) => Promise<Result[]>;
-  /** For each item of a group that failed, so that only the one at fault fails or waits. */
+  /** For an item that failed even in a group of its own. It may wait. */
   alone: (item: Item) => Promise<Result>;
 }
 
@@ -27,6 +27,7 @@ function isNoItemsFault(error: unknown): boolean {
 /**
  * Does what arrives together in one trip to the database. There is no timer:
  * a lone item leaves at once, and groups grow only while earlier ones are under way.
+ * A group that fails is split, so that only the item at fault fails or waits.
  */
 export class Gatherer<Item, Result> {
   readonly #gathering: Gathering<Item, Result>;
@@ -79,6 +80,13 @@ export class Gatherer<Item, Result> {
 
   async #runGroup(group: Entry<Item, Result>[]): Promise<void> {
     this.#groups += 1;
+    await this.#tryTogether(group);
+    this.#groups -= 1;
+    for (const { key } of group) this.#keysInGroups.delete(key);
+    this.#startGroups();
+  }
+
+  async #tryTogether(group: Entry<Item, Result>[]): Promise<void> {
     try {
       const results = await this.#gathering.together(group.map(({ item }) => item));
       for (const [place, { resolve }] of group.entries()) resolve(results[place] as Result);
@@ -86,13 +94,12 @@ export class Gatherer<Item, Result> {
       if (isNoItemsFault(error)) {
         // Those behind fail too, so that none waits through a second deadline.
         for (const { reject } of [...group, ...this.#waiting.splice(0)]) reject(error);
+      } else if (group.length > 1) {
+        await Promise.all(group.map((entry) => this.#tryTogether([entry])));
       } else {
-        for (const entry of group) void this.#runAlone(entry);
+        void this.#runAlone(group[0]!);
       }
     }
-    for (const { key } of group) this.#keysInGroups.delete(key);
-    this.#groups -= 1;
-    this.#startGroups();
   }
 
   async #runAlone(entry: Entry<Item, Result>): Promise<void> {

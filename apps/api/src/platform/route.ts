@@ -30,7 +30,7 @@ export type RouteRequest<E extends Endpoint> = ParsedRequestOf<E> & {
 export interface Route {
   endpoint: Endpoint;
   handle: (platform: Platform, request: never) => unknown;
-  isExpress?: boolean;
+  isOneTrip?: boolean;
 }
 
 type Answer<E extends Endpoint> = ResponseOf<E> | Response;
@@ -48,12 +48,12 @@ export function route<E extends Endpoint>(
  * The handler must neither act nor answer before its own statement has confirmed the sign-in,
  * and must take a write turn itself if it waits for a lock.
  */
-export function expressRoute<E extends Endpoint>(
+export function oneTripRoute<E extends Endpoint>(
   endpoint: E,
   handle: (
     platform: Platform,
     request: Omit<RouteRequest<E>, "actor"> & { actor: Claimant },
   ) => Promise<Answer<E>>,
 ): Route {
-  return { endpoint, handle, isExpress: true };
+  return { endpoint, handle, isOneTrip: true };
 }

@@ -56,7 +56,7 @@ async function readBody(
 async function answerAs(
   platform: Platform,
   actor: Claimant | undefined,
-  { endpoint, handle, isExpress }: Route,
+  { endpoint, handle, isOneTrip }: Route,
   http: Http,
 ): Promise<Response> {
   const { incoming } = http.env;
@@ -71,7 +71,7 @@ async function answerAs(
     const body = await readBody(endpoint, incoming, upload);
     const request = { actor, params, query, body, file: upload?.file, http };
     const run = (): unknown => handle(platform, request as never);
-    const takesTurn = actor && endpoint.method !== "get" && !isExpress;
+    const takesTurn = actor && endpoint.method !== "get" && !isOneTrip;
     const answer = await (takesTurn ? takeWriteTurn(platform, actor.id, run) : run());
     if (answer instanceof Response) return answer;
     return endpoint.response ? await sendJson(http, JSON.stringify(answer)) : http.body(null, 204);
@@ -97,7 +97,7 @@ export async function serveRoute(
   };
 
   // No file is taken in from someone who may have signed out.
-  const mayRecall = route.isExpress && !isMultipart(http.env.incoming);
+  const mayRecall = route.isOneTrip && !isMultipart(http.env.incoming);
   const claimant = mayRecall ? await recall(platform, token) : undefined;
   if (!claimant) return answerAs(platform, await requireActor(), route, http);
   try {

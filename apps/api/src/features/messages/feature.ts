@@ -1,7 +1,7 @@
 import * as endpoints from "@overseas/domain/messages/endpoints";
 import type { Feature } from "../../platform/feature.ts";
 import { notFound } from "../../platform/refusal.ts";
-import { expressRoute, route } from "../../platform/route.ts";
+import { oneTripRoute, route } from "../../platform/route.ts";
 import { audienceOf, requireStudent } from "../profiles/student-access.ts";
 import { addMessageWithFile, sendAttachment } from "./attachments.ts";
 import { answerUpTo, readInbox } from "./inbox.ts";
@@ -13,12 +13,12 @@ import { sendJson } from "../../platform/send-json.ts";
 
 export const messagesFeature: Feature = {
   routes: [
-    expressRoute(endpoints.sendMessage, (platform, { actor, params, body, file }) =>
+    oneTripRoute(endpoints.sendMessage, (platform, { actor, params, body, file }) =>
       file
         ? addMessageWithFile(platform, actor, params.id, body, file)
         : addMessage(platform, actor, params.id, body),
     ),
-    expressRoute(endpoints.listMessages, async (platform, request) =>
+    oneTripRoute(endpoints.listMessages, async (platform, request) =>
       sendJson(request.http, await readPage(platform, request.actor, request)),
     ),
     route(endpoints.searchMessages, (platform, request) =>
@@ -30,7 +30,7 @@ export const messagesFeature: Feature = {
     route(endpoints.getAttachment, (platform, request) =>
       sendAttachment(platform, request.actor, request),
     ),
-    expressRoute(endpoints.raiseMarks, async (platform, { actor, params, body }) => {
+    oneTripRoute(endpoints.raiseMarks, async (platform, { actor, params, body }) => {
       const receipts = await raiseMarks(platform, actor, params.id, body);
       if (!receipts) throw notFound("student");
       return receipts;

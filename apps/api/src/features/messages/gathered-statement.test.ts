@@ -3,6 +3,7 @@ import { getProfile } from "@overseas/domain/accounts/endpoints";
 import {
   acknowledgeDeliveries,
   listMessages,
+  markAnswered,
   raiseMarks,
   sendMessage,
 } from "@overseas/domain/messages/endpoints";
@@ -32,7 +33,7 @@ const add = (chat, role, more) =>
   });
 
 function watchStatements() {
-  const spies = ["query", "queryExpress"].map((method) => vi.spyOn(platform.pool, method));
+  const spies = ["query", "queryWithoutWaiting"].map((method) => vi.spyOn(platform.pool, method));
   onTestFinished(() => vi.restoreAllMocks());
   return () => spies.flatMap(({ mock }) => mock.calls.map(([{ name }]) => name));
 }
@@ -161,6 +162,22 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
     },
   );
 
+  test("a counsellor whose turns are all spent on one locked student still reaches the others", async () => {
+    const counsellor = await server.counsellor();
+    const [held, neighbour] = await conversations(2, counsellor);
+    const { stuck } = await platform.db.transaction(async (tx) => {
+      await tx.execute(`select from profiles where id = '${held.student.id}' for update`);
+      const edits = range(1, 7).map(() =>
+        counsellor.call(markAnswered, { params: held.params, body: { seq: 0 } }),
+      );
+      await expect.poll(lockWaits).toHaveLength(7);
+      const stuck = Promise.all([...edits, add(held, "counsellor")]);
+      expect(await Promise.race([stuck, add(neighbour, "counsellor")])).toMatchObject({ seq: 1 });
+      return { stuck };
+    });
+    await stuck;
+  });
+
   test("a hundred sends to a row that stays locked all fail within 5 s, and take a third of the pool", async () => {
     const { student, params, say, read } = await conversation(server);
     await platform.db.transaction(async (tx) => {
@@ -183,13 +200,13 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
     "%s finds every row by its key, though the tables are small",
     async (name) => {
       const { student, say, mark, read } = await conversation(server);
-      const express = vi.spyOn(platform.pool, "queryExpress");
-      onTestFinished(() => express.mockRestore());
+      const query = vi.spyOn(platform.pool, "queryWithoutWaiting");
+      onTestFinished(() => query.mockRestore());
       await Promise.all([say(student), mark(student, {}), read()]);
-      const [{ text }] = express.mock.calls.find(([statement]) => statement.name === name);
+      const [{ text }] = query.mock.calls.find(([statement]) => statement.name === name);
 
       await rowsOf("analyze");
-      const { rows } = await platform.pool.queryExpress({
+      const { rows } = await platform.pool.queryWithoutWaiting({
         text: `explain ${text}`,
         values: ["[]"],
       });

@@ -55,7 +55,7 @@ export function gatheredStatement<Fields extends object, Row extends object>(
     (platform) =>
       new Gatherer<ThreadRequest, Row | undefined>({
         keyOf: ({ student_id }) => student_id,
-        together: (requests) => ask(platform.pool.queryExpress, requests),
+        together: (requests) => ask(platform.pool.queryWithoutWaiting, requests),
         async alone(request) {
           const patiently = (): Promise<Row[]> => ask(platform.pool.query, [request]);
           return (await takeWriteTurn(platform, request.actor_id, patiently))[0];

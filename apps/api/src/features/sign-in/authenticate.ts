@@ -51,7 +51,7 @@ export async function recall(
   return (await verifyToken(platform, accessToken))?.claimant;
 }
 
-/** For an express route's rare answer that does not come from its own statement. */
+/** For a one-trip route's rare answer that does not come from its own statement. */
 export async function confirm(
   platform: Platform,
   { unconfirmed_session_id: id }: Claimant,
