@@ -182,9 +182,11 @@ describe("importing again", () => {
     expect((await importInstitutes(edited)).out).toContain("0 added, 0 changed, 3 unchanged");
   });
 
-  test("finds every record of a list that takes several batches", async () => {
+  test("saves all or none of a list that takes several batches, and finds it again", async () => {
     const rows = Array.from({ length: 2001 }, (_, index) => `College ${index},York,UK`);
-    const list = ["name,city,country", ...rows].join("\n");
+    const list = ["name,city,country,fee", ...rows].join("\n");
+    expect((await importInstitutes(`${list},$9000`)).failed).toBe(true);
+    expect(await stored()).toEqual([]);
     await importInstitutes(list);
     expect((await importInstitutes(list)).out).toContain("0 added, 0 changed, 2001 unchanged");
   });

@@ -45,12 +45,6 @@ function abridged(label: string, lines: string[], verbose = false): string[] {
   return [...shown.map((line) => `${label}: ${printable(line)}`), ...more];
 }
 
-function describeChange({ name, changes }: ImportReport["changed"][number]): string {
-  const shown = (value: unknown): string => (value === null ? "unknown" : JSON.stringify(value));
-  const parts = changes.map(({ column, from, to }) => `${column} ${shown(from)} -> ${shown(to)}`);
-  return `${name}: ${parts.join("; ")}`;
-}
-
 function printReport(kind: Kind, report: ImportReport, { dryRun, verbose }: ImportOptions): void {
   const { added, changed, unchanged, findings } = report;
   const { errors, warnings, headings, skipped } = findings;
@@ -60,7 +54,7 @@ function printReport(kind: Kind, report: ImportReport, { dryRun, verbose }: Impo
     const verdict = `Nothing was imported. Fix the ${counted(errors.length, "error")} and run it again.`;
     throw new Error([...abridged("error", errors, verbose), verdict].join("\n"));
   }
-  for (const line of abridged("changed", changed.map(describeChange), verbose)) console.log(line);
+  for (const line of abridged("changed", changed, verbose)) console.log(line);
   for (const [reason, { rows, examples }] of skipped) {
     const which = examples.size > 0 ? ` (${printable(someOf([...examples]))})` : "";
     console.log(`skipped: ${counted(rows, "row")} ${reason}${which}`);

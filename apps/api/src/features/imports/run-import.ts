@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Topic } from "@overseas/domain/contract/live-event";
-import { sql } from "drizzle-orm";
+import { sql, TransactionRollbackError } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
+import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
 import type { Columns } from "./columns.ts";
 import { Findings } from "./findings.ts";
@@ -40,7 +41,8 @@ export interface ImportRequest extends FileRequest {
 
 export interface ImportReport {
   added: number;
-  changed: { name: string; changes: { column: string; from: unknown; to: unknown }[] }[];
+  /** A line for each record, with what changed in it. */
+  changed: string[];
   unchanged: number;
   /** If they hold an error, nothing was written. */
   findings: Findings;
@@ -48,11 +50,16 @@ export interface ImportReport {
 
 /** Counts the record in the report, and tells whether it needs saving. */
 function tally(report: ImportReport, record: Write, stored: StoredRecord | undefined): boolean {
-  const changes = Object.entries(record)
-    .map(([column, to]) => ({ column, from: stored?.[column as keyof StoredRecord], to }))
-    .filter(({ from, to }) => !isDeepStrictEqual(from, to));
-  if (!stored) report.added += 1;
-  else if (changes.length > 0) report.changed.push({ name: stored.name, changes });
+  if (!stored) {
+    report.added += 1;
+    return true;
+  }
+  const shown = (value: unknown): string => (value === null ? "unknown" : JSON.stringify(value));
+  const changes = Object.entries(record).flatMap(([column, to]) => {
+    const from = stored[column as keyof StoredRecord];
+    return isDeepStrictEqual(from, to) ? [] : [column, shown(from), "->", shown(to)].join(" ");
+  });
+  if (changes.length > 0) report.changed.push(`${stored.name}: ${changes.join("; ")}`);
   else report.unchanged += 1;
   return changes.length > 0;
 }
@@ -78,28 +85,37 @@ export async function runImport<
   }
   const report: ImportReport = { added: 0, changed: [], unchanged: 0, findings };
 
-  const wrote = await db.transaction(async (tx) => {
+  const isSaving = (): boolean => !request.dryRun && errors.length === 0;
+
+  const apply = async (tx: Db): Promise<void> => {
     // Other writers wait, so that what was matched still holds at the commit. Readers carry on.
     await tx.execute(sql`lock table ${table} in share row exclusive mode`);
     const identities = await loadIdentities(tx, table, ["id", "code", ...knownBy]);
-    const writes: Write[] = [];
     for (const batch of inBatches(reconcile(rows, identities, nameKeyOf(knownBy), findings))) {
       const records = await loadById<Stored>(
         tx,
         table,
         batch.flatMap(({ stored }) => stored?.id ?? []),
       );
+      const writes: Write[] = [];
       for (const row of batch) {
         const stored = records.get(row.stored?.id);
         const code = row.values.code ?? stored?.code ?? null;
         const record = { id: stored?.id, code, ...merge(row, stored, findings) };
         if (tally(report, record, stored)) writes.push(record);
       }
+      if (isSaving() && writes.length > 0) await upsert(tx, table, writes);
     }
-    if (request.dryRun || errors.length > 0 || writes.length === 0) return false;
-    for (const batch of inBatches(writes)) await upsert(tx, table, batch);
-    return true;
-  });
-  if (wrote) bus.publish("everyone", { type: "changed", topics });
+  };
+  try {
+    await db.transaction(async (tx) => {
+      await apply(tx);
+      if (!isSaving()) tx.rollback();
+    });
+    if (report.added + report.changed.length > 0)
+      bus.publish("everyone", { type: "changed", topics });
+  } catch (error) {
+    if (!(error instanceof TransactionRollbackError)) throw error;
+  }
   return report;
 }

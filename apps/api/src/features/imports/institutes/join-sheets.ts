@@ -8,7 +8,7 @@ import type { RowRules, Sources } from "../read-rows.ts";
 import type { Entry, Table } from "../table.ts";
 import { isForLocals } from "./fee-columns.ts";
 
-export const COURSE_CODES = ["course_code", "course_id"];
+const COURSE_CODES = ["course_code", "course_id"];
 const INSTITUTE_CODES = ["code", "institute_id"];
 const INSTITUTE_KEYS = [...INSTITUTE_CODES, "name"];
 

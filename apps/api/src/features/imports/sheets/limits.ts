@@ -1,7 +1,7 @@
 import { unreadable } from "./sheet.ts";
 
 /**
- * Together these keep an import under 500 MB of memory. Australia's whole register
+ * Together these hold an import to about 500 MB of memory. Australia's whole register
  * of courses is 4 MB, unpacks to 40 MB and has 77,000 rows.
  */
 const LIMITS = { MB: 50, "MB unpacked": 120, rows: 160_000, records: 100_000 };
