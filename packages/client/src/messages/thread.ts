@@ -185,6 +185,8 @@ export class Thread {
 
   showLatest(): void {
     const { unread, divider, landing } = this.state;
+    // Every send comes here, and a new state would draw the list again.
+    if (!this.held.isDetached && !divider && landing.seq === undefined) return;
     const { visit } = this.held.isDetached ? this.nextLanding() : landing;
     this.held.focusOn();
     this.publish({ divider: unread > 0 ? divider : undefined, landing: { visit } });
