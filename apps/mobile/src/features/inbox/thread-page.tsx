@@ -17,7 +17,7 @@ import { Screen } from "@/ui/screen";
 import { Stack } from "@/ui/stack";
 
 /** Below this width, in points of text, the header has no room for the institute. */
-const ROOM_FOR_INSTITUTE = 375;
+const ROOM_FOR_INSTITUTE = 520;
 
 interface ThreadPageProps {
   studentId: string;

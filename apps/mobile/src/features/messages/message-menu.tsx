@@ -99,7 +99,10 @@ export function MessageMenu({ entry, context, onReply, onClose }: MessageMenuPro
             icon={IconTrash}
             tone="red"
             title={state === "failed" ? t`Discard` : t`Cancel sending`}
-            onPress={() => context.discard(id)}
+            onPress={() => {
+              context.discard(id);
+              onClose();
+            }}
           />
         )}
       </RowGroup>

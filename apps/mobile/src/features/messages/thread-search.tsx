@@ -5,6 +5,7 @@ import IconSearch from "@tabler/icons-react-native/IconSearch";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useAnnouncement } from "@/device/use-announcement";
 import { useAccount } from "@/session/use-account";
 import { errorMessage } from "@/ui/error-message";
 import { formatMoment } from "@/ui/format-date";
@@ -55,6 +56,7 @@ function SearchSheet({
   const isOnline = useIsOnline();
   const [text, setText] = useState("");
   const [fault, setFault] = useState<string>();
+  useAnnouncement(fault);
   const q = useDebounced(text.trim());
 
   const search = useInfiniteQuery({

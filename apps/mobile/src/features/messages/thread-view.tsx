@@ -72,6 +72,9 @@ function OpenThread({
   useThreadLink(studentId);
   const typing = state.isOtherTyping ? t`${otherName} is typing…` : undefined;
   useAnnouncement(isAttended ? typing : undefined);
+  // Said here, since a bubble would repeat it each time that it scrolled into view.
+  const failed = queue.findLast(({ lane, failure }) => lane === studentId && failure);
+  useAnnouncement(isAttended ? failed?.failure : undefined);
 
   const context = useMemo<BubbleContext>(
     () => ({
