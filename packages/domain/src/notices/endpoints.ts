@@ -20,6 +20,8 @@ export const markNoticesSeen = endpoint({
   path: "/notices/seen",
   summary: "Settle some of the caller's notices on every device, and list those that are left",
   access: "signed_in",
-  body: z.object({ ids: z.array(idField).max(1000, "Send at most 1,000 at a time") }),
+  body: z.object({
+    ids: z.array(idField, "Give a list of ids").max(1000, "Send at most 1,000 at a time"),
+  }),
   response: listOf(noticeSchema),
 });
