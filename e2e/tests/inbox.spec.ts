@@ -118,6 +118,40 @@ test("the keyboard alone answers one student and clears another's thanks", async
   expect(await bodiesOf(grateful)).toEqual(["Thanks"]);
 });
 
+test("a message refetches only the lists that it changes, and a count read online stays cleared offline", async ({
+  people,
+  open,
+}) => {
+  const { student, counsellor } = await people.pair();
+  await say(student, student, "Hello");
+  const page = await open(counsellor, "/staff/inbox");
+  await expect(inboxRowOf(page, student)).toBeVisible();
+  await say(student, student, "It is Tara");
+  await expect(inboxRowOf(page, student)).toHaveAccessibleName(/2 unread/);
+  const asked: string[] = [];
+  page.on("request", (request) => asked.push(new URL(request.url()).pathname));
+  await say(student, student, "I have a question");
+  await expect(inboxRowOf(page, student)).toHaveAccessibleName(/3 unread/);
+  expect(asked.filter((path) => /threads|roster|agenda|students/.test(path))).toEqual([
+    "/api/threads",
+  ]);
+
+  const studentsTab = page.getByRole("tab", { name: /Students/ });
+  const listed = page.getByRole("link", { name: student.profile.full_name! });
+  await studentsTab.click();
+  await expect(listed).toHaveAccessibleName(/3 unread/);
+  await say(student, student, "Are you there?");
+  await expect(listed).toHaveAccessibleName(/4 unread/);
+
+  await page.getByRole("tab", { name: /Inbox/ }).click();
+  await inboxRowOf(page, student).click();
+  await expect.poll(async () => (await threadOf(student)).receipts.counsellor.read_seq).toBe(4);
+  await outlastGlance(page);
+  await goOffline(page);
+  await studentsTab.click();
+  await expect(listed).not.toHaveAccessibleName(/unread/);
+});
+
 test("No reply needed leaves waiting what has not been on screen", async ({ people, open }) => {
   const { student, counsellor } = await people.pair();
   await say(student, student, ...notes(1, 60));
@@ -125,6 +159,7 @@ test("No reply needed leaves waiting what has not been on screen", async ({ peop
   await expect(desk.getByText("60 unread messages")).toBeInViewport();
   await desk.getByRole("button", { name: "No reply needed" }).click();
   await expect(desk.getByText("The messages that you have not seen still wait.")).toBeVisible();
+  await desk.getByRole("button", { name: "Mark read" }).click();
   await expect(inboxRowOf(desk, student).filter({ visible: true })).toHaveAccessibleName(/waiting/);
 });
 

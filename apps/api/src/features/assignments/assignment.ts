@@ -28,7 +28,10 @@ function refreshOpenApps({ bus }: Platform, assignments: readonly Assignment[]):
   const students = assignments.map(({ student_id }) => student_id);
   const counsellors = [...new Set(assignments.map(({ to }) => to))];
   bus.publish(students, { type: "changed", topics: ["profile", "messages"] });
-  bus.publish(counsellors, { type: "changed", topics: ["caseload", "messages", "notices"] });
+  bus.publish(counsellors, {
+    type: "changed",
+    topics: ["caseload", "messages", "threads", "notices"],
+  });
 }
 
 function counsellorOf({ student_id }: Assignment): Subject {

@@ -120,7 +120,7 @@ export function answerUpTo(
     tx.afterCommit(() =>
       platform.bus.publish([actor.id], {
         type: "changed",
-        topics: ["caseload", "messages"],
+        topics: ["threads"],
         student_id: studentId,
       }),
     );

@@ -6,7 +6,10 @@ import {
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryOptions,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { startTransition, useEffect, useMemo, useState } from "react";
 import { useRoster } from "@/features/caseload/use-roster";
 import { inboxOf, messageOutbox } from "@/features/messages/message-engine";
@@ -15,12 +18,16 @@ import { useAccount } from "@/session/use-account";
 import { useIsOnline } from "@/ui/use-is-online";
 import { type InboxRow, inboxRows, type OnDevice, unreadOf } from "./inbox-rows";
 
-type Pages = InfiniteData<ResponseOf<typeof listThreads>>;
+type Page = ResponseOf<typeof listThreads>;
+type Pages = InfiniteData<Page>;
 
 /** More than the tallest window shows. */
 const PAGES_NEAR_TOP = 2;
 
-const inboxKeys = { list: (filter: ThreadFilter) => ["caseload", "threads", filter] as const };
+const inboxKeys = {
+  latest: ["threads", "latest"] as const,
+  list: (filter: ThreadFilter) => ["threads", filter] as const,
+};
 
 interface Inbox {
   query: UseInfiniteQueryResult<Pages>;
@@ -30,13 +37,25 @@ interface Inbox {
   dropFarPages: () => void;
 }
 
-function useThreads(api: ApiClient, filter: ThreadFilter): UseInfiniteQueryResult<Pages> {
+/** The first page of all threads. Only this is kept current while the Inbox is out of sight. */
+function latestQuery(api: ApiClient): UseQueryOptions<Page> {
+  return {
+    queryKey: inboxKeys.latest,
+    queryFn: ({ signal }) => api.call(listThreads, { query: {}, signal }),
+  };
+}
+
+function usePages(filter: ThreadFilter): UseInfiniteQueryResult<Pages> {
+  const { api, queryClient } = useAccount();
   return useInfiniteQuery({
     queryKey: inboxKeys.list(filter),
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.call(listThreads, { query: { filter, cursor }, signal }),
+      filter === "all" && !cursor
+        ? queryClient.fetchQuery({ ...latestQuery(api), staleTime: 0 })
+        : api.call(listThreads, { query: { filter, cursor }, signal }),
     initialPageParam: "",
     getNextPageParam: ({ next }) => next,
+    subscribed: useIsFocused(),
   });
 }
 
@@ -69,21 +88,22 @@ function useOnDevice(): OnDevice {
 /** For the tab. It keeps the first page and the names stored, so that an Inbox never opened opens offline. */
 export function useToAnswerCount(): number | undefined {
   useRoster({});
-  return useThreads(useAccount().api, "all").data?.pages[0]?.counts.unanswered;
+  return useQuery(latestQuery(useAccount().api)).data?.counts.unanswered;
 }
 
 export function useInbox(filter: ThreadFilter): Inbox {
   const { api, queryClient } = useAccount();
   const isOnline = useIsOnline();
   const device = useOnDevice();
-  const all = useThreads(api, "all");
-  const query = useThreads(api, filter);
-  // The list of all is always kept current, so it stands in for a filter's own until that is too.
-  const standIn = query.isStale && all.dataUpdatedAt > query.dataUpdatedAt ? all.data : undefined;
+  const latest = useQuery(latestQuery(api));
+  const query = usePages(filter);
+  // The latest threads stand in for a list's own until that is current too.
+  const standIn =
+    query.isStale && latest.dataUpdatedAt > query.dataUpdatedAt ? latest.data : undefined;
   const { data } = query;
 
   const shown = useMemo(() => {
-    const pages = [...(standIn?.pages ?? []), ...(data?.pages ?? [])];
+    const pages = [...(standIn ? [standIn] : []), ...(data?.pages ?? [])];
     if (!pages[0]) return { rows: undefined, counts: undefined };
     const { counts } = pages[0];
     const summaries = pages.flatMap(({ items }) => items);

@@ -44,16 +44,16 @@ export function inboxOf(account: Account): Inbox {
 }
 
 /** A counsellor's lists and counts are the server's. The ticks of a thread on this device need no refetch. */
-function keepCaseloadCounted(account: Account): () => void {
+function keepThreadsCounted(account: Account): () => void {
   const { live } = account;
   const readMarks = new Map<string, number>();
   return live.onEvent((event) => {
-    if (event.type === "message") live.recheck(["caseload"]);
+    if (event.type === "message" || event.type === "student_removed") live.recheck(["threads"]);
     if (event.type !== "receipts") return;
     const { student_id, receipts } = event;
     const isHeld = student_id in inboxOf(account).store.getState();
     if (!isHeld || readMarks.get(student_id) !== receipts.counsellor.read_seq)
-      live.recheck(["caseload"]);
+      live.recheck(["threads"]);
     readMarks.set(student_id, receipts.counsellor.read_seq);
   });
 }
@@ -64,7 +64,7 @@ export const messageEngine: AccountEngine = {
     void inbox.start();
     const stopOutbox = messageOutbox.start(account);
     const stopCounting =
-      account.profile().role === "counsellor" ? keepCaseloadCounted(account) : undefined;
+      account.profile().role === "counsellor" ? keepThreadsCounted(account) : undefined;
     return () => {
       stopCounting?.();
       stopOutbox();

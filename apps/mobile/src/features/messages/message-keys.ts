@@ -5,6 +5,5 @@ export const messageKeys = {
   /** Receipts carry marks and not times, so the times are asked for as the state changes. */
   times: (studentId: string, id: string, state: DeliveryState | undefined) =>
     ["messages", studentId, id, state] as const,
-  /** Under the topic of a counsellor's lists, which every message makes stale. */
-  summary: (studentId: string) => ["caseload", studentId, "thread"] as const,
+  summary: (studentId: string) => ["threads", studentId] as const,
 };

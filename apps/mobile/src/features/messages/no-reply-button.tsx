@@ -29,13 +29,17 @@ export function NoReplyButton({
     { query: { student_id: studentId, filter: "unanswered" } },
     { select: ({ items }) => items.length > 0, gcTime: 0, meta: { persist: false } },
   );
-  const { mutateAsync } = useEndpointMutation(markAnswered, { invalidates: ["caseload"] });
+  const { mutateAsync } = useEndpointMutation(markAnswered, { invalidates: ["threads"] });
 
   async function clear(): Promise<void> {
     try {
       const answer = await mutateAsync({ params: { id: studentId }, body: { seq: seenThrough() } });
-      if (answer.unanswered_since) toast.info(t`The messages that you have not seen still wait.`);
-      else onDone();
+      if (answer.unanswered_since) {
+        toast.info(t`The messages that you have not seen still wait.`);
+        return;
+      }
+      toast.success(t`Taken out of To answer`);
+      onDone();
     } catch (error) {
       toast.error(errorMessage(error));
     }
