@@ -39,7 +39,8 @@ test("a guide dates its figures, and leads to the counsellor", async ({ people, 
   await expect(page).toHaveURL(/\/messages/);
   await page.getByRole("textbox", { name: "Message" }).fill("Is a January start realistic?");
   await page.getByRole("button", { name: "Send", exact: true }).click();
-  await expect(page.getByRole("link", { name: /UK/ })).toHaveAttribute("href", /destinations\/uk/);
+  await page.getByRole("link", { name: "About UK" }).click();
+  await expect(page).toHaveURL(/destinations\/uk/);
 });
 
 test("every guide, the results and the shortlist open offline after one visit to Home", async ({

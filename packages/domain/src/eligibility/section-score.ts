@@ -6,7 +6,7 @@ const TOEFL_SECTIONS = 4;
 const TOEFL_SECTION_SCALE: ScoreScale = { test: "TOEFL", min: 0, max: 30, step: 1 };
 
 /** A TOEFL total out of 120 adds its sections up. Every other test marks them as it marks the whole. */
-export function sectionScaleOf({ test, score }: EnglishScore): ScoreScale | undefined {
+function sectionScaleOf({ test, score }: EnglishScore): ScoreScale | undefined {
   const scale = scaleOf(test, score);
   return scale === SCORE_SCALES.toefl_120 ? TOEFL_SECTION_SCALE : scale;
 }

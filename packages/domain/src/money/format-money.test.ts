@@ -54,3 +54,10 @@ test("rates are old after 90 days", () => {
   const days = ["2026-12-28", "2026-12-29"];
   expect(days.map((day) => areRatesOld(RATES, new Date(`${day}T12:00`)))).toEqual([false, true]);
 });
+
+test("a sum with a sign, or a no-break space, gains its rupees too", () => {
+  const rates = { currency: "INR", per_unit: { GBP: 100, EUR: 50 } };
+  expect(withRupees("£500 or EUR\u00a0200", rates)).toBe(
+    "£500 (about ₹50,000) or EUR\u00a0200 (about ₹10,000)",
+  );
+});

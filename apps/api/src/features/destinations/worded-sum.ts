@@ -34,7 +34,7 @@ function amountsIn(words: string, currency: string): Amounts | undefined {
 export function asNumber(sum: Sum, currency: string, builtIn?: Sum): Sum {
   if ("amount" in sum) return sum;
   const { value, detail, ...rest } = sum;
-  const amounts = amountsIn(value, currency);
+  const amounts = amountsIn(value.normalize("NFKC"), currency);
   if (!amounts) return sum;
   const saysMore = value.replace(NUMBER, "#") !== `${currency} #`;
   const words = [saysMore && `${value}.`, detail].filter(Boolean).join(" ");

@@ -81,7 +81,8 @@ async function findMatches(
 function unstored(student_id: string, { search, matches }: Found, { saved }: Shortlist): Shortlist {
   const { target_level, field, searched_at: created_at } = search;
   const savedHere = saved.filter(
-    (item) => item.target_level === target_level && item.field === field,
+    (item) =>
+      item.target_level === target_level && item.field.toLowerCase() === field.toLowerCase(),
   );
   const items = matches.map((match) => {
     const institute_id = match.institute.id;

@@ -100,6 +100,15 @@ test("a saved match stays as saved when its institute is found for another level
   }
 });
 
+test("a saved match is found again however its field is capitalised", async () => {
+  await server.institute(STATED);
+  const student = await qualifiedStudent();
+  const [kept] = (await search(student)).items;
+  await save(student, kept);
+  const { items } = await search(student, { field: "cs" });
+  expect(items).toMatchObject([{ id: kept.id, field: "CS", saved: true }]);
+});
+
 test("a counsellor sees what the student saved, and searches without replacing their search", async () => {
   await server.institute(STATED);
   const { student, counsellor } = await server.pair();

@@ -30,6 +30,26 @@ export async function loadShortlist(db: Db, studentId: string): Promise<Shortlis
   return { items, next: null, search: rows[0]?.search ?? null, saved };
 }
 
+/** The search's field as a saved match spells it, so that "data science" finds "Data Science" again. */
+async function fieldAsSaved(
+  db: Db,
+  { student_id, target_level, field }: Pick<ShortlistItem, "student_id" | "target_level" | "field">,
+): Promise<string> {
+  const [saved] = await db
+    .select({ field: shortlistItems.field })
+    .from(shortlistItems)
+    .where(
+      and(
+        eq(shortlistItems.student_id, student_id),
+        eq(shortlistItems.saved, true),
+        eq(shortlistItems.target_level, target_level),
+        sql`lower(${shortlistItems.field}) = lower(${field})`,
+      ),
+    )
+    .limit(1);
+  return saved?.field ?? field;
+}
+
 /**
  * A match that is found again keeps its item, and with it its id and whether it is saved.
  * The same institute for another level or field is another match.
@@ -39,7 +59,8 @@ export async function replaceResults(
   search: typeof shortlistSearches.$inferInsert,
   matches: Match[],
 ): Promise<void> {
-  const { student_id, target_level, field, searched_at } = search;
+  const { student_id, target_level, searched_at } = search;
+  const field = await fieldAsSaved(tx, search);
   await tx
     .insert(shortlistSearches)
     .values(search)

@@ -45,7 +45,9 @@ export function describeIntake(dated: DatedIntake | undefined, today: Date): str
   if (!dated?.window) return t`Each institute sets its own dates`;
   const closes = formatPeriod(dated.window.closes).replace(` ${today.getFullYear()}`, "");
   const starts = formatPeriod(dated.starts);
-  return t`Apply by ${closes} for ${starts}`;
+  return dated.intake.main
+    ? t`Apply by ${closes} for ${starts}`
+    : t`Apply by ${closes} for ${starts} (fewer courses)`;
 }
 
 export function describeSooner(sooner: IntakeOutlook["sooner"]): string | undefined {
@@ -64,9 +66,10 @@ export function whenToApply(dated: DatedIntake | undefined): string {
   if (!dated?.window) return t`Each institute sets its own date, so ask now.`;
   const opens = formatPeriod(dated.window.opens);
   const closes = formatPeriod(dated.window.closes);
-  return {
+  const when = {
     ahead: t`Apply between ${opens} and ${closes}.`,
     open: t`Apply now, and by ${closes} for most courses.`,
     closed: t`Most applications were in by ${closes}.`,
   }[dated.window.state];
+  return dated.intake.main ? when : t`A smaller intake. ${when}`;
 }
