@@ -4,7 +4,7 @@ import { fakeNetwork, json, never, refusal } from "./testing/fake-network.ts";
 
 const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
 
-async function connect(refresh = json(200, { access_token: "access-1" })) {
+async function connect(refresh = json(200, { access_token: "access-1" }), checkpoint) {
   const server = { editions: { documents: "a", visits: "a", roster: "a" }, student_ids: ["asha"] };
   const { transport, tokens, seen } = fakeNetwork(({ url }) => {
     if (!url.startsWith("/changes")) return refresh;
@@ -30,6 +30,7 @@ async function connect(refresh = json(200, { access_token: "access-1" })) {
   const live = new LiveConnection({ transport, tokens, openSocket });
   live.onEvent((event) => events.push(event.type));
   live.onCatchUp((topics) => catchUps.push(topics));
+  if (checkpoint) live.resumeFrom(checkpoint);
   live.start();
   await pass(0);
   return { live, sockets, events, catchUps, seen, server };
@@ -101,6 +102,30 @@ test("a lost event is healed within a minute, and one that was heard is not fetc
   }
   expect(catchUps.slice(2)).toEqual([["documents"], ["visits"]]);
 });
+
+test("a burst of messages is followed by one question, and then by a whole quiet minute", async () => {
+  const { sockets, catchUps, server } = await connect();
+  sockets[0].admit();
+  await pass(0);
+  server.editions.messages = "after the burst";
+  for (let tick = 0; tick < 120; tick += 1) {
+    sockets[0].say({ type: tick < 5 ? "message" : "heartbeat" });
+    await pass(500);
+    expect(catchUps.slice(2)).toEqual(tick < 5 ? [] : [["messages"]]);
+  }
+});
+
+test.each(["opens", "is blocked"])(
+  "saved data is checked by one question, if the socket %s",
+  async (fate) => {
+    const saved = { editions: { documents: "a", visits: "older", roster: "a" }, student_ids: [] };
+    const { live, sockets, catchUps } = await connect(undefined, saved);
+    live.recheck([]);
+    if (fate === "opens") sockets[0].admit();
+    await pass(1000);
+    expect(catchUps).toEqual([["visits"]]);
+  },
+);
 
 test("news of a topic that nothing shows outdates it with no request", async () => {
   const { live, sockets, catchUps, seen } = await connect();

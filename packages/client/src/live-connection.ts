@@ -15,6 +15,7 @@ import { TIMEOUT_MS, type Transport } from "./transport.ts";
 const SILENCE_LIMIT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2000;
 const LONGEST_WAIT_MS = 30_000;
 const ROUTINE_MS = { withSocket: 60_000, withoutSocket: 10_000 };
+const SOON_MS = 1000;
 
 /** The part of a WebSocket that is used here. */
 export type LiveSocket = Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
@@ -51,6 +52,7 @@ export class LiveConnection {
   private isForeground = true;
   private cancelDeadline: (() => void) | undefined;
   private cancelRoutine: (() => void) | undefined;
+  private cancelSoon: (() => void) | undefined;
 
   constructor(options: LiveConnectionOptions) {
     this.options = options;
@@ -91,6 +93,9 @@ export class LiveConnection {
 
   /** Says that these topics have changed. Several calls in a burst lead to one or two catch-ups. */
   recheck(topics: readonly Topic[]): void {
+    // A write can touch topics that its event does not name.
+    if (topics.length > 0) this.catchUpSoon();
+    else if (this.cancelSoon) return;
     this.changes.find(topics);
   }
 
@@ -106,13 +111,16 @@ export class LiveConnection {
 
   start(): void {
     void this.connect();
-    this.catchUp();
+    // With saved data to show meanwhile, the question that follows "ready" will usually do.
+    if (this.changes.checkpoint.editions.roster) this.catchUpSoon();
+    else this.catchUp();
   }
 
   stop(): void {
     this.drop();
     this.state = "stopped";
     this.cancelRoutine?.();
+    this.cancelSoon?.();
     this.changes.stop();
   }
 
@@ -166,6 +174,7 @@ export class LiveConnection {
     this.setDeadline(SILENCE_LIMIT_MS, () => void this.connect());
     this.tell(event);
     if (event.type === "ready" || event.type === "resync") this.catchUp();
+    if (event.type === "message" || event.type === "receipts") this.catchUpSoon();
     if (event.type === "changed") {
       if (this.isInUse(event.topics)) this.recheck(event.topics);
       else this.changes.outdate(event.topics);
@@ -202,8 +211,16 @@ export class LiveConnection {
   }
 
   private catchUp(): void {
+    this.cancelSoon?.();
+    this.cancelSoon = undefined;
     this.scheduleRoutine();
     this.changes.find("all");
+  }
+
+  /** Once for a whole burst of calls, unless something else asks first. */
+  private catchUpSoon(): void {
+    this.cancelSoon?.();
+    this.cancelSoon = this.clock.after(SOON_MS, () => this.catchUp());
   }
 
   private scheduleRoutine(): void {

@@ -22,6 +22,18 @@ test("a hint from the system changes nothing unless the probe agrees", async () 
   expect(changes).toEqual([false, true]);
 });
 
+test("at launch it probes only if no call is answered, and a hung network is offline in 6 s", async () => {
+  const probe = vi.fn(
+    (signal) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+  );
+  const [answered, hung] = [watch(probe), watch(probe)];
+  for (const { reachability } of [answered, hung]) reachability.checkUnlessAnswered();
+  answered.reachability.record("answered");
+  await vi.advanceTimersByTimeAsync(6000);
+  expect(probe).toHaveBeenCalledTimes(1);
+  expect([answered.changes, hung.changes]).toEqual([[], [false]]);
+});
+
 test("offline, it keeps probing until the server is back, and then stops", async () => {
   const probe = vi.fn().mockRejectedValue(new Error("down"));
   const { reachability, changes } = watch(probe);

@@ -5,6 +5,7 @@ import type { Contact } from "./transport.ts";
 const LONGEST_WAIT_MS = 10_000;
 /** The health route's answer is one packet, so a connection that takes this long is of no use. */
 const PROBE_MS = 5000;
+const FIRST_ANSWER_MS = 1000;
 
 export interface ReachabilityOptions {
   /** Calls the health route, and rejects unless our server answers. */
@@ -34,6 +35,13 @@ export class Reachability {
   record(contact: Contact): void {
     if (contact === "answered") this.settle(true);
     else if (this.probesInFlight === 0) void this.check();
+  }
+
+  /** For the launch, whose own first calls usually settle it. */
+  checkUnlessAnswered(): void {
+    this.options.clock.after(FIRST_ANSWER_MS, () => {
+      if (this.evidence === 0) this.record("unanswered");
+    });
   }
 
   async check(): Promise<void> {

@@ -10,6 +10,7 @@ import Constants from "expo-constants";
 const BUDGET_BYTES = 1_500_000;
 /** What has to open offline. It is kept ahead of anything newer. */
 const ESSENTIAL: unknown[] = [
+  "profile",
   "applications",
   "documents",
   "batches",

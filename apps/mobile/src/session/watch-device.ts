@@ -12,7 +12,14 @@ export function watchDevice(): void {
     reachabilityShouldRun: () => false,
   });
   const check = (): void => void reachability.check();
-  NetInfo.addEventListener(check);
+  let network: string | undefined;
+  NetInfo.addEventListener(({ type, isConnected }) => {
+    // It also tells of the network at launch, several times, and of each change in its strength.
+    const before = network;
+    network = `${type} ${isConnected}`;
+    if (before ? before !== network : isConnected === false) check();
+  });
+  reachability.checkUnlessAnswered();
 
   // The browser's own events are hints too. NetInfo does not pass them on in Chrome.
   onlineManager.setEventListener(() => {

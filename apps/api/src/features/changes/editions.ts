@@ -42,7 +42,7 @@ function sumsOf(watches: Watch[]): SQL {
 }
 
 function shortHash(parts: unknown): string {
-  return hash("sha1", JSON.stringify(parts ?? null), "base64url").slice(0, 8);
+  return hash("sha1", JSON.stringify(parts ?? null), "base64url").slice(0, 6);
 }
 
 /** Makes the function that reads the editions of one role's topics, in two statements. */
