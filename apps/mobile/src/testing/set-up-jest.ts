@@ -18,7 +18,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-font", () => ({ useFonts: (): [boolean, null] => [true, null] }));
+jest.mock("expo-font", () => ({ FontDisplay: {}, useFonts: (): [boolean, null] => [true, null] }));
 jest.mock("expo-notifications", () => ({}));
 jest.mock("expo-background-task", () => ({}));
 jest.mock("expo-task-manager", () => ({}));
