@@ -63,9 +63,6 @@ export async function openAccount(options: OpenAccountOptions): Promise<OpenAcco
     queryKey: PROFILE_KEY,
     queryFn: ({ signal }) => api.call(getProfile, { signal }),
     initialData: profile,
-    // The socket's first catch-up fetches it.
-    refetchOnMount: false,
-    meta: { persist: false },
   });
 
   const stops = [

@@ -146,6 +146,7 @@ test("what was pushed, seen in the open app or muted is not raised", async () =>
   await settle();
 
   phone.routes["/profile"] = () => reply(200, { ...STUDENT, muted_pushes: ["visit"] });
+  bump("profile");
   leaveNotice("n3", "visit", "5");
   await phone.wake();
   expect(raised()).toEqual([["Your application has an update", "/applications/7"]]);
