@@ -52,8 +52,7 @@ function forgetMissing({ id, queryClient }: Account, query: Query): void {
 export function keepCacheLive(account: Account): () => void {
   const { live, queryClient } = account;
   const stored = queryClient.getQueryData<Checkpoint>(CHECKPOINT_KEY);
-  // The profile is stored apart from the cache, so it is always asked for.
-  if (stored) live.resumeFrom({ ...stored, editions: { ...stored.editions, profile: undefined } });
+  if (stored) live.resumeFrom(stored);
   live.isInUse = (topics) =>
     queryClient.getQueryCache().findAll({ type: "active", predicate: isUnder(topics) }).length > 0;
   const stops = [
