@@ -126,6 +126,21 @@ for (const side of ["student", "counsellor"] as const) {
   });
 }
 
+test("a message taller than the screen is not Read by its last lines", async ({ people, open }) => {
+  const { student, counsellor } = await history(people, 1, 0);
+  const page = await open(student, "/messages");
+  await expect.poll(() => readSeq(student)).toBe(1);
+  await outlastGlance(page);
+
+  await say(counsellor, student, notes(1, 150).join("\n"));
+  const pill = page.getByRole("button", { name: "1 new message" });
+  await expect(pill).toBeVisible();
+  await outlastGlance(page);
+  expect(await readSeq(student)).toBe(1);
+  await pill.click();
+  await expect.poll(() => readSeq(student)).toBe(2);
+});
+
 test("a message behind a sheet stays Delivered until it is uncovered", async ({ people, open }) => {
   const { student, counsellor } = await history(people, 1, 1);
   const page = await open(student, "/messages");

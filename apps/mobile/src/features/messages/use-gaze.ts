@@ -36,7 +36,7 @@ interface Survey extends Pick<Looking, "topSeq"> {
   seqs: number[];
 }
 
-/** A message is on screen when all its words are, or enough of them to fill half the list. */
+/** A message is on screen when all its words are, or enough from its first to fill half the list. */
 function survey(list: List, rows: ThreadRow[], offset: number, hiddenBelow: number): Survey {
   const { height } = list.getWindowSize();
   const top = offset - list.getFirstItemOffset();
@@ -46,9 +46,9 @@ function survey(list: List, rows: ThreadRow[], offset: number, hiddenBelow: numb
     if (!layout || layout.y > top + height || layout.y + layout.height < top) return [];
     if (row.kind !== "message" || row.entry.seq === undefined) return [];
     const [from, to] = [layout.y + BUBBLE_HEAD, layout.y + layout.height - BUBBLE_FOOT];
-    const isWhole = from >= top && to <= bottom;
-    const isShown = isWhole || Math.min(to, bottom) - Math.max(from, top) > height / 2;
-    return { seq: row.entry.seq, isShown, isAbove: !isShown && from < top };
+    const isAbove = from < top;
+    const isShown = !isAbove && Math.min(to, from + height / 2) <= bottom;
+    return { seq: row.entry.seq, isShown, isAbove };
   });
   return {
     seqs: near.filter(({ isShown }) => isShown).map(({ seq }) => seq),
