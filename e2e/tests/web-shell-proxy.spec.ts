@@ -43,6 +43,8 @@ for (const routes of [
       const tries = (): number => asked.filter((path) => path.endsWith(broken)).length;
       await page.goto("/home");
       await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+      // Only a failure or a change of network prompts a probe.
+      await page.evaluate(() => dispatchEvent(new Event("online")));
       await expect.poll(tries, broken).toBeGreaterThan(0);
 
       await page.waitForTimeout(START_MS);
