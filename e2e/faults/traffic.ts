@@ -1,4 +1,5 @@
 import { createHash, randomInt, randomUUID } from "node:crypto";
+import { COMING_INTAKE } from "@overseas/api/testing/coming-intake";
 import type { Cast } from "@overseas/api/testing/cast";
 import { pdfFile } from "@overseas/api/testing/sample-files";
 import type { Outbox } from "@overseas/client/outbox";
@@ -118,7 +119,7 @@ export class BusyPair {
       student_id: this.student.id,
       institute_id: this.#instituteId,
       course: `Course ${++this.#applications}`,
-      intake: "Sep 2027",
+      intake: COMING_INTAKE,
     };
     await this.#queue(application.id, () => api.call(startApplication, { body: application }));
     for (const [step, to_status] of STATUS_PATH.slice(1).entries()) {

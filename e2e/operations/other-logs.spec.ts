@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
 import { userInfo } from "node:os";
 import { join } from "node:path";
+import { COMING_INTAKE } from "@overseas/api/testing/coming-intake";
 import { storeCode } from "@overseas/api/features/sign-in/one-time-codes";
 import { hashPassword } from "@overseas/api/features/sign-in/passwords";
 import { startBackgroundProcess } from "@overseas/api/testing/background-process";
@@ -42,7 +43,7 @@ test("PostgreSQL's log quotes nobody, whatever is taken or sent twice at once", 
     await storeCode(cast.platform, phone, code, 10);
     await rival.call(verifyPhone, { body: { phone, code } });
     const message = { params: { id: rival.id }, body: { id: randomUUID(), body: "private words" } };
-    const application = { body: { institute_id, course: "private law", intake: "Sep 2027" } };
+    const application = { body: { institute_id, course: "private law", intake: COMING_INTAKE } };
     await Promise.all(
       rivals.flatMap(() => [
         rival.call(sendMessage, message),

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { COMING_INTAKE } from "@overseas/api/testing/coming-intake";
 import { type OverseasProcess, startOverseas } from "@overseas/api/testing/overseas-process";
 import { moveApplication, startApplication } from "@overseas/domain/applications/endpoints";
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
@@ -45,7 +46,7 @@ test("installed from the tarball, the demo shows a student their counsellor's mo
   const { student, counsellor } = await new People(server.url).pair();
   const [institute] = (await student.call(listInstitutes, { query: {} })).items;
   const { id } = await student.call(startApplication, {
-    body: { institute_id: institute!.id, course: "MSc Robotics", intake: "Sep 2027" },
+    body: { institute_id: institute!.id, course: "MSc Robotics", intake: COMING_INTAKE },
   });
 
   const devices = new Devices(browser, server.url);

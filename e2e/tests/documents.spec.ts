@@ -1,3 +1,4 @@
+import { COMING_INTAKE } from "@overseas/api/testing/coming-intake";
 import { documentsOf, review, upload } from "@overseas/api/testing/document-steps";
 import {
   heicFile,
@@ -227,7 +228,7 @@ test("an application brings its visa papers, and leads to them", async ({ people
 
   const { items } = await student.call(listInstitutes, { query: { q: "Northfield" } });
   const { id } = await student.call(startApplication, {
-    body: { institute_id: items[0].id, course: "MSc Data Science", intake: "Sep 2027" },
+    body: { institute_id: items[0].id, course: "MSc Data Science", intake: COMING_INTAKE },
   });
   await expect(row(page, "TB test certificate")).toBeVisible();
   await expect(page.getByRole("heading", { name: "Needed later" })).toBeVisible();

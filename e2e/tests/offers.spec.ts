@@ -1,3 +1,4 @@
+import { NEXT_YEAR } from "@overseas/api/testing/coming-intake";
 import { pdfFile } from "@overseas/api/testing/sample-files";
 import { chooseOffer } from "@overseas/domain/applications/endpoints";
 import { expect } from "@playwright/test";
@@ -6,7 +7,7 @@ import { chooseFile } from "../harness/choose-file.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
 import { rowsOf } from "./caseload-fixture.ts";
-import { apply, button, entry, inDays, input, NEXT_YEAR, shown } from "./season-steps.ts";
+import { apply, button, entry, inDays, input, shown } from "./season-steps.ts";
 
 const offered = (pair, q, offer = {}) => apply(pair, { q, status: "offer_received", offer });
 

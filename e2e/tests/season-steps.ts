@@ -1,3 +1,4 @@
+import { NEXT_YEAR } from "@overseas/api/testing/coming-intake";
 import type { Application } from "@overseas/domain/applications/application";
 import {
   getApplication,
@@ -15,7 +16,6 @@ import type { Person } from "../harness/people.ts";
 const DAY_MS = 86_400_000;
 
 /** Always still to come, as a newly typed intake must be. */
-export const NEXT_YEAR = new Date().getFullYear() + 1;
 export const INTAKE = `Sep ${NEXT_YEAR}`;
 
 /** On the consultancy's calendar. */

@@ -1,3 +1,4 @@
+import { NEXT_YEAR } from "@overseas/api/testing/coming-intake";
 import {
   addApplicationNote,
   addStep,
@@ -11,16 +12,7 @@ import { DESK, INSTALLED, SMALL_PHONE } from "../harness/browser-options.ts";
 import { goOffline, goOnline } from "../harness/devices.ts";
 import { expectAccessible } from "../harness/expect-accessible.ts";
 import { test } from "../harness/test.ts";
-import {
-  apply,
-  button,
-  entry,
-  input,
-  INTAKE,
-  loseNextReply,
-  NEXT_YEAR,
-  shown,
-} from "./season-steps.ts";
+import { apply, button, entry, input, INTAKE, loseNextReply, shown } from "./season-steps.ts";
 
 const LATER_INTAKE = `Jan ${NEXT_YEAR + 1}`;
 

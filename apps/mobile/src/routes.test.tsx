@@ -43,7 +43,7 @@ const PATIENT = { timeout: 30_000 };
 
 /** The address of every screen in a role's folder of routes. */
 function screensOf(folder) {
-  const paths = readdirSync(join(APP, folder), { recursive: true })
+  const paths = readdirSync(join(APP, folder), { recursive: true, encoding: "utf8" })
     .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
     .map((file) => `/${file}`.replaceAll(/\/\(.*?\)|(\/index)?\.tsx$/g, ""));
   return [...new Set(paths)];

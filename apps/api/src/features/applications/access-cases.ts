@@ -2,11 +2,12 @@ import type { Application } from "@overseas/domain/applications/application";
 import * as endpoints from "@overseas/domain/applications/endpoints";
 import type { STATUS_PATH } from "@overseas/domain/applications/status";
 import type { Endpoint } from "@overseas/domain/contract/endpoint";
+import { COMING_INTAKE } from "../../testing/coming-intake.ts";
 import type { AccessCase, Owners } from "../../testing/access-case.ts";
 
 type OpenStatus = (typeof STATUS_PATH)[number];
 
-const choice = { course: "MSc Data Science", intake: "Sep 2027" };
+const choice = { course: "MSc Data Science", intake: COMING_INTAKE };
 const studentStep = { text: "Pay the deposit", owner: "student", due_on: null } as const;
 
 async function enteredAt(

@@ -10,9 +10,10 @@ import {
 } from "@overseas/domain/applications/endpoints";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { NEXT_YEAR } from "../../testing/coming-intake.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { applications } from "./tables.ts";
-import { COURSE, NEXT_YEAR, sampleCase } from "./testing/sample-case.ts";
+import { COURSE, sampleCase } from "./testing/sample-case.ts";
 
 const server = await testServer();
 const choice = { ...COURSE, institute_id: (await server.institute()).id };

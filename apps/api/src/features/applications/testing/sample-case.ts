@@ -6,9 +6,9 @@ import type { Status } from "@overseas/domain/applications/status";
 import { isUnfinished } from "@overseas/domain/applications/step";
 import type { Step } from "@overseas/domain/applications/step";
 import type { RequestOf } from "@overseas/domain/contract/endpoint";
+import { NEXT_YEAR } from "../../../testing/coming-intake.ts";
 import type { Cast, Person } from "../../../testing/cast.ts";
 
-export const NEXT_YEAR = new Date().getFullYear() + 1;
 export const COURSE = { course: "MSc Data Science", intake: `Sep ${NEXT_YEAR}` };
 
 type Move = Partial<RequestOf<typeof endpoints.moveApplication>["body"]>;
