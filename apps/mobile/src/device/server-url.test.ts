@@ -1,7 +1,7 @@
 import metro from "../../metro.config";
 
 jest.mock("@sentry/react-native/metro", () => ({
-  getSentryExpoConfig: () => ({ resolver: { resolveRequest: () => "resolved" } }),
+  getSentryExpoConfig: () => ({ transformer: {}, resolver: { resolveRequest: () => "resolved" } }),
 }));
 
 function bundle(platform, { dev = false, url = "" } = {}) {
