@@ -36,27 +36,30 @@ function byHand() {
   };
 }
 
-test("what arrives together goes together, two groups at a time, and each gets its own result", async () => {
+const crowd = (size) =>
+  Array.from({ length: size }, (_, index) => String.fromCodePoint(0x400 + index));
+
+test("what arrives together, or while a group is under way, goes together, and each gets its own result", async () => {
   const { run, settle, started, outcomes } = byHand();
-  for (const items of [["a1", "b1"], ["c1"], ["d1"], ["e1"]]) await run(...items);
-  expect(started()).toEqual(["a1+b1", "c1"]);
+  for (const items of [["a1", "b1"], ["c1"], ["d1"]]) await run(...items);
+  expect(started()).toEqual(["a1+b1"]);
   await settle("a1+b1");
-  expect(started().at(-1)).toBe("d1+e1");
+  expect(started()).toEqual(["a1+b1", "c1+d1"]);
   expect(outcomes).toEqual({ a1: "A1", b1: "B1" });
 });
 
-test("items of one key go one at a time and in order, and hold up no other key", async () => {
+test("items of one key go one at a time and in order, and other keys pass them", async () => {
   const { run, settle, started } = byHand();
-  await run("a1", "a2", "a3");
-  await run("b1");
-  for (const name of ["a1", "a2"]) await settle(name);
-  expect(started()).toEqual(["a1", "b1", "a2", "a3"]);
+  await run("a1", "a2", "a3", "b1");
+  for (const name of ["a1+b1", "a2"]) await settle(name);
+  expect(started()).toEqual(["a1+b1", "a2", "a3"]);
 });
 
-test("a group is at most 100", async () => {
+test("a crowd gets a second group, of at most 100, and never a third", async () => {
   const { run, started } = byHand();
-  await run(...Array.from({ length: 250 }, (_, index) => String.fromCodePoint(0x400 + index)));
-  expect(started().map((name) => name.split("+").length)).toEqual([100, 100]);
+  await run("a1");
+  await run(...crowd(250));
+  expect(started().map((name) => name.split("+").length)).toEqual([1, 100]);
 });
 
 test.each(["23505", "55P03"])(
@@ -72,9 +75,10 @@ test.each(["23505", "55P03"])(
 
     await settle("a1 alone", code);
     await settle("a2 alone");
+    await settle("b2+c1");
     await run("a3", "d1");
     expect(started().at(-1)).toBe("a3+d1");
-    expect(outcomes).toEqual({ a1: code, a2: "A2", b1: "B1" });
+    expect(outcomes).toEqual({ a1: code, a2: "A2", b1: "B1", b2: "B2", c1: "C1" });
   },
 );
 

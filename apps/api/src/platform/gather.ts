@@ -1,7 +1,7 @@
 import { isOutage } from "./is-outage.ts";
 
-/** With two, one is being prepared or answered while the other waits for the disk. */
-const MOST_GROUPS_AT_ONCE = 2;
+/** A trip costs as much as several items, so a second group starts beside the first only for this many. */
+const CROWD = 10;
 const LARGEST_GROUP = 100;
 /** PostgreSQL gave up waiting, and undid the statement. */
 const GAVE_UP = /^(55P03|40P01|57014)$/;
@@ -56,7 +56,7 @@ export class Gatherer<Item, Result> {
   }
 
   #startGroups(): void {
-    while (this.#groups < MOST_GROUPS_AT_ONCE) {
+    while (this.#groups === 0 || (this.#groups === 1 && this.#waiting.length >= CROWD)) {
       const group = this.#takeGroup();
       if (group.length === 0) return;
       void this.#runGroup(group);
