@@ -35,7 +35,9 @@ export class ChangeFinder {
 
   constructor(options: ChangeFinderOptions) {
     this.options = options;
-    this.asking = new BackgroundTask(options.clock, async () => void (await this.ask()));
+    this.asking = new BackgroundTask(options.clock, async () => {
+      await this.ask();
+    });
   }
 
   find(reason: readonly Topic[] | "all"): void {

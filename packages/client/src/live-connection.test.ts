@@ -186,6 +186,7 @@ test("stopping leaves no timer and opens nothing, even in mid-connect", async ()
   sockets[0].admit();
   live.reconnect();
   live.stop();
+  live.recheck(["notices"]);
   await pass(0);
   expect(vi.getTimerCount()).toBe(0);
   expect(sockets).toHaveLength(1);

@@ -219,6 +219,7 @@ export class LiveConnection {
 
   /** Once for a whole burst of calls, unless something else asks first. */
   private catchUpSoon(): void {
+    if (this.state === "stopped") return;
     this.cancelSoon?.();
     this.cancelSoon = this.clock.after(SOON_MS, () => this.catchUp());
   }
