@@ -1,15 +1,10 @@
 // The bundle's entry. The router loads a route file only to draw it, and an app that
 // the system wakes draws nothing, so whatever has to run then is started from here.
-import "expo-router/entry";
-import "@/device/random-uuid";
-import "@/ui/activate-english";
+import { startApp } from "@/startup/start-app";
 import { backgroundChecks } from "@/device/background-checks";
 import { startCrashReports } from "@/device/crash-reports";
-import { startSession, syncAccount } from "@/session/session";
-import { loadSignedInCode } from "@/startup/load-signed-in-code";
+import { syncAccount } from "@/session/session";
 
 startCrashReports();
-const started = startSession(loadSignedInCode);
-// With nobody signed in, a browser fetches it while they type.
-void started.then(loadSignedInCode);
+const started = startApp();
 backgroundChecks.define(() => started.then(syncAccount));

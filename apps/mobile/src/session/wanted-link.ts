@@ -1,6 +1,7 @@
-import { type Href, router } from "expo-router";
+import type { Href } from "expo-router";
 import { useEffect } from "react";
 import { Linking } from "react-native";
+import { router } from "../device/routing";
 import { type Area, areaOf, useSession } from "./session-store";
 
 const STARTS: Record<Area, string> = {

@@ -1,4 +1,3 @@
-import "@/device/bundle-screens-together";
 import { documentOutbox } from "@/features/documents/document-outbox";
 import { fileCopiesEngine } from "@/features/files/file-copies-engine";
 import { messageEngine } from "@/features/messages/message-engine";

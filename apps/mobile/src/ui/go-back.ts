@@ -1,4 +1,5 @@
-import { type Href, router } from "expo-router";
+import type { Href } from "expo-router";
+import { router } from "@/device/routing";
 
 /** Returns to the screen before, or to `fallback` when this one was opened by a link. */
 export function goBack(fallback: Href): void {

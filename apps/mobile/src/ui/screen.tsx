@@ -1,4 +1,3 @@
-import "@/device/bundle-screens-together";
 import { useLingui } from "@lingui/react/macro";
 import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";

@@ -1,4 +1,4 @@
-import { type Href, Link } from "expo-router";
+import type { Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import {
   Pressable,
@@ -7,6 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { Link } from "@/device/routing";
 import { notePress } from "./use-steady";
 
 /** What a control does: open a route, as a real link on the web, or run a function. */

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { logIn, signUp } from "@overseas/domain/accounts/endpoints";
 import type { ReactElement } from "react";
 import { Button } from "@/ui/button";
-import { FormError, FormTextField } from "@/ui/form-fields";
+import { FormError, FormTextField } from "@/ui/form-text-field";
 import { Stack } from "@/ui/stack";
 import { INPUT_KINDS } from "./input-kinds";
 import { signInWith } from "./sign-in-with";

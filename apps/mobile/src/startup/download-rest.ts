@@ -1,13 +1,12 @@
+// It installs what `import()` loads scripts with.
+import "expo";
 import { backoffMs } from "@overseas/client/backoff";
 import { systemClock } from "@overseas/client/clock";
-import type { AccountEngine } from "@/session/account-engine";
+import type * as Rest from "./rest";
 
 const LONGEST_WAIT_MS = 15_000;
 
-// Naming the routes that need no account puts them in the first script, so Sign in waits for no second.
-require.context("../app", true, /^\.\/(_layout|index|\(auth\)\/.*)\.tsx$/);
-
-let loading: Promise<AccountEngine[]> | undefined;
+let loading: Promise<typeof Rest> | undefined;
 
 /** Whether the server now has another release, and so none of this page's files. */
 async function isOutdated(): Promise<boolean> {
@@ -19,10 +18,10 @@ async function isOutdated(): Promise<boolean> {
   return answers.some((answer) => answer.status === "fulfilled" && answer.value.status === 404);
 }
 
-async function download(): Promise<AccountEngine[]> {
+async function download(): Promise<typeof Rest> {
   for (let failures = 0; ; failures += 1) {
     try {
-      return (await import("./engines")).ENGINES;
+      return await import("./rest");
     } catch {
       const wait = backoffMs(failures, LONGEST_WAIT_MS, systemClock);
       await new Promise((resolve) => setTimeout(resolve, wait));
@@ -31,7 +30,7 @@ async function download(): Promise<AccountEngine[]> {
   }
 }
 
-/** No account opens before this resolves, so no screen of one can fail to load later. */
-export function loadSignedInCode(): Promise<AccountEngine[]> {
+/** Tries until it has the second script. */
+export function downloadRest(): Promise<typeof Rest> {
   return (loading ??= download());
 }

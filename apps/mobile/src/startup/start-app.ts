@@ -1,0 +1,10 @@
+import "expo-router/entry";
+import "@/device/random-uuid";
+import "@/ui/activate-english";
+import { startSession } from "@/session/session";
+import { ENGINES } from "./engines";
+
+/** Resolves once the remembered account, if there is one, is open. */
+export function startApp(): Promise<void> {
+  return startSession(async () => ENGINES);
+}
