@@ -21,10 +21,12 @@ function badNetwork(random, faults) {
   const strikes = (fault, chance) =>
     random() < chance && (faults[fault] = (faults[fault] ?? 0) + 1);
   return {
-    async carry(_request, forward) {
+    async carry(request, forward) {
       if (strikes("dropped request", 0.06)) throw new Error("Request lost");
       // The longest of these outlasts the client's patience, and lands after its retry.
-      if (strikes("delay", 0.2)) await pause(random() < 0.1 ? 16_000 / SPEED : random() * 20);
+      const delay = strikes("delay", 0.2) && (random() < 0.1 ? 16_000 / SPEED : random() * 20);
+      // A refresh that lands after its successor was used looks like theft, and ends the sign-in.
+      if (delay && request.url !== "/auth/refresh") await pause(delay);
       const reply = await forward();
       if (strikes("dropped reply", 0.06)) throw new Error("Reply lost");
       if (strikes("delay", 0.2)) await pause(random() * 20);
