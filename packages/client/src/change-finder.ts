@@ -11,11 +11,13 @@ export interface Checkpoint {
   student_ids: string[];
 }
 
+/** Lists the students of whom one part of the app holds anything. */
+export type Holder = () => string[];
+
 interface ChangeFinderOptions {
   api: ApiClient;
   clock: Clock;
-  /** The students of whom this device holds anything. */
-  heldStudents: () => string[];
+  holders: ReadonlySet<Holder>;
   /** Returns the fetches that it started. */
   onStale: (topics: Topic[], checkpoint: Checkpoint) => unknown[];
   onFormerStudent: (studentId: string) => void;
@@ -31,6 +33,8 @@ export class ChangeFinder {
   private readonly asking: BackgroundTask;
   /** Each reason to ask: the topics that an event named, or "all" where any may have changed. */
   private readonly reasons: (readonly Topic[] | "all")[] = [];
+  /** A screen that stays open still holds a former student, and must not hear of them at each answer. */
+  private readonly toldOf = new WeakMap<Holder, string[]>();
   private question = new AbortController();
 
   constructor(options: ChangeFinderOptions) {
@@ -67,10 +71,10 @@ export class ChangeFinder {
   }
 
   private async ask(): Promise<unknown[]> {
-    const { api, heldStudents, onStale, onFormerStudent } = this.options;
+    const { api, holders, onStale } = this.options;
     // Whatever comes after this moment may be newer than the answer.
     const reasonCount = this.reasons.length;
-    const held = new Set(heldStudents());
+    const held = new Map([...holders].map((holder) => [holder, [...holder()]]));
     const known = this.checkpoint;
     this.question = new AbortController();
     const answer = await api.call(getChanges, {
@@ -79,8 +83,7 @@ export class ChangeFinder {
     });
 
     const student_ids = answer.student_ids ?? known.student_ids;
-    for (const id of student_ids) held.delete(id);
-    for (const id of held) onFormerStudent(id);
+    this.tellOfFormer(held, new Set(student_ids));
 
     const changed = TOPICS.filter((topic) => answer.editions[topic] !== known.editions[topic]);
     const reasons = this.reasons.splice(0, reasonCount);
@@ -89,5 +92,15 @@ export class ChangeFinder {
     for (const topic of stale) editions[topic] = answer.editions[topic];
     this.checkpoint = { editions, student_ids };
     return onStale(stale, this.checkpoint);
+  }
+
+  private tellOfFormer(held: Map<Holder, string[]>, ours: Set<string>): void {
+    const news = [...held].flatMap(([holder, ids]) => {
+      const told = this.toldOf.get(holder) ?? [];
+      const former = ids.filter((id) => !ours.has(id));
+      this.toldOf.set(holder, former);
+      return former.filter((id) => !told.includes(id));
+    });
+    for (const id of new Set(news)) this.options.onFormerStudent(id);
   }
 }

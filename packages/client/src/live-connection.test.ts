@@ -147,7 +147,7 @@ test("what an event named survives a question that fails or hangs", async () => 
   expect(catchUps.slice(1)).toEqual([["institutes"]]);
 });
 
-test("a student who is held but no longer ours is told of, unless they came after the question left", async () => {
+test("a student who is held but no longer ours is told of once, unless they came after the question left", async () => {
   const { live, server } = await connect();
   const [held, removed] = [["asha", "rohan"], []];
   live.holdStudents(() => held);
@@ -159,6 +159,7 @@ test("a student who is held but no longer ours is told of, unless they came afte
 
   Object.assign(server, { editions: { roster: "b" }, student_ids: ["rohan", "newcomer"] });
   await pass(10_000);
+  await pass(30_000);
   expect(removed).toEqual(["rohan", "asha"]);
 });
 

@@ -6,7 +6,7 @@ import {
 } from "@overseas/domain/contract/live-event";
 import { createApiClient } from "./api-client.ts";
 import { backoffMs } from "./backoff.ts";
-import { ChangeFinder, type Checkpoint } from "./change-finder.ts";
+import { ChangeFinder, type Checkpoint, type Holder } from "./change-finder.ts";
 import type { Clock } from "./clock.ts";
 import type { TokenKeeper } from "./token-keeper.ts";
 import { TIMEOUT_MS, type Transport } from "./transport.ts";
@@ -42,7 +42,7 @@ export class LiveConnection {
   private readonly clock: Clock;
   private readonly eventListeners = new Set<(event: LiveEvent) => void>();
   private readonly catchUpListeners = new Set<CatchUpListener>();
-  private readonly holders = new Set<() => string[]>();
+  private readonly holders = new Set<Holder>();
   private readonly changes: ChangeFinder;
   private state: "stopped" | "connecting" | "ready" = "stopped";
   private socket: LiveSocket | undefined;
@@ -60,7 +60,7 @@ export class LiveConnection {
     this.changes = new ChangeFinder({
       api: createApiClient(options.transport, options.tokens),
       clock: this.clock,
-      heldStudents: () => [...this.holders].flatMap((held) => held()),
+      holders: this.holders,
       onStale: (...news) => [...this.catchUpListeners].map((listener) => listener(...news)),
       onFormerStudent: (student_id) => this.tell({ type: "student_removed", student_id }),
     });
@@ -86,7 +86,7 @@ export class LiveConnection {
    * Names the students of whom the caller holds anything. One who has left without an event, as
    * while the app was closed, is told of by a `student_removed` too. Returns the function that ends it.
    */
-  holdStudents(held: () => string[]): () => void {
+  holdStudents(held: Holder): () => void {
     this.holders.add(held);
     return () => void this.holders.delete(held);
   }

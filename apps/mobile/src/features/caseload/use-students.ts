@@ -1,5 +1,5 @@
 import type { ApiClient } from "@overseas/client/api-client";
-import type { ApiError } from "@overseas/client/api-error";
+import { type ApiError, hasStatus } from "@overseas/client/api-error";
 import { getStudent, listStudents } from "@overseas/domain/caseload/endpoints";
 import { isListed, type StudentFilter } from "@overseas/domain/caseload/filters";
 import type { StudentSummary } from "@overseas/domain/caseload/student-summary";
@@ -77,22 +77,19 @@ export function useStudents(filter: StudentFilter): StudentList {
   };
 }
 
-/** Starts from the student's row in a loaded list, so that their page opens at once, and offline. */
-export function useStudent(id: string): UseQueryResult<Student> {
+/** The student's row in a loaded list stands in for the answer, so that their page opens at once, and offline. */
+export function useStudent(
+  id: string,
+): Pick<UseQueryResult<Student>, "data" | "error" | "refetch"> {
   const queryClient = useQueryClient();
-  function fromLists(): Student | undefined {
-    const lists = queryClient.getQueriesData<StudentPages>({ queryKey: caseloadKeys.lists });
-    return studentsIn(...lists.map(([, list]) => list)).find((student) => student.id === id);
-  }
-  return useEndpointQuery(
+  const { data, error, refetch } = useEndpointQuery(
     caseloadKeys.student(id),
     getStudent,
     { params: { id } },
-    {
-      meta: { alsoUnder: "threads" },
-      initialData: fromLists,
-      initialDataUpdatedAt: 0,
-      staleTime: ({ state }) => (state.dataUpdatedAt === 0 ? 0 : Infinity),
-    },
+    { meta: { alsoUnder: "threads" } },
   );
+  if (data || hasStatus(error, 404)) return { data, error, refetch };
+  const lists = queryClient.getQueriesData<StudentPages>({ queryKey: caseloadKeys.lists });
+  const listed = studentsIn(...lists.map(([, list]) => list)).find((student) => student.id === id);
+  return { data: listed, error, refetch };
 }
