@@ -89,8 +89,10 @@ export function TestPrepScreen(): ReactElement {
         </Stack>
         <EventListView list={batches} empty={empty}>
           {(items) => {
+            // The two lists may have been saved a moment apart.
             const open = items.filter(
-              ({ status, registered }) => status === "scheduled" && !registered,
+              ({ id, status, registered }) =>
+                status === "scheduled" && !registered && !myBatches.some((own) => own.id === id),
             );
             return open.length > 0
               ? open.map((batch) => <BatchCard key={batch.id} batch={batch} now={now} />)
