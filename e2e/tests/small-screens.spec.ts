@@ -90,7 +90,7 @@ for (const textSize of ["100%", "200%"]) {
     // A path, words that show once it has loaded, and a button with words from what it opens.
     const screens = [
       ["/home", "Rejected"],
-      ["/applications", "2 of 6", "Start an application", "Aldermoor"],
+      ["/applications", "Submitted", "Start an application", "Aldermoor"],
       [`/applications/${id}`, "Related documents"],
       ["/documents", "Marksheets", /^Re-upload/, "Photo library"],
       ["/messages", HINDI, /^Search/, "Search messages"],
@@ -99,7 +99,7 @@ for (const textSize of ["100%", "200%"]) {
       ["/destinations/uk", "Popular courses"],
       ["/destinations/compare", "Choose two destinations"],
       ["/qualifications", "Your studies"],
-      ["/eligibility", "How we decide", "Try other scores", "Nothing here is saved"],
+      ["/eligibility", "First year", "Try other scores", "Nothing here is saved"],
       ["/shortlist", /Match \d+/, /^Start an application/, "Start the draft"],
       ["/visits", /slots? free/, /slots? free/, "Times are local"],
       ["/test-prep", /seats? left/],

@@ -32,7 +32,7 @@ describe.skipIf(!postgresUrl)("on PostgreSQL", () => {
     const command = await openPool(config, log, UNHURRIED);
     onTestFinished(command.close);
     const read = { text: "select from drizzle.__drizzle_migrations" };
-    let waiting;
+    let waiting: Promise<unknown> = Promise.resolve();
     await command.db.transaction(async (tx) => {
       await tx.execute(sql`lock drizzle.__drizzle_migrations`);
       waiting = Promise.all([command.query(read), pool.migrate()]);

@@ -8,12 +8,13 @@ import {
 import { listInstitutes } from "@overseas/domain/institutes/endpoints";
 import { raiseMarks, sendMessage } from "@overseas/domain/messages/endpoints";
 import { expect, test } from "vitest";
+import { COMING_INTAKE } from "../testing/coming-intake.ts";
 import { testServer } from "../testing/test-server.ts";
 
 const server = await testServer();
 const { student, counsellor } = await server.pair();
 const institute = await server.institute();
-const draft = { institute_id: institute.id, course: "MSc Glaciology", intake: "Sep 2027" };
+const draft = { institute_id: institute.id, course: "MSc Glaciology", intake: COMING_INTAKE };
 const thread = { id: student.id };
 
 test("null means left out, so it is refused only where a value is required", async () => {

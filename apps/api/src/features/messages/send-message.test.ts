@@ -3,6 +3,7 @@ import { discardApplication, startApplication } from "@overseas/domain/applicati
 import { getAttachment, sayTyping, sendMessage } from "@overseas/domain/messages/endpoints";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
+import { COMING_INTAKE } from "../../testing/coming-intake.ts";
 import { pdfFile } from "../../testing/sample-files.ts";
 import { testServer } from "../../testing/test-server.ts";
 import { profiles } from "../profiles/tables.ts";
@@ -124,7 +125,7 @@ test("a message can be about a destination or one of the student's own applicati
   const classmate = await conversation(server, counsellor);
   const { id: institute_id, name } = await server.institute();
   const { id } = await student.call(startApplication, {
-    body: { institute_id, course: "MSc", intake: "Sep 2027" },
+    body: { institute_id, course: "MSc", intake: COMING_INTAKE },
   });
   await say(student, "Why?", { application_id: id });
   await say(student, "When?", { destination: "uk" });
