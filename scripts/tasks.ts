@@ -1,5 +1,4 @@
 import { type Command, run } from "./command.ts";
-import { develop } from "./develop.ts";
 import { openOnPhone } from "./open-on-phone.ts";
 import { runTests } from "./run-tests.ts";
 import { buildCommand, buildWebApp, install } from "./workspace.ts";
@@ -12,7 +11,11 @@ const tasks: Record<string, (args: string[]) => Promise<number>> = {
     await buildWebApp();
     return run([...OVERSEAS, "demo", ...args]);
   },
-  dev: () => develop(OVERSEAS),
+  async dev() {
+    // Loaded only now, since a fresh clone has no libraries until they are installed.
+    const { develop } = await import("./develop.ts");
+    return develop(OVERSEAS);
+  },
   async phone([address]) {
     await buildWebApp();
     return openOnPhone([...OVERSEAS, "demo"], address);
