@@ -83,30 +83,32 @@ const statusEventSchema = z.object({
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 
-export const applicationSchema = z.object({
-  id: idField,
-  student_id: idField,
-  institute_id: idField,
-  institute: instituteLabelSchema,
-  course: z.string(),
-  intake: z.string(),
-  status: statusSchema,
-  /** Oldest first. A list has the unfinished ones, the offer's, and the last few finished. */
-  steps: z.array(stepSchema),
-  /** The most pressing unfinished step, on the day that this was sent. */
-  next_step: stepSchema.nullable(),
-  /** There from Offer received on, even with no terms, and still there once closed. */
-  offer: offerSchema.nullable(),
-  /** The refused or withdrawn application that this one follows. */
-  previous_application_id: idField.nullable(),
-  /** Other people's events above this `seq` are new to the student. */
-  seen_seq: z.number(),
-  created_at: instantField,
-  updated_at: instantField,
-  /**
-   * Oldest first. So that a timeline opens offline while a page stays small, a list has
-   * the first entry, the moves that stand, the last one taken back, and the latest entries.
-   */
-  events: z.array(statusEventSchema),
-});
+export const applicationSchema = z
+  .object({
+    id: idField,
+    student_id: idField,
+    institute_id: idField,
+    institute: instituteLabelSchema,
+    course: z.string(),
+    intake: z.string(),
+    status: statusSchema,
+    /** Oldest first. A list has the unfinished ones, the offer's, and the last few finished. */
+    steps: z.array(stepSchema),
+    /** The most pressing unfinished step, on the day that this was sent. */
+    next_step: stepSchema.nullable(),
+    /** There from Offer received on, even with no terms, and still there once closed. */
+    offer: offerSchema.nullable(),
+    /** The refused or withdrawn application that this one follows. */
+    previous_application_id: idField.nullable(),
+    /** Other people's events above this `seq` are new to the student. */
+    seen_seq: z.number(),
+    created_at: instantField,
+    updated_at: instantField,
+    /**
+     * Oldest first. So that a timeline opens offline while a page stays small, a list has
+     * the first entry, the moves that stand, the last one taken back, and the latest entries.
+     */
+    events: z.array(statusEventSchema),
+  })
+  .meta({ id: "Application" });
 export type Application = z.infer<typeof applicationSchema>;

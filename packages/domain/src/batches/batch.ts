@@ -20,13 +20,15 @@ export const batchFields = z.object({
     .max(1000, "A batch has at most 1,000 seats"),
 });
 
-export const batchSchema = batchFields.extend({
-  id: idField,
-  branch_id: idField,
-  enrolled: z.number(),
-  status: z.enum(EVENT_STATUSES),
-  branch_name: z.string(),
-  /** The caller has a seat. */
-  registered: z.boolean(),
-});
+export const batchSchema = batchFields
+  .extend({
+    id: idField,
+    branch_id: idField,
+    enrolled: z.number(),
+    status: z.enum(EVENT_STATUSES),
+    branch_name: z.string(),
+    /** The caller has a seat. */
+    registered: z.boolean(),
+  })
+  .meta({ id: "Batch" });
 export type Batch = z.infer<typeof batchSchema>;

@@ -1,2 +1,2 @@
 /** A hash of every answer's schema, written by `npm run pnpm -- contract`. */
-export const ANSWER_SHAPES = "6ac1de2d4568";
+export const ANSWER_SHAPES = "f7c11ee746a7";

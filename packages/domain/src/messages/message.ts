@@ -32,23 +32,25 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-export const messageSchema = z.object({
-  id: idField,
-  student_id: idField,
-  /** Counts up from 1 in each thread, without gaps. */
-  seq: z.int(),
-  sender_id: idField,
-  /** Set for counsellors, of whom a thread that was handed over has several. */
-  sender_name: z.string().nullable(),
-  body: z.string(),
-  attachment_key: z.string().nullable(),
-  attachment: fileInfoSchema.nullable(),
-  about: subjectSchema.nullable(),
-  reply_to: quoteSchema.nullable(),
-  sent_at: instantField,
-  delivered_at: instantField.nullable(),
-  read_at: instantField.nullable(),
-});
+export const messageSchema = z
+  .object({
+    id: idField,
+    student_id: idField,
+    /** Counts up from 1 in each thread, without gaps. */
+    seq: z.int(),
+    sender_id: idField,
+    /** Set for counsellors, of whom a thread that was handed over has several. */
+    sender_name: z.string().nullable(),
+    body: z.string(),
+    attachment_key: z.string().nullable(),
+    attachment: fileInfoSchema.nullable(),
+    about: subjectSchema.nullable(),
+    reply_to: quoteSchema.nullable(),
+    sent_at: instantField,
+    delivered_at: instantField.nullable(),
+    read_at: instantField.nullable(),
+  })
+  .meta({ id: "Message" });
 export type Message = z.infer<typeof messageSchema>;
 
 export function quoteOf({ id, seq, sender_id, body, attachment }: Message): Quote {

@@ -44,16 +44,18 @@ export const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-export const visitSchema = z.object({
-  id: idField,
-  branch_id: idField,
-  institute_id: idField,
-  date: calendarDateField,
-  status: z.enum(EVENT_STATUSES),
-  branch_name: z.string(),
-  branch_phone: z.string(),
-  time_zone: z.string(),
-  institute: instituteLabelSchema,
-  slots: z.array(slotSchema),
-});
+export const visitSchema = z
+  .object({
+    id: idField,
+    branch_id: idField,
+    institute_id: idField,
+    date: calendarDateField,
+    status: z.enum(EVENT_STATUSES),
+    branch_name: z.string(),
+    branch_phone: z.string(),
+    time_zone: z.string(),
+    institute: instituteLabelSchema,
+    slots: z.array(slotSchema),
+  })
+  .meta({ id: "Visit" });
 export type Visit = z.infer<typeof visitSchema>;
