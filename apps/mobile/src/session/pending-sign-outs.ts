@@ -1,4 +1,5 @@
 import { ApiError } from "@overseas/client/api-error";
+import { reportFailure } from "@overseas/client/report-failure";
 import type { RefreshProof } from "@overseas/client/token-keeper";
 import { logOut } from "@overseas/domain/accounts/endpoints";
 import { secureStore } from "../device/secure-store";
@@ -46,6 +47,6 @@ async function sendAll(): Promise<void> {
 
 /** Never rejects: what cannot be sent now waits for the next connection. */
 export function finishSignOuts(): Promise<void> {
-  finishing = finishing.then(sendAll).catch(() => {});
+  finishing = finishing.then(sendAll).catch(reportFailure);
   return finishing;
 }
