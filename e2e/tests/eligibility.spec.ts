@@ -97,7 +97,7 @@ test("typed figures outlive a failed save and a slip of the thumb", async ({ peo
   const page = await open(student, "/eligibility");
   await page.getByRole("link", { name: "Edit my qualifications" }).click();
   await field(page, "Grade percentage").fill("62");
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("button", { name: "Keep editing" }).click();
 
   await goOffline(page);
@@ -124,7 +124,7 @@ test("a save on another device fills in only what is not being edited", async ({
 
   await save(page);
   await expect(cardOf(page, "UK")).toContainText("81% meets 55% · IELTS 7.0 meets 6.5");
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(page).toHaveURL(/\/home$/);
 });
 

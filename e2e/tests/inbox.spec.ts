@@ -186,7 +186,7 @@ test("offline, the inbox opens, reading clears its counts, and a draft and a fai
   await row.click();
   await composerOf(page).fill("I am");
   await outlastGlance(page);
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(row).toBeHidden();
   await page.getByRole("button", { name: "All", exact: true }).click();
   await expect(row).toContainText("Draft: I am");
@@ -194,7 +194,7 @@ test("offline, the inbox opens, reading clears its counts, and a draft and a fai
 
   await row.click();
   await write(page, "I am");
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(row).toContainText("You: I amQueued");
   await page
     .context()
@@ -266,7 +266,7 @@ test("a reminder is prefilled, becomes a step, and Back from its chip returns to
 
   await bubble.getByRole("link", { name: /MEng/ }).click();
   await expect(composerOf(page)).toBeHidden();
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(bubble).toBeVisible();
 });
 

@@ -158,7 +158,7 @@ test("a link sets the subject without touching the draft, and its chip opens it 
   await expect(page.getByRole("link", { name: /^About/ })).toHaveCount(1);
   await bubble.getByRole("link").click();
   await expect(page).toHaveURL(new RegExp(`/applications/${id}`));
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(bubble).toBeVisible();
 
   await student.call(discardApplication, { params: { id } });

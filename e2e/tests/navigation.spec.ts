@@ -14,7 +14,7 @@ test("a link keeps the page and the tab, and Back works after a reload", async (
   expect(loads).toEqual([]);
 
   await page.reload();
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(page).toHaveTitle("More · Overseas");
 });
 

@@ -54,7 +54,7 @@ for (const { viewport } of [PHONE, SMALL_PHONE]) {
       .then((socket) => socket.waitForEvent("framereceived"));
     await openUnderNotch(page, "/profile");
     await subscribed;
-    const back = await edgesOf(page.getByRole("button", { name: "Back" }));
+    const back = await edgesOf(page.getByRole("button", { name: "Back", exact: true }));
 
     await counsellor.call(sendMessage, {
       params: { id: student.id },
