@@ -20,6 +20,11 @@ function isStorable(text: string): boolean {
   return !text.includes("\0") && !/\p{Surrogate}/u.test(text);
 }
 
+/** True of text that would draw nothing. */
+export function isBlank(text: string): boolean {
+  return /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(text);
+}
+
 /** Trimmed text of any script, which may be empty. */
 export function optionalText(max: number): z.ZodString {
   return z
@@ -34,6 +39,7 @@ export function requiredText(max: number, whenEmpty: string): z.ZodString {
   return z
     .string(whenEmpty)
     .trim()
+    .overwrite((text) => (isBlank(text) ? "" : text))
     .min(1, whenEmpty)
     .max(max, `Use at most ${max} characters`)
     .refine(isStorable, "Remove the characters that cannot be saved");

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Role } from "../accounts/profile.ts";
-import { idField, instantField, optionalText } from "../contract/fields.ts";
+import { idField, instantField, isBlank, optionalText } from "../contract/fields.ts";
 import { destinationSchema } from "../destinations/destination.ts";
 import { fileInfoSchema } from "../files/file-info.ts";
 
@@ -69,11 +69,6 @@ export function otherSide(side: Role): Role {
 /** In code points, so that an emoji counts as one. */
 export function lengthOf(text: string): number {
   return Array.from(text).length;
-}
-
-/** True of text that would draw an empty bubble. */
-export function isBlank(text: string): boolean {
-  return /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(text);
 }
 
 /** Multipart turns each line break into two characters, so they are put back before counting. */

@@ -1,8 +1,8 @@
 import type { BodyOf } from "@overseas/domain/contract/endpoint";
+import { isBlank } from "@overseas/domain/contract/fields";
 import type { PushKind } from "@overseas/domain/contract/push-payload";
 import type { FileInfo } from "@overseas/domain/files/file-info";
 import type { sendMessage } from "@overseas/domain/messages/endpoints";
-import { isBlank } from "@overseas/domain/messages/message";
 import type { Message } from "@overseas/domain/messages/message";
 import { UNIQUE_VIOLATION } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
