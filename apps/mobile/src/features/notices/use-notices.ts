@@ -6,12 +6,12 @@ import { useQuery, useQueryClient, type UseQueryOptions } from "@tanstack/react-
 import { useApi } from "@/session/use-api";
 import { useEndpointMutation } from "@/session/use-endpoint-mutation";
 
-const NOTICES_KEY = ["notices"] as const;
+export const noticeKeys = { all: ["notices"], unreadThreads: ["messages", "unread"] } as const;
 const NONE: Notice[] = [];
 
 export function noticesQuery(api: ApiClient): UseQueryOptions<List<Notice>> {
   return {
-    queryKey: NOTICES_KEY,
+    queryKey: noticeKeys.all,
     queryFn: ({ signal }) => api.call(listNotices, { query: {}, signal }),
   };
 }
@@ -26,6 +26,6 @@ export function useMarkSeen(): ReturnType<typeof useEndpointMutation<typeof mark
   return useEndpointMutation(markNoticesSeen, {
     // A timeline's New marks are read from its notice.
     invalidates: ["notices", "applications"],
-    onSuccess: (left) => queryClient.setQueryData(NOTICES_KEY, left),
+    onSuccess: (left) => queryClient.setQueryData(noticeKeys.all, left),
   });
 }

@@ -5,7 +5,7 @@ import type { Marks } from "@overseas/domain/messages/receipts";
 import type { Notice } from "@overseas/domain/notices/notice";
 import type { Account } from "@/session/account";
 import { type Watch, watchAll, watchQuery } from "@/session/watch-query";
-import { noticesQuery } from "./use-notices";
+import { noticeKeys, noticesQuery } from "./use-notices";
 
 /** A subject with news: a notice, or a thread with unread messages. */
 export interface Unseen {
@@ -53,7 +53,7 @@ async function loadUnread({ id, api, profile }: Account, signal: AbortSignal): P
 export function watchUnseen(account: Account): UnseenWatch {
   const notices = watchQuery(account.queryClient, noticesQuery(account.api));
   const unread = watchQuery(account.queryClient, {
-    queryKey: ["messages", "unread"],
+    queryKey: noticeKeys.unreadThreads,
     queryFn: ({ signal }) => loadUnread(account, signal),
   });
   return {
