@@ -8,6 +8,7 @@ import { changesFeature } from "./features/changes/feature.ts";
 import { destinationsFeature } from "./features/destinations/feature.ts";
 import { documentsFeature } from "./features/documents/feature.ts";
 import { eligibilityFeature } from "./features/eligibility/feature.ts";
+import { importsFeature } from "./features/imports/feature.ts";
 import { institutesFeature } from "./features/institutes/feature.ts";
 import { messagesFeature } from "./features/messages/feature.ts";
 import { noticesFeature } from "./features/notices/feature.ts";
@@ -37,6 +38,7 @@ export const FEATURES: Feature[] = [
   batchesFeature,
   notesFeature,
   caseloadFeature,
+  importsFeature,
 ];
 
 const assembled = [...FEATURES, changesFeature(FEATURES), accountClosingFeature(FEATURES)];

@@ -1,4 +1,5 @@
 import { listBranches } from "@overseas/domain/branches/endpoints";
+import { getChanges } from "@overseas/domain/changes/endpoints";
 import { addInstitute } from "@overseas/domain/institutes/endpoints";
 import { isNotNull } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -168,6 +169,22 @@ describe("a faulty file", () => {
 });
 
 describe("importing again", () => {
+  test("is found out by an app that was closed, if it changed anything", async () => {
+    await importInstitutes(CLEAN);
+    const before = (await counsellor.call(getChanges)).editions;
+    const outdatedBy = async (...args) => {
+      await importInstitutes(...args);
+      const { editions } = await counsellor.call(getChanges);
+      return Object.keys(editions).filter((topic) => editions[topic] !== before[topic]);
+    };
+    const renamed = CLEAN.replace("Northfield", "Southfield");
+    expect(await outdatedBy(CLEAN)).toEqual([]);
+    expect(await outdatedBy(renamed, "--dry-run")).toEqual([]);
+    expect(await outdatedBy(renamed)).toEqual(
+      expect.arrayContaining(["institutes", "applications", "caseload", "shortlist", "visits"]),
+    );
+  });
+
   test("changes only what differs, and a dry run changes nothing", async () => {
     await importInstitutes(CLEAN);
     expect((await importInstitutes(CLEAN)).out).toContain("0 added, 0 changed, 2 unchanged");

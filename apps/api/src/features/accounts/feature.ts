@@ -18,5 +18,5 @@ export const accountsFeature: Feature = {
       demo: config.demo,
     })),
   ],
-  watches: [{ topics: ["profile", "caseload"], rows: profiles.id }],
+  watches: [{ topics: ["profile", "caseload", "threads", "applications"], rows: profiles.id }],
 };

@@ -1,7 +1,18 @@
 import { listBranches } from "@overseas/domain/branches/endpoints";
+import type { Topic } from "@overseas/domain/contract/live-event";
 import type { Feature } from "../../platform/feature.ts";
 import { route } from "../../platform/route.ts";
 import { branches } from "./tables.ts";
+
+/** The answers that show a branch. */
+export const BRANCH_TOPICS: Topic[] = [
+  "branches",
+  "profile",
+  "caseload",
+  "visits",
+  "sessions",
+  "batches",
+];
 
 export const branchesFeature: Feature = {
   routes: [
@@ -10,5 +21,5 @@ export const branchesFeature: Feature = {
       next: null,
     })),
   ],
-  watches: [{ topics: ["branches", "profile", "visits", "sessions", "batches"], rows: branches }],
+  watches: [{ topics: BRANCH_TOPICS, rows: branches }],
 };

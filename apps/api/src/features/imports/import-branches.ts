@@ -1,6 +1,7 @@
 import { readTypedNumber } from "@overseas/domain/eligibility/typed-number";
 import type { Platform } from "../../platform/platform.ts";
 import { readPhoneNumber } from "../profiles/phone-number.ts";
+import { BRANCH_TOPICS } from "../branches/feature.ts";
 import { branches } from "../branches/tables.ts";
 import { orUnknown, readCity, readCode, split, textUpTo } from "./cells.ts";
 import type { Columns } from "./columns.ts";
@@ -112,7 +113,7 @@ export function importBranches(platform: Platform, request: ImportRequest): Prom
         const names = other_names === undefined ? stored?.other_names : other_names;
         return { ...values, time_zone: kept ?? TIME_ZONE, other_names: names ?? [] };
       },
-      topics: ["branches", "profile", "visits", "sessions", "batches"],
+      topics: BRANCH_TOPICS,
     },
     request,
   );

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Topic } from "@overseas/domain/contract/live-event";
-import { sql, TransactionRollbackError } from "drizzle-orm";
+import { getTableName, sql, TransactionRollbackError } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Db } from "../../platform/database.ts";
 import type { Platform } from "../../platform/platform.ts";
@@ -16,6 +16,7 @@ import { unreadable } from "./sheets/sheet.ts";
 import { inBatches, loadById, loadIdentities, upsert } from "./stored-records.ts";
 import type { StoredRecord, Write } from "./stored-records.ts";
 import type { Table } from "./table.ts";
+import { lastImports } from "./tables.ts";
 
 /** What is particular to importing one table. */
 interface Importer<C extends Columns, Values extends Coded, Stored extends StoredRecord> {
@@ -70,7 +71,7 @@ export async function runImport<
   Values extends Coded,
   Stored extends StoredRecord,
 >(
-  { db, bus }: Platform,
+  { db, bus, now }: Platform,
   { table, columns, read, knownBy, merge, topics }: Importer<C, Values, Stored>,
   request: ImportRequest,
 ): Promise<ImportReport> {
@@ -110,10 +111,14 @@ export async function runImport<
   try {
     await db.transaction(async (tx) => {
       await apply(tx);
-      if (!isSaving()) tx.rollback();
+      if (!isSaving() || report.added + report.changed.length === 0) tx.rollback();
+      const last = { table_name: getTableName(table), imported_at: now().toISOString() };
+      await tx
+        .insert(lastImports)
+        .values(last)
+        .onConflictDoUpdate({ target: lastImports.table_name, set: last });
     });
-    if (report.added + report.changed.length > 0)
-      bus.publish("everyone", { type: "changed", topics });
+    bus.publish("everyone", { type: "changed", topics });
   } catch (error) {
     if (!(error instanceof TransactionRollbackError)) throw error;
   }

@@ -49,7 +49,7 @@ export function publishProfileChange(
   { id, counsellor_id }: Pick<Profile, "id" | "counsellor_id">,
 ): void {
   bus.publish([id], { type: "changed", topics: ["profile"] });
-  bus.publish([counsellor_id], { type: "changed", topics: ["caseload"] });
+  bus.publish([counsellor_id], { type: "changed", topics: ["caseload", "threads"] });
 }
 
 /** Publishes a change that the person made, and returns their profile as it now is. */

@@ -6,6 +6,7 @@ import type { Rates } from "@overseas/domain/money/rates";
 import type { Platform } from "../../../platform/platform.ts";
 import { loadRates } from "../../destinations/rates.ts";
 import { institutes } from "../../institutes/tables.ts";
+import { INSTITUTE_TOPICS } from "../feature.ts";
 import type { Findings } from "../findings.ts";
 import type { Incoming } from "../reconcile.ts";
 import { runImport } from "../run-import.ts";
@@ -97,7 +98,7 @@ export async function importInstitutes(
       read: (tables, rules) => readInstitutes(tables, rules, rates),
       knownBy: KNOWN_BY,
       merge: (row, stored, findings) => mergeInstitute(row, stored, findings, rates),
-      topics: ["institutes", "shortlist", "applications", "visits", "sessions"],
+      topics: INSTITUTE_TOPICS,
     },
     request,
   );
