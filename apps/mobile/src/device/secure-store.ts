@@ -1,3 +1,4 @@
+import { localFailure } from "@overseas/client/api-error";
 import * as SecureStore from "expo-secure-store";
 
 /** Readable while the phone is locked, once it has been unlocked, and left out of backups. */
@@ -7,7 +8,11 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const usesRefreshCookie: boolean = false;
 
 export const secureStore = {
-  read: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS),
+  /** The phone refuses until its first unlock, which is an outage and not a fault. */
+  read: (key: string): Promise<string | null> =>
+    SecureStore.getItemAsync(key, OPTIONS).catch(() => {
+      throw localFailure("storage_locked");
+    }),
   write: (key: string, value: string): Promise<void> =>
     SecureStore.setItemAsync(key, value, OPTIONS),
   erase: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
