@@ -8,6 +8,8 @@ export interface Watch {
   topics: Topic[];
   /** A column of profile ids, for the rows of the caller, their counsellor or their students. Or a table that all share. */
   rows: PgColumn | PgTable;
+  /** In place of those people, a query of ids for the caller's branch. */
+  among?: (branchId: SQL) => SQL;
   where?: SQL;
   /** Only this role learns that the rows changed. */
   role?: Role;

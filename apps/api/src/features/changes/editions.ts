@@ -27,9 +27,10 @@ interface Reading {
  * A row's `xmin` is the transaction that last wrote it, so their sum changes in the very commit
  * that changes the rows. No writer has to record anything, and none can die before it does.
  */
-function writesTo({ rows, where }: Watch): SQL {
+function writesTo({ rows, among, where }: Watch): SQL {
   const isOwned = is(rows, PgColumn);
-  const condition = and(isOwned ? sql`${rows} = any(people)` : sql`true`, where);
+  const ids = among ? sql`array(${among(sql`own_branch_id`)})` : sql`people`;
+  const condition = and(isOwned ? sql`${rows} = any(${ids})` : sql`true`, where);
   return sql`(select sum(xmin::text::bigint)::text from ${isOwned ? rows.table : rows} where ${condition})`;
 }
 
@@ -64,7 +65,7 @@ export function editionsReader(
     with roster as materialized (
       select array(select id from ${profiles} where ${reachableBy(CALLER)} order by id) as student_ids
     ), caller as materialized (
-      select student_ids, student_ids || array[id, counsellor_id] as people
+      select student_ids, student_ids || array[id, counsellor_id] as people, branch_id as own_branch_id
       from roster, ${profiles} where id = ${CALLER}
     )
     select student_ids, ${sumsOf(owned)} from caller`);

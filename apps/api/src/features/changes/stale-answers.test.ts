@@ -16,7 +16,7 @@ import { listMessages, listThreads, sendMessage } from "@overseas/domain/message
 import { listPrivateNotes } from "@overseas/domain/notes/endpoints";
 import { listNotices } from "@overseas/domain/notices/endpoints";
 import { getShortlist, searchShortlist } from "@overseas/domain/shortlist/endpoints";
-import { bookSlot, editVisit, listVisits } from "@overseas/domain/visits/endpoints";
+import { bookSlot, cancelBooking, editVisit, listVisits } from "@overseas/domain/visits/endpoints";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { FEATURES } from "../../features.ts";
@@ -148,6 +148,10 @@ test.each(
     "the new name of a colleague's student": ({ classmate }) => rename(classmate),
     "a colleague's student closing their account": ({ classmate }) =>
       closeStudentAccount(platform, FEATURES, classmate.id, { eraseRecords: true }),
+    "a slot that another gives up": ({ classmate, visit }) =>
+      classmate.call(cancelBooking, { params: { id: visit.slots[1].id } }),
+    "a slot that another takes": async ({ colleague, visit }) =>
+      (await server.student(colleague)).call(bookSlot, { params: { id: visit.slots[2].id } }),
     "a student's new branch": async ({ student }) =>
       student.call(updateProfile, { body: { branch_id: (await server.branch()).id } }),
     "a counsellor's new branch": async ({ counsellor }) =>

@@ -1,6 +1,7 @@
 import { CANCEL_NOTICE_HOURS, canCancel, hasStarted } from "@overseas/domain/visits/booking-rules";
 import type { Slot } from "@overseas/domain/visits/visit";
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import { onlyRow } from "../../platform/database.ts";
 import type { Db } from "../../platform/database.ts";
 import type { AccountHook } from "../../platform/feature.ts";
@@ -16,7 +17,7 @@ import { visits, visitSlots } from "./tables.ts";
 
 type SlotOfVisit = { slot: typeof visitSlots.$inferSelect; visit: typeof visits.$inferSelect };
 
-/** Queues behind the student's other writes, and holds off an edit or cancellation of the visit. */
+/** Queues behind the student's other writes, and behind every other write to the visit. */
 async function lockSlot(tx: Db, actor: Actor, id: string): Promise<SlotOfVisit> {
   await requireStudent(tx, actor, actor.id, { lock: true });
   const [found] = await tx
@@ -24,9 +25,14 @@ async function lockSlot(tx: Db, actor: Actor, id: string): Promise<SlotOfVisit> 
     .from(visitSlots)
     .innerJoin(visits, eq(visits.id, visitSlots.visit_id))
     .where(eq(visitSlots.id, id))
-    .for("share", { of: visits });
+    .for("no key update", { of: visits });
   if (!found) throw notFound("slot");
   return found;
+}
+
+/** Apps find out by a visit's row that its slots changed, since the slots are too many to watch. */
+function markChanged(tx: Db, which: SQL): Promise<unknown> {
+  return tx.update(visits).set({ status: visits.status }).where(which);
 }
 
 async function announceBooking(
@@ -59,6 +65,7 @@ export async function takeSlot(platform: Platform, actor: Actor, id: string): Pr
       .where(and(eq(visitSlots.id, id), isNull(visitSlots.student_id)))
       .returning({ id: visitSlots.id });
     if (won.length === 0) throw conflict("slot_taken", "Slot just taken");
+    await markChanged(tx, eq(visits.id, visit.id));
     tx.afterCommit(() => announceBooking(platform, actor.id, visit.branch_id));
     return visit;
   });
@@ -77,11 +84,21 @@ export async function leaveSlot(platform: Platform, actor: Actor, id: string): P
       );
     }
     await tx.update(visitSlots).set({ student_id: null }).where(eq(visitSlots.id, id));
+    await markChanged(tx, eq(visits.id, visit.id));
     tx.afterCommit(() => announceBooking(platform, actor.id, visit.branch_id));
   });
 }
 
 export const freeSlots: AccountHook = async (platform, tx, studentId) => {
+  // Visits are locked before their slots, and in one order.
+  const booked = tx.select({ id: visitSlots.visit_id }).from(visitSlots).where(bookedBy(studentId));
+  const inOrder = tx
+    .select({ id: visits.id })
+    .from(visits)
+    .where(inArray(visits.id, booked))
+    .orderBy(visits.id)
+    .for("no key update");
+  await markChanged(tx, inArray(visits.id, inOrder));
   const freed = await tx
     .update(visitSlots)
     .set({ student_id: null, cancelled_for: null })

@@ -16,7 +16,6 @@ import { callOffVisit, changeVisit, publishVisit } from "./publishing.ts";
 import { visits, visitSlots } from "./tables.ts";
 
 const isRecent = sql`${visits.date} >= current_date - 2`;
-const isRecentBooking = sql`${attendeeId} is not null and ${visitSlots.visit_id} in (select ${visits.id} from ${visits} where ${isRecent})`;
 
 export const visitsFeature: Feature = {
   routes: [
@@ -33,12 +32,14 @@ export const visitsFeature: Feature = {
   watches: [
     { topics: ["sessions"], rows: visitSlots.student_id, role: "student" },
     { topics: ["sessions"], rows: visitSlots.cancelled_for, role: "student" },
+    // Whatever changes a slot also writes its visit.
     { topics: ["visits"], rows: visits, where: isRecent },
-    { topics: ["visits"], rows: visitSlots, where: isRecentBooking },
     {
       topics: ["visits"],
-      rows: profiles,
-      where: sql`${profiles.id} in (select ${attendeeId} from ${visitSlots} where ${isRecentBooking})`,
+      rows: profiles.id,
+      among: (branchId) => sql`
+        select ${attendeeId} from ${visits} join ${visitSlots} on ${visitSlots.visit_id} = ${visits.id}
+        where ${visits.branch_id} = ${branchId} and ${isRecent} and ${attendeeId} is not null`,
       role: "counsellor",
     },
   ],
