@@ -1,7 +1,7 @@
 // Retakes the README's pictures from the built web app, on a fresh demo.
 import { join } from "node:path";
 import { chromium, type Page } from "@playwright/test";
-import { DESK, LAUNCH_OPTIONS } from "./harness/browser-options.ts";
+import { LAUNCH_OPTIONS } from "./harness/browser-options.ts";
 import { startDemoServer } from "./harness/demo-server.ts";
 import { Devices } from "./harness/devices.ts";
 import { People } from "./harness/people.ts";
@@ -46,7 +46,7 @@ try {
   await frame("student.png", pictures);
 
   const desk = await devices.open(counsellor, `/staff/students/${student.id}`, {
-    ...DESK,
+    viewport: { width: 1440, height: 900 },
     ...SHARP,
   });
   await frame("counsellor.png", [await pictureOf(desk, "Move status")]);
