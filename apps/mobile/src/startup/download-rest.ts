@@ -1,5 +1,3 @@
-// It installs what `import()` loads scripts with.
-import "expo";
 import { backoffMs } from "@overseas/client/backoff";
 import { systemClock } from "@overseas/client/clock";
 import type * as Rest from "./rest";

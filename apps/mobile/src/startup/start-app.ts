@@ -1,6 +1,3 @@
-import "expo-router/entry";
-import "@/device/random-uuid";
-import "@/ui/activate-english";
 import { startSession } from "@/session/session";
 import { ENGINES } from "./engines";
 

@@ -1,7 +1,3 @@
-// First, or Fast Refresh does not work.
-import "@expo/metro-runtime";
-import "@/device/random-uuid";
-import "@/ui/activate-english";
 import { reportFailure } from "@overseas/client/report-failure";
 import { startSession } from "@/session/session";
 import { downloadRest } from "./download-rest";
