@@ -83,6 +83,15 @@ export function useReadingPosition({
     setIsAtEnd(following.current);
   }
 
+  /** On its way to a row the list goes by guessed heights, so it may touch an end that is screens away. */
+  function mayRestAtEnd(): boolean {
+    const goal = phase === "steady" ? undefined : startOf(rows, state.landing.seq);
+    const layout = goal === undefined ? undefined : list.current?.getLayout(goal);
+    if (!layout || !list.current) return true;
+    const rest = list.current.getChildContainerDimensions().height - layout.y;
+    return rest <= list.current.getWindowSize().height;
+  }
+
   function stickToEnd(): void {
     // The list's own `scrollToEnd` waits a tick, in which a new bubble would be drawn out of sight.
     const scroller = list.current?.getNativeScrollRef() as
@@ -163,10 +172,10 @@ export function useReadingPosition({
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         // A hidden screen measures nothing, and has not been scrolled.
         if (layoutMeasurement.height === 0) return;
-        const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        const isNear = contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END;
         const wentUp = contentOffset.y < lastOffset.current;
         lastOffset.current = contentOffset.y;
-        follow(below < NEAR_END || (following.current && !wentUp));
+        follow(following.current ? isNear || !wentUp : isNear && mayRestAtEnd());
         look();
       },
     },
