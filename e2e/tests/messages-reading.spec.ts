@@ -84,9 +84,9 @@ test("a reply, a search result and a notification skip nothing, and the pill wal
 
   await pill.click();
   await expect(bubbleOf(page, "Note 31")).toBeInViewport();
+  await expect.poll(() => readSeq(student)).toBeGreaterThan(33);
   await outlastGlance(page);
   const afterOneScreen = await readSeq(student);
-  expect(afterOneScreen).toBeGreaterThan(33);
   expect(afterOneScreen).toBeLessThan(42);
 
   const { id } = (await threadOf(student)).items.find(({ body }) => body === "Note 60")!;
@@ -98,6 +98,7 @@ test("a reply, a search result and a notification skip nothing, and the pill wal
   for (let read = afterOneScreen; read < 70; read = await readSeq(student)) {
     await pill.click();
     await expect(bubbleOf(page, `Note ${read + 1}`)).toBeInViewport();
+    await expect.poll(() => readSeq(student)).toBeGreaterThan(read);
     await outlastGlance(page);
   }
   await expect(pill).toBeHidden();

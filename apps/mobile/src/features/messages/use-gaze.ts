@@ -36,15 +36,29 @@ interface Survey extends Pick<Looking, "topSeq"> {
   seqs: number[];
 }
 
+/**
+ * The indices of the rows between two heights, found from the list's own first visible row.
+ * Asking for the layout of a row that is not yet measured changes its height, and can make the list jump.
+ */
+function rowsBetween(list: List, top: number, bottom: number): number[] {
+  let index = Math.max(0, list.getFirstVisibleIndex());
+  while (index > 0 && (list.getLayout(index)?.y ?? 0) > top) index -= 1;
+  const indices: number[] = [];
+  for (let layout; (layout = list.getLayout(index)); index += 1) {
+    if (layout.y + layout.height >= top) indices.push(index);
+    if (layout.y + layout.height >= bottom) break;
+  }
+  return indices;
+}
+
 /** A message is on screen when all its words are, or enough from its first to fill half the list. */
 function survey(list: List, rows: ThreadRow[], offset: number, hiddenBelow: number): Survey {
   const { height } = list.getWindowSize();
   const top = offset - list.getFirstItemOffset();
   const bottom = top + height - hiddenBelow;
-  const near = rows.flatMap((row, index) => {
-    const layout = list.getLayout(index);
-    if (!layout || layout.y > top + height || layout.y + layout.height < top) return [];
-    if (row.kind !== "message" || row.entry.seq === undefined) return [];
+  const near = rowsBetween(list, top, top + height).flatMap((index) => {
+    const [row, layout] = [rows[index], list.getLayout(index)];
+    if (!layout || row?.kind !== "message" || row.entry.seq === undefined) return [];
     const [from, to] = [layout.y + BUBBLE_HEAD, layout.y + layout.height - BUBBLE_FOOT];
     const isAbove = from < top;
     const isShown = !isAbove && Math.min(to, from + height / 2) <= bottom;

@@ -14,13 +14,12 @@ import type { ScrollView } from "react-native";
 import { putRowsInReadingOrder } from "@/device/reading-order";
 import type { ThreadRow } from "./thread-rows";
 import { BUBBLE_FOOT, useGaze } from "./use-gaze";
+import { LEAD_IN, useLanding } from "./use-landing";
 
 /** The list follows new messages while the last one's words are in view. */
 const NEAR_END = BUBBLE_FOOT;
 /** How long the list must hold still before it is measured and put in order. */
 const SETTLE_MS = 250;
-/** A little of what came before stays in view above the divider or a search result. */
-const LEAD_IN = -72;
 /** The next page is asked for this many screens before the list runs out. */
 const SCREENS_AHEAD = 1.5;
 
@@ -61,12 +60,21 @@ export function useReadingPosition({
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const [start] = useState(() => startOf(rows, state.landing.seq));
   const [isAtEnd, setIsAtEnd] = useState(true);
-  // While the list moves to a row it does not hold its place, so a page added then would make it jump.
-  const [phase, setPhase] = useState<"placing" | "placed" | "steady">("placing");
+  // Pages are asked for only once the list has been still, and so knows which end it is near.
+  const [isSteady, setIsSteady] = useState(false);
   const following = useRef(start === undefined);
   const lastOffset = useRef(0);
   const lastHeight = useRef(Infinity);
-  const isPlaced = phase !== "placing";
+  const first = rows.at(start ?? -1);
+  const { isLanding, landOn, aim, onLoad, letGo } = useLanding({
+    list,
+    rows,
+    first,
+    isAttended,
+    hasArrived,
+    onLanded,
+  });
+  const isPlaced = !isLanding;
   const hiddenBelow = isAtEnd ? 0 : buttonsHeight;
   const { look, topSeq, seenThrough } = useGaze({
     thread,
@@ -83,22 +91,35 @@ export function useReadingPosition({
     setIsAtEnd(following.current);
   }
 
-  /** On its way to a row the list goes by guessed heights, so it may touch an end that is screens away. */
-  function mayRestAtEnd(): boolean {
-    const goal = phase === "steady" ? undefined : startOf(rows, state.landing.seq);
-    const layout = goal === undefined ? undefined : list.current?.getLayout(goal);
-    if (!layout || !list.current) return true;
-    const rest = list.current.getChildContainerDimensions().height - layout.y;
-    return rest <= list.current.getWindowSize().height;
+  /** How much of the list lies below the screen at this offset. */
+  function roomBelow(offset: number): number {
+    if (!list.current) return 0;
+    const { height } = list.current.getChildContainerDimensions();
+    return (
+      list.current.getFirstItemOffset() + height - offset - list.current.getWindowSize().height
+    );
   }
 
-  function stickToEnd(): void {
+  function keepPlace(): void {
     // The list's own `scrollToEnd` waits a tick, in which a new bubble would be drawn out of sight.
     const scroller = list.current?.getNativeScrollRef() as
       | ComponentRef<typeof ScrollView>
       | null
       | undefined;
+    const y = aim();
     if (following.current) scroller?.scrollToEnd({ animated: false });
+    else if (y !== undefined) scroller?.scrollTo({ y, animated: false });
+  }
+
+  function hasArrived(): boolean {
+    const end = Math.max(0, roomBelow(0));
+    const goal = following.current ? end : Math.min(end, aim() ?? lastOffset.current);
+    return Math.abs(goal - lastOffset.current) < NEAR_END;
+  }
+
+  function onLanded(): void {
+    keepPlace();
+    follow(following.current || roomBelow(aim() ?? lastOffset.current) < NEAR_END);
   }
 
   function loadUnlessFailed(end: "older" | "newer"): void {
@@ -109,13 +130,13 @@ export function useReadingPosition({
   const dividerAfter = state.divider?.after;
   const shownDivider = useRef(dividerAfter);
   const showDivider = useEffectEvent(() => {
-    const index = startOf(rows, undefined);
-    if (shownDivider.current === dividerAfter || index === undefined) return;
+    const divider = rows.find(({ kind }) => kind === "divider");
+    if (shownDivider.current === dividerAfter || !divider) return;
     shownDivider.current = dividerAfter;
     if (!following.current || !list.current) return;
     following.current = false;
-    setPhase("placing");
-    void list.current?.scrollToIndex({ index, viewOffset: LEAD_IN }).then(() => setPhase("placed"));
+    setIsSteady(false);
+    landOn(divider);
   });
   useLayoutEffect(() => {
     if (isAttended) showDivider();
@@ -123,13 +144,13 @@ export function useReadingPosition({
 
   const takeStock = useEffectEvent(() => {
     if (!list.current) return;
-    setPhase("steady");
+    setIsSteady(true);
     putRowsInReadingOrder(list.current);
     look();
     // A list that had nowhere to go made no scroll event, so its ends are measured here.
     const { height } = list.current.getWindowSize();
     const above = lastOffset.current - list.current.getFirstItemOffset();
-    const below = list.current.getChildContainerDimensions().height - above - height;
+    const below = roomBelow(lastOffset.current);
     follow(following.current || below < NEAR_END);
     if (above < SCREENS_AHEAD * height) loadUnlessFailed("older");
     if (below < SCREENS_AHEAD * height) loadUnlessFailed("newer");
@@ -142,7 +163,7 @@ export function useReadingPosition({
 
   function goToEnd(): void {
     follow(true);
-    stickToEnd();
+    keepPlace();
   }
 
   return {
@@ -155,27 +176,29 @@ export function useReadingPosition({
       initialScrollIndex: start,
       initialScrollIndexParams: start === undefined ? undefined : { viewOffset: LEAD_IN },
       maintainVisibleContentPosition: { startRenderingFromBottom: true },
-      onLoad: () => setPhase("placed"),
-      onStartReached: phase === "steady" ? () => void thread.load("older") : undefined,
-      onEndReached: phase === "steady" ? () => void thread.load("newer") : undefined,
+      onLoad,
+      onScrollBeginDrag: letGo,
+      onStartReached: isSteady ? () => void thread.load("older") : undefined,
+      onEndReached: isSteady ? () => void thread.load("newer") : undefined,
       onStartReachedThreshold: SCREENS_AHEAD,
       onEndReachedThreshold: SCREENS_AHEAD,
       // This comes before the frame is drawn, and the size event only after it.
       onCommitLayoutEffect() {
         const height = list.current?.getChildContainerDimensions().height ?? 0;
-        if (height > lastHeight.current) stickToEnd();
+        if (isLanding || height > lastHeight.current) keepPlace();
         lastHeight.current = height;
         look();
       },
-      onContentSizeChange: stickToEnd,
-      onLayout: stickToEnd,
+      onContentSizeChange: keepPlace,
+      onLayout: keepPlace,
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         // A hidden screen measures nothing, and has not been scrolled.
         if (layoutMeasurement.height === 0) return;
-        const isNear = contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END;
+        const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
         const wentUp = contentOffset.y < lastOffset.current;
         lastOffset.current = contentOffset.y;
-        follow(following.current ? isNear || !wentUp : isNear && mayRestAtEnd());
+        if (isLanding) keepPlace();
+        else follow(below < NEAR_END || (following.current && !wentUp));
         look();
       },
     },
