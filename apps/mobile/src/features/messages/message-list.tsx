@@ -13,6 +13,7 @@ import { useColors } from "@/ui/use-colors";
 import { useNow } from "@/ui/use-now";
 import { Bubble, type BubbleContext } from "./bubble";
 import { JumpButtons } from "./jump-buttons";
+import { RowCell } from "./row-cell";
 import { firstUnreadSeq, type ThreadRow } from "./thread-rows";
 import { useReadingPosition } from "./use-reading-position";
 
@@ -74,6 +75,7 @@ export function MessageList({ ref, context, menuId, ...reading }: MessageListPro
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={drawRow}
+        CellRendererComponent={RowCell}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
         ListFooterComponent={
